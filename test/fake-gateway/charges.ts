@@ -1,0 +1,143 @@
+import type {
+  CardProvider,
+  ChargeOutcome,
+  PaymentProvider,
+  PaymentState,
+  WebhookEvent,
+} from '@fullchair/server/interfaces/payments';
+import { lookUp, overTheWire } from './records';
+import type { FakeCard, FakeMethod, FakePayment, FakeState } from './records';
+
+export const SIGNATURE_HEADERS = { 'fake-signature': 'genuine' };
+
+function outcomeOf({ status, card, dispute, closedBecause }: FakePayment): ChargeOutcome {
+  if (status === 'succeeded') return { status, card, dispute };
+  return status === 'processing' ? { status } : { status: 'closed', reason: closedBecause };
+}
+
+function isOpen(status: PaymentState['status']): status is 'awaiting' | 'declined' | 'approved' {
+  return status === 'awaiting' || status === 'declined' || status === 'approved';
+}
+
+export function finish(payment: FakePayment, result: FakeCard['later']): void {
+  if (result === 'succeeded') payment.status = 'succeeded';
+  else if (result === 'pending') payment.status = 'processing';
+  else {
+    payment.status = 'closed';
+    payment.closedBecause = result === 'failed' ? 'declined' : result;
+  }
+}
+
+type NewPayment = Pick<
+  FakePayment,
+  'key' | 'method' | 'amountCents' | 'description' | 'customerRef' | 'returnUrl'
+>;
+
+function recordOnce({ records }: FakeState, payment: NewPayment): FakePayment {
+  const ref = `pay_${payment.key}`;
+  return (records.payments[ref] ??= {
+    ...payment,
+    ref,
+    status: 'awaiting',
+    closedBecause: 'abandoned',
+    onCapture: 'succeeded',
+    card: null,
+    dispute: null,
+  });
+}
+
+export function refundedCents({ records }: FakeState, paymentRef: string): number {
+  return Object.values(records.refunds)
+    .filter((refund) => refund.paymentRef === paymentRef && refund.status !== 'failed')
+    .reduce((sum, refund) => sum + refund.amountCents, 0);
+}
+
+export function fakeProvider(state: FakeState, method: FakeMethod): PaymentProvider {
+  const { payments, refunds } = state.records;
+  return {
+    open: ({ key, amountCents, description, customerRef, returnUrl }) =>
+      overTheWire(state, () => {
+        const { ref } = recordOnce(state, {
+          key,
+          method,
+          amountCents,
+          description,
+          customerRef,
+          returnUrl,
+        });
+        return { ref, url: `${state.pagesUrl}/pay/${ref}` };
+      }),
+
+    read: (ref) =>
+      overTheWire(state, () => {
+        const payment = lookUp(payments, ref);
+        return isOpen(payment.status) ? { status: payment.status } : outcomeOf(payment);
+      }),
+
+    capture: ({ ref }) =>
+      overTheWire(state, () => {
+        const payment = lookUp(payments, ref);
+        if (isOpen(payment.status)) {
+          finish(payment, payment.status === 'approved' ? payment.onCapture : 'failed');
+        }
+        return outcomeOf(payment);
+      }),
+
+    abandon: (ref) =>
+      overTheWire(state, () => {
+        const payment = lookUp(payments, ref);
+        if (isOpen(payment.status)) payment.status = 'closed';
+        return outcomeOf(payment);
+      }),
+
+    refund: ({ key, paymentRef, amountCents }) =>
+      overTheWire(state, () => {
+        const payment = lookUp(payments, paymentRef);
+        const ref = `refund_${key}`;
+        const isCovered =
+          payment.status === 'succeeded' &&
+          refundedCents(state, paymentRef) + amountCents <= payment.amountCents;
+        const status = isCovered ? state.switches.refunds : 'failed';
+        refunds[ref] ??= { ref, key, paymentRef, amountCents, status };
+        return { ref, status: refunds[ref].status };
+      }),
+
+    readRefund: (ref) => overTheWire(state, () => ({ ref, status: lookUp(refunds, ref).status })),
+
+    verifyWebhook: async ({ headers, rawBody }) =>
+      headers['fake-signature'] === SIGNATURE_HEADERS['fake-signature']
+        ? (JSON.parse(rawBody) as WebhookEvent)
+        : null,
+  };
+}
+
+export function fakeCardProvider(state: FakeState): CardProvider {
+  const { cards } = state.records;
+  return {
+    ...fakeProvider(state, 'card'),
+
+    chargeSaved: ({ card: { ref: cardRef, customerRef }, ...charge }) =>
+      overTheWire(state, () => {
+        const payment = recordOnce(state, {
+          ...charge,
+          method: 'card',
+          customerRef,
+          returnUrl: null,
+        });
+        const saved = cards[cardRef];
+        if (payment.status === 'awaiting' && saved) {
+          const { later, ...card } = saved;
+          payment.card = card;
+          finish(payment, later);
+        } else if (payment.status === 'awaiting') {
+          finish(payment, 'failed');
+        }
+        return { ref: payment.ref, outcome: outcomeOf(payment) };
+      }),
+
+    forget: (cardRef) =>
+      overTheWire(state, () => {
+        delete cards[cardRef];
+      }),
+  };
+}
