@@ -1,0 +1,34 @@
+import type { Approval } from '../../fake-gateway';
+import { newId } from './books';
+import type { PaymentIntent, StripeBooks } from './books';
+
+export const DECLINE = {
+  type: 'card_error',
+  code: 'card_declined',
+  decline_code: 'generic_decline',
+} as const;
+
+const AUTHENTICATE = { type: 'card_error', code: 'authentication_required' } as const;
+
+export function addIntent(books: StripeBooks, fields: Pick<PaymentIntent, 'amount' | 'metadata'>) {
+  return books.add<PaymentIntent>({
+    id: newId('pi'),
+    object: 'payment_intent',
+    status: 'requires_payment_method',
+    customer: null,
+    payment_method: null,
+    last_payment_error: null,
+    latest_charge: books.add({ id: newId('ch'), object: 'charge', disputed: false }).id,
+    ...fields,
+  });
+}
+
+export function applyBankAnswer(intent: PaymentIntent, answer: Approval['later'] = 'succeeded') {
+  if (answer === 'succeeded' || answer === 'pending') {
+    intent.status = answer === 'pending' ? 'processing' : 'succeeded';
+    return;
+  }
+  intent.status = 'requires_payment_method';
+  intent.payment_method = null;
+  intent.last_payment_error = answer === 'failed' ? DECLINE : AUTHENTICATE;
+}
