@@ -1,0 +1,53 @@
+/** The product's colours, shared by the app, its emails and its pages. */
+export const LIGHT_COLORS = {
+  page: '#FFFFFF',
+  raised: '#FFFFFF',
+  panel: '#F3F0EB',
+  hairline: '#ECE7E0',
+  outline: '#DCD5C8',
+  field: '#8C867E',
+  ink: '#26242A',
+  muted: '#6B6668',
+  brand: '#1F4A3F',
+  onBrand: '#F7EFE4',
+  brandTint: '#E3EDE7',
+  /** The deep green of cover surfaces, which stays deep in the dark theme. */
+  hero: '#1F4A3F',
+  onHero: '#F7EFE4',
+  accentOnBrand: '#F0B98D',
+  accent: '#9A4A1E',
+  accentTint: '#FBEEE2',
+  good: '#1E6B33',
+  goodTint: '#E2F2E4',
+  waiting: '#7A5A00',
+  waitingTint: '#FBF1D3',
+  bad: '#B3261E',
+  badTint: '#FBE7E5',
+};
+
+export type ColorName = keyof typeof LIGHT_COLORS;
+
+export const DARK_COLORS: Record<ColorName, string> = {
+  page: '#151816',
+  raised: '#202522',
+  panel: '#262B28',
+  hairline: '#303632',
+  outline: '#434A45',
+  field: '#868E88',
+  ink: '#F1EEE8',
+  muted: '#AFB3AD',
+  brand: '#9FD3BD',
+  onBrand: '#10261F',
+  brandTint: '#213830',
+  hero: '#1F4A3F',
+  onHero: '#F7EFE4',
+  accentOnBrand: '#F0B98D',
+  accent: '#F0B98D',
+  accentTint: '#3A2B1F',
+  good: '#8AD69E',
+  goodTint: '#1D3625',
+  waiting: '#E8C662',
+  waitingTint: '#38301A',
+  bad: '#FFA79F',
+  badTint: '#432320',
+};

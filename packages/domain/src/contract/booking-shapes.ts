@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import {
+  BOOKING_STATUSES,
+  DEPOSIT_STATUSES,
+  ONLINE_METHODS,
+  PAYMENT_KINDS,
+  PAYMENT_METHODS,
+  REFUND_STATUSES,
+} from '../booking/records';
+import { PLANS } from '../plans/plans';
+import { terms } from './discovery';
+import { cents, day, id, zoned } from './fields';
+
+export const onlineMethod = z.enum(ONLINE_METHODS);
+export const bookingStatus = z.enum(BOOKING_STATUSES);
+
+export const parts = z.object({ serviceCents: cents, taxCents: cents, tipCents: cents });
+
+export const fees = z.object({
+  processingFeeCents: cents,
+  platformFeeCents: cents,
+  commissionCents: cents,
+});
+
+export const breakdown = z.object({
+  ...parts.shape,
+  ...fees.shape,
+  plan: z.enum(PLANS),
+  cashCents: cents,
+  disputedCents: cents,
+  proceedsCents: cents,
+});
+
+export const amounts = z.object({
+  keptCents: cents,
+  refundCents: cents,
+  cardCents: cents,
+  cashCents: cents,
+  owedCents: cents,
+});
+
+export const termsByMethod = z.object({
+  withCard: terms,
+  withoutCard: terms,
+  cardTerms: z.string(),
+  isInsideWindow: z.boolean(),
+});
+
+export const actionState = z.object({ closedBecause: z.string().nullable(), amountCents: cents });
+
+/** What any list shows of a booking, to either side. */
+export const bookingSummary = z.object({
+  id,
+  status: bookingStatus,
+  serviceName: z.string(),
+  start: zoned,
+  end: zoned,
+  servicePriceCents: cents,
+  depositCents: cents,
+  depositStatus: z.enum(DEPOSIT_STATUSES),
+  owedCents: cents,
+  /** False on a hold, and on one that was released. */
+  isConfirmed: z.boolean(),
+  /** Null unless it is a hold. */
+  holdSecondsLeft: z.number().nullable(),
+});
+
+const moneyMovement = z.object({
+  id,
+  kind: z.enum([...PAYMENT_KINDS, 'refund']),
+  method: z.enum(PAYMENT_METHODS),
+  amountCents: cents,
+  status: z.enum(REFUND_STATUSES),
+  at: zoned,
+});
+
+/** What both sides see of one booking. Nothing that is the pro's alone belongs here. */
+export const bookingDetail = bookingSummary.extend({
+  serviceId: id,
+  today: day,
+  terms: termsByMethod,
+  /** Whether the client accepted the terms for a saved card, or those without. */
+  hasCardTerms: z.boolean(),
+  isPolicyAccepted: z.boolean(),
+  policyPaused: z.boolean(),
+  card: z.object({ brand: z.string(), last4: z.string() }).nullable(),
+  bill: parts,
+  paidCents: cents,
+  processingCents: cents,
+  writtenOffCents: cents,
+  /** The price less what is paid, while the booking is open. */
+  balanceCents: cents,
+  /** Why the latest payment failed, if nothing was paid since. */
+  paymentFailure: z.enum(['declined', 'authentication_required']).nullable(),
+  movements: z.array(moneyMovement),
+  cancellation: z
+    .object({ by: z.enum(['client', 'pro', 'system']), reason: z.string() })
+    .nullable(),
+});
+
+export type BookingSummary = z.infer<typeof bookingSummary>;
+export type BookingDetail = z.infer<typeof bookingDetail>;
+export type MoneyMovement = z.infer<typeof moneyMovement>;
