@@ -30,7 +30,7 @@ export function finish(payment: FakePayment, result: FakeCard['later']): void {
 
 type NewPayment = Pick<
   FakePayment,
-  'key' | 'method' | 'amountCents' | 'description' | 'customerRef' | 'returnUrl'
+  'key' | 'method' | 'amountCents' | 'description' | 'customerRef' | 'savesCard' | 'returnUrl'
 >;
 
 function recordOnce({ records }: FakeState, payment: NewPayment): FakePayment {
@@ -55,7 +55,7 @@ export function refundedCents({ records }: FakeState, paymentRef: string): numbe
 export function fakeProvider(state: FakeState, method: FakeMethod): PaymentProvider {
   const { payments, refunds } = state.records;
   return {
-    open: ({ key, amountCents, description, customerRef, returnUrl }) =>
+    open: ({ key, amountCents, description, customerRef, cardTerms, returnUrl }) =>
       overTheWire(state, () => {
         const { ref } = recordOnce(state, {
           key,
@@ -63,6 +63,7 @@ export function fakeProvider(state: FakeState, method: FakeMethod): PaymentProvi
           amountCents,
           description,
           customerRef,
+          savesCard: cardTerms !== null,
           returnUrl,
         });
         return { ref, url: `${state.pagesUrl}/pay/${ref}` };
@@ -122,6 +123,7 @@ export function fakeCardProvider(state: FakeState): CardProvider {
           ...charge,
           method: 'card',
           customerRef,
+          savesCard: false,
           returnUrl: null,
         });
         const saved = cards[cardRef];

@@ -43,7 +43,7 @@ export class FakeGateway implements FakeState {
   approve(ref: string, { onCapture = 'succeeded', later = 'succeeded' }: Approval = {}): void {
     const payment = lookUp(this.records.payments, ref);
     if (payment.status !== 'awaiting' && payment.status !== 'declined') return;
-    if (payment.method === 'card') {
+    if (payment.method === 'card' && payment.savesCard) {
       const customerRef = payment.customerRef ?? `customer_${payment.key}`;
       const last4 = later === 'succeeded' ? '4242' : '0341';
       const cardRef = `card_${last4}_${customerRef}`;

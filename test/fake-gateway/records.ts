@@ -22,6 +22,7 @@ export interface FakePayment {
   amountCents: number;
   description: string;
   customerRef: string | null;
+  savesCard: boolean;
   returnUrl: string | null;
   status: PaymentState['status'];
   closedBecause: Extract<PaymentState, { status: 'closed' }>['reason'];

@@ -23,6 +23,13 @@ const VISA = {
 };
 
 export function savedCardContract(start: Start<CardRig>) {
+  it('saves no card without terms for it', async () => {
+    const rig = await start();
+    const payment = await opened(rig, { cardTerms: null });
+    await rig.approve(payment.ref);
+    expect(await rig.provider.capture(payment)).toMatchObject({ status: 'succeeded', card: null });
+  });
+
   it('saves the card that paid, for later charges', async () => {
     const rig = await start();
     const card = await cardOn(rig, (await paid(rig)).ref);

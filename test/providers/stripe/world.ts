@@ -22,7 +22,10 @@ function submit(books: StripeBooks, session: Session, error: typeof DECLINE | nu
     metadata: fieldsUnder(form, 'payment_intent_data[metadata]'),
   }).id;
   const intent = books.intentOf(session.id);
-  intent.last_payment_error = error;
+  Object.assign(intent, {
+    last_payment_error: error,
+    setup_future_usage: wishes.setup_future_usage ?? null,
+  });
   if (!error) intent.status = wishes.capture_method === 'manual' ? 'requires_capture' : 'succeeded';
   return { intent, savesCard: wishes.setup_future_usage === 'off_session' };
 }

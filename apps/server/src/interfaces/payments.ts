@@ -25,7 +25,7 @@ export interface PaymentProvider {
   verifyWebhook(delivery: WebhookDelivery): Promise<WebhookEvent | null>;
 }
 
-/** Paying by card also saves the card. Opening a payment of 0 only saves it, with no capture. */
+/** A payment with `cardTerms` also saves the card. One of 0 only saves it, with no capture. */
 export interface CardProvider extends PaymentProvider {
   /** `ref` works with `read` and `refund`. It is null when the provider made no payment at all. */
   chargeSaved(request: SavedCardCharge): Promise<{ ref: string | null; outcome: ChargeOutcome }>;
@@ -56,7 +56,7 @@ export interface OpenRequest {
   key: string;
   amountCents: number;
   description: string;
-  /** What a saved card may later be charged for. Shown on the card page. */
+  /** What the card may later be charged for, shown on the page. With none, it isn't saved. */
   cardTerms: string | null;
   payerEmail: string | null;
   /** From a card this payer saved before, so that the page can offer it. Null offers none. */

@@ -21,7 +21,8 @@ export function cardSavedBy(
 ): CardDetails | null {
   const method = expanded(intent.payment_method);
   const customerRef = idOf(session?.customer ?? intent.customer);
-  if (!method?.card || !customerRef) return null;
+  const wasUsedOnce = session && intent.object === 'payment_intent' && !intent.setup_future_usage;
+  if (!method?.card || !customerRef || wasUsedOnce) return null;
   return {
     ref: method.id,
     customerRef,

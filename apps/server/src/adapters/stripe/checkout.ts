@@ -8,7 +8,7 @@ type SessionParams = Stripe.Checkout.SessionCreateParams;
 
 const LONGEST_CUSTOM_TEXT = 1200;
 
-function amountParams({ key, amountCents, description }: OpenRequest): SessionParams {
+function amountParams({ key, amountCents, description, cardTerms }: OpenRequest): SessionParams {
   const intent = { description, metadata: metadataFor(key) };
   if (amountCents === 0) return { mode: 'setup', setup_intent_data: intent };
   const price = {
@@ -19,7 +19,11 @@ function amountParams({ key, amountCents, description }: OpenRequest): SessionPa
   return {
     mode: 'payment',
     line_items: [{ quantity: 1, price_data: price }],
-    payment_intent_data: { ...intent, capture_method: 'manual', setup_future_usage: 'off_session' },
+    payment_intent_data: {
+      ...intent,
+      capture_method: 'manual',
+      setup_future_usage: cardTerms ? 'off_session' : undefined,
+    },
   };
 }
 

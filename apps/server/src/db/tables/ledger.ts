@@ -1,0 +1,56 @@
+import type { LedgerKind } from '@fullchair/domain';
+import { sql } from 'drizzle-orm';
+import { bigint, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { bookings } from './bookings';
+import { businesses } from './businesses';
+
+/** Append-only: a trigger in the migrations refuses updates and deletes. */
+export const ledgerEntries = pgTable(
+  'ledger_entries',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id),
+    bookingId: uuid().references(() => bookings.id),
+    kind: text().$type<LedgerKind>().notNull(),
+    at: instant().notNull(),
+    /** In the business's zone. */
+    date: date().notNull(),
+    serviceCents: integer().notNull(),
+    tipCents: integer().notNull(),
+    taxCents: integer().notNull(),
+    cashCents: integer().notNull(),
+    disputedCents: integer().notNull(),
+    processingFeeCents: integer().notNull(),
+    platformFeeCents: integer().notNull(),
+    commissionCents: integer().notNull(),
+    takingsCents: integer().notNull(),
+    payableCents: integer().notNull(),
+  },
+  (table) => [index().on(table.businessId, table.date), index().on(table.bookingId)],
+);
+
+export const transfers = pgTable(
+  'transfers',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id),
+    amountCents: integer().notNull(),
+    /** Null until the provider has sent it. */
+    providerRef: text(),
+    attempt: integer().notNull().default(0),
+    refusedBecause: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('transfers_unsent')
+      .on(table.businessId)
+      .where(sql`provider_ref is null`),
+  ],
+);
+
+export type TransferRow = typeof transfers.$inferSelect;

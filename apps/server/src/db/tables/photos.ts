@@ -1,0 +1,8 @@
+import { pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bytes } from '../columns';
+
+export const photos = pgTable('photos', {
+  id: uuid().primaryKey().defaultRandom(),
+  full: bytes().notNull(),
+  thumbnail: bytes().notNull(),
+});

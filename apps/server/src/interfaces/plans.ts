@@ -1,0 +1,5 @@
+import type { Plan } from '@fullchair/domain';
+
+export interface Plans {
+  getPlan(businessId: string): Promise<{ plan: Plan }>;
+}

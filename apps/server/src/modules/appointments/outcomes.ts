@@ -1,0 +1,67 @@
+import { proActions, requireOpen } from '@fullchair/domain';
+import type { Appointment, Command, Plan, Quote, Request } from '@fullchair/domain';
+import type { ProContext } from '../../platform/handlers';
+import { carryOut, quoteFor } from '../bookings/commands';
+import type { Quoted } from '../bookings/commands';
+import { commitChange } from '../bookings/commit';
+import { reconcileNow } from '../bookings/debt';
+import { takeTime } from '../bookings/door';
+import { ownFile } from '../bookings/file';
+import type { StoredFile } from '../bookings/file';
+import { wasRequested } from '../bookings/history';
+import { withBusinessLock } from '../businesses/lock';
+import { getAppointment } from './read';
+import { warnIfEarly } from './warnings';
+
+export async function checkIn(
+  ctx: ProContext,
+  { id, confirmed }: Request<'checkIn'>,
+): Promise<Appointment> {
+  await withBusinessLock(ctx, ctx.business.id, async (tx) => {
+    const file = await ownFile(tx, id);
+    if (file.booking.status === 'checked_in') return;
+    requireOpen(proActions(file, tx.now()).checkIn);
+    warnIfEarly(file, tx.now(), confirmed);
+    await commitChange(tx, file, {
+      changes: { status: 'checked_in' },
+      events: [{ type: 'checked_in', actor: 'pro' }],
+    });
+  });
+  return getAppointment(ctx, { id });
+}
+
+function quoteAllowed(
+  ctx: ProContext,
+  file: StoredFile,
+  command: Command,
+  plan: Plan,
+): Promise<Quoted> {
+  requireOpen(proActions(file, ctx.now())[command.action]);
+  return quoteFor(ctx, file, command, plan);
+}
+
+export async function quoteCommand(
+  ctx: ProContext,
+  { id, command }: Request<'quoteCommand'>,
+): Promise<Quote> {
+  const { plan } = await ctx.plans.getPlan(ctx.business.id);
+  return (await quoteAllowed(ctx, await ownFile(ctx, id), command, plan)).quote;
+}
+
+export async function runCommand(
+  ctx: ProContext,
+  { id, command, confirmed, ...confirmation }: Request<'runCommand'>,
+): Promise<Appointment> {
+  const { plan } = await ctx.plans.getPlan(ctx.business.id);
+  const lock = command.action === 'undoNoShow' ? takeTime : withBusinessLock;
+  const after = await lock(ctx, ctx.business.id, async (tx) => {
+    const file = await ownFile(tx, id);
+    if (await wasRequested(tx, id, confirmation.requestId)) return file;
+    const quoted = await quoteAllowed(tx, file, command, plan);
+    if (command.action === 'complete' && file.booking.status === 'booked')
+      warnIfEarly(file, tx.now(), confirmed);
+    return carryOut(tx, quoted, { ...confirmation, actor: 'pro' });
+  });
+  await reconcileNow(ctx, after);
+  return getAppointment(ctx, { id });
+}

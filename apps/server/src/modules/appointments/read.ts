@@ -1,0 +1,114 @@
+import {
+  breakdownOf,
+  formatInZone,
+  formatMoney,
+  localDate,
+  proActions,
+  zonedTime,
+  zoneName,
+} from '@fullchair/domain';
+import type {
+  Acceptance,
+  Appointment,
+  AppointmentSummary,
+  HistoryLine,
+  Request,
+} from '@fullchair/domain';
+import { and, eq, gt, isNotNull, or } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { bookings } from '../../db/tables/bookings';
+import type { EventRow } from '../../db/tables/bookings';
+import { clients } from '../../db/tables/clients';
+import type { ProContext } from '../../platform/handlers';
+import { clientEmailOf, clientNameOf, ownFile } from '../bookings/file';
+import type { StoredFile } from '../bookings/file';
+import { historyOf } from '../bookings/history';
+import { bookingLink } from '../bookings/links';
+import { toBookingDetail, toBookingSummary } from '../bookings/views';
+import { toClientSummary } from '../clients/summary';
+
+export type AppointmentRow = Pick<StoredFile, 'booking' | 'client'>;
+
+export function toAppointmentSummary(ctx: ProContext, row: AppointmentRow): AppointmentSummary {
+  const { timezone } = ctx.business;
+  return {
+    ...toBookingSummary(row.booking, timezone, ctx.now()),
+    source: row.booking.source,
+    clientName: clientNameOf(row),
+    client: row.client && toClientSummary(row.client, localDate(ctx.now(), timezone)),
+  };
+}
+
+/** The business's bookings and live holds that match, earliest first. Released holds never show. */
+export function findAppointments(
+  ctx: ProContext,
+  matching: SQL | undefined,
+  limit = 5000,
+): Promise<AppointmentRow[]> {
+  const isShown = or(isNotNull(bookings.confirmedAt), gt(bookings.heldUntil, ctx.now()));
+  return ctx.db
+    .select({ booking: bookings, client: clients })
+    .from(bookings)
+    .leftJoin(clients, eq(clients.id, bookings.clientId))
+    .where(and(eq(bookings.businessId, ctx.business.id), isShown, matching))
+    .orderBy(bookings.start)
+    .limit(limit);
+}
+
+function acceptanceRecord(file: StoredFile, acceptance: Acceptance): string {
+  const { booking, business } = file;
+  const how =
+    acceptance.via === 'account'
+      ? 'signed in to their account'
+      : "through the booking's private link";
+  return [
+    `Record of policy acceptance for ${business.name}`,
+    `Booking: ${booking.id}`,
+    `Client: ${[clientNameOf(file), clientEmailOf(file)].filter(Boolean).join(', ')}`,
+    `Service: ${booking.serviceName}, ${formatMoney(booking.servicePriceCents)}`,
+    `For: ${formatInZone(acceptance.start, business.timezone)} (${zonedTime(acceptance.start, business.timezone)})`,
+    `Accepted: ${zonedTime(acceptance.at, business.timezone)}, ${how}`,
+    '',
+    ...acceptance.terms.map(({ title, detail }) => `${title}. ${detail}`),
+    ...(acceptance.cardTerms ? ['', acceptance.cardTerms] : []),
+  ].join('\n');
+}
+
+function toHistoryLine({ id, at, actor, type, detail }: EventRow, timezone: string): HistoryLine {
+  return {
+    id,
+    actor,
+    type,
+    at: zonedTime(at, timezone),
+    amountCents: type === 'refunded' ? detail.amounts?.refundCents : detail.amountCents,
+    method: detail.method,
+    reason: detail.reason,
+    movedFrom: detail.movedFrom === undefined ? undefined : zonedTime(detail.movedFrom, timezone),
+  };
+}
+
+export async function getAppointment(
+  ctx: ProContext,
+  { id }: Request<'getAppointment'>,
+): Promise<Appointment> {
+  const file = await ownFile(ctx, id);
+  const { acceptance, plan } = file.booking;
+  const { timezone } = file.business;
+  const history = await historyOf(ctx, id);
+  return {
+    ...(await toBookingDetail(ctx, file)),
+    ...toAppointmentSummary(ctx, file),
+    zoneName: zoneName(timezone),
+    payLink: bookingLink(ctx, file.booking.id),
+    breakdown: breakdownOf(plan, file.posted),
+    acceptance: acceptance && {
+      at: zonedTime(acceptance.at, timezone),
+      record: acceptanceRecord(file, acceptance),
+    },
+    // A try at collecting is told by the payment or failure that follows it.
+    history: history
+      .filter(({ type }) => type !== 'collecting')
+      .map((event) => toHistoryLine(event, timezone)),
+    actions: proActions(file, ctx.now()),
+  };
+}

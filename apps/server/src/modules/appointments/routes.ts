@@ -1,0 +1,4 @@
+export { listClientBookings } from './of-client';
+export { checkIn, quoteCommand, runCommand } from './outcomes';
+export { getAppointment } from './read';
+export { addAppointment, getFreeTimes, moveAppointment } from './schedule';

@@ -1,0 +1,58 @@
+import {
+  contains,
+  formatDate,
+  isBeforeBookedDay,
+  localDate,
+  openHours,
+  openSlots,
+  Refusal,
+  zonedTime,
+} from '@fullchair/domain';
+import type { Schedule } from '@fullchair/domain';
+import type { ProContext } from '../../platform/handlers';
+import { busyTimes } from '../bookings/busy';
+import { lengthOf } from '../bookings/door';
+import type { Times } from '../bookings/door';
+import type { StoredFile } from '../bookings/file';
+
+/** Stops to ask the pro, unless they have already said yes to these very warnings. */
+export function warnOnce(confirmed: string, warnings: (string | false)[]): void {
+  const message = warnings.filter(Boolean).join(' ');
+  if (message && message !== confirmed) throw new Refusal('needs_confirmation', message);
+}
+
+export function warnIfEarly(file: StoredFile, now: number, confirmed: string): void {
+  const date = formatDate(zonedTime(file.booking.start, file.business.timezone), 'long');
+  warnOnce(confirmed, [isBeforeBookedDay(file, now) && `This booking isn't until ${date}.`]);
+}
+
+interface ProsChoice {
+  times: Times;
+  schedule: Schedule;
+  confirmed: string;
+  movingId?: string;
+}
+
+/** A pro may pick any time after a warning, except one that another booking has. */
+export async function checkProsChoice(
+  tx: ProContext,
+  { times, schedule, confirmed, movingId }: ProsChoice,
+): Promise<void> {
+  const { id, timezone } = tx.business;
+  const wanted = { start: times.start, end: times.busyUntil };
+  const clashes = await busyTimes(tx, [id], wanted, { bookingId: movingId });
+  if (clashes.some(({ isBlock }) => !isBlock))
+    throw new Refusal('slot_taken', 'That overlaps another booking or its buffer.');
+
+  const day = { timezone, from: localDate(times.start, timezone), days: 1 };
+  const isInHours = openHours(schedule, day).some((hours) => contains(hours, wanted));
+  const isOnGrid = openSlots({ ...day, ...lengthOf(times), schedule, busy: [], now: 0 }).includes(
+    times.start,
+  );
+  warnOnce(confirmed, [
+    times.start < tx.now() && 'That time has passed.',
+    !isInHours && "It's outside this service's hours.",
+    isInHours && !isOnGrid && "It's off your 15-minute grid.",
+    clashes.length > 0 && 'It overlaps time that you blocked.',
+  ]);
+}

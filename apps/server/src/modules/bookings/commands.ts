@@ -1,0 +1,113 @@
+import {
+  centsToCollect,
+  decide,
+  nextPaymentKind,
+  quoteOf,
+  requireAsQuoted,
+  withBooking,
+} from '@fullchair/domain';
+import type {
+  Actor,
+  Amounts,
+  BookingEvent,
+  Command,
+  Decision,
+  EventType,
+  Plan,
+  Quote,
+} from '@fullchair/domain';
+import type { PaymentRow } from '../../db/tables/payments';
+import type { Context } from '../../platform/context';
+import { intendCardCharge, recordCash } from '../payments/intents';
+import { busyTimes } from './busy';
+import { commitChange } from './commit';
+import type { StoredFile } from './file';
+import { chargeFor } from './paying';
+
+export interface Quoted {
+  file: StoredFile;
+  command: Command;
+  decision: Decision;
+  quote: Quote;
+}
+
+interface Confirmation {
+  actor: Actor;
+  shown: Amounts;
+  reason?: string;
+  requestId?: string;
+}
+
+const EVENTS: Record<Command['action'], EventType> = {
+  complete: 'completed',
+  cancel: 'cancelled',
+  markNoShow: 'no_show',
+  undoNoShow: 'no_show_undone',
+  reduceFee: 'fee_reduced',
+  refund: 'refunded',
+  forgive: 'forgiven',
+  chargeCard: 'collecting',
+  recordCash: 'collecting',
+};
+
+export async function quoteFor(
+  ctx: Context,
+  file: StoredFile,
+  command: Command,
+  plan: Plan,
+): Promise<Quoted> {
+  const { id, businessId, start, busyUntil } = file.booking;
+  const isTimeFree =
+    command.action === 'undoNoShow' &&
+    (await busyTimes(ctx, [businessId], { start, end: busyUntil }, { bookingId: id })).length === 0;
+  const decision = decide(file, command, { now: ctx.now(), plan, isTimeFree });
+  return { file, command, decision, quote: quoteOf(file, decision, ctx.now()) };
+}
+
+async function collectRest(
+  tx: Context,
+  file: StoredFile,
+  { collect }: Decision,
+): Promise<PaymentRow[]> {
+  const amountCents = centsToCollect(file, collect);
+  if (amountCents === 0) return [];
+  const charge = chargeFor(file, { kind: nextPaymentKind(file.booking), amountCents });
+  return [
+    collect === 'cash'
+      ? await recordCash(tx, charge)
+      : await intendCardCharge(tx, charge, file.booking.savedCardId),
+  ];
+}
+
+/** Carries out a quoted command, if its amounts are the ones that the person was shown. */
+export async function carryOut(
+  tx: Context,
+  { file, command, decision, quote }: Quoted,
+  { actor, shown, reason = '', requestId }: Confirmation,
+): Promise<StoredFile> {
+  requireAsQuoted(quote, decision.collect, shown);
+  const payments = await collectRest(tx, withBooking<StoredFile>(file, decision.changes), decision);
+
+  const cancellation = command.action === 'cancel' ? { by: command.askedBy, reason } : undefined;
+  const isLate = cancellation && quote.status === 'late_cancelled';
+  const amountCents =
+    command.action === 'forgive' ? file.booking.owedCents : quote.bill.serviceCents;
+  const detail = {
+    amountCents,
+    amounts: quote.amounts,
+    reason,
+    askedByClient: cancellation?.by === 'client',
+  };
+  const events: BookingEvent[] = [
+    { type: isLate ? 'late_cancelled' : EVENTS[command.action], actor, detail, requestId },
+  ];
+  const { cashCents } = quote.amounts;
+  if (cashCents > 0)
+    events.push({ type: 'paid', actor, detail: { amountCents: cashCents, method: 'cash' } });
+
+  return commitChange(tx, file, {
+    changes: { ...decision.changes, ...(cancellation && { cancellation }) },
+    payments,
+    events,
+  });
+}

@@ -1,0 +1,127 @@
+import {
+  balanceOf,
+  DAY,
+  heldUntil,
+  isOpen,
+  localDate,
+  OUTCOME_WARNING_DAYS,
+  settle,
+  totalFees,
+  withBooking,
+} from '@fullchair/domain';
+import type { BookingEvent, Settlement } from '@fullchair/domain';
+import { eq, sql } from 'drizzle-orm';
+import { bookings } from '../../db/tables/bookings';
+import type { BookingRow } from '../../db/tables/bookings';
+import { businesses } from '../../db/tables/businesses';
+import type { PaymentRow } from '../../db/tables/payments';
+import type { Context } from '../../platform/context';
+import { dequeue, enqueue } from '../../platform/jobs';
+import { recountClients } from '../clients/recount';
+import { postEntries } from '../ledger/entries';
+import { intendToClose, savePayment } from '../payments/intents';
+import { intendRefund } from '../payments/refunds';
+import { withPayments } from './file';
+import type { StoredFile } from './file';
+import { recordEvents } from './history';
+import { rescheduleReminders } from './reminder-schedule';
+
+export interface Change {
+  changes?: Partial<BookingRow>;
+  /** Payments that the caller has just written. */
+  payments?: PaymentRow[];
+  events?: BookingEvent[];
+}
+
+async function storeMoney(
+  tx: Context,
+  file: StoredFile,
+  settlement: Settlement<StoredFile>,
+): Promise<void> {
+  for (const payment of file.payments) {
+    const refundCents = settlement.refunds.get(payment.id);
+    const fees = settlement.feesByPayment.get(payment.id);
+    if (refundCents) await intendRefund(tx, payment, refundCents);
+    if (fees && totalFees(fees) + totalFees(payment) > 0) await savePayment(tx, payment.id, fees);
+  }
+  for (const paymentId of settlement.unwanted) await intendToClose(tx, paymentId);
+  await postEntries(tx, file.business, file.booking.id, settlement.entries);
+}
+
+function isOnCalendars({ status }: BookingRow): boolean {
+  return status !== 'cancelled' && status !== 'late_cancelled';
+}
+
+function derivedColumns(
+  before: BookingRow,
+  { file, depositStatus }: Settlement<StoredFile>,
+): Partial<BookingRow> {
+  const { booking, business } = file;
+  const isRevised =
+    booking.start !== before.start || isOnCalendars(booking) !== isOnCalendars(before);
+  const visitedAt = Math.min(booking.start, booking.outcomeAt ?? booking.start);
+  return {
+    depositStatus,
+    heldUntil: heldUntil(file),
+    owedCents: balanceOf(file).owedCents,
+    sequence: before.sequence + Number(isRevised),
+    visitDate: booking.status === 'completed' ? localDate(visitedAt, business.timezone) : null,
+  };
+}
+
+async function scheduleFollowUps(
+  tx: Context,
+  before: BookingRow,
+  after: BookingRow,
+): Promise<void> {
+  const bookingId = after.id;
+  if (after.heldUntil !== null && after.heldUntil !== before.heldUntil) {
+    await enqueue(tx, 'endHold', { bookingId }, after.heldUntil);
+  }
+  const awaitedStart = (booking: BookingRow): number | null =>
+    isOpen(booking) && booking.confirmedAt !== null ? booking.start : null;
+  const start = awaitedStart(after);
+  if (start !== awaitedStart(before)) {
+    if (start === null) await dequeue(tx, 'chaseOutcome', { bookingId });
+    else await enqueue(tx, 'chaseOutcome', { bookingId }, start + OUTCOME_WARNING_DAYS * DAY);
+  }
+  await rescheduleReminders(tx, before, after);
+}
+
+async function recount(tx: Context, before: BookingRow, after: BookingRow): Promise<void> {
+  if (isOpen(before) && isOpen(after)) return;
+  if (after.clientId) await recountClients(tx, [after.clientId]);
+  if (after.status === 'completed' && before.status !== 'completed') {
+    const completedBookingCount = sql`${businesses.completedBookingCount} + 1`;
+    await tx.db
+      .update(businesses)
+      .set({ completedBookingCount })
+      .where(eq(businesses.id, after.businessId));
+  }
+}
+
+/**
+ * The one way a booking changes. It stores the change with all that follows from it: refunds,
+ * ledger entries, history, emails, reminders and totals. The caller holds the business's lock.
+ */
+export async function commitChange(
+  tx: Context,
+  before: StoredFile,
+  { changes = {}, payments = [], events = [] }: Change,
+): Promise<StoredFile> {
+  const changed = withPayments(withBooking(before, changes), payments);
+  const settlement = settle(changed, tx.now());
+  const derived = derivedColumns(before.booking, settlement);
+  const after = withBooking(settlement.file, derived);
+
+  await tx.db
+    .update(bookings)
+    .set({ ...changes, ...derived })
+    .where(eq(bookings.id, after.booking.id));
+  await storeMoney(tx, changed, settlement);
+  await recordEvents(tx, after, events);
+  await scheduleFollowUps(tx, before.booking, after.booking);
+  await recount(tx, before.booking, after.booking);
+  tx.live.publish([after.business.ownerId, after.account?.id], 'bookings');
+  return after;
+}

@@ -1,0 +1,49 @@
+import type { Actor } from '@fullchair/domain';
+import { and, eq, lte } from 'drizzle-orm';
+import { bookings } from '../../db/tables/bookings';
+import type { Context } from '../../platform/context';
+import { addRecordForAccount, recordOfAccount } from '../clients/linking';
+import { commitChange } from './commit';
+import type { Change } from './commit';
+import { loadFile } from './file';
+import type { StoredFile } from './file';
+
+/** Confirms a booking along with `change`. Only now does a new client get a record. */
+export async function confirmBooking(
+  tx: Context,
+  file: StoredFile,
+  actor: Actor,
+  change: Change = {},
+): Promise<StoredFile> {
+  const { business, account } = file;
+  const client =
+    file.client ??
+    (account &&
+      ((await recordOfAccount(tx, business.id, account.id)) ??
+        (await addRecordForAccount(tx, business.id, account))));
+  const who = client && { clientId: client.id, guestName: '' };
+  return commitChange(
+    tx,
+    { ...file, client },
+    {
+      ...change,
+      changes: { ...change.changes, ...who, confirmedAt: tx.now() },
+      events: [...(change.events ?? []), { type: 'booked', actor }],
+    },
+  );
+}
+
+export function releaseHold(tx: Context, file: StoredFile, actor: Actor): Promise<StoredFile> {
+  return commitChange(tx, file, {
+    changes: { status: 'cancelled' },
+    events: [{ type: 'released', actor }],
+  });
+}
+
+export async function releaseLapsedHolds(tx: Context, businessId: string): Promise<void> {
+  const lapsed = await tx.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(eq(bookings.businessId, businessId), lte(bookings.heldUntil, tx.now())));
+  for (const { id } of lapsed) await releaseHold(tx, await loadFile(tx, id), 'system');
+}

@@ -1,0 +1,43 @@
+import { appLinks, DAY, fields, found, Refusal } from '@fullchair/domain';
+import { eq } from 'drizzle-orm';
+import { users } from '../../db/tables/accounts';
+import type { Context } from '../../platform/context';
+import type { PublicContext } from '../../platform/handlers';
+import { appUrl } from '../../platform/settings';
+import { sign, unsign } from '../../platform/signing';
+import { loadFile } from './file';
+import type { StoredFile } from './file';
+
+const LINK_DAYS_AFTER = 60;
+
+/** Opens one booking with no account. */
+export function bookingLink({ settings }: Context, bookingId: string): string {
+  return appUrl(settings, appLinks.visit(sign(settings, 'booking', bookingId)));
+}
+
+export function calendarUrl({ settings }: Context, bookingId: string): string {
+  return `${settings.PUBLIC_URL}/ics/${sign(settings, 'calendar', bookingId)}`;
+}
+
+export async function fileByToken(
+  ctx: Context,
+  purpose: 'booking' | 'calendar',
+  token: string,
+): Promise<StoredFile> {
+  const file = await loadFile(ctx, found(unsign(ctx.settings, purpose, token)));
+  const { end, outcomeAt, createdAt } = file.booking;
+  if (ctx.now() > Math.max(end, outcomeAt ?? createdAt) + LINK_DAYS_AFTER * DAY)
+    throw new Refusal('link_expired');
+  return file;
+}
+
+export function isLink(ref: string): boolean {
+  return !fields.id.safeParse(ref).success;
+}
+
+/** A booking on its client's side: by its link, or by its id for their account. */
+export function visitFile(ctx: PublicContext, ref: string): Promise<StoredFile> {
+  if (isLink(ref)) return fileByToken(ctx, 'booking', ref);
+  if (!ctx.user) throw new Refusal('signed_out');
+  return loadFile(ctx, ref, eq(users.id, ctx.user.id));
+}

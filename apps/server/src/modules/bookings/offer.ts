@@ -1,0 +1,112 @@
+import {
+  bookingTerms,
+  clientMarks,
+  depositFor,
+  localDate,
+  percentOf,
+  Refusal,
+  SMALLEST_CHARGE_CENTS,
+  zonedTime,
+} from '@fullchair/domain';
+import type { Availability, Deal, Offer, Request } from '@fullchair/domain';
+import { and, eq, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { only } from '../../db/rows';
+import { businesses, services } from '../../db/tables/businesses';
+import type { BusinessRow, ServiceRow } from '../../db/tables/businesses';
+import { clients } from '../../db/tables/clients';
+import type { ClientRow } from '../../db/tables/clients';
+import type { PublicContext } from '../../platform/handlers';
+import { toProvider } from '../businesses/business';
+import { methodsFor } from '../payments/providers';
+import { availabilityFor } from './availability';
+import type { Seeker } from './availability';
+import { feePolicyOf, timesFrom } from './door';
+
+/** A service, as one viewer meets it. */
+export interface Listing {
+  service: ServiceRow;
+  business: BusinessRow;
+  client: ClientRow | null;
+}
+
+/** Joins a business to its record of whoever is asking. */
+export function viewersRecord({ user }: PublicContext): SQL | undefined {
+  return user
+    ? and(eq(clients.businessId, businesses.id), eq(clients.userId, user.id))
+    : sql`false`;
+}
+
+export function loadListing(ctx: PublicContext, serviceId: string): Promise<Listing> {
+  return ctx.db
+    .select({ service: services, business: businesses, client: clients })
+    .from(services)
+    .innerJoin(businesses, eq(businesses.id, services.businessId))
+    .leftJoin(clients, viewersRecord(ctx))
+    .where(and(eq(services.id, serviceId), services.active))
+    .then(only);
+}
+
+export function seekerOf({ user }: PublicContext, { service, business, client }: Listing): Seeker {
+  return {
+    service,
+    business,
+    horizon: business.policy,
+    ignored: { holdsOf: user?.id },
+    isBlocked: client?.isBlocked ?? false,
+  };
+}
+
+export function dealFor({ service, business, client }: Listing, now: number): Deal {
+  const { priceCents } = service;
+  const isMarked =
+    client && clientMarks({ ...client, today: localDate(now, business.timezone) }).isNoShow;
+  const mustPrepay =
+    isMarked && business.policy.prepayAfterNoShows && priceCents >= SMALLEST_CHARGE_CENTS;
+  const depositCents = mustPrepay ? priceCents : depositFor(service);
+  const needsCard = depositCents === 0 && priceCents > 0 && business.policy.cardRequired;
+  return { priceCents, depositCents, needsCard, policy: feePolicyOf(business) };
+}
+
+export function needsPayment({ depositCents, needsCard }: Deal): boolean {
+  return depositCents > 0 || needsCard;
+}
+
+export function whyNotOnline(business: BusinessRow, deal: Deal): string | null {
+  if (business.payoutsEnabled || !needsPayment(deal)) return null;
+  return `Needs a ${deal.needsCard ? 'card' : 'deposit'}, and ${business.name} can't take payments online yet.`;
+}
+
+export function bookableDeal(listing: Listing, now: number): Deal {
+  const deal = dealFor(listing, now);
+  const reason = whyNotOnline(listing.business, deal);
+  if (reason) throw new Refusal('payouts_not_ready', reason);
+  return deal;
+}
+
+export async function getAvailability(
+  ctx: PublicContext,
+  { serviceId, ...span }: Request<'getAvailability'>,
+): Promise<Availability> {
+  return availabilityFor(ctx, seekerOf(ctx, await loadListing(ctx, serviceId)), span);
+}
+
+export async function getOffer(ctx: PublicContext, request: Request<'getOffer'>): Promise<Offer> {
+  const listing = await loadListing(ctx, request.serviceId);
+  const { service, business } = listing;
+  const deal = bookableDeal(listing, ctx.now());
+  const { start, end } = timesFrom(Date.parse(request.start), service);
+  return {
+    provider: toProvider(ctx, business),
+    serviceName: service.name,
+    start: zonedTime(start, business.timezone),
+    end: zonedTime(end, business.timezone),
+    deal,
+    taxCents: percentOf(deal.priceCents, business.taxRatePct),
+    terms: bookingTerms(
+      { business, booking: { ...deal, start, servicePriceCents: deal.priceCents } },
+      ctx.now(),
+    ),
+    methods: needsPayment(deal) ? methodsFor(ctx, deal.depositCents) : [],
+  };
+}

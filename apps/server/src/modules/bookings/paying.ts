@@ -1,0 +1,80 @@
+import {
+  acceptanceOf,
+  amountDue,
+  clientActions,
+  formatDate,
+  found,
+  isOpen,
+  requireOpen,
+  zonedTime,
+} from '@fullchair/domain';
+import type { AmountDue, BookingEvent, PaymentKind } from '@fullchair/domain';
+import type { PaymentRow } from '../../db/tables/payments';
+import type { Context } from '../../platform/context';
+import { intendApproval, openPayPage } from '../payments/intents';
+import type { Charge, Payer } from '../payments/intents';
+import { commitChange } from './commit';
+import type { Change } from './commit';
+import type { StoredFile } from './file';
+
+const KIND_NAMES: Record<PaymentKind, string> = {
+  deposit: 'Deposit',
+  balance: 'Balance',
+  fee: 'Policy fee',
+  card: 'Card',
+};
+
+export interface StartedPayment {
+  file: StoredFile;
+  payment: PaymentRow;
+}
+
+export function chargeFor({ booking, business }: StoredFile, due: AmountDue): Charge {
+  const date = formatDate(zonedTime(booking.start, business.timezone), 'short');
+  return {
+    ...due,
+    businessId: business.id,
+    bookingId: booking.id,
+    description: `${KIND_NAMES[due.kind]} for ${booking.serviceName} at ${business.name}, ${date}`,
+  };
+}
+
+/** The client's acceptance of the policy as the booking now stands. */
+export function accepting(
+  file: StoredFile,
+  acceptance: Parameters<typeof acceptanceOf>[1],
+): Required<Pick<Change, 'changes' | 'events'>> {
+  const isNews = file.booking.acceptance === null || file.booking.policyPaused;
+  const events: BookingEvent[] = isNews ? [{ type: 'accepted', actor: 'client' }] : [];
+  return { changes: { acceptance: acceptanceOf(file, acceptance), policyPaused: false }, events };
+}
+
+/** Records a payment for what is due. Paying a deposit accepts the policy for that method. */
+export async function startPaying(
+  tx: Context,
+  file: StoredFile,
+  payer: Payer,
+): Promise<StartedPayment> {
+  requireOpen(clientActions(file, tx.now()).pay);
+  const payments = await intendApproval(
+    tx,
+    chargeFor(file, found(amountDue(file))),
+    payer,
+    file.payments,
+  );
+  const acceptance = {
+    at: tx.now(),
+    via: payer.payerId ? 'account' : 'link',
+    withCard: payer.method === 'card',
+  } as const;
+  const accepted = isOpen(file.booking) ? accepting(file, acceptance) : {};
+  return { file: await commitChange(tx, file, { ...accepted, payments }), payment: payments[0] };
+}
+
+export function payUrlFor(ctx: Context, { file, payment }: StartedPayment): Promise<string> {
+  const { booking, account } = file;
+  return openPayPage(ctx, payment, {
+    cardTerms: isOpen(booking) ? (booking.acceptance?.cardTerms ?? null) : null,
+    payerEmail: payment.payerId && account ? account.email : null,
+  });
+}

@@ -1,0 +1,2 @@
+export { checkout } from './checkout';
+export { getAvailability, getOffer } from './offer';

@@ -1,0 +1,119 @@
+import {
+  balanceOf,
+  billOf,
+  bookingTerms,
+  isHold,
+  isOpen,
+  localDate,
+  SECOND,
+  zonedTime,
+} from '@fullchair/domain';
+import type { BookingDetail, BookingSummary, BookingTerms, MoneyMovement } from '@fullchair/domain';
+import { inArray } from 'drizzle-orm';
+import type { BookingRow } from '../../db/tables/bookings';
+import { refunds } from '../../db/tables/payments';
+import type { PaymentRow } from '../../db/tables/payments';
+import type { Context } from '../../platform/context';
+import type { StoredFile } from './file';
+
+export function toBookingSummary(
+  booking: BookingRow,
+  timezone: string,
+  now: number,
+): BookingSummary {
+  const {
+    id,
+    serviceName,
+    servicePriceCents,
+    depositCents,
+    depositStatus,
+    owedCents,
+    holdExpiresAt,
+  } = booking;
+  // A lapsed hold reads as released, whether or not a writer has got to it yet.
+  const hasLapsed = (booking.heldUntil ?? Infinity) <= now;
+  return {
+    id,
+    status: hasLapsed ? 'cancelled' : booking.status,
+    serviceName,
+    servicePriceCents,
+    depositCents,
+    depositStatus,
+    owedCents: hasLapsed ? 0 : owedCents,
+    start: zonedTime(booking.start, timezone),
+    end: zonedTime(booking.end, timezone),
+    isConfirmed: booking.confirmedAt !== null,
+    holdSecondsLeft:
+      isHold(booking) && !hasLapsed
+        ? Math.max(0, Math.floor(((holdExpiresAt ?? now) - now) / SECOND))
+        : null,
+  };
+}
+
+function chargeStatus({ paidAt, stage, failure }: PaymentRow): MoneyMovement['status'] | null {
+  if (paidAt !== null) return 'succeeded';
+  if (stage === 'capturing') return 'pending';
+  return failure && 'failed';
+}
+
+/** Payments that were really tried, and refunds, oldest first. */
+async function movementsOf(
+  ctx: Context,
+  { payments, business }: StoredFile,
+): Promise<MoneyMovement[]> {
+  const refunded = payments.filter(({ refundedCents }) => refundedCents > 0).map(({ id }) => id);
+  const refundRows =
+    refunded.length > 0
+      ? await ctx.db.select().from(refunds).where(inArray(refunds.paymentId, refunded))
+      : [];
+  const charges = payments.flatMap((payment) => {
+    const status = payment.amountCents > 0 ? chargeStatus(payment) : null;
+    return status ? [{ ...payment, status, at: payment.paidAt ?? payment.createdAt }] : [];
+  });
+  const returns = payments.flatMap(({ id, method }) =>
+    refundRows
+      .filter(({ paymentId }) => paymentId === id)
+      .map((refund) => ({ ...refund, method, kind: 'refund' as const, at: refund.createdAt })),
+  );
+  return [...charges, ...returns]
+    .sort((a, b) => a.at - b.at)
+    .map((movement) => ({ ...movement, at: zonedTime(movement.at, business.timezone) }));
+}
+
+/** The policy as it applies now, with the deposit that is really held or asked for. */
+export function currentTerms(file: StoredFile, now: number): BookingTerms {
+  const { paidCents, processingCents, owedCents } = balanceOf(file);
+  const depositCents = isOpen(file.booking)
+    ? paidCents + processingCents + owedCents
+    : file.booking.depositCents;
+  return bookingTerms({ ...file, booking: { ...file.booking, depositCents } }, now);
+}
+
+export function hasCardTerms({ booking, card }: StoredFile): boolean {
+  return Boolean(card && booking.acceptance?.cardTerms);
+}
+
+export async function toBookingDetail(ctx: Context, file: StoredFile): Promise<BookingDetail> {
+  const { booking, business, card, payments } = file;
+  const now = ctx.now();
+  const { paidCents, processingCents, writtenOffCents } = balanceOf(file);
+  const isWaiting = booking.owedCents > 0 || isHold(booking);
+  return {
+    ...toBookingSummary(booking, business.timezone, now),
+    serviceId: booking.serviceId,
+    today: localDate(now, business.timezone),
+    terms: currentTerms(file, now),
+    hasCardTerms: hasCardTerms(file),
+    isPolicyAccepted: booking.acceptance !== null,
+    policyPaused: booking.policyPaused,
+    card,
+    bill: billOf(booking),
+    paidCents,
+    processingCents,
+    writtenOffCents,
+    balanceCents: isOpen(booking) ? Math.max(0, booking.servicePriceCents - paidCents) : 0,
+    paymentFailure: isWaiting ? (payments.at(-1)?.failure ?? null) : null,
+    movements: await movementsOf(ctx, file),
+    cancellation: booking.cancellation,
+  };
+}

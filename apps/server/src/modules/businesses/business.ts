@@ -1,0 +1,112 @@
+import { randomInt } from 'node:crypto';
+import { appLinks, DEFAULT_POLICY, fold, zoneName } from '@fullchair/domain';
+import type { Business, Policy, Provider, Request } from '@fullchair/domain';
+import { eq } from 'drizzle-orm';
+import geohash from 'ngeohash';
+import { first, only } from '../../db/rows';
+import { businesses } from '../../db/tables/businesses';
+import type { BusinessRow } from '../../db/tables/businesses';
+import type { Context } from '../../platform/context';
+import type { ProContext, UserContext } from '../../platform/handlers';
+import { appUrl } from '../../platform/settings';
+import { requireName } from '../accounts/profile';
+import { deletePhotos, photoUrls, resizePhoto, storePhoto } from '../photos/store';
+import { withBusinessLock } from './lock';
+
+type PublicFace = Pick<
+  BusinessRow,
+  'slug' | 'name' | 'trade' | 'address' | 'city' | 'timezone' | 'photoId'
+>;
+
+export function toProvider({ settings }: Context, business: PublicFace): Provider {
+  const { slug, name, trade, address, city, timezone, photoId } = business;
+  const photo = photoId ? photoUrls(settings, photoId) : null;
+  return { slug, name, trade, address, city, photo, zoneName: zoneName(timezone) };
+}
+
+function toBusiness(ctx: Context, business: BusinessRow): Business {
+  const bookingUrl = appUrl(ctx.settings, appLinks.provider(business.slug));
+  return { ...business, ...toProvider(ctx, business), bookingUrl };
+}
+
+function slugOf(name: string): string {
+  return (fold(name).match(/[a-z0-9]+/g) ?? ['studio']).join('-').slice(0, 60);
+}
+
+export async function createBusiness(
+  ctx: UserContext,
+  details: Request<'createBusiness'>,
+): Promise<Business> {
+  requireName(ctx.user);
+  const { name, lat, lng } = details;
+  const ownerId = ctx.user.id;
+  const values = {
+    ...details,
+    ownerId,
+    nameKey: fold(name),
+    geohash: geohash.encode(lat, lng),
+    policy: DEFAULT_POLICY,
+    createdAt: ctx.now(),
+  };
+
+  for (let slug = slugOf(name); ; slug = `${slugOf(name)}-${randomInt(10, 100_000)}`) {
+    await ctx.db
+      .insert(businesses)
+      .values({ ...values, slug })
+      .onConflictDoNothing();
+    const business = await ctx.db
+      .select()
+      .from(businesses)
+      .where(eq(businesses.ownerId, ownerId))
+      .then(first);
+    if (business) return toBusiness(ctx, business);
+  }
+}
+
+export async function getBusiness(ctx: ProContext): Promise<Business> {
+  return toBusiness(ctx, ctx.business);
+}
+
+export async function saveBusiness(
+  ctx: Context,
+  id: string,
+  changes: Partial<BusinessRow>,
+): Promise<BusinessRow> {
+  const business = await ctx.db
+    .update(businesses)
+    .set(changes)
+    .where(eq(businesses.id, id))
+    .returning()
+    .then(only);
+  ctx.live.publish([business.ownerId], 'business');
+  return business;
+}
+
+export async function updateBusiness(
+  ctx: ProContext,
+  changes: Request<'updateBusiness'>,
+): Promise<Business> {
+  const { id, name, lat, lng } = { ...ctx.business, ...changes };
+  const derived = { nameKey: fold(name), geohash: geohash.encode(lat, lng) };
+  return toBusiness(ctx, await saveBusiness(ctx, id, { ...changes, ...derived }));
+}
+
+export async function setBusinessPhoto(
+  ctx: ProContext,
+  { image }: Request<'setBusinessPhoto'>,
+): Promise<Business> {
+  const photo = await resizePhoto(image);
+  return withBusinessLock(ctx, ctx.business.id, async (tx, { id, photoId }) => {
+    await deletePhotos(tx, [photoId]);
+    return toBusiness(tx, await saveBusiness(tx, id, { photoId: await storePhoto(tx, photo) }));
+  });
+}
+
+export async function getPolicy({ business }: ProContext): Promise<Policy> {
+  return business.policy;
+}
+
+export async function updatePolicy(ctx: ProContext, policy: Policy): Promise<Policy> {
+  await saveBusiness(ctx, ctx.business.id, { policy });
+  return policy;
+}

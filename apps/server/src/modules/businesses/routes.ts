@@ -1,0 +1,9 @@
+export {
+  createBusiness,
+  getBusiness,
+  getPolicy,
+  setBusinessPhoto,
+  updateBusiness,
+  updatePolicy,
+} from './business';
+export { addService, editService, listServices, removeService } from './services';

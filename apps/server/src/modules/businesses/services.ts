@@ -1,0 +1,87 @@
+import { categoriesOf, fold, MAX_SERVICES, Refusal } from '@fullchair/domain';
+import type { Request, Service, ServiceInput } from '@fullchair/domain';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { only } from '../../db/rows';
+import { services } from '../../db/tables/businesses';
+import type { ServiceRow } from '../../db/tables/businesses';
+import type { Context } from '../../platform/context';
+import type { ProContext } from '../../platform/handlers';
+import { saveBusiness } from './business';
+import { withBusinessLock } from './lock';
+
+function onMenu(businessId: string, id?: string): SQL | undefined {
+  return and(
+    eq(services.businessId, businessId),
+    isNull(services.removedAt),
+    id ? eq(services.id, id) : undefined,
+  );
+}
+
+export function servicesOf(ctx: Context, businessId: string): Promise<ServiceRow[]> {
+  return ctx.db.select().from(services).where(onMenu(businessId)).orderBy(services.position);
+}
+
+export async function activeServicesOf(ctx: Context, businessId: string): Promise<ServiceRow[]> {
+  return (await servicesOf(ctx, businessId)).filter(({ active }) => active);
+}
+
+/** Finds a removed service too, since its bookings can still be moved. */
+export function serviceOf(ctx: Context, businessId: string, id: string): Promise<ServiceRow> {
+  return ctx.db
+    .select()
+    .from(services)
+    .where(and(eq(services.businessId, businessId), eq(services.id, id)))
+    .then(only);
+}
+
+export function listServices(ctx: ProContext): Promise<Service[]> {
+  return servicesOf(ctx, ctx.business.id);
+}
+
+/** Writes one service, and keeps the business in Discover exactly while it has an active one. */
+function changeMenu(
+  ctx: ProContext,
+  write: (tx: Context) => Promise<ServiceRow[]>,
+): Promise<ServiceRow> {
+  return withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
+    const service = only(await write(tx));
+    const menu = await servicesOf(tx, business.id);
+    if (!categoriesOf(business.trade).includes(service.category)) {
+      throw Refusal.ofField('category', 'Pick a category for your trade.');
+    }
+    if (menu.length > MAX_SERVICES)
+      throw new Refusal('conflict', `You can have up to ${MAX_SERVICES} services.`);
+    await saveBusiness(tx, business.id, { isListed: menu.some(({ active }) => active) });
+    return service;
+  });
+}
+
+export function addService(ctx: ProContext, service: ServiceInput): Promise<Service> {
+  const values = { ...service, businessId: ctx.business.id, nameKey: fold(service.name) };
+  return changeMenu(ctx, (tx) => tx.db.insert(services).values(values).returning());
+}
+
+function updateService(
+  ctx: ProContext,
+  id: string,
+  changes: Partial<ServiceRow>,
+): Promise<ServiceRow> {
+  return changeMenu(ctx, (tx) =>
+    tx.db.update(services).set(changes).where(onMenu(ctx.business.id, id)).returning(),
+  );
+}
+
+export function editService(
+  ctx: ProContext,
+  { id, ...service }: Request<'editService'>,
+): Promise<Service> {
+  return updateService(ctx, id, { ...service, nameKey: fold(service.name) });
+}
+
+export async function removeService(
+  ctx: ProContext,
+  { id }: Request<'removeService'>,
+): Promise<void> {
+  await updateService(ctx, id, { active: false, removedAt: ctx.now() });
+}

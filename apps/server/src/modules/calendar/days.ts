@@ -1,0 +1,116 @@
+import {
+  addDays,
+  datesFrom,
+  DAY,
+  isOpen,
+  mergeIntervals,
+  MINUTE,
+  MINUTES_PER_DAY,
+  minutesOf,
+  openHours,
+  overlaps,
+  startOfWeek,
+  subtractIntervals,
+  timeOf,
+  zonedTime,
+  zoneName,
+} from '@fullchair/domain';
+import type {
+  CalendarDay,
+  DaySpan,
+  Interval,
+  LocalDate,
+  Output,
+  Request,
+  Schedule,
+} from '@fullchair/domain';
+import { and, gt, lt, notInArray } from 'drizzle-orm';
+import { bookings } from '../../db/tables/bookings';
+import type { BlockRow } from '../../db/tables/bookings';
+import type { ProContext } from '../../platform/handlers';
+import { findAppointments, toAppointmentSummary } from '../appointments/read';
+import type { AppointmentRow } from '../appointments/read';
+import { intervalOf } from '../bookings/busy';
+import { activeServicesOf } from '../businesses/services';
+import { todayOf } from '../clients/summary';
+import { blocksDuring, toBlock } from './blocks';
+
+const SHORTEST_GAP = 15 * MINUTE;
+
+interface Contents {
+  schedules: Schedule[];
+  appointments: AppointmentRow[];
+  blocks: BlockRow[];
+}
+
+export function appointmentsDuring(
+  ctx: ProContext,
+  { start, end }: Interval,
+): Promise<AppointmentRow[]> {
+  return findAppointments(
+    ctx,
+    and(
+      gt(bookings.start, start - DAY),
+      lt(bookings.start, end),
+      gt(bookings.end, start),
+      notInArray(bookings.status, ['cancelled', 'late_cancelled']),
+    ),
+  );
+}
+
+function toCalendarDay(ctx: ProContext, date: LocalDate, contents: Contents): CalendarDay {
+  const { timezone } = ctx.business;
+  const span = { timezone, from: date, days: 1 };
+  const day = intervalOf(span);
+  const minuteOf = (instant: number): number =>
+    instant >= day.end
+      ? MINUTES_PER_DAY
+      : minutesOf(timeOf(zonedTime(Math.max(instant, day.start), timezone)));
+  const toSpan = ({ start, end }: Interval): DaySpan => ({
+    startMin: minuteOf(start),
+    endMin: minuteOf(end),
+  });
+
+  const hours = mergeIntervals(contents.schedules.flatMap((schedule) => openHours(schedule, span)));
+  const appointments = contents.appointments.filter(({ booking }) => overlaps(booking, day));
+  const blocks = contents.blocks.filter((block) => overlaps(block, day));
+  const past = { start: day.start, end: Math.ceil(ctx.now() / SHORTEST_GAP) * SHORTEST_GAP };
+  const drawn = appointments.map(({ booking }) => ({
+    start: booking.start,
+    end: isOpen(booking) ? booking.busyUntil : booking.end,
+  }));
+
+  return {
+    date,
+    hours: hours.map(toSpan),
+    gaps: subtractIntervals(hours, [past, ...drawn, ...blocks])
+      .filter(({ start, end }) => end - start >= SHORTEST_GAP)
+      .map(toSpan),
+    blocks: blocks.map((block) => ({ ...toBlock(block, timezone), ...toSpan(block) })),
+    appointments: appointments.map((row) => ({
+      ...toAppointmentSummary(ctx, row),
+      ...toSpan(row.booking),
+      bufferEndMin: minuteOf(isOpen(row.booking) ? row.booking.busyUntil : row.booking.end),
+    })),
+  };
+}
+
+export async function getCalendar(
+  ctx: ProContext,
+  request: Request<'getCalendar'>,
+): Promise<Output<'getCalendar'>> {
+  const { id, timezone } = ctx.business;
+  const { from = addDays(startOfWeek(todayOf(ctx)), -7), days } = request;
+  const within = intervalOf({ timezone, from, days });
+  const [services, appointments, blocks] = await Promise.all([
+    activeServicesOf(ctx, id),
+    appointmentsDuring(ctx, within),
+    blocksDuring(ctx, within),
+  ]);
+  const contents = { schedules: services.map(({ schedule }) => schedule), appointments, blocks };
+  return {
+    now: zonedTime(ctx.now(), timezone),
+    zoneName: zoneName(timezone),
+    days: datesFrom(from, days).map((date) => toCalendarDay(ctx, date, contents)),
+  };
+}

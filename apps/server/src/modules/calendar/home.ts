@@ -1,0 +1,51 @@
+import { addDays, datesFrom, zonedTime } from '@fullchair/domain';
+import type { Home } from '@fullchair/domain';
+import { and, gt, inArray, isNotNull, lte } from 'drizzle-orm';
+import { bookings } from '../../db/tables/bookings';
+import type { ProContext } from '../../platform/handlers';
+import { findAppointments, toAppointmentSummary } from '../appointments/read';
+import type { AppointmentRow } from '../appointments/read';
+import { intervalOf } from '../bookings/busy';
+import { todayOf } from '../clients/summary';
+import { takingsByDay } from '../ledger/entries';
+import { appointmentsDuring } from './days';
+
+const TAKINGS_DAYS = 7;
+const MOST_LISTED = 30;
+
+export async function getHome(ctx: ProContext): Promise<Home> {
+  const { id, timezone } = ctx.business;
+  const today = todayOf(ctx);
+  const day = intervalOf({ timezone, from: today, days: 1 });
+  const weekAgo = addDays(today, 1 - TAKINGS_DAYS);
+  const isUnfinished = and(
+    inArray(bookings.status, ['booked', 'checked_in']),
+    lte(bookings.start, day.start),
+    lte(bookings.end, day.start),
+  );
+
+  const [appointments, unfinished, owing, takings] = await Promise.all([
+    appointmentsDuring(ctx, day),
+    findAppointments(ctx, isUnfinished, MOST_LISTED),
+    findAppointments(
+      ctx,
+      and(gt(bookings.owedCents, 0), isNotNull(bookings.outcomeAt)),
+      MOST_LISTED,
+    ),
+    takingsByDay(ctx, id, weekAgo, today),
+  ]);
+  const byDate = new Map(takings.map((row) => [row.date, row]));
+  const summaries = (rows: AppointmentRow[]): Home['appointments'] =>
+    rows.map((row) => toAppointmentSummary(ctx, row));
+  return {
+    now: zonedTime(ctx.now(), timezone),
+    appointments: summaries(appointments),
+    unfinished: summaries(unfinished),
+    owing: summaries(owing),
+    tipCents: byDate.get(today)?.tipCents ?? 0,
+    takings: datesFrom(weekAgo, TAKINGS_DAYS).map((date) => ({
+      date,
+      cents: byDate.get(date)?.cents ?? 0,
+    })),
+  };
+}

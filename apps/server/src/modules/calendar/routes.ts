@@ -1,0 +1,3 @@
+export { removeBlock, saveBlock } from './blocks';
+export { getCalendar } from './days';
+export { getHome } from './home';

@@ -1,0 +1,77 @@
+import { localDate } from '@fullchair/domain';
+import type { ClientDetail, LocalDate, Request } from '@fullchair/domain';
+import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
+import { only, total } from '../../db/rows';
+import { bookings } from '../../db/tables/bookings';
+import { clientNotes } from '../../db/tables/clients';
+import type { ClientRow } from '../../db/tables/clients';
+import { ledgerEntries as entries } from '../../db/tables/ledger';
+import type { Context } from '../../platform/context';
+import type { ProContext } from '../../platform/handlers';
+import { lookalikes } from './duplicates';
+import { toNote } from './notes';
+import { ownClient } from './records';
+import { toClientSummary, todayOf } from './summary';
+
+const RHYTHM_VISITS = 8;
+
+async function spendOf(ctx: Context, client: ClientRow): Promise<ClientDetail['spend']> {
+  const isSale = eq(entries.kind, 'sale');
+  const spend = await ctx.db
+    .select({
+      serviceCents: total(entries.serviceCents, isSale),
+      tipCents: total(entries.tipCents, isSale),
+      taxCents: total(entries.taxCents, isSale),
+      policyFeeCents: total(entries.takingsCents, eq(entries.kind, 'policy_fee')),
+      refundCents: total(entries.takingsCents, inArray(entries.kind, ['refund', 'dispute'])),
+    })
+    .from(bookings)
+    .innerJoin(entries, eq(entries.bookingId, bookings.id))
+    .where(eq(bookings.clientId, client.id))
+    .then(only);
+  return { ...spend, importedCents: client.imported?.totalSpendCents ?? 0 };
+}
+
+async function visitDatesOf(ctx: Context, client: ClientRow): Promise<LocalDate[]> {
+  const visits = await ctx.db
+    .selectDistinct({ date: bookings.visitDate })
+    .from(bookings)
+    .where(and(eq(bookings.clientId, client.id), isNotNull(bookings.visitDate)))
+    .orderBy(desc(bookings.visitDate))
+    .limit(RHYTHM_VISITS);
+  const known = [...visits.map(({ date }) => date), client.imported?.lastVisit ?? null];
+  return [...new Set(known)]
+    .filter((date) => date !== null)
+    .sort()
+    .slice(-RHYTHM_VISITS);
+}
+
+export async function getClient(
+  ctx: ProContext,
+  { id }: Request<'getClient'>,
+): Promise<ClientDetail> {
+  const client = await ownClient(ctx, id);
+  const [spend, visitDates, pairs, notes] = await Promise.all([
+    spendOf(ctx, client),
+    visitDatesOf(ctx, client),
+    lookalikes(ctx, client.id),
+    ctx.db
+      .select()
+      .from(clientNotes)
+      .where(eq(clientNotes.clientId, id))
+      .orderBy(desc(clientNotes.isPinned), desc(clientNotes.at)),
+  ]);
+  const { timezone } = ctx.business;
+  const added = localDate(client.createdAt, timezone);
+  return {
+    ...client,
+    ...toClientSummary(client, todayOf(ctx)),
+    today: todayOf(ctx),
+    since: client.firstVisit && client.firstVisit < added ? client.firstVisit : added,
+    hasAccount: client.userId !== null,
+    spend,
+    visitDates,
+    notes: notes.map((note) => toNote(note, timezone)),
+    possibleDuplicates: pairs.flat().filter((other) => other.id !== client.id),
+  };
+}

@@ -1,0 +1,72 @@
+import {
+  addDays,
+  DUE_WITHIN_DAYS,
+  NO_SHOW_MARK_COUNT,
+  REGULAR_VISITS,
+  REGULAR_WITHIN_DAYS,
+  searchTerms,
+  toPage,
+} from '@fullchair/domain';
+import type { ClientFilter, ClientSort, Output, Request } from '@fullchair/domain';
+import { and, desc, eq, gt, gte, lt, lte, not, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { at } from '../../db/columns';
+import { clients } from '../../db/tables/clients';
+import type { ProContext } from '../../platform/handlers';
+import { toClientSummary, todayOf } from './summary';
+
+const PAGE_SIZE = 50;
+
+const ORDERS: Record<ClientSort, SQL[]> = {
+  name: [],
+  last_visit: [sql`${clients.lastVisit} desc nulls last`],
+  spend: [desc(clients.totalSpendCents)],
+};
+
+/** Clients who could be asked back: not blocked, and with no booking ahead. */
+export function isWorthAsking(now: number): SQL | undefined {
+  return and(
+    not(clients.isBlocked),
+    sql`not exists (
+      select from bookings
+      where client_id = clients.id and status in ('booked', 'checked_in') and bookings.end > ${at(now)})`,
+  );
+}
+
+function filterBy(ctx: ProContext, filter: ClientFilter): SQL | undefined {
+  const today = todayOf(ctx);
+  const recently = addDays(today, -REGULAR_WITHIN_DAYS);
+  const isEstablished = gte(clients.completedCount, REGULAR_VISITS);
+  return {
+    all: undefined,
+    regulars: and(isEstablished, gte(clients.lastVisit, recently)),
+    no_shows: gte(clients.noShowCount, NO_SHOW_MARK_COUNT),
+    due_back: and(lte(clients.dueOn, addDays(today, DUE_WITHIN_DAYS)), isWorthAsking(ctx.now())),
+    slipping: and(isEstablished, lt(clients.lastVisit, recently)),
+    owing: gt(clients.owedCents, 0),
+  }[filter];
+}
+
+export async function listClients(
+  ctx: ProContext,
+  { search, filter, sort, offset }: Request<'listClients'>,
+): Promise<Output<'listClients'>> {
+  const searchable = sql`concat_ws(' ', ${clients.nameKey}, ${clients.email}, ${clients.phone})`;
+  const matches = searchTerms(search).map((term) => sql`strpos(${searchable}, ${term}) > 0`);
+  const rows = await ctx.db
+    .select()
+    .from(clients)
+    .where(and(eq(clients.businessId, ctx.business.id), filterBy(ctx, filter), ...matches))
+    .orderBy(...ORDERS[sort], clients.nameKey, clients.id)
+    .offset(offset)
+    .limit(PAGE_SIZE + 1);
+  const today = todayOf(ctx);
+  return {
+    today,
+    ...toPage(
+      rows.map((row) => toClientSummary(row, today)),
+      offset,
+      PAGE_SIZE,
+    ),
+  };
+}

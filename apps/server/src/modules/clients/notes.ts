@@ -1,0 +1,40 @@
+import { MAX_NOTES, Refusal, zonedTime } from '@fullchair/domain';
+import type { Note, Request } from '@fullchair/domain';
+import { and, eq } from 'drizzle-orm';
+import { only } from '../../db/rows';
+import { clientNotes } from '../../db/tables/clients';
+import type { NoteRow } from '../../db/tables/clients';
+import type { ProContext } from '../../platform/handlers';
+import { changeClients, ownClient } from './records';
+
+export function toNote(note: NoteRow, timezone: string): Note {
+  return { ...note, at: zonedTime(note.at, timezone) };
+}
+
+export function saveNote(
+  ctx: ProContext,
+  { id, noteId, ...note }: Request<'saveNote'>,
+): Promise<void> {
+  return changeClients(ctx, async (tx) => {
+    await ownClient(tx, id);
+    const isTheirs = eq(clientNotes.clientId, id);
+    await tx.db
+      .insert(clientNotes)
+      .values({ ...note, id: noteId, clientId: id, at: tx.now() })
+      .onConflictDoUpdate({ target: clientNotes.id, set: note, setWhere: isTheirs })
+      .returning()
+      .then(only);
+    if ((await tx.db.$count(clientNotes, isTheirs)) > MAX_NOTES) {
+      throw new Refusal('conflict', `A client can have up to ${MAX_NOTES} notes.`);
+    }
+  });
+}
+
+export function removeNote(ctx: ProContext, { id, noteId }: Request<'removeNote'>): Promise<void> {
+  return changeClients(ctx, async (tx) => {
+    await ownClient(tx, id);
+    await tx.db
+      .delete(clientNotes)
+      .where(and(eq(clientNotes.id, noteId), eq(clientNotes.clientId, id)));
+  });
+}

@@ -1,0 +1,127 @@
+import { localDate, policyTerms, searchTerms, toPage } from '@fullchair/domain';
+import type { OfferedService, Output, ProviderProfile, Request } from '@fullchair/domain';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { only } from '../../db/rows';
+import { businesses, services } from '../../db/tables/businesses';
+import { clients } from '../../db/tables/clients';
+import type { PublicContext } from '../../platform/handlers';
+import { dealFor, needsPayment, viewersRecord, whyNotOnline } from '../bookings/offer';
+import type { Listing } from '../bookings/offer';
+import { toProvider } from '../businesses/business';
+import { nearestBusinesses } from './nearby';
+import { nextStarts } from './next-starts';
+
+const PAGE_SIZE = 20;
+
+interface Menu extends Omit<Listing, 'service'> {
+  listings: Listing[];
+}
+
+async function loadMenus(ctx: PublicContext, which: SQL): Promise<Menu[]> {
+  const rows = await ctx.db
+    .select({ business: businesses, client: clients })
+    .from(businesses)
+    .leftJoin(clients, viewersRecord(ctx))
+    .where(which);
+  const offered = await ctx.db
+    .select()
+    .from(services)
+    .where(
+      and(
+        inArray(
+          services.businessId,
+          rows.map(({ business }) => business.id),
+        ),
+        eq(services.active, true),
+      ),
+    )
+    .orderBy(services.position);
+  return rows.map((row) => ({
+    ...row,
+    listings: offered
+      .filter(({ businessId }) => businessId === row.business.id)
+      .map((service) => ({ ...row, service })),
+  }));
+}
+
+function toOfferedService(listing: Listing, now: number): OfferedService {
+  const deal = dealFor(listing, now);
+  return {
+    ...listing.service,
+    depositCents: deal.depositCents,
+    closedBecause: whyNotOnline(listing.business, deal),
+  };
+}
+
+function mentions(term: string): SQL {
+  return sql`(strpos(businesses.name_key || ' ' || businesses.trade, ${term}) > 0 or exists (
+    select from services where business_id = businesses.id and active and strpos(services.name_key, ${term}) > 0))`;
+}
+
+/** The service for a card: the best match for the search, and one that can be booked if there is one. */
+function featured({ listings }: Menu, terms: string[], now: number): Listing | undefined {
+  const score = (listing: Listing): number =>
+    2 * terms.filter((term) => listing.service.nameKey.includes(term)).length +
+    Number(toOfferedService(listing, now).closedBecause === null);
+  return listings.toSorted((a, b) => score(b) - score(a))[0];
+}
+
+export async function discover(
+  ctx: PublicContext,
+  { trade, search, offset, ...point }: Request<'discover'>,
+): Promise<Output<'discover'>> {
+  const now = ctx.now();
+  const terms = searchTerms(search);
+  const matching = and(trade && eq(businesses.trade, trade), ...terms.map(mentions));
+  const nearest = await nearestBusinesses(ctx, point, matching, offset + PAGE_SIZE + 1);
+  const page = toPage(nearest.slice(offset), offset, PAGE_SIZE);
+
+  const menus = await loadMenus(
+    ctx,
+    inArray(
+      businesses.id,
+      page.items.map(({ id }) => id),
+    ),
+  );
+  const cards = page.items.flatMap(({ id, distanceKm }) => {
+    const menu = menus.find(({ business }) => business.id === id);
+    const listing = menu && featured(menu, terms, now);
+    return listing ? [{ listing, distanceKm, service: toOfferedService(listing, now) }] : [];
+  });
+  const bookable = cards.filter(
+    ({ listing, service }) => service.closedBecause === null && !listing.client?.isBlocked,
+  );
+  const starts = await nextStarts(
+    ctx,
+    bookable.map(({ listing }) => listing),
+  );
+
+  const items = cards.map(({ listing: { business }, ...card }) => ({
+    ...card,
+    ...toProvider(ctx, business),
+    today: localDate(now, business.timezone),
+    nextStarts: starts.get(business.id) ?? [],
+  }));
+  return { ...page, items };
+}
+
+export async function getProvider(
+  ctx: PublicContext,
+  { slug }: Request<'getProvider'>,
+): Promise<ProviderProfile> {
+  const { business, listings } = only(
+    await loadMenus(ctx, eq(businesses.slug, slug.toLowerCase())),
+  );
+  return {
+    ...toProvider(ctx, business),
+    description: business.description,
+    services: listings.map((listing) => {
+      const deal = dealFor(listing, ctx.now());
+      return {
+        ...toOfferedService(listing, ctx.now()),
+        terms: policyTerms({ ...deal, withCard: needsPayment(deal), when: null }),
+      };
+    }),
+  };
+}

@@ -1,0 +1,2 @@
+export { citiesWithProviders, nearestCity, searchCities } from './cities';
+export { discover, getProvider } from './providers';

@@ -1,0 +1,74 @@
+import { localDate } from '@fullchair/domain';
+import type { LedgerEntry, LocalDate, Position } from '@fullchair/domain';
+import { and, between, eq } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { only, total } from '../../db/rows';
+import type { BusinessRow } from '../../db/tables/businesses';
+import { ledgerEntries } from '../../db/tables/ledger';
+import type { Context } from '../../platform/context';
+
+export const positionTotals: Record<keyof Position, SQL<number>> = {
+  serviceCents: total(ledgerEntries.serviceCents),
+  tipCents: total(ledgerEntries.tipCents),
+  taxCents: total(ledgerEntries.taxCents),
+  cashCents: total(ledgerEntries.cashCents),
+  disputedCents: total(ledgerEntries.disputedCents),
+  processingFeeCents: total(ledgerEntries.processingFeeCents),
+  platformFeeCents: total(ledgerEntries.platformFeeCents),
+  commissionCents: total(ledgerEntries.commissionCents),
+};
+
+export async function postEntries(
+  tx: Context,
+  business: BusinessRow,
+  bookingId: string | null,
+  entries: LedgerEntry[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  const stamp = {
+    businessId: business.id,
+    bookingId,
+    at: tx.now(),
+    date: localDate(tx.now(), business.timezone),
+  };
+  await tx.db.insert(ledgerEntries).values(entries.map((entry) => ({ ...entry, ...stamp })));
+}
+
+export function postedFor(ctx: Context, bookingId: string): Promise<Position> {
+  return ctx.db
+    .select(positionTotals)
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.bookingId, bookingId))
+    .then(only);
+}
+
+/** What the next transfer would carry. Fees on cash, refunds and disputes can make it negative. */
+export async function payableBalance(ctx: Context, businessId: string): Promise<number> {
+  const { cents } = await ctx.db
+    .select({ cents: total(ledgerEntries.payableCents) })
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.businessId, businessId))
+    .then(only);
+  return cents;
+}
+
+export function postedBetween(businessId: string, from: LocalDate, to: LocalDate): SQL | undefined {
+  return and(eq(ledgerEntries.businessId, businessId), between(ledgerEntries.date, from, to));
+}
+
+export function takingsByDay(
+  ctx: Context,
+  businessId: string,
+  from: LocalDate,
+  to: LocalDate,
+): Promise<{ date: LocalDate; cents: number; tipCents: number }[]> {
+  return ctx.db
+    .select({
+      date: ledgerEntries.date,
+      cents: total(ledgerEntries.takingsCents),
+      tipCents: positionTotals.tipCents,
+    })
+    .from(ledgerEntries)
+    .where(postedBetween(businessId, from, to))
+    .groupBy(ledgerEntries.date);
+}

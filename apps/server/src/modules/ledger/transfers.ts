@@ -1,0 +1,75 @@
+import { transferEntry } from '@fullchair/domain';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { only } from '../../db/rows';
+import { businesses } from '../../db/tables/businesses';
+import { transfers } from '../../db/tables/ledger';
+import type { TransferRow } from '../../db/tables/ledger';
+import type { Context } from '../../platform/context';
+import { enqueueAll } from '../../platform/jobs';
+import type { JobPayloads } from '../../platform/jobs';
+import { withBusinessLock } from '../businesses/lock';
+import { syncPayoutAccount } from '../payments/payout-account';
+import { payableBalance, postEntries } from './entries';
+
+export function unsentTransfers(ctx: Context, businessId: string): Promise<TransferRow[]> {
+  return ctx.db
+    .select()
+    .from(transfers)
+    .where(and(eq(transfers.businessId, businessId), isNull(transfers.providerRef)));
+}
+
+async function send(
+  ctx: Context,
+  accountRef: string,
+  { id, attempt, amountCents }: TransferRow,
+): Promise<void> {
+  const outcome = await ctx.payments.payouts.transfer({
+    key: `${id}:${attempt}`,
+    accountRef,
+    amountCents,
+  });
+  // A refusal is replayed under its key, so the next run needs a new one.
+  const changes =
+    outcome.status === 'sent'
+      ? { providerRef: outcome.ref, refusedBecause: null }
+      : { attempt: attempt + 1, refusedBecause: outcome.reason };
+  await ctx.db
+    .update(transfers)
+    .set(changes)
+    .where(and(eq(transfers.id, id), eq(transfers.attempt, attempt)));
+}
+
+/** Sends a business its positive balance, and any earlier transfer that hasn't gone yet. */
+export async function transferBalance(
+  ctx: Context,
+  { businessId }: JobPayloads['transferBalance'],
+): Promise<void> {
+  const { payoutAccountId: accountRef } = await ctx.db
+    .select()
+    .from(businesses)
+    .where(eq(businesses.id, businessId))
+    .then(only);
+  if (!accountRef || !(await syncPayoutAccount(ctx, { accountRef }))) return;
+
+  await withBusinessLock(ctx, businessId, async (tx, business) => {
+    const amountCents = await payableBalance(tx, businessId);
+    if (amountCents <= 0) return;
+    await tx.db.insert(transfers).values({ businessId, amountCents, createdAt: tx.now() });
+    await postEntries(tx, business, null, [transferEntry(amountCents)]);
+    tx.live.publish([business.ownerId], 'business');
+  });
+  for (const transfer of await unsentTransfers(ctx, businessId))
+    await send(ctx, accountRef, transfer);
+}
+
+export async function queueTransfers(ctx: Context): Promise<void> {
+  const connected = await ctx.db
+    .select({ businessId: businesses.id })
+    .from(businesses)
+    .where(isNotNull(businesses.payoutAccountId));
+  await enqueueAll(
+    ctx,
+    'transferBalance',
+    connected.map((payload) => ({ payload })),
+  );
+}

@@ -1,0 +1,69 @@
+import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
+import { z } from 'zod';
+import type { Email } from '../../interfaces/mail';
+import type { Context } from '../../platform/context';
+import type { Pages } from '../../platform/pages';
+import { clientNameOf } from '../bookings/file';
+import type { StoredFile } from '../bookings/file';
+import { fileByToken } from '../bookings/links';
+
+interface Reader {
+  side: 'client' | 'pro';
+  email?: string;
+}
+
+/** One UID for the booking's whole life and a rising sequence, so calendars update it in place. */
+function calendarFile(
+  ctx: Context,
+  file: StoredFile,
+  { side, email }: Reader,
+  method: 'REQUEST' | 'CANCEL' | 'PUBLISH',
+  isCancelled: boolean,
+): string {
+  const { booking, business } = file;
+  const calendar = ical({
+    prodId: '//Fullchair//Bookings//EN',
+    method: ICalCalendarMethod[method],
+  });
+  calendar.createEvent({
+    id: `${booking.id}@fullchair`,
+    sequence: booking.sequence,
+    stamp: new Date(ctx.now()),
+    start: new Date(booking.start),
+    end: new Date(booking.end),
+    summary:
+      side === 'pro'
+        ? `${clientNameOf(file)}: ${booking.serviceName}`
+        : `${booking.serviceName} at ${business.name}`,
+    location: `${business.address}, ${business.city}`,
+    status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    organizer: { name: 'Fullchair', email: ctx.settings.MAIL_FROM },
+    attendees: email ? [{ email, rsvp: false }] : [],
+  });
+  return calendar.toString();
+}
+
+export function calendarInvite(
+  ctx: Context,
+  file: StoredFile,
+  reader: Reader,
+  method: 'REQUEST' | 'CANCEL',
+): Email['calendar'] {
+  return { method, content: calendarFile(ctx, file, reader, method, method === 'CANCEL') };
+}
+
+export const calendarFilePage: Pages = (app, ctx) => {
+  app.get(
+    '/ics/:token',
+    { schema: { params: z.object({ token: z.string() }) } },
+    async ({ params }, reply) => {
+      const file = await fileByToken(ctx, 'calendar', params.token);
+      const isCancelled =
+        file.booking.confirmedAt === null || file.booking.status.endsWith('cancelled');
+      return reply
+        .type('text/calendar; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="booking.ics"')
+        .send(calendarFile(ctx, file, { side: 'client' }, 'PUBLISH', isCancelled));
+    },
+  );
+};

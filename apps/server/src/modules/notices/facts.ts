@@ -1,0 +1,55 @@
+import {
+  balanceOf,
+  billOf,
+  formatInZone,
+  formatMoney,
+  hasPolicyFee,
+  isOpen,
+} from '@fullchair/domain';
+import type { Term } from '@fullchair/domain';
+import type { StoredFile } from '../bookings/file';
+import { currentTerms, hasCardTerms } from '../bookings/views';
+
+type Fact = [label: string, value: string];
+
+function moneyFacts(file: StoredFile): Fact[] {
+  const { booking, business } = file;
+  const { paidCents, owedCents, writtenOffCents } = balanceOf(file);
+  const bill = billOf(booking);
+  const atVisit = business.taxRatePct > 0 ? 'Due at the visit, before tax' : 'Due at the visit';
+  const amounts: [string, number][] = isOpen(booking)
+    ? [
+        ['Price', booking.servicePriceCents],
+        ['Deposit paid', paidCents],
+        ['Deposit to pay', owedCents],
+        [atVisit, booking.servicePriceCents - paidCents - owedCents],
+      ]
+    : [
+        [hasPolicyFee(booking) ? 'Fee' : 'Price', bill.serviceCents],
+        ['Tax', bill.taxCents],
+        ['Tip', bill.tipCents],
+        ['Paid', paidCents],
+        ['Still owed', owedCents],
+        ['Written off', writtenOffCents],
+      ];
+  return amounts
+    .filter(([, cents]) => cents > 0)
+    .map(([label, cents]) => [label, formatMoney(cents)]);
+}
+
+export function bookingFacts(file: StoredFile): Fact[] {
+  const { booking, business } = file;
+  return [
+    ['Service', booking.serviceName],
+    ['When', formatInZone(booking.start, business.timezone)],
+    ['Where', `${business.name}, ${business.address}, ${business.city}`],
+    ...moneyFacts(file),
+  ];
+}
+
+/** The policy that binds the client now. There is none while a move waits to be accepted. */
+export function bindingTerms(file: StoredFile, now: number): Term[] | undefined {
+  if (!isOpen(file.booking) || file.booking.policyPaused) return undefined;
+  const { withCard, withoutCard } = currentTerms(file, now);
+  return hasCardTerms(file) ? withCard : withoutCard;
+}

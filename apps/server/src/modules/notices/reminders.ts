@@ -1,0 +1,96 @@
+import { formatInZone, MAX_DEVICE_REMINDERS } from '@fullchair/domain';
+import type { Reminder, Request } from '@fullchair/domain';
+import { and, arrayContains, eq, gt } from 'drizzle-orm';
+import { first } from '../../db/rows';
+import { sessions } from '../../db/tables/accounts';
+import { bookings, reminders } from '../../db/tables/bookings';
+import { businesses } from '../../db/tables/businesses';
+import { clients } from '../../db/tables/clients';
+import type { Context } from '../../platform/context';
+import type { UserContext } from '../../platform/handlers';
+import type { JobPayloads } from '../../platform/jobs';
+import { renderLetter } from '../../platform/letter';
+import type { Letter } from '../../platform/letter';
+import { clientEmailOf, loadFile } from '../bookings/file';
+import type { StoredFile } from '../bookings/file';
+import { bookingLink } from '../bookings/links';
+import { currentTerms } from '../bookings/views';
+import { bindingTerms, bookingFacts } from './facts';
+
+/** Email is skipped only for someone who turned it off and whose phone holds this very reminder. */
+async function isLeftToPhone(
+  ctx: Context,
+  { account }: StoredFile,
+  reminderId: string,
+): Promise<boolean> {
+  if (!account || account.reminderEmails) return false;
+  const holding = and(
+    eq(sessions.userId, account.id),
+    gt(sessions.expiresAt, ctx.now()),
+    arrayContains(sessions.heldReminderIds, [reminderId]),
+  );
+  return (await ctx.db.$count(sessions, holding)) > 0;
+}
+
+function cancellationNote(file: StoredFile, now: number): string {
+  if (file.booking.policyPaused)
+    return "Its time changed, and you haven't accepted that yet, so cancelling is free.";
+  return currentTerms(file, now).isInsideWindow
+    ? 'Free cancellation has ended.'
+    : 'You can still move or cancel it for free.';
+}
+
+function reminderLetter(ctx: Context, file: StoredFile): Letter {
+  const { booking, business } = file;
+  return {
+    subject: `Reminder: ${booking.serviceName}, ${formatInZone(booking.start, business.timezone)}`,
+    heading: 'See you soon',
+    paragraphs: [
+      `Your booking at ${business.name} is coming up. ${cancellationNote(file, ctx.now())}`,
+    ],
+    facts: bookingFacts(file),
+    terms: bindingTerms(file, ctx.now()),
+    action: { label: 'Open your booking', url: bookingLink(ctx, booking.id) },
+  };
+}
+
+export async function sendReminder(
+  ctx: Context,
+  { reminderId }: JobPayloads['sendReminder'],
+): Promise<void> {
+  const isThis = eq(reminders.id, reminderId);
+  const reminder = await ctx.db.select().from(reminders).where(isThis).then(first);
+  if (!reminder) return;
+  const file = await loadFile(ctx, reminder.bookingId);
+  const to = clientEmailOf(file);
+  const isStillAhead = file.booking.status === 'booked' && ctx.now() < file.booking.start;
+  if (to && isStillAhead && !(await isLeftToPhone(ctx, file, reminderId))) {
+    await ctx.mail.send({ key: reminderId, to, ...renderLetter(reminderLetter(ctx, file)) });
+  }
+  await ctx.db.delete(reminders).where(isThis);
+}
+
+export async function listReminders(ctx: UserContext): Promise<Reminder[]> {
+  const rows = await ctx.db
+    .select({
+      id: reminders.id,
+      bookingId: bookings.id,
+      dueAt: reminders.dueAt,
+      businessName: businesses.name,
+    })
+    .from(clients)
+    .innerJoin(bookings, and(eq(bookings.clientId, clients.id), gt(bookings.start, ctx.now())))
+    .innerJoin(reminders, and(eq(reminders.bookingId, bookings.id), gt(reminders.dueAt, ctx.now())))
+    .innerJoin(businesses, eq(businesses.id, clients.businessId))
+    .where(eq(clients.userId, ctx.user.id))
+    .orderBy(reminders.dueAt)
+    .limit(MAX_DEVICE_REMINDERS);
+  return rows.map((row) => ({ ...row, dueAt: new Date(row.dueAt).toISOString() }));
+}
+
+export async function confirmReminders(
+  ctx: UserContext,
+  { ids }: Request<'confirmReminders'>,
+): Promise<void> {
+  await ctx.db.update(sessions).set({ heldReminderIds: ids }).where(eq(sessions.id, ctx.sessionId));
+}

@@ -1,0 +1,1 @@
+export { confirmReminders, listReminders } from './reminders';

@@ -1,0 +1,48 @@
+import { desc, eq } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { first, only } from '../../db/rows';
+import { savedCards } from '../../db/tables/cards';
+import type { CardRow } from '../../db/tables/cards';
+import type { CardDetails } from '../../interfaces/payments';
+import type { Context } from '../../platform/context';
+import { enqueueAll } from '../../platform/jobs';
+import type { JobPayloads } from '../../platform/jobs';
+
+export function saveCard(tx: Context, card: CardDetails, payerId: string | null): Promise<CardRow> {
+  const fresh = { ...card, savedAt: tx.now() };
+  return tx.db
+    .insert(savedCards)
+    .values({ ...fresh, payerId })
+    .onConflictDoUpdate({ target: savedCards.ref, set: fresh })
+    .returning()
+    .then(only);
+}
+
+export async function customerRefOf(ctx: Context, userId: string): Promise<string | null> {
+  const card = await ctx.db
+    .select({ customerRef: savedCards.customerRef })
+    .from(savedCards)
+    .where(eq(savedCards.payerId, userId))
+    .orderBy(desc(savedCards.savedAt))
+    .limit(1)
+    .then(first);
+  return card?.customerRef ?? null;
+}
+
+/** Removes cards here, and queues their removal at the provider. */
+export async function dropCards(tx: Context, which: SQL | undefined): Promise<number> {
+  const dropped = await tx.db
+    .delete(savedCards)
+    .where(which)
+    .returning({ cardRef: savedCards.ref });
+  await enqueueAll(
+    tx,
+    'forgetCard',
+    dropped.map((payload) => ({ payload })),
+  );
+  return dropped.length;
+}
+
+export function forgetCard(ctx: Context, { cardRef }: JobPayloads['forgetCard']): Promise<void> {
+  return ctx.payments.card.forget(cardRef);
+}

@@ -1,0 +1,141 @@
+import { Refusal, SECOND } from '@fullchair/domain';
+import type { OnlineMethod, Surface } from '@fullchair/domain';
+import { eq } from 'drizzle-orm';
+import { only } from '../../db/rows';
+import { payments } from '../../db/tables/payments';
+import type { PaymentRow } from '../../db/tables/payments';
+import type { Context } from '../../platform/context';
+import { enqueue } from '../../platform/jobs';
+import { sign } from '../../platform/signing';
+import { customerRefOf } from './cards';
+import { nextCheckAt } from './progress';
+import { methodsFor, providerFor, whileWaiting } from './providers';
+
+// A payment is recorded, with the job that follows it up, before any provider hears of it.
+
+/** A page that isn't open by now has failed, and a provider may replay that failure under its key. */
+const OPENING_TAKES = 5 * SECOND;
+
+export type Charge = Pick<
+  PaymentRow,
+  'businessId' | 'bookingId' | 'kind' | 'amountCents' | 'description'
+>;
+
+export interface Payer {
+  method: OnlineMethod;
+  surface: Surface;
+  payerId: string | null;
+}
+
+export function loadPayment(ctx: Context, id: string): Promise<PaymentRow> {
+  return ctx.db.select().from(payments).where(eq(payments.id, id)).then(only);
+}
+
+export function savePayment(
+  ctx: Context,
+  id: string,
+  changes: Partial<PaymentRow>,
+): Promise<PaymentRow> {
+  return ctx.db.update(payments).set(changes).where(eq(payments.id, id)).returning().then(only);
+}
+
+export async function followUp(
+  ctx: Context,
+  payment: PaymentRow,
+  runAt = nextCheckAt(payment, ctx.now()),
+): Promise<PaymentRow> {
+  if (runAt !== null) await enqueue(ctx, 'applyPayment', { paymentId: payment.id }, runAt);
+  return payment;
+}
+
+function insertPayment(
+  tx: Context,
+  values: Charge & Partial<PaymentRow> & Pick<PaymentRow, 'method' | 'stage'>,
+): Promise<PaymentRow> {
+  return tx.db
+    .insert(payments)
+    .values({ ...values, createdAt: tx.now() })
+    .returning()
+    .then(only);
+}
+
+export function recordCash(tx: Context, charge: Charge): Promise<PaymentRow> {
+  return insertPayment(tx, {
+    ...charge,
+    method: 'cash',
+    stage: 'settled',
+    status: 'succeeded',
+    paidAt: tx.now(),
+  });
+}
+
+export async function intendCardCharge(
+  tx: Context,
+  charge: Charge,
+  chargedCardId: string | null,
+): Promise<PaymentRow> {
+  const payment = await insertPayment(tx, {
+    ...charge,
+    method: 'card',
+    stage: 'capturing',
+    chargedCardId,
+  });
+  return followUp(tx, payment, tx.now());
+}
+
+export async function intendToClose(tx: Context, paymentId: string): Promise<PaymentRow> {
+  return followUp(tx, await savePayment(tx, paymentId, { stage: 'closing' }), tx.now());
+}
+
+/**
+ * A payment for someone to approve on the provider's page. One that is open for the same thing is
+ * used again, and any other is closed. Returns the payment first, then those that it closed.
+ */
+export async function intendApproval(
+  tx: Context,
+  charge: Charge,
+  payer: Payer,
+  earlier: readonly PaymentRow[],
+): Promise<[PaymentRow, ...PaymentRow[]]> {
+  if (!methodsFor(tx, charge.amountCents).includes(payer.method)) {
+    throw Refusal.ofField('method', 'Pay by card for this one.');
+  }
+  const wanted = { ...charge, ...payer };
+  const open = earlier.filter(({ stage }) => stage === 'open');
+  const same = open.find(
+    (payment) =>
+      payment.status === 'pending' &&
+      (payment.payUrl !== null || tx.now() < payment.createdAt + OPENING_TAKES) &&
+      Object.entries(wanted).every(
+        ([name, value]) => payment[name as keyof typeof wanted] === value,
+      ),
+  );
+  const closed: PaymentRow[] = [];
+  for (const { id } of open.filter((payment) => payment !== same))
+    closed.push(await intendToClose(tx, id));
+  return [
+    same ?? (await followUp(tx, await insertPayment(tx, { ...wanted, stage: 'open' }))),
+    ...closed,
+  ];
+}
+
+/** Asks the provider for the page on which a payment is approved. */
+export async function openPayPage(
+  ctx: Context,
+  payment: PaymentRow,
+  page: { cardTerms: string | null; payerEmail: string | null },
+): Promise<string> {
+  if (payment.payUrl) return payment.payUrl;
+  const { id, method, amountCents, description, payerId } = payment;
+  const request = {
+    ...page,
+    key: id,
+    amountCents,
+    description,
+    customerRef: payerId && method === 'card' ? await customerRefOf(ctx, payerId) : null,
+    returnUrl: `${ctx.settings.PUBLIC_URL}/return/payment/${sign(ctx.settings, 'payment', id)}`,
+  };
+  const { ref, url } = await whileWaiting(ctx, providerFor(ctx, method).open(request));
+  await savePayment(ctx, id, { providerRef: ref, payUrl: url });
+  return url;
+}

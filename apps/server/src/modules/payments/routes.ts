@@ -1,0 +1,1 @@
+export { listPayouts, startPayoutSetup, syncPayoutSetup } from './payout-account';

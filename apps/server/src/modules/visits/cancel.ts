@@ -1,0 +1,44 @@
+import { clientActions, isHold, requireOpen } from '@fullchair/domain';
+import type { Output, Plan, Request, Visit } from '@fullchair/domain';
+import type { Context } from '../../platform/context';
+import type { PublicContext } from '../../platform/handlers';
+import { carryOut, quoteFor } from '../bookings/commands';
+import type { Quoted } from '../bookings/commands';
+import type { StoredFile } from '../bookings/file';
+import { releaseHold } from '../bookings/holds';
+import { visitFile } from '../bookings/links';
+import { withVisitLock } from './lock';
+import { syncVisit } from './pay';
+
+export function quoteClientCancel(ctx: Context, file: StoredFile, plan: Plan): Promise<Quoted> {
+  requireOpen(clientActions(file, ctx.now()).cancel);
+  return quoteFor(ctx, file, { action: 'cancel', askedBy: 'client' }, plan);
+}
+
+export async function quoteVisitCancel(
+  ctx: PublicContext,
+  { ref }: Request<'quoteVisitCancel'>,
+): Promise<Output<'quoteVisitCancel'>> {
+  const file = await visitFile(ctx, ref);
+  const { plan } = await ctx.plans.getPlan(file.business.id);
+  const { quote } = await quoteClientCancel(ctx, file, plan);
+  return {
+    isLate: quote.status === 'late_cancelled',
+    feeCents: quote.bill.serviceCents,
+    amounts: quote.amounts,
+  };
+}
+
+export async function cancelVisit(
+  ctx: PublicContext,
+  { ref, shown }: Request<'cancelVisit'>,
+): Promise<Visit> {
+  const { plan } = await ctx.plans.getPlan((await visitFile(ctx, ref)).business.id);
+  await withVisitLock(ctx, ref, async (tx, file) => {
+    const { status } = file.booking;
+    if (status === 'cancelled' || status === 'late_cancelled') return;
+    if (isHold(file.booking)) await releaseHold(tx, file, 'client');
+    else await carryOut(tx, await quoteClientCancel(tx, file, plan), { actor: 'client', shown });
+  });
+  return syncVisit(ctx, { ref });
+}

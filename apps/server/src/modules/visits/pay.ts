@@ -1,0 +1,51 @@
+import { clientActions, isOpen, Refusal, requireOpen } from '@fullchair/domain';
+import type { Output, Request, Visit } from '@fullchair/domain';
+import type { PublicContext } from '../../platform/handlers';
+import { commitChange } from '../bookings/commit';
+import { reconcileNow } from '../bookings/debt';
+import type { StoredFile } from '../bookings/file';
+import { isLink, visitFile } from '../bookings/links';
+import { payUrlFor, startPaying } from '../bookings/paying';
+import { acceptingAsIs, withVisitLock } from './lock';
+import { getVisit } from './read';
+
+/** The terms name dates, so accepting them counts only for the start that was on screen. */
+function requireSameStart({ booking }: StoredFile, acceptedStart: string | undefined): void {
+  if (acceptedStart === undefined)
+    throw Refusal.ofField('acceptedStart', 'Accept the policy first.');
+  if (Date.parse(acceptedStart) !== booking.start) {
+    throw new Refusal('offer_changed', 'This booking just moved. Please check it again.');
+  }
+}
+
+export async function payVisit(
+  ctx: PublicContext,
+  request: Request<'payVisit'>,
+): Promise<Output<'payVisit'>> {
+  const { ref, method, surface, amountCents, acceptedStart } = request;
+  const payerId = isLink(ref) ? null : (ctx.user?.id ?? null);
+  const started = await withVisitLock(ctx, ref, (tx, file) => {
+    if (requireOpen(clientActions(file, tx.now()).pay).amountCents !== amountCents)
+      throw new Refusal('amount_changed');
+    if (isOpen(file.booking)) requireSameStart(file, acceptedStart);
+    return startPaying(tx, file, { method, surface, payerId });
+  });
+  return { payUrl: await payUrlFor(ctx, started) };
+}
+
+export async function syncVisit(ctx: PublicContext, { ref }: Request<'syncVisit'>): Promise<Visit> {
+  await reconcileNow(ctx, await visitFile(ctx, ref));
+  return getVisit(ctx, { ref });
+}
+
+export async function acceptVisitPolicy(
+  ctx: PublicContext,
+  { ref, acceptedStart }: Request<'acceptVisitPolicy'>,
+): Promise<Visit> {
+  await withVisitLock(ctx, ref, async (tx, file) => {
+    requireOpen(clientActions(file, tx.now()).acceptPolicy);
+    requireSameStart(file, acceptedStart);
+    await commitChange(tx, file, acceptingAsIs(tx, file, ref));
+  });
+  return getVisit(ctx, { ref });
+}

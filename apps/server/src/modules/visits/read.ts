@@ -1,0 +1,75 @@
+import { amountDue, clientActions, localDate, toPage } from '@fullchair/domain';
+import type { Output, Request, Visit } from '@fullchair/domain';
+import { and, asc, desc, eq, gt, inArray, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import { at } from '../../db/columns';
+import { bookings } from '../../db/tables/bookings';
+import { businesses } from '../../db/tables/businesses';
+import { clients } from '../../db/tables/clients';
+import type { PublicContext, UserContext } from '../../platform/handlers';
+import { calendarUrl, visitFile } from '../bookings/links';
+import { toBookingDetail, toBookingSummary } from '../bookings/views';
+import { toProvider } from '../businesses/business';
+import { methodsFor } from '../payments/providers';
+
+const PAGE_SIZE = 25;
+
+export async function getVisit(ctx: PublicContext, { ref }: Request<'getVisit'>): Promise<Visit> {
+  const file = await visitFile(ctx, ref);
+  const due = amountDue(file);
+  return {
+    ...(await toBookingDetail(ctx, file)),
+    provider: toProvider(ctx, file.business),
+    methods: due ? methodsFor(ctx, due.amountCents) : [],
+    calendarUrl: calendarUrl(ctx, file.booking.id),
+    actions: clientActions(file, ctx.now()),
+  };
+}
+
+export async function listVisits(
+  ctx: UserContext,
+  { when, offset }: Request<'listVisits'>,
+): Promise<Output<'listVisits'>> {
+  const now = ctx.now();
+  const confirmed = ctx.db
+    .select({ id: bookings.id })
+    .from(clients)
+    .innerJoin(bookings, eq(bookings.clientId, clients.id))
+    .where(and(eq(clients.userId, ctx.user.id), isNotNull(bookings.confirmedAt)));
+  const held = ctx.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.bookedById, ctx.user.id),
+        isNull(bookings.confirmedAt),
+        gt(bookings.heldUntil, now),
+      ),
+    );
+  const isUpcoming = sql`(${bookings.status} in ('booked', 'checked_in') and ${bookings.end} > ${at(now)})`;
+
+  const rows = await ctx.db
+    .select({ booking: bookings, business: businesses })
+    .from(bookings)
+    .innerJoin(businesses, eq(businesses.id, bookings.businessId))
+    .where(
+      and(
+        inArray(bookings.id, union(confirmed, held)),
+        when === 'upcoming' ? isUpcoming : not(isUpcoming),
+      ),
+    )
+    .orderBy(
+      ...(when === 'upcoming'
+        ? [asc(bookings.start)]
+        : [desc(gt(bookings.owedCents, 0)), desc(bookings.start)]),
+      bookings.id,
+    )
+    .offset(offset)
+    .limit(PAGE_SIZE + 1);
+  const visits = rows.map(({ booking, business }) => ({
+    ...toBookingSummary(booking, business.timezone, now),
+    provider: toProvider(ctx, business),
+    today: localDate(now, business.timezone),
+  }));
+  return toPage(visits, offset, PAGE_SIZE);
+}

@@ -1,0 +1,38 @@
+import type { Topic } from '@fullchair/domain';
+import type { Db } from '../db/connect';
+import type { Mail } from '../interfaces/mail';
+import type { Payments } from '../interfaces/payments';
+import type { Plans } from '../interfaces/plans';
+import type { Logger } from './log';
+import type { Settings } from './settings';
+
+export interface Live {
+  /** Tells these users' open apps what to fetch again. */
+  publish(userIds: readonly (string | null | undefined)[], topic: Topic): void;
+  /** Drops the connections of one session, or of all a user's sessions. */
+  disconnect(sessionOrUserId: string): void;
+}
+
+/** What every use case is handed. */
+export interface Context {
+  db: Db;
+  settings: Settings;
+  mail: Mail;
+  payments: Payments;
+  plans: Plans;
+  live: Live;
+  log: Logger;
+  now(): number;
+}
+
+/** Runs `work` in one transaction. Live updates wait for the commit, or apps would refetch too soon. */
+export async function inTransaction<Ctx extends Context, Result>(
+  ctx: Ctx,
+  work: (tx: Ctx) => Promise<Result>,
+): Promise<Result> {
+  const updates: Parameters<Live['publish']>[] = [];
+  const live: Live = { ...ctx.live, publish: (...update) => updates.push(update) };
+  const result = await ctx.db.transaction((db) => work({ ...ctx, db, live }));
+  for (const update of updates) ctx.live.publish(...update);
+  return result;
+}

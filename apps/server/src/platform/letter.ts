@@ -1,0 +1,117 @@
+import { LIGHT_COLORS as color } from '@fullchair/domain';
+import type { Term } from '@fullchair/domain';
+import type { Email } from '../interfaces/mail';
+import { html } from './html';
+import type { Html } from './html';
+
+/** What an email says. One letter gives both the HTML and the plain text. */
+export interface Letter {
+  subject: string;
+  heading: string;
+  paragraphs: string[];
+  /** Shown large, such as a sign-in code. */
+  highlight?: string;
+  facts?: [label: string, value: string][];
+  terms?: Term[];
+  action?: { label: string; url: string };
+  footnote?: string;
+}
+
+const SERIF = 'font-family:Fraunces,Georgia,serif;font-weight:600';
+const TERMS_HEADING = 'If plans change';
+
+function factTable(facts: NonNullable<Letter['facts']>): Html {
+  const rows = facts.map(
+    ([label, value]) =>
+      html`<tr>
+        <td style="padding:6px 16px 6px 0;color:${color.muted};vertical-align:top">${label}</td>
+        <td style="padding:6px 0;text-align:right">${value}</td>
+      </tr>`,
+  );
+  return html`<table
+    role="presentation"
+    width="100%"
+    style="margin:20px 0;padding:12px 18px;border-radius:20px;background:${color.panel}"
+  >
+    ${rows}
+  </table>`;
+}
+
+function termList(terms: Term[]): Html {
+  const items = terms.map(
+    ({ tone, title, detail }) =>
+      html`<p style="margin:0 0 10px">
+        <span style="color:${color[tone]}">●</span> <strong>${title}</strong><br />
+        <span style="color:${color.muted};font-size:13px">${detail}</span>
+      </p>`,
+  );
+  return html`<h2 style="${SERIF};font-size:19px;margin:24px 0 10px">${TERMS_HEADING}</h2>
+    ${items}`;
+}
+
+function toHtml({
+  subject,
+  heading,
+  paragraphs,
+  highlight,
+  facts,
+  terms,
+  action,
+  footnote,
+}: Letter): Html {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width,initial-scale=1" />
+        <title>${subject}</title>
+      </head>
+      <body
+        style="margin:0;padding:24px 12px;background:${color.panel};color:${color.ink};font:15px/1.5 'DM Sans',Helvetica,Arial,sans-serif"
+      >
+        <div
+          style="max-width:480px;margin:0 auto;border-radius:20px;overflow:hidden;background:${color.page}"
+        >
+          <div
+            style="${SERIF};font-size:19px;padding:18px 28px;background:${color.brand};color:${color.accentOnBrand}"
+          >
+            Fullchair
+          </div>
+          <div style="padding:28px">
+            <h1 style="${SERIF};font-size:28px;line-height:1.2;margin:0 0 12px">${heading}</h1>
+            ${paragraphs.map((text) => html`<p style="margin:0 0 10px;white-space:pre-line">${text}</p>`)}
+            ${highlight && html`<p style="margin:20px 0;padding:18px;border-radius:20px;background:${color.brandTint};color:${color.brand};font-size:34px;font-weight:700;letter-spacing:8px;text-align:center">${highlight}</p>`}
+            ${facts && factTable(facts)} ${terms && termList(terms)}
+            ${action && html`<a href="${action.url}" style="display:block;margin-top:24px;padding:16px;border-radius:28px;background:${color.brand};color:${color.onBrand};font-size:16px;font-weight:600;text-align:center;text-decoration:none">${action.label}</a>`}
+            ${footnote && html`<p style="margin:20px 0 0;color:${color.muted};font-size:13px">${footnote}</p>`}
+          </div>
+        </div>
+      </body>
+    </html>`;
+}
+
+function toText({
+  heading,
+  paragraphs,
+  highlight,
+  facts,
+  terms,
+  action,
+  footnote,
+}: Letter): string {
+  const sections = [
+    heading,
+    ...paragraphs,
+    highlight,
+    facts?.map(([label, value]) => `${label}: ${value}`).join('\n'),
+    terms &&
+      [TERMS_HEADING, ...terms.map(({ title, detail }) => `- ${title}. ${detail}`)].join('\n'),
+    action && `${action.label}: ${action.url}`,
+    footnote,
+  ];
+  return sections.filter(Boolean).join('\n\n');
+}
+
+export function renderLetter(letter: Letter): Pick<Email, 'subject' | 'text' | 'html'> {
+  return { subject: letter.subject, text: toText(letter), html: toHtml(letter).markup };
+}

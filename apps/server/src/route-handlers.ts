@@ -1,0 +1,28 @@
+import type { Contract } from '@fullchair/domain';
+import * as accounts from './modules/accounts/routes';
+import * as appointments from './modules/appointments/routes';
+import * as bookings from './modules/bookings/routes';
+import * as businesses from './modules/businesses/routes';
+import * as calendar from './modules/calendar/routes';
+import * as clients from './modules/clients/routes';
+import * as discovery from './modules/discovery/routes';
+import * as notices from './modules/notices/routes';
+import * as payments from './modules/payments/routes';
+import * as visits from './modules/visits/routes';
+import type { Handlers } from './platform/handlers';
+import * as workflows from './workflows/routes';
+
+/** A use case for every route in the contract, under the route's own name. */
+export const routeHandlers: Handlers<Contract> = {
+  ...accounts,
+  ...appointments,
+  ...bookings,
+  ...businesses,
+  ...calendar,
+  ...clients,
+  ...discovery,
+  ...notices,
+  ...payments,
+  ...visits,
+  ...workflows,
+};

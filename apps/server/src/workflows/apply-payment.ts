@@ -1,0 +1,39 @@
+import { appLinks, DAY, found, Refusal } from '@fullchair/domain';
+import { z } from 'zod';
+import type { PaymentRow } from '../db/tables/payments';
+import { bookingDebt } from '../modules/bookings/debt';
+import { loadPayment } from '../modules/payments/intents';
+import { reconcile } from '../modules/payments/reconcile';
+import type { Context } from '../platform/context';
+import type { JobPayloads } from '../platform/jobs';
+import { backToApp } from '../platform/pages';
+import type { Pages } from '../platform/pages';
+import { sign, unsign } from '../platform/signing';
+
+/** The return page, every webhook and the sweep for stragglers all end here. */
+export async function applyPayment(
+  ctx: Context,
+  { paymentId }: JobPayloads['applyPayment'],
+): Promise<void> {
+  await reconcile(ctx, await loadPayment(ctx, paymentId), bookingDebt);
+}
+
+function screenOf(ctx: Context, { bookingId, payerId }: PaymentRow): string {
+  const id = found(bookingId);
+  return `${appLinks.visit(payerId ? id : sign(ctx.settings, 'booking', id))}?returned=1`;
+}
+
+export const paymentReturnPage: Pages = (app, ctx) => {
+  const params = z.object({ signed: z.string() });
+  app.get('/return/payment/:signed', { schema: { params } }, async (request, reply) => {
+    const payment = await loadPayment(
+      ctx,
+      found(unsign(ctx.settings, 'payment', request.params.signed)),
+    );
+    if (ctx.now() > payment.createdAt + DAY) throw new Refusal('link_expired');
+    await applyPayment(ctx, { paymentId: payment.id }).catch((err: unknown) =>
+      ctx.log.error({ err }, 'payment left to its job'),
+    );
+    return backToApp(reply, ctx.settings, payment.surface ?? 'web', screenOf(ctx, payment));
+  });
+};

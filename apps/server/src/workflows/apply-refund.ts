@@ -1,0 +1,49 @@
+import { found } from '@fullchair/domain';
+import type { BookingEvent } from '@fullchair/domain';
+import { eq } from 'drizzle-orm';
+import { only } from '../db/rows';
+import { payments, refunds } from '../db/tables/payments';
+import type { PaymentRow, RefundRow } from '../db/tables/payments';
+import { commitChange } from '../modules/bookings/commit';
+import { loadFile } from '../modules/bookings/file';
+import { withBusinessLock } from '../modules/businesses/lock';
+import { askAboutRefund, followUpRefund, recordRefundState } from '../modules/payments/refunds';
+import type { Context } from '../platform/context';
+import type { JobPayloads } from '../platform/jobs';
+
+function eventsBetween(
+  before: RefundRow,
+  after: RefundRow,
+  { method }: PaymentRow,
+): BookingEvent[] {
+  const about = { actor: 'system', detail: { amountCents: after.amountCents, method } } as const;
+  if (after.status === 'succeeded' && before.status !== 'succeeded')
+    return [{ ...about, type: 'refund_sent' }];
+  // People hear of the delay once, not at every retry.
+  return after.status === 'failed' && before.attempt === 0
+    ? [{ ...about, type: 'refund_failed' }]
+    : [];
+}
+
+/** Sends a refund or reads how it went, and keeps at it until the money is back. */
+export async function applyRefund(
+  ctx: Context,
+  { refundId }: JobPayloads['applyRefund'],
+): Promise<void> {
+  const { refund, payment } = await ctx.db
+    .select({ refund: refunds, payment: payments })
+    .from(refunds)
+    .innerJoin(payments, eq(payments.id, refunds.paymentId))
+    .where(eq(refunds.id, refundId))
+    .then(only);
+  const state = await askAboutRefund(ctx, refund, payment);
+
+  await withBusinessLock(ctx, payment.businessId, async (tx) => {
+    const after = state ? await recordRefundState(tx, refund, payment, state) : refund;
+    if (!after) return;
+    await followUpRefund(tx, after, payment);
+    await commitChange(tx, await loadFile(tx, found(payment.bookingId)), {
+      events: eventsBetween(refund, after, payment),
+    });
+  });
+}

@@ -1,0 +1,18 @@
+import { dropExpiredCodes } from '../modules/accounts/codes';
+import { dropExpiredSessions } from '../modules/accounts/sessions';
+import { queueTransfers } from '../modules/ledger/transfers';
+import { dropSpentLinkCards } from '../modules/visits/cards';
+import type { Context } from '../platform/context';
+import { dropSpentLimits } from '../platform/rate-limit';
+
+const CHORES = [
+  queueTransfers,
+  dropSpentLinkCards,
+  dropExpiredSessions,
+  dropExpiredCodes,
+  dropSpentLimits,
+];
+
+export async function daily(ctx: Context): Promise<void> {
+  for (const chore of CHORES) await chore(ctx);
+}

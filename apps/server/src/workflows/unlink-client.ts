@@ -1,0 +1,31 @@
+import { Refusal } from '@fullchair/domain';
+import type { Request } from '@fullchair/domain';
+import { and, eq } from 'drizzle-orm';
+import { only } from '../db/rows';
+import { users } from '../db/tables/accounts';
+import { bookings } from '../db/tables/bookings';
+import { clients } from '../db/tables/clients';
+import { keepApart } from '../modules/clients/duplicates';
+import { addRecordForAccount } from '../modules/clients/linking';
+import { changeClients, ownClient } from '../modules/clients/records';
+import { recountClients } from '../modules/clients/recount';
+import type { ProContext } from '../platform/handlers';
+
+/** The account gets a record of its own, which also stops it from being linked here again. */
+export function unlinkClient(ctx: ProContext, { id }: Request<'unlinkClient'>): Promise<void> {
+  return changeClients(ctx, async (tx) => {
+    const { userId } = await ownClient(tx, id);
+    if (!userId) throw new Refusal('conflict', "This record isn't linked to an account.");
+    await tx.db.update(clients).set({ userId: null }).where(eq(clients.id, id));
+
+    const account = await tx.db.select().from(users).where(eq(users.id, userId)).then(only);
+    const { id: clientId } = await addRecordForAccount(tx, tx.business.id, account);
+    await tx.db
+      .update(bookings)
+      .set({ clientId })
+      .where(and(eq(bookings.clientId, id), eq(bookings.bookedById, userId)));
+    await keepApart(tx, { id, otherId: clientId });
+    await recountClients(tx, [id, clientId]);
+    tx.live.publish([userId], 'bookings');
+  });
+}

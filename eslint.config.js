@@ -1,0 +1,151 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import typescript from 'typescript-eslint';
+
+/** Each server module may import only those before it. */
+const SERVER_MODULES = [
+  'accounts',
+  'photos',
+  'businesses',
+  'payments',
+  'ledger',
+  'plans',
+  'clients',
+  'client-files',
+  'forms',
+  'bookings',
+  'visits',
+  'appointments',
+  'calendar',
+  'walk-ins',
+  'lookbook',
+  'designs',
+  'discovery',
+  'notices',
+  'money',
+  'messages',
+  'assistant',
+];
+
+const SERVER_LAYERS = [
+  'interfaces',
+  'db',
+  'platform',
+  ...SERVER_MODULES.map((name) => `modules/${name}`),
+  'workflows',
+  'http',
+  'adapters',
+];
+const APP_LAYERS = [
+  'interfaces',
+  'locales',
+  'lib',
+  'validations',
+  'services',
+  'store',
+  'hooks',
+  'components',
+  'screens',
+  'app',
+];
+
+function oneWay(root, layers) {
+  const paths = layers.map((layer) => `${root}/${layer}`);
+  return paths.slice(0, -1).map((target, index) => ({ target, from: paths.slice(index + 1) }));
+}
+
+const SOURCE = ['apps/**/*.{ts,tsx}', 'packages/**/*.ts', 'dev/**/*.{ts,tsx}', 'bench/**/*.ts'];
+const TESTS = ['**/*.test.{ts,tsx}'];
+const DEVELOPMENT = 'The product never asks whether it is in development.';
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'test-results/']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)),
+  },
+  {
+    settings: {
+      'import/resolver': {
+        typescript: {
+          project: ['apps/mobile/tsconfig.json', 'test/screens/tsconfig.json'],
+          noWarnOnMultipleProjects: true,
+        },
+      },
+      'import/internal-regex': '^@/',
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-duplicates': 'error',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@fullchair/**', group: 'external' }],
+          alphabetize: { order: 'asc' },
+        },
+      ],
+      'sort-imports': ['error', { ignoreCase: true, ignoreDeclarationSort: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: ['apps', 'packages'], from: ['dev', 'test', 'bench'] },
+            { target: 'packages', from: 'apps' },
+            { target: 'apps/mobile', from: 'apps/server' },
+            ...oneWay('apps/server/src', SERVER_LAYERS),
+            ...oneWay('apps/mobile/src', APP_LAYERS),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {
+          argsIgnorePattern: '^_',
+          ignoreRestSiblings: true,
+          enableAutofixRemoval: { imports: true },
+        },
+      ],
+    },
+  },
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['apps/**/*.{ts,tsx}', 'packages/**/*.ts'],
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Identifier[name=/^(NODE_ENV|__DEV__)$/]', message: DEVELOPMENT },
+      ],
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'location',
+        'navigator',
+        'localStorage',
+        'sessionStorage',
+      ],
+    },
+  },
+  { files: ['apps/mobile/src/**/*.tsx'], rules: { 'react/jsx-no-literals': 'error' } },
+  // Playwright's fixtures call a function named `use`, which is no React hook.
+  { files: ['test/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+);

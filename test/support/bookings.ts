@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { dateOf, Refusal, timeOf } from '@fullchair/domain';
+import type { Api, Command, Input, OnlineMethod } from '@fullchair/domain';
+import type { Approval } from '../fake-gateway';
+import { at, newClient, newPro } from './people';
+import type { Client, Pro, ProOptions } from './people';
+import type { World } from './world';
+
+/** The last part of a URL: a pay page's ref, or a link's token. */
+export function refOf(url: string | null) {
+  return url!.split('/').at(-1)!;
+}
+
+export async function checkOut(
+  client: { api: Api },
+  serviceId: string,
+  start: string,
+  method: OnlineMethod = 'card',
+) {
+  const { deal } = await client.api.getOffer({ serviceId, start });
+  return client.api.checkout({ serviceId, start, deal, method, accepted: true, surface: 'web' });
+}
+
+export function comeBackFrom(world: World, payUrl: string | null) {
+  return world.server.app.inject(
+    new URL(world.gateway.records.payments[refOf(payUrl)]!.returnUrl!).pathname,
+  );
+}
+
+/** Approves on the provider's page and follows its redirect, as a payer would. */
+export function approve(world: World, payUrl: string | null, approval?: Approval) {
+  world.gateway.approve(refOf(payUrl), approval);
+  return comeBackFrom(world, payUrl);
+}
+
+interface BookingOptions extends Approval {
+  start?: string;
+  method?: OnlineMethod;
+}
+
+export async function book(
+  world: World,
+  client: Client,
+  pro: Pro,
+  { start = at('10:00'), method, ...approval }: BookingOptions = {},
+) {
+  const { bookingId, payUrl } = await checkOut(client, pro.service.id, start, method);
+  if (payUrl) await approve(world, payUrl, approval);
+  return bookingId;
+}
+
+/** A new pro and client with a confirmed booking, at 10:00 on the Tuesday unless told otherwise. */
+export async function booked(world: World, options: ProOptions & BookingOptions = {}) {
+  const [pro, client] = [await newPro(world, options), await newClient(world)];
+  return { pro, client, id: await book(world, client, pro, options) };
+}
+
+/** Says yes to whatever warning comes back. */
+export async function despiteWarning<Result>(call: (confirmed: string) => Promise<Result>) {
+  try {
+    return await call('');
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'needs_confirmation') return call(error.message);
+    throw error;
+  }
+}
+
+export function bookByHand(
+  pro: Pro,
+  start: string,
+  options: Partial<Input<'addAppointment'>> = {},
+) {
+  const request = {
+    requestId: randomUUID(),
+    serviceId: pro.service.id,
+    date: dateOf(start),
+    time: timeOf(start),
+    client: { name: 'Owen Pratt', phone: '', email: '' },
+    askDeposit: false,
+    ...options,
+  };
+  return despiteWarning((confirmed) => pro.api.addAppointment({ ...request, confirmed }));
+}
+
+/** Quotes a command and confirms it, as the pro's sheets do. */
+export async function run(pro: { api: Api }, id: string, command: Command, reason?: string) {
+  const { amounts: shown } = await pro.api.quoteCommand({ id, command });
+  return despiteWarning((confirmed) =>
+    pro.api.runCommand({ id, command, shown, reason, confirmed, requestId: randomUUID() }),
+  );
+}
+
+export function complete(
+  pro: Pro,
+  id: string,
+  options: Partial<Extract<Command, { action: 'complete' }>> = {},
+) {
+  return run(pro, id, {
+    action: 'complete',
+    priceCents: pro.service.priceCents,
+    tipCents: 0,
+    collect: 'cash',
+    ...options,
+  });
+}
+
+export async function cancelAsClient({ api }: { api: Api }, ref: string) {
+  return api.cancelVisit({ ref, shown: (await api.quoteVisitCancel({ ref })).amounts });
+}
+
+export async function startPayingByLink(
+  world: World,
+  payLink: string,
+  method: OnlineMethod = 'card',
+) {
+  const ref = refOf(payLink);
+  const { actions, start } = await world.guest.getVisit({ ref });
+  const { payUrl } = await world.guest.payVisit({
+    ref,
+    method,
+    amountCents: actions.pay!.amountCents,
+    acceptedStart: start,
+    surface: 'web',
+  });
+  return payUrl;
+}
+
+export async function payByLink(world: World, payLink: string, method?: OnlineMethod) {
+  return approve(world, await startPayingByLink(world, payLink, method));
+}
+
+export function paymentsOf(world: World, bookingId: string) {
+  return world.query('select * from payments where booking_id = $1 order by position', [bookingId]);
+}
+
+/** What the client is out of pocket, by the gateway's own books. */
+export async function chargedCents(world: World, bookingId: string) {
+  const online = (await paymentsOf(world, bookingId)).filter(
+    ({ id }) => world.gateway.records.payments[`pay_${id}`],
+  );
+  return online.reduce((sum, { id }) => sum + world.gateway.keptCents(`pay_${id}`), 0);
+}
+
+export async function payableCents(world: World, pro: { business: { id: string } }) {
+  const [row] = await world.query(
+    'select coalesce(sum(payable_cents), 0)::int as cents from ledger_entries where business_id = $1',
+    [pro.business.id],
+  );
+  return row.cents as number;
+}
+
+export async function startsOn({ api }: { api: Api }, serviceId: string, date = '2027-02-02') {
+  const { days } = await api.getAvailability({ serviceId, from: date, days: 1 });
+  return days.flatMap(({ starts }) => starts.map(timeOf));
+}
