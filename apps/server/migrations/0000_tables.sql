@@ -117,6 +117,7 @@ CREATE TABLE "businesses" (
 	"payouts_enabled" boolean DEFAULT false NOT NULL,
 	"completed_booking_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
+	"opened_on" date NOT NULL,
 	CONSTRAINT "businesses_owner_id_unique" UNIQUE("owner_id"),
 	CONSTRAINT "businesses_slug_unique" UNIQUE("slug"),
 	CONSTRAINT "businesses_payout_account_id_unique" UNIQUE("payout_account_id")
@@ -189,6 +190,17 @@ CREATE TABLE "distinct_clients" (
 	CONSTRAINT "distinct_clients_one_id_other_id_pk" PRIMARY KEY("one_id","other_id")
 );
 --> statement-breakpoint
+CREATE TABLE "client_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"status" text DEFAULT 'running' NOT NULL,
+	"people" json NOT NULL,
+	"percent" integer DEFAULT 0 NOT NULL,
+	"added_count" integer DEFAULT 0 NOT NULL,
+	"existing_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"business_id" uuid NOT NULL,
@@ -196,6 +208,7 @@ CREATE TABLE "ledger_entries" (
 	"kind" text NOT NULL,
 	"at" timestamp with time zone NOT NULL,
 	"date" date NOT NULL,
+	"plan" text,
 	"service_cents" integer NOT NULL,
 	"tip_cents" integer NOT NULL,
 	"tax_cents" integer NOT NULL,
@@ -204,6 +217,7 @@ CREATE TABLE "ledger_entries" (
 	"processing_fee_cents" integer NOT NULL,
 	"platform_fee_cents" integer NOT NULL,
 	"commission_cents" integer NOT NULL,
+	"subscription_cents" integer DEFAULT 0 NOT NULL,
 	"takings_cents" integer NOT NULL,
 	"payable_cents" integer NOT NULL
 );
@@ -211,6 +225,7 @@ CREATE TABLE "ledger_entries" (
 CREATE TABLE "transfers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
+	"entry_id" bigint NOT NULL,
 	"amount_cents" integer NOT NULL,
 	"provider_ref" text,
 	"attempt" integer DEFAULT 0 NOT NULL,
@@ -223,6 +238,7 @@ CREATE TABLE "payments" (
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"business_id" uuid NOT NULL,
 	"booking_id" uuid,
+	"invoice_id" uuid,
 	"method" text NOT NULL,
 	"kind" text NOT NULL,
 	"amount_cents" integer NOT NULL,
@@ -235,6 +251,7 @@ CREATE TABLE "payments" (
 	"paid_at" timestamp with time zone,
 	"payer_id" uuid,
 	"surface" text,
+	"return_to" text,
 	"pay_url" text,
 	"charged_card_id" uuid,
 	"refunded_cents" integer DEFAULT 0 NOT NULL,
@@ -263,6 +280,26 @@ CREATE TABLE "photos" (
 	"thumbnail" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"next_try_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"next_plan" text NOT NULL,
+	"renews_on" date NOT NULL,
+	"card_id" uuid
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_events" ADD CONSTRAINT "booking_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -281,14 +318,20 @@ ALTER TABLE "clients" ADD CONSTRAINT "clients_business_id_businesses_id_fk" FORE
 ALTER TABLE "clients" ADD CONSTRAINT "clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "distinct_clients" ADD CONSTRAINT "distinct_clients_one_id_clients_id_fk" FOREIGN KEY ("one_id") REFERENCES "public"."clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "distinct_clients" ADD CONSTRAINT "distinct_clients_other_id_clients_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_imports" ADD CONSTRAINT "client_imports_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_entry_id_ledger_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."ledger_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_charged_card_id_saved_cards_id_fk" FOREIGN KEY ("charged_card_id") REFERENCES "public"."saved_cards"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_card_id_saved_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."saved_cards"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_business_id_end_index" ON "blocks" USING btree ("business_id","end");--> statement-breakpoint
 CREATE UNIQUE INDEX "booking_events_booking_id_request_id_index" ON "booking_events" USING btree ("booking_id","request_id");--> statement-breakpoint
@@ -311,9 +354,12 @@ CREATE UNIQUE INDEX "clients_user_id_business_id_index" ON "clients" USING btree
 CREATE INDEX "distinct_clients_other_id_index" ON "distinct_clients" USING btree ("other_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_business_id_date_index" ON "ledger_entries" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "ledger_entries_booking_id_index" ON "ledger_entries" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "transfers_business_id_entry_id_index" ON "transfers" USING btree ("business_id","entry_id");--> statement-breakpoint
 CREATE INDEX "transfers_unsent" ON "transfers" USING btree ("business_id") WHERE provider_ref is null;--> statement-breakpoint
 CREATE INDEX "payments_booking_id_index" ON "payments" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "payments_unsettled" ON "payments" USING btree ("business_id") WHERE stage <> 'settled';--> statement-breakpoint
 CREATE INDEX "payments_on_card" ON "payments" USING btree ("charged_card_id") WHERE charged_card_id is not null;--> statement-breakpoint
 CREATE INDEX "refunds_payment_id_index" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
-CREATE INDEX "refunds_unfinished" ON "refunds" USING btree ("created_at") WHERE status <> 'succeeded';
+CREATE INDEX "refunds_unfinished" ON "refunds" USING btree ("created_at") WHERE status <> 'succeeded';--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_business_id_period_start_index" ON "invoices" USING btree ("business_id","period_start");--> statement-breakpoint
+CREATE INDEX "subscriptions_card_id_index" ON "subscriptions" USING btree ("card_id");

@@ -8,15 +8,23 @@ import type { JobHandlers } from './platform/jobs';
 import { applyPayment } from './workflows/apply-payment';
 import { applyRefund } from './workflows/apply-refund';
 import { daily } from './workflows/daily';
+import { applyImport } from './modules/client-files/apply';
+import { sendInvoice, sendPlanNotice } from './modules/plans/letters';
+import { renewPlan, retryInvoice } from './modules/plans/stored-plans';
 
 export const jobHandlers: JobHandlers = {
+  applyImport,
   applyPayment,
   applyRefund,
   chaseOutcome,
   daily,
   endHold,
   forgetCard,
+  renewPlan,
+  retryInvoice,
+  sendInvoice,
   sendNotice,
+  sendPlanNotice,
   sendReminder,
   syncPayoutAccount,
   transferBalance,

@@ -4,10 +4,13 @@ import * as appointments from './modules/appointments/routes';
 import * as bookings from './modules/bookings/routes';
 import * as businesses from './modules/businesses/routes';
 import * as calendar from './modules/calendar/routes';
+import * as clientFiles from './modules/client-files/routes';
 import * as clients from './modules/clients/routes';
 import * as discovery from './modules/discovery/routes';
+import * as money from './modules/money/routes';
 import * as notices from './modules/notices/routes';
 import * as payments from './modules/payments/routes';
+import * as plans from './modules/plans/routes';
 import * as visits from './modules/visits/routes';
 import type { Handlers } from './platform/handlers';
 import * as workflows from './workflows/routes';
@@ -19,10 +22,13 @@ export const routeHandlers: Handlers<Contract> = {
   ...bookings,
   ...businesses,
   ...calendar,
+  ...clientFiles,
   ...clients,
   ...discovery,
+  ...money,
   ...notices,
   ...payments,
+  ...plans,
   ...visits,
   ...workflows,
 };

@@ -8,5 +8,6 @@ export const appLinks = {
   visit: (ref: string) => `/booking/${ref}` as const,
   appointment: (id: string) => `/appointment/${id}` as const,
   onboarding: () => '/onboarding' as const,
+  plan: () => '/plan' as const,
   payouts: () => '/payouts' as const,
 };

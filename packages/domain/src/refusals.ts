@@ -14,7 +14,7 @@ export const REFUSALS = {
   needs_confirmation: [409, 'Please confirm this first.'],
   action_closed: [409, "This booking has changed, so that can't be done now."],
   payouts_not_ready: [409, 'Card and PayPal payments start once payout setup is finished.'],
-  card_in_use: [409, 'This card secures a booking that is still open.'],
+  card_in_use: [409, 'This card is still needed for a booking or a plan.'],
   conflict: [409, "That can't be done now."],
   link_expired: [410, 'This link has expired.'],
   too_large: [413, 'That is too large to send.'],

@@ -26,7 +26,7 @@ export function savedCardContract(start: Start<CardRig>) {
   it('saves no card without terms for it', async () => {
     const rig = await start();
     const payment = await opened(rig, { cardTerms: null });
-    await rig.approve(payment.ref);
+    rig.world.approve(payment.ref);
     expect(await rig.provider.capture(payment)).toMatchObject({ status: 'succeeded', card: null });
   });
 

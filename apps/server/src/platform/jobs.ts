@@ -20,6 +20,11 @@ export interface JobPayloads {
     end: number;
     sequence: number;
   };
+  applyImport: { importId: string };
+  renewPlan: { businessId: string };
+  retryInvoice: { invoiceId: string };
+  sendInvoice: { invoiceId: string };
+  sendPlanNotice: { businessId: string };
   daily: Nothing;
 }
 

@@ -3,23 +3,28 @@ import { z } from 'zod';
 import type { PaymentRow } from '../db/tables/payments';
 import { bookingDebt } from '../modules/bookings/debt';
 import { loadPayment } from '../modules/payments/intents';
-import { reconcile } from '../modules/payments/reconcile';
+import { reconcile, reconcileQuietly } from '../modules/payments/reconcile';
 import type { Context } from '../platform/context';
 import type { JobPayloads } from '../platform/jobs';
 import { backToApp } from '../platform/pages';
 import type { Pages } from '../platform/pages';
 import { sign, unsign } from '../platform/signing';
+import type { DebtLoader } from '../modules/payments/reconcile';
+import { planDebt } from '../modules/plans/debt';
 
-/** The return page, every webhook and the sweep for stragglers all end here. */
+const debtOf: DebtLoader = (tx, payment, business) =>
+  (payment.bookingId ? bookingDebt : planDebt)(tx, payment, business);
+
+/** Webhooks and the checks for stragglers run this. The return page runs the same routine. */
 export async function applyPayment(
   ctx: Context,
   { paymentId }: JobPayloads['applyPayment'],
 ): Promise<void> {
-  await reconcile(ctx, await loadPayment(ctx, paymentId), bookingDebt);
+  await reconcile(ctx, await loadPayment(ctx, paymentId), debtOf);
 }
 
-function screenOf(ctx: Context, { bookingId, payerId }: PaymentRow): string {
-  const id = found(bookingId);
+function screenOf(ctx: Context, { bookingId: id, payerId, returnTo }: PaymentRow): string {
+  if (!id) return appLinks[returnTo ?? 'plan']();
   return `${appLinks.visit(payerId ? id : sign(ctx.settings, 'booking', id))}?returned=1`;
 }
 
@@ -31,9 +36,7 @@ export const paymentReturnPage: Pages = (app, ctx) => {
       found(unsign(ctx.settings, 'payment', request.params.signed)),
     );
     if (ctx.now() > payment.createdAt + DAY) throw new Refusal('link_expired');
-    await applyPayment(ctx, { paymentId: payment.id }).catch((err: unknown) =>
-      ctx.log.error({ err }, 'payment left to its job'),
-    );
+    await reconcileQuietly(ctx, [payment], debtOf);
     return backToApp(reply, ctx.settings, payment.surface ?? 'web', screenOf(ctx, payment));
   });
 };

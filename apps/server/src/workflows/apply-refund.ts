@@ -42,7 +42,8 @@ export async function applyRefund(
     const after = state ? await recordRefundState(tx, refund, payment, state) : refund;
     if (!after) return;
     await followUpRefund(tx, after, payment);
-    await commitChange(tx, await loadFile(tx, found(payment.bookingId)), {
+    if (!payment.bookingId) return;
+    await commitChange(tx, await loadFile(tx, payment.bookingId), {
       events: eventsBetween(refund, after, payment),
     });
   });

@@ -17,7 +17,7 @@ export const DEPOSIT_STATUSES = ['none', 'paid', 'refunded', 'kept'] as const;
 export const ONLINE_METHODS = ['card', 'paypal'] as const;
 export const PAYMENT_METHODS = [...ONLINE_METHODS, 'cash'] as const;
 /** A payment of kind "card" is for nothing: it only saves a card. */
-export const PAYMENT_KINDS = ['deposit', 'balance', 'fee', 'card'] as const;
+export const PAYMENT_KINDS = ['deposit', 'balance', 'fee', 'plan', 'card'] as const;
 export const PAYMENT_STATUSES = ['pending', 'succeeded', 'failed', 'refunded'] as const;
 export const REFUND_STATUSES = ['pending', 'succeeded', 'failed'] as const;
 

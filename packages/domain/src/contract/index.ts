@@ -10,6 +10,9 @@ import type { Route, RouteInput, RouteOutput, RouteRequest } from './route';
 import { serviceRoutes } from './services';
 import { visitRoutes } from './visits';
 import { cardRoutes, payoutRoutes } from './wallet';
+import { clientFileRoutes } from './client-files';
+import { moneyRoutes } from './money';
+import { planRoutes } from './plans';
 
 /** Every route, declared once. The server, the app and the in-memory API are all typed by it. */
 export const contract = {
@@ -23,6 +26,9 @@ export const contract = {
   ...calendarRoutes,
   ...clientRoutes,
   ...clientHistoryRoutes,
+  ...clientFileRoutes,
+  ...planRoutes,
+  ...moneyRoutes,
   ...cardRoutes,
   ...payoutRoutes,
   ...reminderRoutes,

@@ -8,7 +8,8 @@ const savedCard = z.object({
   last4: z.string(),
   expMonth: z.number(),
   expYear: z.number(),
-  securesBooking: z.boolean(),
+  /** What stops it from being removed. */
+  neededFor: z.enum(['booking', 'plan']).nullable(),
 });
 
 const payout = z.object({

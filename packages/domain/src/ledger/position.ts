@@ -12,7 +12,14 @@ export interface Position extends Parts, Fees {
 
 export const NO_POSITION: Position = { ...NO_PARTS, ...NO_FEES, cashCents: 0, disputedCents: 0 };
 
-export const LEDGER_KINDS = ['sale', 'policy_fee', 'refund', 'dispute', 'transfer'] as const;
+export const LEDGER_KINDS = [
+  'sale',
+  'policy_fee',
+  'refund',
+  'dispute',
+  'subscription',
+  'transfer',
+] as const;
 
 export type LedgerKind = (typeof LEDGER_KINDS)[number];
 
@@ -20,6 +27,8 @@ export interface LedgerEntry extends Position {
   kind: LedgerKind;
   takingsCents: number;
   payableCents: number;
+  /** A plan's price, which is charged to the pro's card and not taken from their balance. */
+  subscriptionCents?: number;
 }
 
 export function takingsOf(position: Position): number {
@@ -51,4 +60,8 @@ export function entryOf(kind: LedgerKind, change: Position): LedgerEntry {
 
 export function transferEntry(amountCents: number): LedgerEntry {
   return { ...NO_POSITION, kind: 'transfer', takingsCents: 0, payableCents: -amountCents };
+}
+
+export function subscriptionEntry(subscriptionCents: number): LedgerEntry {
+  return { ...entryOf('subscription', NO_POSITION), subscriptionCents };
 }

@@ -2,6 +2,7 @@ import type { Category, Plan, Policy, Schedule, Timezone, Trade } from '@fullcha
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  date,
   doublePrecision,
   index,
   integer,
@@ -43,6 +44,8 @@ export const businesses = pgTable(
     payoutsEnabled: boolean().notNull().default(false),
     completedBookingCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
+    /** The day it was made, fixed so that a change of zone can't shift its billing periods. */
+    openedOn: date().notNull(),
   },
   (table) => [
     index('businesses_nearby')

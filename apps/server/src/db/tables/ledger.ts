@@ -1,4 +1,4 @@
-import type { LedgerKind } from '@fullchair/domain';
+import type { LedgerKind, Plan } from '@fullchair/domain';
 import { sql } from 'drizzle-orm';
 import { bigint, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
@@ -18,6 +18,8 @@ export const ledgerEntries = pgTable(
     at: instant().notNull(),
     /** In the business's zone. */
     date: date().notNull(),
+    /** The plan whose rates applied. */
+    plan: text().$type<Plan>(),
     serviceCents: integer().notNull(),
     tipCents: integer().notNull(),
     taxCents: integer().notNull(),
@@ -26,6 +28,7 @@ export const ledgerEntries = pgTable(
     processingFeeCents: integer().notNull(),
     platformFeeCents: integer().notNull(),
     commissionCents: integer().notNull(),
+    subscriptionCents: integer().notNull().default(0),
     takingsCents: integer().notNull(),
     payableCents: integer().notNull(),
   },
@@ -39,6 +42,9 @@ export const transfers = pgTable(
     businessId: uuid()
       .notNull()
       .references(() => businesses.id),
+    entryId: bigint({ mode: 'number' })
+      .notNull()
+      .references(() => ledgerEntries.id),
     amountCents: integer().notNull(),
     /** Null until the provider has sent it. */
     providerRef: text(),
@@ -47,6 +53,7 @@ export const transfers = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
+    index().on(table.businessId, table.entryId),
     index('transfers_unsent')
       .on(table.businessId)
       .where(sql`provider_ref is null`),

@@ -13,6 +13,7 @@ import { users } from './accounts';
 import { bookings } from './bookings';
 import { businesses } from './businesses';
 import { savedCards } from './cards';
+import { invoices } from './plans';
 
 export const payments = pgTable(
   'payments',
@@ -23,6 +24,7 @@ export const payments = pgTable(
       .notNull()
       .references(() => businesses.id),
     bookingId: uuid().references(() => bookings.id),
+    invoiceId: uuid().references(() => invoices.id),
     method: text().$type<PaymentMethod>().notNull(),
     kind: text().$type<PaymentKind>().notNull(),
     amountCents: integer().notNull(),
@@ -38,6 +40,8 @@ export const payments = pgTable(
     /** The signed-in payer on the provider's page. Null for a payment by link. */
     payerId: uuid().references(() => users.id),
     surface: text().$type<Surface>(),
+    /** The screen to come back to, when the payment is for no booking. */
+    returnTo: text().$type<'onboarding' | 'plan'>(),
     payUrl: text(),
     /** Set on a charge with nobody present. */
     chargedCardId: uuid().references(() => savedCards.id, { onDelete: 'set null' }),

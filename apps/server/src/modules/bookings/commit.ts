@@ -33,7 +33,7 @@ export interface Change {
   events?: BookingEvent[];
 }
 
-async function storeMoney(
+async function storePayments(
   tx: Context,
   file: StoredFile,
   settlement: Settlement<StoredFile>,
@@ -45,7 +45,6 @@ async function storeMoney(
     if (fees && totalFees(fees) + totalFees(payment) > 0) await savePayment(tx, payment.id, fees);
   }
   for (const paymentId of settlement.unwanted) await intendToClose(tx, paymentId);
-  await postEntries(tx, file.business, file.booking.id, settlement.entries);
 }
 
 function isOnCalendars({ status }: BookingRow): boolean {
@@ -118,7 +117,9 @@ export async function commitChange(
     .update(bookings)
     .set({ ...changes, ...derived })
     .where(eq(bookings.id, after.booking.id));
-  await storeMoney(tx, changed, settlement);
+  await storePayments(tx, changed, settlement);
+  const about = { bookingId: after.booking.id, plan: after.booking.plan ?? before.booking.plan };
+  await postEntries(tx, after.business, about, settlement.entries);
   await recordEvents(tx, after, events);
   await scheduleFollowUps(tx, before.booking, after.booking);
   await recount(tx, before.booking, after.booking);

@@ -11,7 +11,7 @@ import type { PaymentRow } from '../../db/tables/payments';
 import type { PaymentState } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
 import { saveCard } from '../payments/cards';
-import { reconcile } from '../payments/reconcile';
+import { reconcileQuietly } from '../payments/reconcile';
 import type { DebtLoader } from '../payments/reconcile';
 import { commitChange } from './commit';
 import { loadFile } from './file';
@@ -70,13 +70,7 @@ export const bookingDebt: DebtLoader = async (tx, payment) => {
   };
 };
 
-/** Brings a booking's unsettled payments up to date for someone who is waiting. Jobs retry any failure. */
-export async function reconcileNow(ctx: Context, file: StoredFile): Promise<void> {
-  for (const payment of file.payments.filter(
-    ({ stage }) => stage === 'open' || stage === 'capturing',
-  )) {
-    await reconcile(ctx, payment, bookingDebt).catch((err: unknown) =>
-      ctx.log.error({ err }, 'payment left to its job'),
-    );
-  }
+export function reconcileNow(ctx: Context, { payments }: StoredFile): Promise<void> {
+  const unsettled = payments.filter(({ stage }) => stage === 'open' || stage === 'capturing');
+  return reconcileQuietly(ctx, unsettled, bookingDebt);
 }

@@ -21,6 +21,7 @@ const KIND_NAMES: Record<PaymentKind, string> = {
   deposit: 'Deposit',
   balance: 'Balance',
   fee: 'Policy fee',
+  plan: 'Plan',
   card: 'Card',
 };
 

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { appLinks, DEFAULT_POLICY, fold, zoneName } from '@fullchair/domain';
+import { appLinks, DEFAULT_POLICY, fold, localDate, zoneName } from '@fullchair/domain';
 import type { Business, Policy, Provider, Request } from '@fullchair/domain';
 import { eq } from 'drizzle-orm';
 import geohash from 'ngeohash';
@@ -47,6 +47,7 @@ export async function createBusiness(
     geohash: geohash.encode(lat, lng),
     policy: DEFAULT_POLICY,
     createdAt: ctx.now(),
+    openedOn: localDate(ctx.now(), details.timezone),
   };
 
   for (let slug = slugOf(name); ; slug = `${slugOf(name)}-${randomInt(10, 100_000)}`) {
@@ -61,6 +62,10 @@ export async function createBusiness(
       .then(first);
     if (business) return toBusiness(ctx, business);
   }
+}
+
+export function loadBusiness(ctx: Context, id: string): Promise<BusinessRow> {
+  return ctx.db.select().from(businesses).where(eq(businesses.id, id)).then(only);
 }
 
 export async function getBusiness(ctx: ProContext): Promise<Business> {

@@ -7,6 +7,8 @@ import type { ProContext } from '../../platform/handlers';
 import { withBusinessLock } from '../businesses/lock';
 import { contactOf } from './contact';
 import { linkAccounts } from './linking';
+import type { BusinessRow } from '../../db/tables/businesses';
+import type { Context } from '../../platform/context';
 
 /** The only way to a record by its id, so no pro reaches another's. */
 export function ownClient(ctx: ProContext, id: string): Promise<ClientRow> {
@@ -17,12 +19,16 @@ export function ownClient(ctx: ProContext, id: string): Promise<ClientRow> {
     .then(only);
 }
 
+export async function clientsChanged(tx: Context, business: BusinessRow): Promise<void> {
+  tx.live.publish([business.ownerId], 'bookings');
+}
+
 export function changeClients<Result>(
   ctx: ProContext,
   work: (tx: ProContext) => Promise<Result>,
 ): Promise<Result> {
-  return withBusinessLock(ctx, ctx.business.id, (tx) => {
-    tx.live.publish([tx.user.id], 'bookings');
+  return withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
+    await clientsChanged(tx, business);
     return work(tx);
   });
 }

@@ -1,5 +1,5 @@
 import { localDate } from '@fullchair/domain';
-import type { LedgerEntry, LocalDate, Position } from '@fullchair/domain';
+import type { LedgerEntry, LocalDate, Plan, Position } from '@fullchair/domain';
 import { and, between, eq } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { only, total } from '../../db/rows';
@@ -21,17 +21,20 @@ export const positionTotals: Record<keyof Position, SQL<number>> = {
 export async function postEntries(
   tx: Context,
   business: BusinessRow,
-  bookingId: string | null,
+  about: { bookingId?: string; plan?: Plan | null },
   entries: LedgerEntry[],
-): Promise<void> {
-  if (entries.length === 0) return;
+): Promise<{ id: number }[]> {
+  if (entries.length === 0) return [];
   const stamp = {
+    ...about,
     businessId: business.id,
-    bookingId,
     at: tx.now(),
     date: localDate(tx.now(), business.timezone),
   };
-  await tx.db.insert(ledgerEntries).values(entries.map((entry) => ({ ...entry, ...stamp })));
+  return tx.db
+    .insert(ledgerEntries)
+    .values(entries.map((entry) => ({ ...entry, ...stamp })))
+    .returning({ id: ledgerEntries.id });
 }
 
 export function postedFor(ctx: Context, bookingId: string): Promise<Position> {

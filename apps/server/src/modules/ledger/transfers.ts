@@ -10,19 +10,21 @@ import type { JobPayloads } from '../../platform/jobs';
 import { withBusinessLock } from '../businesses/lock';
 import { syncPayoutAccount } from '../payments/payout-account';
 import { payableBalance, postEntries } from './entries';
+import { loadBusiness } from '../businesses/business';
 
 export function unsentTransfers(ctx: Context, businessId: string): Promise<TransferRow[]> {
   return ctx.db
     .select()
     .from(transfers)
-    .where(and(eq(transfers.businessId, businessId), isNull(transfers.providerRef)));
+    .where(and(eq(transfers.businessId, businessId), isNull(transfers.providerRef)))
+    .orderBy(transfers.entryId);
 }
 
 async function send(
   ctx: Context,
   accountRef: string,
   { id, attempt, amountCents }: TransferRow,
-): Promise<void> {
+): Promise<boolean> {
   const outcome = await ctx.payments.payouts.transfer({
     key: `${id}:${attempt}`,
     accountRef,
@@ -37,6 +39,7 @@ async function send(
     .update(transfers)
     .set(changes)
     .where(and(eq(transfers.id, id), eq(transfers.attempt, attempt)));
+  return outcome.status === 'sent';
 }
 
 /** Sends a business its positive balance, and any earlier transfer that hasn't gone yet. */
@@ -44,22 +47,21 @@ export async function transferBalance(
   ctx: Context,
   { businessId }: JobPayloads['transferBalance'],
 ): Promise<void> {
-  const { payoutAccountId: accountRef } = await ctx.db
-    .select()
-    .from(businesses)
-    .where(eq(businesses.id, businessId))
-    .then(only);
+  const { payoutAccountId: accountRef } = await loadBusiness(ctx, businessId);
   if (!accountRef || !(await syncPayoutAccount(ctx, { accountRef }))) return;
 
   await withBusinessLock(ctx, businessId, async (tx, business) => {
     const amountCents = await payableBalance(tx, businessId);
     if (amountCents <= 0) return;
-    await tx.db.insert(transfers).values({ businessId, amountCents, createdAt: tx.now() });
-    await postEntries(tx, business, null, [transferEntry(amountCents)]);
+    const entry = only(await postEntries(tx, business, {}, [transferEntry(amountCents)]));
+    await tx.db
+      .insert(transfers)
+      .values({ businessId, entryId: entry.id, amountCents, createdAt: tx.now() });
     tx.live.publish([business.ownerId], 'business');
   });
-  for (const transfer of await unsentTransfers(ctx, businessId))
-    await send(ctx, accountRef, transfer);
+  for (const transfer of await unsentTransfers(ctx, businessId)) {
+    if (!(await send(ctx, accountRef, transfer))) return;
+  }
 }
 
 export async function queueTransfers(ctx: Context): Promise<void> {

@@ -19,12 +19,13 @@ const OPENING_TAKES = 5 * SECOND;
 export type Charge = Pick<
   PaymentRow,
   'businessId' | 'bookingId' | 'kind' | 'amountCents' | 'description'
->;
+> & { invoiceId?: string };
 
 export interface Payer {
   method: OnlineMethod;
   surface: Surface;
   payerId: string | null;
+  returnTo?: PaymentRow['returnTo'];
 }
 
 export function loadPayment(ctx: Context, id: string): Promise<PaymentRow> {

@@ -5,6 +5,7 @@ import { withBusinessLock } from '../businesses/lock';
 import { askProvider } from './ask-provider';
 import { followUp, loadPayment, savePayment } from './intents';
 import { advance } from './progress';
+import type { BusinessRow } from '../../db/tables/businesses';
 
 /** What a payment is for, loaded under the business's lock. */
 export interface Debt {
@@ -13,7 +14,7 @@ export interface Debt {
   apply(after: PaymentRow, state: PaymentState): Promise<unknown>;
 }
 
-export type DebtLoader = (tx: Context, payment: PaymentRow) => Promise<Debt>;
+export type DebtLoader = (tx: Context, payment: PaymentRow, business: BusinessRow) => Promise<Debt>;
 
 function isSame(one: PaymentRow, other: PaymentRow): boolean {
   return (
@@ -32,12 +33,12 @@ export async function reconcile(
   if (payment.method === 'cash') return;
   const state = await askProvider(ctx, payment);
 
-  const next = await withBusinessLock(ctx, payment.businessId, async (tx) => {
+  const next = await withBusinessLock(ctx, payment.businessId, async (tx, business) => {
     const current = await loadPayment(tx, payment.id);
     // Someone else applied an answer while we waited for ours, which may now be the older one.
     if (!isSame(current, payment)) return current;
 
-    const debt = await loadDebt(tx, current);
+    const debt = await loadDebt(tx, current, business);
     const changes = advance(current, state, debt.isDue, tx.now());
     const after = await followUp(
       tx,
@@ -47,4 +48,17 @@ export async function reconcile(
     return after.stage !== current.stage && after.stage !== 'settled' ? after : null;
   });
   if (next) await reconcile(ctx, next, loadDebt);
+}
+
+/** For someone who is waiting: a failure is only logged, since each payment's job will try again. */
+export async function reconcileQuietly(
+  ctx: Context,
+  payments: PaymentRow[],
+  loadDebt: DebtLoader,
+): Promise<void> {
+  for (const payment of payments) {
+    await reconcile(ctx, payment, loadDebt).catch((err: unknown) =>
+      ctx.log.error({ err }, 'payment left to its job'),
+    );
+  }
 }

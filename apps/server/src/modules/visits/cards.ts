@@ -9,7 +9,7 @@ import type { Context } from '../../platform/context';
 import type { UserContext } from '../../platform/handlers';
 import { dropCards } from '../payments/cards';
 
-function securesBooking(now: number): SQL<boolean> {
+export function securesBooking(now: number): SQL<boolean> {
   return sql`exists (
     select from bookings
     where saved_card_id = saved_cards.id and start >= ${at(now - CARD_RIGHT_DAYS * DAY)}
@@ -27,8 +27,12 @@ export function isCardOf(userId: string): SQL {
 }
 
 export function listCards(ctx: UserContext): Promise<SavedCard[]> {
+  const neededFor = sql<SavedCard['neededFor']>`case
+    when ${securesBooking(ctx.now())} then 'booking'
+    when exists (select from subscriptions where card_id = saved_cards.id and next_plan <> 'foundation') then 'plan'
+  end`;
   return ctx.db
-    .select({ ...getTableColumns(savedCards), securesBooking: securesBooking(ctx.now()) })
+    .select({ ...getTableColumns(savedCards), neededFor })
     .from(savedCards)
     .where(isCardOf(ctx.user.id))
     .orderBy(desc(savedCards.savedAt));
@@ -39,7 +43,7 @@ export function removeCard(ctx: UserContext, { id }: Request<'removeCard'>): Pro
     // Locking the row first makes the check below see a booking that was saving this card.
     await tx.db.select().from(savedCards).where(eq(savedCards.id, id)).for('update');
     const card = found((await listCards(tx)).find((own) => own.id === id));
-    if (card.securesBooking) throw new Refusal('card_in_use');
+    if (card.neededFor) throw new Refusal('card_in_use');
     await dropCards(tx, eq(savedCards.id, id));
   });
 }

@@ -1,0 +1,72 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { at, uuids } from '../../db/columns';
+import { first } from '../../db/rows';
+import { clientImports } from '../../db/tables/imports';
+import type { Context } from '../../platform/context';
+import type { JobPayloads } from '../../platform/jobs';
+import { withBusinessLock } from '../businesses/lock';
+import { linkAccounts } from '../clients/linking';
+import { recountClients } from '../clients/recount';
+import { matchPeople } from './match';
+import type { Draft } from './match';
+import { clientsChanged } from '../clients/records';
+
+const BATCH_SIZE = 1000;
+
+async function writeDrafts(tx: Context, businessId: string, drafts: Draft[]): Promise<void> {
+  const now = at(tx.now());
+  await tx.db.execute(sql`
+    insert into clients (id, business_id, name, name_key, email, phone, is_blocked, imported, created_at)
+    select id, ${businessId}, name, "nameKey", email, phone, "isBlocked", imported, ${now}
+    from json_to_recordset(${JSON.stringify(drafts)})
+      as draft(id uuid, name text, "nameKey" text, email text, phone text, "isBlocked" boolean, imported jsonb)
+    on conflict (id) do update set
+      email = excluded.email, phone = excluded.phone, is_blocked = excluded.is_blocked, imported = excluded.imported`);
+
+  // Notes show newest first, so each is dated a moment before the one above it.
+  const notes = drafts.flatMap(({ id, notes: texts }) =>
+    [...new Set(texts)].map((text, place) => ({ id, text, place })),
+  );
+  await tx.db.execute(sql`
+    insert into client_notes (client_id, text, at)
+    select id, text, ${now} - place * interval '1 millisecond'
+    from json_to_recordset(${JSON.stringify(notes)}) as note(id uuid, text text, place int)
+    where not exists (select from client_notes where client_id = note.id and client_notes.text = note.text)`);
+
+  const ids = drafts.map(({ id }) => id);
+  await recountClients(tx, ids);
+  await linkAccounts(tx, sql`clients.id = any(${uuids(ids)})`);
+}
+
+/** Writes the whole list in one transaction, and its progress outside it, where the app can see. */
+export async function applyImport(
+  ctx: Context,
+  { importId }: JobPayloads['applyImport'],
+): Promise<void> {
+  const isRunning = and(eq(clientImports.id, importId), eq(clientImports.status, 'running'));
+  const job = await ctx.db.select().from(clientImports).where(isRunning).then(first);
+  if (!job) return;
+  try {
+    await withBusinessLock(ctx, job.businessId, async (tx, business) => {
+      const { added, existing, drafts } = await matchPeople(tx, business.id, job.people);
+      for (let done = 0; done < drafts.length; done += BATCH_SIZE) {
+        // Not awaited: waiting for a second connection while holding one could starve the pool.
+        ctx.db
+          .update(clientImports)
+          .set({ percent: Math.floor((100 * done) / drafts.length) })
+          .where(isRunning)
+          .catch(() => undefined);
+        await writeDrafts(tx, business.id, drafts.slice(done, done + BATCH_SIZE));
+      }
+      const counts = { addedCount: added.length, existingCount: existing.length };
+      await tx.db
+        .update(clientImports)
+        .set({ status: 'done', percent: 100, people: [], ...counts })
+        .where(isRunning);
+      await clientsChanged(tx, business);
+    });
+  } catch (err) {
+    ctx.log.error({ err }, 'import failed, and changed nothing');
+    await ctx.db.update(clientImports).set({ status: 'failed', people: [] }).where(isRunning);
+  }
+}

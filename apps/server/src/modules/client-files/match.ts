@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { clients } from '../../db/tables/clients';
+import type { ClientRow } from '../../db/tables/clients';
+import type { ImportedPerson } from '../../db/tables/imports';
+import type { Context } from '../../platform/context';
+
+export interface Draft extends Pick<
+  ClientRow,
+  'id' | 'name' | 'nameKey' | 'email' | 'phone' | 'isBlocked' | 'imported'
+> {
+  notes: string[];
+}
+
+export interface Matching {
+  added: ImportedPerson[];
+  existing: ImportedPerson[];
+  /** Every record to write, as it should then be. */
+  drafts: Draft[];
+}
+
+/** A name with an email, a name with a phone, or a name with neither. */
+function identities({
+  nameKey,
+  email,
+  phone,
+}: Pick<Draft, 'nameKey' | 'email' | 'phone'>): string[] {
+  const contacts = email || phone ? [email, phone].filter(Boolean) : [''];
+  return contacts.map((contact) => `${nameKey}\n${contact}`);
+}
+
+function fillIn(draft: Draft, person: ImportedPerson): void {
+  draft.email ??= person.email;
+  draft.phone ??= person.phone;
+  draft.isBlocked ||= person.isBlocked;
+  draft.imported = person.history ?? draft.imported;
+  draft.notes.push(...person.notes);
+}
+
+/** Sorts people into new and already here. A second row for someone counts as already here. */
+export async function matchPeople(
+  ctx: Context,
+  businessId: string,
+  people: ImportedPerson[],
+): Promise<Matching> {
+  const { id, name, nameKey, email, phone, isBlocked, imported } = clients;
+  const rows = await ctx.db
+    .select({ id, name, nameKey, email, phone, isBlocked, imported })
+    .from(clients)
+    .where(eq(clients.businessId, businessId))
+    .orderBy(clients.createdAt, clients.id);
+
+  const known = new Map<string, Draft>();
+  const remember = (draft: Draft): void =>
+    identities(draft).forEach((key) => known.set(key, known.get(key) ?? draft));
+  for (const row of rows) remember({ ...row, notes: [] });
+  const ownIds = new Set<string | null>(rows.map((row) => row.id));
+
+  const [added, existing, drafts] = [
+    [] as ImportedPerson[],
+    [] as ImportedPerson[],
+    new Set<Draft>(),
+  ];
+  for (const person of people) {
+    // The totals in this business's own export already hold its bookings, and would count twice.
+    if (ownIds.has(person.exportedId)) {
+      existing.push(person);
+      continue;
+    }
+    const match = identities(person)
+      .map((key) => known.get(key))
+      .find(Boolean);
+    const draft = match ?? { ...person, id: randomUUID(), imported: null, notes: [] };
+    (match ? existing : added).push(person);
+    fillIn(draft, person);
+    // Rows of an export were separate records, however alike, and so stay separate.
+    if (!person.exportedId) remember(draft);
+    drafts.add(draft);
+  }
+  return { added, existing, drafts: [...drafts] };
+}

@@ -1,0 +1,2 @@
+export { exportClients } from './export';
+export { getImport, previewImport, startImport } from './import';

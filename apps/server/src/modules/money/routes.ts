@@ -1,0 +1,2 @@
+export { getStatement, listMoneyLines } from './lines';
+export { getMoney } from './report';

@@ -1,0 +1,64 @@
+import { addDays } from '@fullchair/domain';
+import type { StandingFigure } from '@fullchair/domain';
+import { and, desc, eq, gt, gte, isNotNull, ne, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { first, only, total } from '../../db/rows';
+import { bookings } from '../../db/tables/bookings';
+import { ledgerEntries, transfers } from '../../db/tables/ledger';
+import type { ProContext } from '../../platform/handlers';
+
+export const BOOKING_SUMS: Record<'held' | 'owed', { cents: SQL<number>; where: SQL }> = {
+  held: {
+    cents: sql`(select sum(amount_cents - refunded_cents)::int from payments where booking_id = bookings.id and paid_at is not null)`,
+    where: sql`bookings.status in ('booked', 'checked_in') and deposit_status = 'paid'`,
+  },
+  owed: {
+    cents: sql`bookings.owed_cents`,
+    where: sql`bookings.owed_cents > 0 and outcome_at is not null`,
+  },
+};
+
+/** The entries since the last transfer that really went, each of which carried the whole balance. */
+export async function isOnItsWay({ db, business }: ProContext): Promise<SQL | undefined> {
+  const last = await db
+    .select({ id: ledgerEntries.id, date: ledgerEntries.date })
+    .from(transfers)
+    .innerJoin(ledgerEntries, eq(ledgerEntries.id, transfers.entryId))
+    .where(and(eq(transfers.businessId, business.id), isNotNull(transfers.providerRef)))
+    .orderBy(desc(transfers.entryId))
+    .limit(1)
+    .then(first);
+  // The date only narrows the index scan. A change of zone can step it back by a day.
+  const isLater =
+    last && and(gt(ledgerEntries.id, last.id), gte(ledgerEntries.date, addDays(last.date, -1)));
+  return and(
+    eq(ledgerEntries.businessId, business.id),
+    isLater,
+    ne(ledgerEntries.kind, 'transfer'),
+    ne(ledgerEntries.payableCents, 0),
+  );
+}
+
+export async function standingFigures(ctx: ProContext): Promise<Record<StandingFigure, number>> {
+  const overBookings = ({
+    cents,
+    where,
+  }: (typeof BOOKING_SUMS)['held']): Promise<{ cents: number }> =>
+    ctx.db
+      .select({ cents: total(cents) })
+      .from(bookings)
+      .where(and(eq(bookings.businessId, ctx.business.id), where))
+      .then(only);
+  const [held, owed, onItsWay] = await Promise.all([
+    overBookings(BOOKING_SUMS.held),
+    overBookings(BOOKING_SUMS.owed),
+    isOnItsWay(ctx).then((where) =>
+      ctx.db
+        .select({ cents: total(ledgerEntries.payableCents) })
+        .from(ledgerEntries)
+        .where(where)
+        .then(only),
+    ),
+  ]);
+  return { held: held.cents, owed: owed.cents, onItsWay: onItsWay.cents };
+}

@@ -1,0 +1,102 @@
+import {
+  addDays,
+  appLinks,
+  formatDate,
+  formatMoney,
+  localDate,
+  PLAN_NAMES,
+  PLAN_RATES,
+} from '@fullchair/domain';
+import type { InvoiceRow } from '../../db/tables/plans';
+import type { Context } from '../../platform/context';
+import type { JobPayloads } from '../../platform/jobs';
+import { renderLetter } from '../../platform/letter';
+import type { Letter } from '../../platform/letter';
+import { appUrl } from '../../platform/settings';
+import { emailOf } from '../accounts/profile';
+import { loadBusiness } from '../businesses/business';
+import { loadInvoice } from './invoices';
+
+async function tellOwner(
+  ctx: Context,
+  ownerId: string,
+  key: string,
+  letter: Omit<Letter, 'subject'>,
+): Promise<void> {
+  const to = await emailOf(ctx, ownerId);
+  const action = { label: 'Open your plan', url: appUrl(ctx.settings, appLinks.plan()) };
+  if (to)
+    await ctx.mail.send({
+      key,
+      to,
+      ...renderLetter({ ...letter, subject: letter.heading, action }),
+    });
+}
+
+function invoiceStory(
+  { status, plan, amountCents, nextTryAt }: InvoiceRow,
+  timezone: string,
+): Pick<Letter, 'heading' | 'paragraphs'> {
+  const [name, amount] = [PLAN_NAMES[plan], formatMoney(amountCents)];
+  if (status === 'paid')
+    return {
+      heading: `Your ${name} invoice`,
+      paragraphs: [`${amount} was charged to your card. Thank you.`],
+    };
+  if (status === 'lapsed') {
+    return {
+      heading: "You're now on Foundation",
+      paragraphs: [
+        `We couldn't charge your card for ${name}. You owe nothing. Pay this invoice at any time in its period to start ${name}.`,
+      ],
+    };
+  }
+  const retry = nextTryAt
+    ? ` We'll try again on ${formatDate(localDate(nextTryAt, timezone))}.`
+    : '';
+  return {
+    heading: `We couldn't charge your card for ${name}`,
+    paragraphs: [`Your present rates apply meanwhile.${retry} You can also pay ${amount} now.`],
+  };
+}
+
+export async function sendInvoice(
+  ctx: Context,
+  { invoiceId }: JobPayloads['sendInvoice'],
+): Promise<void> {
+  const invoice = await loadInvoice(ctx, invoiceId);
+  if (invoice.status === 'void') return;
+  const { name, ownerId, timezone } = await loadBusiness(ctx, invoice.businessId);
+  await tellOwner(ctx, ownerId, `${invoiceId}.${invoice.status}.${invoice.failures}`, {
+    ...invoiceStory(invoice, timezone),
+    facts: [
+      ['Billed to', name],
+      ['Plan', PLAN_NAMES[invoice.plan]],
+      [
+        'Period',
+        `${formatDate(invoice.periodStart, 'full')} to ${formatDate(addDays(invoice.periodEnd, -1), 'full')}`,
+      ],
+      ['Amount', formatMoney(invoice.amountCents)],
+      ['Invoice', invoiceId.slice(0, 8).toUpperCase()],
+    ],
+  });
+}
+
+export async function sendPlanNotice(
+  ctx: Context,
+  { businessId }: JobPayloads['sendPlanNotice'],
+): Promise<void> {
+  const { plan, nextPlan, period } = await ctx.plans.getPlan(businessId);
+  if (nextPlan === plan) return;
+  const { monthlyCents, commissionPct, platformFeePct } = PLAN_RATES[nextPlan];
+  const { ownerId } = await loadBusiness(ctx, businessId);
+  await tellOwner(ctx, ownerId, `${businessId}.${period.end}.${nextPlan}`, {
+    heading: `You move to ${PLAN_NAMES[nextPlan]} on ${formatDate(period.end, 'short')}`,
+    paragraphs: [`You stay on ${PLAN_NAMES[plan]} until then, and can still withdraw the change.`],
+    facts: [
+      ['Each month', formatMoney(monthlyCents)],
+      ['Commission', `${commissionPct}%`],
+      ['Platform fee', `${platformFeePct}%`],
+    ],
+  });
+}

@@ -1,0 +1,104 @@
+import { addDays, isCapturing, localDate, Refusal } from '@fullchair/domain';
+import type { Output, PlanOverview, Request } from '@fullchair/domain';
+import { desc, eq } from 'drizzle-orm';
+import { first, only } from '../../db/rows';
+import { savedCards } from '../../db/tables/cards';
+import { ledgerEntries } from '../../db/tables/ledger';
+import { invoices, subscriptions } from '../../db/tables/plans';
+import type { ProContext } from '../../platform/handlers';
+import { withBusinessLock } from '../businesses/lock';
+import { positionTotals, postedBetween } from '../ledger/entries';
+import { intendApproval, openPayPage } from '../payments/intents';
+import type { Charge } from '../payments/intents';
+import { reconcilePlan } from './debt';
+import { chargeOf, unpaidInvoice, unsettledPlanPayments } from './invoices';
+
+const BILLING_TERMS =
+  "Fullchair will charge this card your plan's monthly price at the start of each billing period, and try " +
+  'again up to three times if that fails. You can change or cancel the plan in the app at any time, for free.';
+
+export async function getPlanOverview(ctx: ProContext): Promise<PlanOverview> {
+  const { id, timezone } = ctx.business;
+  const today = localDate(ctx.now(), timezone);
+  const status = await ctx.plans.getPlan(id);
+  const [card, rows, sales] = await Promise.all([
+    ctx.db
+      .select({ brand: savedCards.brand, last4: savedCards.last4 })
+      .from(subscriptions)
+      .innerJoin(savedCards, eq(savedCards.id, subscriptions.cardId))
+      .where(eq(subscriptions.businessId, id))
+      .then(first),
+    ctx.db
+      .select()
+      .from(invoices)
+      .where(eq(invoices.businessId, id))
+      .orderBy(desc(invoices.periodStart)),
+    ctx.db
+      .select(positionTotals)
+      .from(ledgerEntries)
+      .where(postedBetween(id, addDays(today, -29), today))
+      .then(only),
+  ]);
+  const all = rows.map((row) => ({
+    ...row,
+    nextTryOn: row.nextTryAt ? localDate(row.nextTryAt, timezone) : null,
+  }));
+  return {
+    ...status,
+    card: card ?? null,
+    invoices: all,
+    unpaid: all.find((invoice) => invoice.status === 'open' || invoice.status === 'lapsed') ?? null,
+    last30Days: {
+      serviceCents: Math.max(0, sales.serviceCents),
+      processingFeeCents: Math.max(0, sales.processingFeeCents),
+    },
+  };
+}
+
+export function choosePlan(
+  { plans, business }: ProContext,
+  { plan }: Request<'choosePlan'>,
+): Promise<void> {
+  return plan === 'foundation'
+    ? plans.cancelPlan(business.id)
+    : plans.changePlan(business.id, plan);
+}
+
+export async function payForPlan(
+  ctx: ProContext,
+  trip: Request<'payForPlan'>,
+): Promise<Output<'payForPlan'>> {
+  const businessId = ctx.business.id;
+  await ctx.plans.getPlan(businessId);
+  const [payment] = await withBusinessLock(ctx, businessId, async (tx) => {
+    const [invoice, payments] = [
+      await unpaidInvoice(tx, businessId),
+      await unsettledPlanPayments(tx, businessId),
+    ];
+    if (isCapturing({ payments }))
+      throw new Refusal('conflict', 'A payment for your plan is going through now.');
+    const cardAlone: Charge = {
+      businessId,
+      bookingId: null,
+      kind: 'card',
+      amountCents: 0,
+      description: 'Billing card for Fullchair',
+    };
+    return intendApproval(
+      tx,
+      invoice ? chargeOf(invoice) : cardAlone,
+      { ...trip, method: 'card', payerId: tx.user.id },
+      payments,
+    );
+  });
+  return {
+    payUrl: await openPayPage(ctx, payment, {
+      cardTerms: BILLING_TERMS,
+      payerEmail: ctx.user.email,
+    }),
+  };
+}
+
+export function syncPlan(ctx: ProContext): Promise<void> {
+  return reconcilePlan(ctx, ctx.business.id);
+}

@@ -1,0 +1,1 @@
+export { choosePlan, getPlanOverview, payForPlan, syncPlan } from './overview';
