@@ -41,6 +41,8 @@ export const GEL_SET: ServiceInput = {
   depositType: 'fixed',
   depositValue: 20_00,
   schedule: everyDay('08:00', '20:00'),
+  formTemplateId: null,
+  consentTemplateId: null,
   active: true,
 };
 

@@ -11,17 +11,25 @@ import { daily } from './workflows/daily';
 import { applyImport } from './modules/client-files/apply';
 import { sendInvoice, sendPlanNotice } from './modules/plans/letters';
 import { renewPlan, retryInvoice } from './modules/plans/stored-plans';
+import { reviewBusiness } from './modules/assistant/review';
+import { sendDesignNotice } from './modules/designs/notice';
+import { emailMessage } from './modules/messages/email';
+import { closeAccount } from './workflows/close-account';
 
 export const jobHandlers: JobHandlers = {
   applyImport,
   applyPayment,
   applyRefund,
   chaseOutcome,
+  closeAccount,
   daily,
+  emailMessage,
   endHold,
   forgetCard,
   renewPlan,
   retryInvoice,
+  reviewBusiness,
+  sendDesignNotice,
   sendInvoice,
   sendNotice,
   sendPlanNotice,

@@ -4,18 +4,13 @@ import { createSmtpMail } from './adapters/smtp';
 import { createStripe } from './adapters/stripe';
 import type { PaymentProvider } from './interfaces/payments';
 import { storedPlans } from './modules/plans/stored-plans';
-import { readSettings, serverSettings } from './platform/settings';
+import { commaSeparated, readSettings, serverSettings } from './platform/settings';
 import type { ServerParts } from './server';
 
 const productionSettings = serverSettings.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   STRIPE_SECRET_KEY: z.string(),
-  STRIPE_WEBHOOK_SECRETS: z.string().transform((list) =>
-    list
-      .split(',')
-      .map((secret) => secret.trim())
-      .filter(Boolean),
-  ),
+  STRIPE_WEBHOOK_SECRETS: commaSeparated,
 });
 
 const payPalSettings = z.object({

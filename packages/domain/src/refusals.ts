@@ -2,6 +2,7 @@
 export const REFUSALS = {
   invalid_input: [400, 'Some of that needs another look.'],
   wrong_code: [400, "That code isn't right, or it has expired."],
+  passkey_refused: [400, "That passkey wasn't accepted. Try again, or use your email."],
   signed_out: [401, 'Please sign in again.'],
   name_required: [403, 'Add your name first.'],
   business_required: [403, 'Set up your business first.'],

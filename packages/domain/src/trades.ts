@@ -19,3 +19,8 @@ export const CATEGORIES: Category[] = [...new Set(Object.values(CATEGORIES_BY_TR
 export function categoriesOf(trade: Trade): readonly [Category, ...Category[]] {
   return CATEGORIES_BY_TRADE[trade];
 }
+
+/** A tattoo can't start without signed consent and an ID check. */
+export function needsPaperwork(trade: Trade): boolean {
+  return trade === 'tattoo_artist';
+}

@@ -21,10 +21,18 @@ import { paymentReturnPage } from '../workflows/apply-payment';
 import { serveContract } from './contract-routes';
 import { answerError } from './errors';
 import { serveWebApp } from './web-app';
+import { associationPages } from '../modules/accounts/association';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 
-const PAGES = [photoPages, calendarFilePage, paymentReturnPage, payoutReturnPage, webhookPages];
+const PAGES = [
+  associationPages,
+  photoPages,
+  calendarFilePage,
+  paymentReturnPage,
+  payoutReturnPage,
+  webhookPages,
+];
 
 export async function buildApp(ctx: Context, webRoot?: string): Promise<App> {
   const { settings } = ctx;

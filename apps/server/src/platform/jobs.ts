@@ -25,6 +25,10 @@ export interface JobPayloads {
   retryInvoice: { invoiceId: string };
   sendInvoice: { invoiceId: string };
   sendPlanNotice: { businessId: string };
+  sendDesignNotice: { designId: string };
+  emailMessage: { messageId: string };
+  reviewBusiness: { businessId: string };
+  closeAccount: { userId: string };
   daily: Nothing;
 }
 

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 const origin = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);
 
+export const commaSeparated = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
+
 /** What the server needs whichever adapters it is given. */
 export const serverSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -14,6 +16,8 @@ export const serverSettings = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   /** The addresses of proxies whose X-Forwarded-For can be believed, comma-separated. */
   TRUSTED_PROXIES: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERT_SHA256: commaSeparated.default([]),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 

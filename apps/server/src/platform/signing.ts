@@ -2,7 +2,16 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Settings } from './settings';
 
 /** A digest made for one purpose is worthless for any other. */
-export type Purpose = 'code' | 'limit' | 'booking' | 'calendar' | 'payment' | 'payouts';
+export type Purpose =
+  | 'code'
+  | 'limit'
+  | 'booking'
+  | 'calendar'
+  | 'payment'
+  | 'payouts'
+  | 'photo'
+  | 'reply'
+  | 'suggestion';
 
 const SIGNATURE_LENGTH = 32;
 

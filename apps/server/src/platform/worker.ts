@@ -7,8 +7,8 @@ import { describeError } from './log';
 
 const CONCURRENCY = 6;
 
-// 09:00 UTC is the small hours across the US. `fill` makes up a run that downtime missed.
-const CRONTAB = '0 9 * * * daily ?fill=23h&jobKey=daily';
+// At 10:30 UTC the day has just begun across the US. `fill` makes up a run that downtime missed.
+const CRONTAB = '30 10 * * * daily ?fill=23h&jobKey=daily';
 
 const QUIET = new Logger(() => () => undefined);
 

@@ -4,9 +4,13 @@ import { queueTransfers } from '../modules/ledger/transfers';
 import { dropSpentLinkCards } from '../modules/visits/cards';
 import type { Context } from '../platform/context';
 import { dropSpentLimits } from '../platform/rate-limit';
+import { dropExpiredChallenges } from '../modules/accounts/passkeys';
+import { queueReviews } from '../modules/assistant/review';
 
 const CHORES = [
   queueTransfers,
+  queueReviews,
+  dropExpiredChallenges,
   dropSpentLinkCards,
   dropExpiredSessions,
   dropExpiredCodes,

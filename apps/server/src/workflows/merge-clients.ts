@@ -8,9 +8,12 @@ import { changeClients, ownClient } from '../modules/clients/records';
 import { recountClients } from '../modules/clients/recount';
 import { toClientSummary, todayOf } from '../modules/clients/summary';
 import type { ProContext } from '../platform/handlers';
+import { messages } from '../db/tables/messages';
+import { suggestions } from '../db/tables/suggestions';
+import { designRequests, walkIns } from '../db/tables/trades';
 
 /** Every table that hangs off a client. */
-const BELONGINGS = [bookings, clientNotes];
+const BELONGINGS = [bookings, clientNotes, designRequests, messages, suggestions, walkIns];
 
 interface Pair {
   kept: ClientRow;
@@ -81,5 +84,6 @@ export function mergeClients(ctx: ProContext, request: Request<'mergeClients'>):
     await tx.db.update(clients).set(result).where(eq(clients.id, clientId));
     await recountClients(tx, [clientId]);
     tx.live.publish([result.userId], 'bookings');
+    tx.live.publish([result.userId, tx.user.id], 'messages');
   });
 }

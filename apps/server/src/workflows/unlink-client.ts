@@ -10,6 +10,8 @@ import { addRecordForAccount } from '../modules/clients/linking';
 import { changeClients, ownClient } from '../modules/clients/records';
 import { recountClients } from '../modules/clients/recount';
 import type { ProContext } from '../platform/handlers';
+import { messages } from '../db/tables/messages';
+import { designRequests } from '../db/tables/trades';
 
 /** The account gets a record of its own, which also stops it from being linked here again. */
 export function unlinkClient(ctx: ProContext, { id }: Request<'unlinkClient'>): Promise<void> {
@@ -24,6 +26,9 @@ export function unlinkClient(ctx: ProContext, { id }: Request<'unlinkClient'>): 
       .update(bookings)
       .set({ clientId })
       .where(and(eq(bookings.clientId, id), eq(bookings.bookedById, userId)));
+    // Only an account can have sent these, or read them in the app.
+    for (const table of [designRequests, messages])
+      await tx.db.update(table).set({ clientId }).where(eq(table.clientId, id));
     await keepApart(tx, { id, otherId: clientId });
     await recountClients(tx, [id, clientId]);
     tx.live.publish([userId], 'bookings');

@@ -53,6 +53,14 @@ function noShowWait({ booking, business }: BookingFile, now: number): string | n
   return `Opens ${isToday ? `at ${formatTime(opens)}` : formatDateTime(opens)}`;
 }
 
+function missingPaperwork({ paperwork }: BookingFile): string | null {
+  const missing = [
+    paperwork?.isConsentSigned === false && 'a signed consent form',
+    paperwork?.isIdChecked === false && 'an ID check',
+  ].filter(Boolean);
+  return missing.length > 0 ? `Needs ${missing.join(' and ')} first.` : null;
+}
+
 function refundAction(file: BookingFile): ActionState {
   const { owedCents, processingCents } = balanceOf(file);
   const refundable = sumOf(collectedPayments(file), refundableOf);
@@ -68,12 +76,12 @@ export function proActions(file: BookingFile, now: number): Actions<ProAction> {
   const actions: Actions<ProAction> = {};
 
   if (booking.status === 'booked') {
-    actions.checkIn = action();
+    actions.checkIn = action(0, missingPaperwork(file));
     actions.move = action();
     actions.markNoShow = action(noShowFee(booking), noShowWait(file, now));
   }
   if (isOpen(booking)) {
-    actions.complete = action();
+    actions.complete = action(0, missingPaperwork(file));
     actions.cancel = action(lateCancelFee(booking, now));
   }
   if (booking.status === 'no_show') actions.undoNoShow = action();

@@ -93,6 +93,8 @@ export interface BookingFile {
   business: { name: string; timezone: string; taxRatePct: number; payoutsEnabled: boolean };
   payments: readonly PaymentRecord[];
   card: { brand: string; last4: string } | null;
+  /** Null unless the trade can't start without these. */
+  paperwork: { isConsentSigned: boolean; isIdChecked: boolean } | null;
   /** The sum of the booking's ledger entries so far. */
   posted: Position;
 }

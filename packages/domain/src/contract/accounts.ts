@@ -1,11 +1,17 @@
 import { z } from 'zod';
-import { done, email, id, personName } from './fields';
+import { cents, done, email, id, personName } from './fields';
 import type { Route } from './route';
 
 export const ROLES = ['pro', 'client'] as const;
 export const CODE_LENGTH = 6;
 
 export type Role = (typeof ROLES)[number];
+
+const preferences = z.object({
+  reminderEmails: z.boolean(),
+  messageEmails: z.boolean(),
+  nudges: z.boolean(),
+});
 
 export const user = z.object({
   id,
@@ -14,7 +20,7 @@ export const user = z.object({
   displayName: z.string(),
   roles: z.array(z.enum(ROLES)),
   activeRole: z.enum(ROLES),
-  reminderEmails: z.boolean(),
+  ...preferences.shape,
   hasBusiness: z.boolean(),
   createdAt: z.string(),
 });
@@ -49,7 +55,7 @@ export const accountRoutes = {
         .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits.`),
     }),
     output: session,
-    refusals: ['wrong_code'],
+    refusals: ['wrong_code', 'conflict'],
   },
   signOut: {
     method: 'POST',
@@ -74,9 +80,30 @@ export const accountRoutes = {
     summary: 'Change the profile, the active role or email preferences',
     access: 'user',
     topics: ['account'],
-    input: z
-      .object({ displayName: personName, activeRole: z.enum(ROLES), reminderEmails: z.boolean() })
-      .partial(),
+    input: preferences.extend({ displayName: personName, activeRole: z.enum(ROLES) }).partial(),
     output: user,
+  },
+  previewDeletion: {
+    method: 'GET',
+    path: '/me/deletion',
+    summary: 'What deleting the account would cancel, cost and refund',
+    access: 'user',
+    topics: ['bookings'],
+    output: z.object({
+      visits: z.object({ count: z.number(), feeCents: cents, refundCents: cents }),
+      business: z
+        .object({ bookingCount: z.number(), refundCents: cents, balanceCents: cents })
+        .nullable(),
+    }),
+  },
+  deleteAccount: {
+    method: 'POST',
+    path: '/me/deletion',
+    summary: 'Delete the account, for the fees shown',
+    access: 'user',
+    topics: [],
+    input: z.object({ shownFeeCents: cents }),
+    output: done,
+    refusals: ['amount_changed'],
   },
 } as const satisfies Record<string, Route>;

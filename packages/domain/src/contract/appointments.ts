@@ -46,6 +46,8 @@ export const appointment = bookingDetail.extend({
   breakdown: breakdown.nullable(),
   /** `record` is the evidence as plain text, ready to share. */
   acceptance: z.object({ at: zoned, record: z.string() }).nullable(),
+  /** Null where the trade needs none. */
+  idCheck: z.object({ at: zoned.nullable() }).nullable(),
   history: z.array(historyLine),
   actions: z.partialRecord(z.enum(PRO_ACTIONS), actionState),
 });

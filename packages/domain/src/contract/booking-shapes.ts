@@ -10,6 +10,7 @@ import {
 import { PLANS } from '../plans/plans';
 import { terms } from './discovery';
 import { cents, day, id, zoned } from './fields';
+import { formResponse } from './form-shapes';
 
 export const onlineMethod = z.enum(ONLINE_METHODS);
 export const bookingStatus = z.enum(BOOKING_STATUSES);
@@ -92,6 +93,7 @@ export const bookingDetail = bookingSummary.extend({
   balanceCents: cents,
   /** Why the latest payment failed, if nothing was paid since. */
   paymentFailure: z.enum(['declined', 'authentication_required']).nullable(),
+  forms: z.array(formResponse),
   movements: z.array(moneyMovement),
   cancellation: z
     .object({ by: z.enum(['client', 'pro', 'system']), reason: z.string() })

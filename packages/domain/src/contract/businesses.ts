@@ -30,6 +30,7 @@ const business = z.object({
   trade,
   ...businessDetails.shape,
   slug: z.string(),
+  zoneName: z.string(),
   photo: photo.nullable(),
   taxRatePct: z.number(),
   payoutAccountId: z.string().nullable(),

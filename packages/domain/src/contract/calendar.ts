@@ -16,7 +16,6 @@ import {
 } from './fields';
 import type { Route } from './route';
 
-export const MAX_CALENDAR_DAYS = 77;
 export const MAX_BLOCK_DAYS = 366;
 
 /** Minutes from midnight on the day's wall clock, cut to that day. */
@@ -69,14 +68,11 @@ export const calendarRoutes = {
   getCalendar: {
     method: 'GET',
     path: '/business/calendar',
-    summary: 'Hours, bookings, blocks and gaps, day by day',
+    summary: 'Seven days of hours, bookings, blocks and gaps',
     access: 'pro',
     topics: ['bookings', 'business'],
-    input: z.object({
-      from: date.optional().meta({ description: 'Monday of last week if left out' }),
-      days: inQuery(wholeNumber(1, MAX_CALENDAR_DAYS)),
-    }),
-    output: z.object({ now: zoned, zoneName: z.string(), days: z.array(calendarDay) }),
+    input: z.object({ from: date }),
+    output: z.array(calendarDay),
   },
   getFreeTimes: {
     method: 'GET',

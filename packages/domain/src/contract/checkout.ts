@@ -4,6 +4,7 @@ import { feePolicy } from './businesses';
 import { provider } from './discovery';
 import { cents, id, start, surface, zoned } from './fields';
 import type { Route } from './route';
+import { filledForm, formTemplate } from './form-shapes';
 
 /** The figures that a client agrees to. Checkout is refused if they are no longer the offer's. */
 const deal = z.object({
@@ -21,6 +22,7 @@ const offer = z.object({
   deal,
   taxCents: cents,
   terms: termsByMethod,
+  intake: formTemplate.nullable(),
   /** Empty when nothing is due today. */
   methods: z.array(onlineMethod),
 });
@@ -51,6 +53,7 @@ export const checkoutRoutes = {
       start,
       deal,
       accepted: z.literal(true, 'Accept the policy first.'),
+      intake: filledForm.optional(),
       method: onlineMethod,
       surface,
     }),

@@ -33,7 +33,8 @@ export const note = z.object({
   isFormula: z.boolean(),
 });
 
-export const clientRecord = clientSummary.extend({
+const clientDetail = clientSummary.extend({
+  possibleDuplicates: z.array(clientSummary),
   today: day,
   since: day,
   hasAccount: z.boolean(),
@@ -50,11 +51,9 @@ export const clientRecord = clientSummary.extend({
   notes: z.array(note),
 });
 
-const clientDetail = clientRecord.extend({ possibleDuplicates: z.array(clientSummary) });
-const clientBooking = bookingSummary.extend({ bill: parts });
+const clientBooking = bookingSummary.extend({ serviceId: id, bill: parts });
 
 export type Note = z.infer<typeof note>;
-export type ClientRecord = z.infer<typeof clientRecord>;
 export type ClientDetail = z.infer<typeof clientDetail>;
 export type ClientBooking = z.infer<typeof clientBooking>;
 
@@ -80,6 +79,15 @@ export const clientRoutes = {
       offset,
     }),
     output: pageOf(clientSummary).extend({ today: day }),
+  },
+  listClientsWithNotes: {
+    method: 'GET',
+    path: '/business/client-book',
+    summary: 'Every client with their notes, for a phone to keep offline',
+    access: 'pro',
+    topics: ['bookings'],
+    input: z.object({ offset }),
+    output: pageOf(clientSummary.extend({ notes: z.array(note) })),
   },
   listDuplicates: {
     method: 'GET',
@@ -146,7 +154,7 @@ export const clientHistoryRoutes = {
     path: '/business/clients/:id/bookings',
     summary: "A client's bookings, latest first",
     input: z.object({ offset }),
-    output: pageOf(clientBooking.extend({ serviceId: id })),
+    output: pageOf(clientBooking),
   },
   previewMerge: {
     ...oneClient,

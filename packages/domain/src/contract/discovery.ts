@@ -14,7 +14,7 @@ import {
   wholeNumber,
   zoned,
 } from './fields';
-import { photo } from './photos';
+import { lookbookItem, photo } from './photos';
 import type { Route } from './route';
 
 const city = z.object({
@@ -59,6 +59,7 @@ const providerCard = provider.extend({
 
 const providerProfile = provider.extend({
   description: z.string(),
+  lookbook: z.array(lookbookItem),
   services: z.array(offeredService.extend({ terms })),
 });
 

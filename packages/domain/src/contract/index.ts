@@ -13,10 +13,17 @@ import { cardRoutes, payoutRoutes } from './wallet';
 import { clientFileRoutes } from './client-files';
 import { moneyRoutes } from './money';
 import { planRoutes } from './plans';
+import { assistantRoutes } from './assistant';
+import { designRoutes } from './designs';
+import { formRoutes } from './forms';
+import { messageRoutes } from './messages';
+import { passkeyRoutes } from './passkeys';
+import { tradeRoutes } from './trades';
 
 /** Every route, declared once. The server, the app and the in-memory API are all typed by it. */
 export const contract = {
   ...accountRoutes,
+  ...passkeyRoutes,
   ...businessRoutes,
   ...serviceRoutes,
   ...discoveryRoutes,
@@ -32,6 +39,11 @@ export const contract = {
   ...cardRoutes,
   ...payoutRoutes,
   ...reminderRoutes,
+  ...formRoutes,
+  ...tradeRoutes,
+  ...designRoutes,
+  ...messageRoutes,
+  ...assistantRoutes,
 };
 
 export const API_PREFIX = '/api';

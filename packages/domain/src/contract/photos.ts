@@ -16,4 +16,7 @@ export const photoUpload = z
 
 export const photo = z.object({ url: z.string(), thumbnailUrl: z.string() });
 
+export const lookbookItem = z.object({ id: z.uuid(), photo, caption: z.string() });
+
+export type LookbookItem = z.infer<typeof lookbookItem>;
 export type Photo = z.infer<typeof photo>;

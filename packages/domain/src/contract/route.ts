@@ -5,7 +5,14 @@ import type { RefusalCode } from '../refusals';
 export type Access = 'public' | 'user' | 'pro';
 
 /** What a live update says has changed. */
-export const TOPICS = ['account', 'business', 'bookings', 'places'] as const;
+export const TOPICS = [
+  'account',
+  'business',
+  'bookings',
+  'messages',
+  'assistant',
+  'places',
+] as const;
 
 export type Topic = (typeof TOPICS)[number];
 

@@ -10,6 +10,8 @@ const service = {
   depositType: 'fixed',
   depositValue: 20_00,
   schedule: { 2: [{ start: '09:00', end: '24:00' }] },
+  formTemplateId: null,
+  consentTemplateId: null,
   active: true,
 };
 

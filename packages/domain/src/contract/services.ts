@@ -35,6 +35,8 @@ const serviceFields = z.object({
   depositType: z.enum(['fixed', 'percent']),
   depositValue: price,
   schedule: z.partialRecord(z.enum(WEEKDAYS), dayWindows),
+  formTemplateId: id.nullable(),
+  consentTemplateId: id.nullable(),
   active: z.boolean(),
 });
 

@@ -85,6 +85,14 @@ export function timeOf(time: ZonedTime): string {
   return time.slice(11, 16);
 }
 
+/** A later reading of the same clock, for a display that ticks between answers from the server. */
+export function tickedOn(time: ZonedTime, elapsedMs: number): ZonedTime {
+  return (
+    new Date(Date.parse(`${time.slice(0, 19)}Z`) + elapsedMs).toISOString().slice(0, 19) +
+    time.slice(19)
+  );
+}
+
 export function localDate(instant: number, timezone: string): LocalDate {
   return dateOf(zonedTime(instant, timezone));
 }

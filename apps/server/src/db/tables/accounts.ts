@@ -4,14 +4,18 @@ import { instant } from '../columns';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
-  email: text().notNull().unique(),
+  /** Null once a deleted account has been erased. */
+  email: text().unique(),
   displayName: text().notNull().default(''),
   /** The name, folded for matching with client records. */
   nameKey: text().notNull().default(''),
   roles: text().array().$type<Role[]>().notNull().default([]),
   activeRole: text().$type<Role>().notNull().default('client'),
   reminderEmails: boolean().notNull().default(true),
+  messageEmails: boolean().notNull().default(true),
+  nudges: boolean().notNull().default(true),
   createdAt: instant().notNull(),
+  deletedAt: instant(),
 });
 
 export const sessions = pgTable(

@@ -46,6 +46,7 @@ export const businesses = pgTable(
     createdAt: instant().notNull(),
     /** The day it was made, fixed so that a change of zone can't shift its billing periods. */
     openedOn: date().notNull(),
+    closedAt: instant(),
   },
   (table) => [
     index('businesses_nearby')
@@ -72,6 +73,8 @@ export const services = pgTable(
     depositType: text().$type<'fixed' | 'percent'>().notNull(),
     depositValue: integer().notNull(),
     schedule: jsonb().$type<Schedule>().notNull(),
+    formTemplateId: uuid(),
+    consentTemplateId: uuid(),
     active: boolean().notNull(),
     /** A removed service stays for the bookings that were made with it. */
     removedAt: instant(),

@@ -30,6 +30,8 @@ export const clients = pgTable(
     phone: text(),
     email: text(),
     isBlocked: boolean().notNull().default(false),
+    /** The client's own choice: whether this pro's assistant may suggest asking them back. */
+    nudges: boolean().notNull().default(true),
     /** What happened before Fullchair. */
     imported: jsonb().$type<ClientHistory>(),
     createdAt: instant().notNull(),

@@ -8,7 +8,12 @@ import type { Context } from '../../platform/context';
 import type { UserContext } from '../../platform/handlers';
 
 export function toUser(user: UserRow, hasBusiness: boolean): User {
-  return { ...user, hasBusiness, createdAt: new Date(user.createdAt).toISOString() };
+  return {
+    ...user,
+    hasBusiness,
+    email: user.email ?? '',
+    createdAt: new Date(user.createdAt).toISOString(),
+  };
 }
 
 export function requireName(user: UserRow): void {

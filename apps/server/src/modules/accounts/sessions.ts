@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY } from '@fullchair/domain';
+import { DAY, Refusal } from '@fullchair/domain';
 import type { Session } from '@fullchair/domain';
 import { and, eq, gt, lt } from 'drizzle-orm';
 import { first } from '../../db/rows';
@@ -17,6 +17,12 @@ function hashOf(token: string): string {
 }
 
 export async function startSession(ctx: Context, user: UserRow): Promise<Session> {
+  if (user.deletedAt !== null) {
+    throw new Refusal(
+      'conflict',
+      'This account is being deleted. You can sign up again once its payments have settled.',
+    );
+  }
   const token = randomBytes(32).toString('base64url');
   await ctx.db
     .insert(sessions)

@@ -94,6 +94,7 @@ export async function getAppointment(
   const file = await ownFile(ctx, id);
   const { acceptance, plan } = file.booking;
   const { timezone } = file.business;
+  const idCheckedAt = file.forms.find(({ kind }) => kind === 'consent')?.idCheckedAt;
   const history = await historyOf(ctx, id);
   return {
     ...(await toBookingDetail(ctx, file)),
@@ -109,6 +110,7 @@ export async function getAppointment(
     history: history
       .filter(({ type }) => type !== 'collecting')
       .map((event) => toHistoryLine(event, timezone)),
+    idCheck: file.paperwork && { at: idCheckedAt ? zonedTime(idCheckedAt, timezone) : null },
     actions: proActions(file, ctx.now()),
   };
 }

@@ -17,6 +17,7 @@ import { bookableDeal, loadListing, needsPayment, seekerOf } from './offer';
 import type { Listing } from './offer';
 import { accepting, payUrlFor, startPaying } from './paying';
 import type { StartedPayment } from './paying';
+import { recordAnswers } from '../forms/responses';
 
 interface Order {
   listing: Listing;
@@ -122,6 +123,8 @@ export async function checkout(
       const repeated = await checkOrder(tx, order);
       if (repeated) return repeated;
       const file = await holdFor(tx, order);
+      const intake = file.forms.find(({ kind }) => kind === 'intake');
+      if (intake) await recordAnswers(tx, intake, request.intake, tx.user.displayName);
       if (needsPayment(order.deal)) {
         return isCapturing(file)
           ? file.booking.id

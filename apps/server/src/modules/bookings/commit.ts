@@ -25,6 +25,8 @@ import { withPayments } from './file';
 import type { StoredFile } from './file';
 import { recordEvents } from './history';
 import { rescheduleReminders } from './reminder-schedule';
+import { walkIns } from '../../db/tables/trades';
+import { reviewSoon } from '../businesses/review-soon';
 
 export interface Change {
   changes?: Partial<BookingRow>;
@@ -71,7 +73,7 @@ function derivedColumns(
 async function scheduleFollowUps(
   tx: Context,
   before: BookingRow,
-  after: BookingRow,
+  { booking: after, business }: StoredFile,
 ): Promise<void> {
   const bookingId = after.id;
   if (after.heldUntil !== null && after.heldUntil !== before.heldUntil) {
@@ -81,15 +83,22 @@ async function scheduleFollowUps(
     isOpen(booking) && booking.confirmedAt !== null ? booking.start : null;
   const start = awaitedStart(after);
   if (start !== awaitedStart(before)) {
+    await reviewSoon(tx, business);
     if (start === null) await dequeue(tx, 'chaseOutcome', { bookingId });
     else await enqueue(tx, 'chaseOutcome', { bookingId }, start + OUTCOME_WARNING_DAYS * DAY);
   }
   await rescheduleReminders(tx, before, after);
 }
 
-async function recount(tx: Context, before: BookingRow, after: BookingRow): Promise<void> {
+async function recordOutcome(tx: Context, before: BookingRow, after: BookingRow): Promise<void> {
   if (isOpen(before) && isOpen(after)) return;
   if (after.clientId) await recountClients(tx, [after.clientId]);
+  if (after.source === 'walk_in') {
+    await tx.db
+      .update(walkIns)
+      .set({ status: after.status === 'completed' ? 'done' : 'left' })
+      .where(eq(walkIns.bookingId, after.id));
+  }
   if (after.status === 'completed' && before.status !== 'completed') {
     const completedBookingCount = sql`${businesses.completedBookingCount} + 1`;
     await tx.db
@@ -121,8 +130,8 @@ export async function commitChange(
   const about = { bookingId: after.booking.id, plan: after.booking.plan ?? before.booking.plan };
   await postEntries(tx, after.business, about, settlement.entries);
   await recordEvents(tx, after, events);
-  await scheduleFollowUps(tx, before.booking, after.booking);
-  await recount(tx, before.booking, after.booking);
+  await scheduleFollowUps(tx, before.booking, after);
+  await recordOutcome(tx, before.booking, after.booking);
   tx.live.publish([after.business.ownerId, after.account?.id], 'bookings');
   return after;
 }

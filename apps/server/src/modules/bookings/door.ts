@@ -8,6 +8,8 @@ import type { Context } from '../../platform/context';
 import { withBusinessLock } from '../businesses/lock';
 import type { StoredFile } from './file';
 import { releaseLapsedHolds } from './holds';
+import { attachForms, templatesFor } from '../forms/responses';
+import { withForms } from './file';
 
 export interface Length {
   durationMin: number;
@@ -73,5 +75,15 @@ export async function insertBooking(
     .onConflictDoNothing({ target: bookings.id })
     .returning()
     .then(only);
-  return { business, client, account, booking, card: null, payments: [], posted: NO_POSITION };
+  const forms = await attachForms(tx, booking.id, await templatesFor(tx, business, service));
+  return {
+    business,
+    client,
+    account,
+    booking,
+    card: null,
+    payments: [],
+    posted: NO_POSITION,
+    ...withForms(business, forms),
+  };
 }

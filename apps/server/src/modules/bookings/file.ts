@@ -17,6 +17,9 @@ import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { postedFor } from '../ledger/entries';
+import { needsPaperwork } from '@fullchair/domain';
+import type { ResponseRow } from '../../db/tables/forms';
+import { responsesOf } from '../forms/responses';
 
 export interface StoredFile extends BookingFile {
   booking: BookingRow;
@@ -27,6 +30,24 @@ export interface StoredFile extends BookingFile {
   card: CardRow | null;
   /** Oldest first. */
   payments: PaymentRow[];
+  forms: ResponseRow[];
+}
+
+export function paperworkOf(
+  consent?: Pick<ResponseRow, 'signedAt' | 'idCheckedAt'>,
+): NonNullable<BookingFile['paperwork']> {
+  return {
+    isConsentSigned: Boolean(consent?.signedAt),
+    isIdChecked: Boolean(consent?.idCheckedAt),
+  };
+}
+
+export function withForms(
+  { trade }: BusinessRow,
+  forms: ResponseRow[],
+): Pick<StoredFile, 'forms' | 'paperwork'> {
+  const consent = forms.find(({ kind }) => kind === 'consent');
+  return { forms, paperwork: needsPaperwork(trade) ? paperworkOf(consent) : null };
 }
 
 export async function loadFile(ctx: Context, id: string, scope?: SQL): Promise<StoredFile> {
@@ -47,6 +68,7 @@ export async function loadFile(ctx: Context, id: string, scope?: SQL): Promise<S
     .then(only);
   return {
     ...head,
+    ...withForms(head.business, await responsesOf(ctx, id)),
     payments: await ctx.db
       .select()
       .from(payments)

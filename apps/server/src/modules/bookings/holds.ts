@@ -2,7 +2,7 @@ import type { Actor } from '@fullchair/domain';
 import { and, eq, lte } from 'drizzle-orm';
 import { bookings } from '../../db/tables/bookings';
 import type { Context } from '../../platform/context';
-import { addRecordForAccount, recordOfAccount } from '../clients/linking';
+import { ensureRecordOfAccount } from '../clients/linking';
 import { commitChange } from './commit';
 import type { Change } from './commit';
 import { loadFile } from './file';
@@ -17,10 +17,7 @@ export async function confirmBooking(
 ): Promise<StoredFile> {
   const { business, account } = file;
   const client =
-    file.client ??
-    (account &&
-      ((await recordOfAccount(tx, business.id, account.id)) ??
-        (await addRecordForAccount(tx, business.id, account))));
+    file.client ?? (account && (await ensureRecordOfAccount(tx, business.id, account)));
   const who = client && { clientId: client.id, guestName: '' };
   return commitChange(
     tx,

@@ -9,7 +9,7 @@ import {
   zonedTime,
 } from '@fullchair/domain';
 import type { Availability, Deal, Offer, Request } from '@fullchair/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { only } from '../../db/rows';
 import { businesses, services } from '../../db/tables/businesses';
@@ -22,6 +22,7 @@ import { methodsFor } from '../payments/providers';
 import { availabilityFor } from './availability';
 import type { Seeker } from './availability';
 import { feePolicyOf, timesFrom } from './door';
+import { templatesFor } from '../forms/responses';
 
 /** A service, as one viewer meets it. */
 export interface Listing {
@@ -37,13 +38,24 @@ export function viewersRecord({ user }: PublicContext): SQL | undefined {
     : sql`false`;
 }
 
+/** The booking that a design request's quote led to, if it still stands. */
+export const BOOKING_OF_QUOTE = sql<string | null>`(
+  select id from bookings
+  where client_id = design_requests.client_id and service_id = design_requests.quote_id
+    and confirmed_at is not null and status not in ('cancelled', 'late_cancelled')
+  limit 1)`;
+
+const IS_VIEWERS_OPEN_QUOTE = sql`exists (
+  select from design_requests
+  where client_id = clients.id and quote_id = services.id and ${BOOKING_OF_QUOTE} is null)`;
+
 export function loadListing(ctx: PublicContext, serviceId: string): Promise<Listing> {
   return ctx.db
     .select({ service: services, business: businesses, client: clients })
     .from(services)
     .innerJoin(businesses, eq(businesses.id, services.businessId))
     .leftJoin(clients, viewersRecord(ctx))
-    .where(and(eq(services.id, serviceId), services.active))
+    .where(and(eq(services.id, serviceId), or(services.active, IS_VIEWERS_OPEN_QUOTE)))
     .then(only);
 }
 
@@ -107,6 +119,8 @@ export async function getOffer(ctx: PublicContext, request: Request<'getOffer'>)
       { business, booking: { ...deal, start, servicePriceCents: deal.priceCents } },
       ctx.now(),
     ),
+    intake:
+      (await templatesFor(ctx, business, service)).find(({ kind }) => kind === 'intake') ?? null,
     methods: needsPayment(deal) ? methodsFor(ctx, deal.depositCents) : [],
   };
 }

@@ -15,6 +15,7 @@ import { refunds } from '../../db/tables/payments';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
 import type { StoredFile } from './file';
+import { toFormResponse } from '../forms/responses';
 
 export function toBookingSummary(
   booking: BookingRow,
@@ -113,6 +114,7 @@ export async function toBookingDetail(ctx: Context, file: StoredFile): Promise<B
     writtenOffCents,
     balanceCents: isOpen(booking) ? Math.max(0, booking.servicePriceCents - paidCents) : 0,
     paymentFailure: isWaiting ? (payments.at(-1)?.failure ?? null) : null,
+    forms: file.forms.map((form) => toFormResponse(form, business.timezone)),
     movements: await movementsOf(ctx, file),
     cancellation: booking.cancellation,
   };

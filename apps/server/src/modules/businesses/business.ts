@@ -1,7 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { appLinks, DEFAULT_POLICY, fold, localDate, zoneName } from '@fullchair/domain';
 import type { Business, Policy, Provider, Request } from '@fullchair/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import geohash from 'ngeohash';
 import { first, only } from '../../db/rows';
 import { businesses } from '../../db/tables/businesses';
@@ -33,7 +34,7 @@ function slugOf(name: string): string {
   return (fold(name).match(/[a-z0-9]+/g) ?? ['studio']).join('-').slice(0, 60);
 }
 
-export async function createBusiness(
+export async function openBusiness(
   ctx: UserContext,
   details: Request<'createBusiness'>,
 ): Promise<Business> {
@@ -66,6 +67,14 @@ export async function createBusiness(
 
 export function loadBusiness(ctx: Context, id: string): Promise<BusinessRow> {
   return ctx.db.select().from(businesses).where(eq(businesses.id, id)).then(only);
+}
+
+export function isAtSlug(slug: string): SQL | undefined {
+  return and(eq(businesses.slug, slug.toLowerCase()), isNull(businesses.closedAt));
+}
+
+export function businessBySlug(ctx: Context, slug: string): Promise<BusinessRow> {
+  return ctx.db.select().from(businesses).where(isAtSlug(slug)).then(only);
 }
 
 export async function getBusiness(ctx: ProContext): Promise<Business> {

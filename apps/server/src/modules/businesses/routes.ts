@@ -1,9 +1,2 @@
-export {
-  createBusiness,
-  getBusiness,
-  getPolicy,
-  setBusinessPhoto,
-  updateBusiness,
-  updatePolicy,
-} from './business';
+export { getBusiness, getPolicy, setBusinessPhoto, updateBusiness, updatePolicy } from './business';
 export { addService, editService, listServices, removeService } from './services';

@@ -9,6 +9,8 @@ import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { saveBusiness } from './business';
 import { withBusinessLock } from './lock';
+import { formTemplates } from '../../db/tables/forms';
+import { reviewSoon } from './review-soon';
 
 function onMenu(businessId: string, id?: string): SQL | undefined {
   return and(
@@ -39,6 +41,23 @@ export function listServices(ctx: ProContext): Promise<Service[]> {
   return servicesOf(ctx, ctx.business.id);
 }
 
+async function requireOwnForms(tx: Context, service: ServiceRow): Promise<void> {
+  for (const [field, kind] of [
+    ['formTemplateId', 'intake'],
+    ['consentTemplateId', 'consent'],
+  ] as const) {
+    const id = service[field];
+    if (id === null) continue;
+    const isOwn = and(
+      eq(formTemplates.id, id),
+      eq(formTemplates.businessId, service.businessId),
+      eq(formTemplates.kind, kind),
+    );
+    if ((await tx.db.$count(formTemplates, isOwn)) === 0)
+      throw Refusal.ofField(field, 'Pick one of your own forms.');
+  }
+}
+
 /** Writes one service, and keeps the business in Discover exactly while it has an active one. */
 function changeMenu(
   ctx: ProContext,
@@ -52,6 +71,8 @@ function changeMenu(
     }
     if (menu.length > MAX_SERVICES)
       throw new Refusal('conflict', `You can have up to ${MAX_SERVICES} services.`);
+    await requireOwnForms(tx, service);
+    await reviewSoon(tx, business);
     await saveBusiness(tx, business.id, { isListed: menu.some(({ active }) => active) });
     return service;
   });

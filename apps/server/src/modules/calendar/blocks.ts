@@ -16,6 +16,7 @@ import { findAppointments } from '../appointments/read';
 import { warnOnce } from '../appointments/warnings';
 import { takeTime } from '../bookings/door';
 import { clientNameOf } from '../bookings/file';
+import { reviewSoon } from '../businesses/review-soon';
 
 export function toBlock({ id, reason, start, end }: BlockRow, timezone: string): Block {
   return { id, reason, start: zonedTime(start, timezone), end: zonedTime(end, timezone) };
@@ -72,6 +73,7 @@ export function saveBlock(
       })
       .returning()
       .then(only);
+    await reviewSoon(tx, tx.business);
     tx.live.publish([tx.user.id], 'bookings');
     return toBlock(block, timezone);
   });
@@ -83,5 +85,6 @@ export async function removeBlock(ctx: ProContext, { id }: Request<'removeBlock'
     .where(and(eq(blocks.id, id), eq(blocks.businessId, ctx.business.id)))
     .returning()
     .then(only);
+  await reviewSoon(ctx, ctx.business);
   ctx.live.publish([ctx.user.id], 'bookings');
 }

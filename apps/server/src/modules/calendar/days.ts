@@ -97,10 +97,10 @@ function toCalendarDay(ctx: ProContext, date: LocalDate, contents: Contents): Ca
 
 export async function getCalendar(
   ctx: ProContext,
-  request: Request<'getCalendar'>,
+  { from }: Request<'getCalendar'>,
 ): Promise<Output<'getCalendar'>> {
   const { id, timezone } = ctx.business;
-  const { from = addDays(startOfWeek(todayOf(ctx)), -7), days } = request;
+  const days = 7;
   const within = intervalOf({ timezone, from, days });
   const [services, appointments, blocks] = await Promise.all([
     activeServicesOf(ctx, id),
@@ -108,9 +108,5 @@ export async function getCalendar(
     blocksDuring(ctx, within),
   ]);
   const contents = { schedules: services.map(({ schedule }) => schedule), appointments, blocks };
-  return {
-    now: zonedTime(ctx.now(), timezone),
-    zoneName: zoneName(timezone),
-    days: datesFrom(from, days).map((date) => toCalendarDay(ctx, date, contents)),
-  };
+  return datesFrom(from, days).map((date) => toCalendarDay(ctx, date, contents));
 }

@@ -9,7 +9,7 @@ import { ledgerEntries as entries } from '../../db/tables/ledger';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { lookalikes } from './duplicates';
-import { toNote } from './notes';
+import { notesOf } from './notes';
 import { ownClient } from './records';
 import { toClientSummary, todayOf } from './summary';
 
@@ -55,11 +55,7 @@ export async function getClient(
     spendOf(ctx, client),
     visitDatesOf(ctx, client),
     lookalikes(ctx, client.id),
-    ctx.db
-      .select()
-      .from(clientNotes)
-      .where(eq(clientNotes.clientId, id))
-      .orderBy(desc(clientNotes.isPinned), desc(clientNotes.at)),
+    notesOf(ctx, [id]),
   ]);
   const { timezone } = ctx.business;
   const added = localDate(client.createdAt, timezone);
@@ -71,7 +67,7 @@ export async function getClient(
     hasAccount: client.userId !== null,
     spend,
     visitDates,
-    notes: notes.map((note) => toNote(note, timezone)),
+    notes,
     possibleDuplicates: pairs.flat().filter((other) => other.id !== client.id),
   };
 }

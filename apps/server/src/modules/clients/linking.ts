@@ -55,3 +55,13 @@ export function addRecordForAccount(
     .returning()
     .then(only);
 }
+
+export async function ensureRecordOfAccount(
+  tx: Context,
+  businessId: string,
+  user: UserRow,
+): Promise<ClientRow> {
+  return (
+    (await recordOfAccount(tx, businessId, user.id)) ?? addRecordForAccount(tx, businessId, user)
+  );
+}

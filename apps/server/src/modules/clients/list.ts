@@ -7,15 +7,17 @@ import {
   searchTerms,
   toPage,
 } from '@fullchair/domain';
-import type { ClientFilter, ClientSort, Output, Request } from '@fullchair/domain';
+import type { ClientFilter, ClientSort, Note, Output, Request } from '@fullchair/domain';
 import { and, desc, eq, gt, gte, lt, lte, not, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { at } from '../../db/columns';
 import { clients } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
 import { toClientSummary, todayOf } from './summary';
+import { notesOf } from './notes';
 
 const PAGE_SIZE = 50;
+const BOOK_PAGE_SIZE = 500;
 
 const ORDERS: Record<ClientSort, SQL[]> = {
   name: [],
@@ -69,4 +71,24 @@ export async function listClients(
       PAGE_SIZE,
     ),
   };
+}
+
+export async function listClientsWithNotes(
+  ctx: ProContext,
+  { offset }: Request<'listClientsWithNotes'>,
+): Promise<Output<'listClientsWithNotes'>> {
+  const rows = await ctx.db
+    .select()
+    .from(clients)
+    .where(eq(clients.businessId, ctx.business.id))
+    .orderBy(clients.nameKey, clients.id)
+    .offset(offset)
+    .limit(BOOK_PAGE_SIZE + 1);
+  const today = todayOf(ctx);
+  const book = new Map(
+    rows.map((row) => [row.id, { ...toClientSummary(row, today), notes: [] as Note[] }]),
+  );
+  for (const note of await notesOf(ctx, [...book.keys()]))
+    book.get(note.clientId)?.notes.push(note);
+  return toPage([...book.values()], offset, BOOK_PAGE_SIZE);
 }

@@ -1,14 +1,24 @@
 import { MAX_NOTES, Refusal, zonedTime } from '@fullchair/domain';
 import type { Note, Request } from '@fullchair/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { only } from '../../db/rows';
 import { clientNotes } from '../../db/tables/clients';
 import type { NoteRow } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
 import { changeClients, ownClient } from './records';
+import { uuids } from '../../db/columns';
 
-export function toNote(note: NoteRow, timezone: string): Note {
-  return { ...note, at: zonedTime(note.at, timezone) };
+/** Pinned first, then newest. */
+export async function notesOf(
+  ctx: ProContext,
+  clientIds: string[],
+): Promise<(Note & { clientId: string })[]> {
+  const rows = await ctx.db
+    .select()
+    .from(clientNotes)
+    .where(sql`${clientNotes.clientId} = any(${uuids(clientIds)})`)
+    .orderBy(desc(clientNotes.isPinned), desc(clientNotes.at));
+  return rows.map((note) => ({ ...note, at: zonedTime(note.at, ctx.business.timezone) }));
 }
 
 export function saveNote(

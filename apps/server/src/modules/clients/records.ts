@@ -9,6 +9,7 @@ import { contactOf } from './contact';
 import { linkAccounts } from './linking';
 import type { BusinessRow } from '../../db/tables/businesses';
 import type { Context } from '../../platform/context';
+import { reviewSoon } from '../businesses/review-soon';
 
 /** The only way to a record by its id, so no pro reaches another's. */
 export function ownClient(ctx: ProContext, id: string): Promise<ClientRow> {
@@ -21,6 +22,7 @@ export function ownClient(ctx: ProContext, id: string): Promise<ClientRow> {
 
 export async function clientsChanged(tx: Context, business: BusinessRow): Promise<void> {
   tx.live.publish([business.ownerId], 'bookings');
+  await reviewSoon(tx, business);
 }
 
 export function changeClients<Result>(

@@ -1,5 +1,5 @@
 export { getClient } from './detail';
 export { keepApart, listDuplicates } from './duplicates';
-export { listClients } from './list';
+export { listClients, listClientsWithNotes } from './list';
 export { removeNote, saveNote } from './notes';
 export { addClient, editClient } from './records';

@@ -8,9 +8,10 @@ import { clients } from '../../db/tables/clients';
 import type { PublicContext } from '../../platform/handlers';
 import { dealFor, needsPayment, viewersRecord, whyNotOnline } from '../bookings/offer';
 import type { Listing } from '../bookings/offer';
-import { toProvider } from '../businesses/business';
+import { isAtSlug, toProvider } from '../businesses/business';
 import { nearestBusinesses } from './nearby';
 import { nextStarts } from './next-starts';
+import { lookbookOf } from '../lookbook/lookbook';
 
 const PAGE_SIZE = 20;
 
@@ -18,7 +19,7 @@ interface Menu extends Omit<Listing, 'service'> {
   listings: Listing[];
 }
 
-async function loadMenus(ctx: PublicContext, which: SQL): Promise<Menu[]> {
+async function loadMenus(ctx: PublicContext, which: SQL | undefined): Promise<Menu[]> {
   const rows = await ctx.db
     .select({ business: businesses, client: clients })
     .from(businesses)
@@ -110,12 +111,11 @@ export async function getProvider(
   ctx: PublicContext,
   { slug }: Request<'getProvider'>,
 ): Promise<ProviderProfile> {
-  const { business, listings } = only(
-    await loadMenus(ctx, eq(businesses.slug, slug.toLowerCase())),
-  );
+  const { business, listings } = only(await loadMenus(ctx, isAtSlug(slug)));
   return {
     ...toProvider(ctx, business),
     description: business.description,
+    lookbook: await lookbookOf(ctx, business.id),
     services: listings.map((listing) => {
       const deal = dealFor(listing, ctx.now());
       return {

@@ -52,7 +52,7 @@ export async function syncPayoutAccount(
 
 async function createAccount(ctx: ProContext): Promise<string> {
   const { id, name } = ctx.business;
-  const request = { key: id, email: ctx.user.email, businessName: name };
+  const request = { key: id, email: found(ctx.user.email), businessName: name };
   const payoutAccountId = await whileWaiting(ctx, ctx.payments.payouts.createAccount(request));
   await saveBusiness(ctx, id, { payoutAccountId });
   return payoutAccountId;

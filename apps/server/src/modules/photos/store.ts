@@ -1,4 +1,4 @@
-import { MAX_PHOTO_MEGAPIXELS, Refusal } from '@fullchair/domain';
+import { HOUR, MAX_PHOTO_MEGAPIXELS, Refusal } from '@fullchair/domain';
 import type { Photo } from '@fullchair/domain';
 import { inArray } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -6,6 +6,7 @@ import { only } from '../../db/rows';
 import { photos } from '../../db/tables/photos';
 import type { Context } from '../../platform/context';
 import type { Settings } from '../../platform/settings';
+import { sign } from '../../platform/signing';
 
 export interface ResizedPhoto {
   full: Buffer;
@@ -21,7 +22,9 @@ function notAnImage(): never {
 
 /** Writes the picture afresh, which also drops its location and all other metadata. */
 export async function resizePhoto(base64: string): Promise<ResizedPhoto> {
-  const image = sharp(Buffer.from(base64 || 'AA', 'base64'), {
+  const bytes = Buffer.from(base64, 'base64');
+  if (bytes.length === 0) notAnImage();
+  const image = sharp(bytes, {
     limitInputPixels: false,
     autoOrient: true,
   });
@@ -40,7 +43,7 @@ export async function resizePhoto(base64: string): Promise<ResizedPhoto> {
   return { full: await within(LONGEST_SIDE.full), thumbnail: await within(LONGEST_SIDE.thumbnail) };
 }
 
-export async function storePhoto(ctx: Context, photo: ResizedPhoto): Promise<string> {
+export async function storePhoto(ctx: Context, photo: typeof photos.$inferInsert): Promise<string> {
   const { id } = await ctx.db.insert(photos).values(photo).returning({ id: photos.id }).then(only);
   return id;
 }
@@ -59,4 +62,10 @@ export function photoUrls({ PUBLIC_URL }: Settings, ref: string): Photo {
     url: `${PUBLIC_URL}/photos/${ref}/full`,
     thumbnailUrl: `${PUBLIC_URL}/photos/${ref}/thumbnail`,
   };
+}
+
+/** Good for one to two hours. It changes only on the hour, so that the app's cache still works. */
+export function privatePhotoUrls(ctx: Context, id: string): Photo {
+  const expiresAt = (Math.floor(ctx.now() / HOUR) + 2) * HOUR;
+  return photoUrls(ctx.settings, sign(ctx.settings, 'photo', `${id}~${expiresAt}`));
 }

@@ -7,18 +7,21 @@ import { bookings } from '../../db/tables/bookings';
 import { businesses } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { PublicContext, UserContext } from '../../platform/handlers';
-import { calendarUrl, visitFile } from '../bookings/links';
+import { calendarUrl, isLink, visitFile } from '../bookings/links';
 import { toBookingDetail, toBookingSummary } from '../bookings/views';
 import { toProvider } from '../businesses/business';
 import { methodsFor } from '../payments/providers';
+import type { SQL } from 'drizzle-orm';
 
 const PAGE_SIZE = 25;
 
 export async function getVisit(ctx: PublicContext, { ref }: Request<'getVisit'>): Promise<Visit> {
   const file = await visitFile(ctx, ref);
   const due = amountDue(file);
+  const detail = await toBookingDetail(ctx, file);
   return {
-    ...(await toBookingDetail(ctx, file)),
+    ...detail,
+    forms: isLink(ref) ? detail.forms.map((form) => ({ ...form, answers: null })) : detail.forms,
     provider: toProvider(ctx, file.business),
     methods: due ? methodsFor(ctx, due.amountCents) : [],
     calendarUrl: calendarUrl(ctx, file.booking.id),
@@ -26,11 +29,8 @@ export async function getVisit(ctx: PublicContext, { ref }: Request<'getVisit'>)
   };
 }
 
-export async function listVisits(
-  ctx: UserContext,
-  { when, offset }: Request<'listVisits'>,
-): Promise<Output<'listVisits'>> {
-  const now = ctx.now();
+/** The user's confirmed bookings and live holds. */
+export function isVisitOf(ctx: UserContext): SQL {
   const confirmed = ctx.db
     .select({ id: bookings.id })
     .from(clients)
@@ -43,21 +43,24 @@ export async function listVisits(
       and(
         eq(bookings.bookedById, ctx.user.id),
         isNull(bookings.confirmedAt),
-        gt(bookings.heldUntil, now),
+        gt(bookings.heldUntil, ctx.now()),
       ),
     );
+  return inArray(bookings.id, union(confirmed, held));
+}
+
+export async function listVisits(
+  ctx: UserContext,
+  { when, offset }: Request<'listVisits'>,
+): Promise<Output<'listVisits'>> {
+  const now = ctx.now();
   const isUpcoming = sql`(${bookings.status} in ('booked', 'checked_in') and ${bookings.end} > ${at(now)})`;
 
   const rows = await ctx.db
     .select({ booking: bookings, business: businesses })
     .from(bookings)
     .innerJoin(businesses, eq(businesses.id, bookings.businessId))
-    .where(
-      and(
-        inArray(bookings.id, union(confirmed, held)),
-        when === 'upcoming' ? isUpcoming : not(isUpcoming),
-      ),
-    )
+    .where(and(isVisitOf(ctx), when === 'upcoming' ? isUpcoming : not(isUpcoming)))
     .orderBy(
       ...(when === 'upcoming'
         ? [asc(bookings.start)]

@@ -1,0 +1,129 @@
+import {
+  addDays,
+  DUE_WITHIN_DAYS,
+  gapsWorthFilling,
+  isDueSoon,
+  isLapsed,
+  localDate,
+  MINUTE,
+  offeredSlots,
+  openHours,
+} from '@fullchair/domain';
+import type { Interval } from '@fullchair/domain';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { users } from '../../db/tables/accounts';
+import type { ServiceRow } from '../../db/tables/businesses';
+import { clients } from '../../db/tables/clients';
+import { busyTimes, intervalOf } from '../bookings/busy';
+import { dealFor, whyNotOnline } from '../bookings/offer';
+import { isWorthAsking } from '../clients/list';
+import { channelTo } from '../messages/conversation';
+import { gapFinding, lapsedFinding } from './drafts';
+import type { Candidate } from './drafts';
+import type { Finding, Review } from './findings';
+
+const DAYS_AHEAD = 14;
+const MOST_CANDIDATES = 500;
+const MOST_PER_GAP = 3;
+
+type FreeStarts = (service: ServiceRow | undefined) => number[];
+
+/** Clients who are due, latest first, who could be asked and haven't asked not to be. */
+async function dueClients(review: Review): Promise<Candidate[]> {
+  const { business, services, today } = review;
+  const rows = await review.db
+    .select({
+      client: clients,
+      lastServiceId: sql<
+        string | null
+      >`(select service_id from bookings where client_id = clients.id and status = 'completed' order by start desc limit 1)`,
+    })
+    .from(clients)
+    .leftJoin(users, eq(users.id, clients.userId))
+    .where(
+      and(
+        eq(clients.businessId, business.id),
+        lte(clients.dueOn, addDays(today, DUE_WITHIN_DAYS)),
+        isWorthAsking(review.now()),
+        sql`${clients.nudges} and ${users.nudges} is not false`,
+      ),
+    )
+    .orderBy(desc(clients.lastVisit), clients.id)
+    .limit(MOST_CANDIDATES);
+  return rows.map(({ client, lastServiceId }) => {
+    const service = services.find(({ id }) => id === lastServiceId);
+    const isBookable =
+      service &&
+      whyNotOnline(business, dealFor({ service, business, client }, review.now())) === null;
+    return { client, service: isBookable ? service : undefined };
+  });
+}
+
+/** Offers each gap to a few clients, each at a start of their own. */
+function fillGaps(
+  review: Review,
+  gaps: Interval[],
+  candidates: Candidate[],
+  freeStarts: FreeStarts,
+): Finding[] {
+  const waiting = new Set(
+    candidates.filter(
+      ({ client }) => isDueSoon(client, review.today) && channelTo(client) !== 'none',
+    ),
+  );
+  return gaps.flatMap((gap) => {
+    const findings: Finding[] = [];
+    let from = gap.start;
+    for (const candidate of waiting) {
+      const inGap = freeStarts(candidate.service).filter(
+        (start) => start >= gap.start && start < gap.end,
+      );
+      const start = inGap.find((option) => option >= from) ?? inGap[0];
+      if (!candidate.service || start === undefined) continue;
+      findings.push(
+        gapFinding(review, gap, candidate.client, { service: candidate.service, start }),
+      );
+      waiting.delete(candidate);
+      from = start + (candidate.service.durationMin + candidate.service.bufferMin) * MINUTE;
+      if (findings.length === MOST_PER_GAP) break;
+    }
+    return findings;
+  });
+}
+
+export async function findNudges(review: Review): Promise<Finding[]> {
+  const { business, services, today } = review;
+  const candidates = await dueClients(review);
+  if (candidates.length === 0) return [];
+
+  const span = { timezone: business.timezone, from: addDays(today, 1), days: DAYS_AHEAD };
+  const busy = await busyTimes(review, [business.id], intervalOf(span));
+  const startsByService = new Map(
+    services.map((service) => [
+      service,
+      offeredSlots({ ...service, ...span, busy, now: review.now() }, business.policy),
+    ]),
+  );
+  const freeStarts: FreeStarts = (service) => (service && startsByService.get(service)) ?? [];
+  const gaps = gapsWorthFilling(
+    services.flatMap(({ schedule }) => openHours(schedule, { ...span, days: 1 })),
+    busy,
+  );
+
+  const lapsed = candidates.filter(({ client }) => isLapsed(client, today));
+  // Someone who has lapsed has a draft already, so the others get first call on the gaps.
+  const forGaps = [...candidates.filter((candidate) => !lapsed.includes(candidate)), ...lapsed];
+  return [
+    ...fillGaps(review, gaps, forGaps, freeStarts),
+    ...lapsed.map(({ client, service }) => {
+      const starts = freeStarts(service);
+      const start =
+        starts.find((option) => localDate(option, business.timezone) > span.from) ?? starts[0];
+      return lapsedFinding(
+        review,
+        client,
+        service && start !== undefined ? { service, start } : null,
+      );
+    }),
+  ];
+}

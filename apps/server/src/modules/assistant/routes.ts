@@ -1,0 +1,1 @@
+export { dismissSuggestion, getAssistant, getSuggestedTime, sendSuggestion } from './suggestions';

@@ -1,0 +1,121 @@
+import {
+  ASSISTANT_AFTER_BOOKINGS,
+  found,
+  Refusal,
+  SUGGESTION_TYPES,
+  zonedTime,
+} from '@fullchair/domain';
+import type { Output, Request } from '@fullchair/domain';
+import { and, eq, ne } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { first, only } from '../../db/rows';
+import { businesses } from '../../db/tables/businesses';
+import { clients } from '../../db/tables/clients';
+import type { ClientRow } from '../../db/tables/clients';
+import { suggestions } from '../../db/tables/suggestions';
+import type { SuggestionRow } from '../../db/tables/suggestions';
+import type { Context } from '../../platform/context';
+import type { ProContext } from '../../platform/handlers';
+import { withBusinessLock } from '../businesses/lock';
+import { todayOf } from '../clients/summary';
+import { channelTo } from '../messages/conversation';
+import { postMessage } from '../messages/send';
+import { reviewBusiness } from './review';
+
+function findSuggestions(
+  ctx: ProContext,
+  matching: SQL,
+): Promise<{ suggestion: SuggestionRow; client: ClientRow | null }[]> {
+  return ctx.db
+    .select({ suggestion: suggestions, client: clients })
+    .from(suggestions)
+    .leftJoin(clients, eq(clients.id, suggestions.clientId))
+    .where(and(eq(suggestions.businessId, ctx.business.id), matching))
+    .orderBy(suggestions.slotStart, suggestions.title);
+}
+
+export async function getAssistant(ctx: ProContext): Promise<Output<'getAssistant'>> {
+  const { id: businessId, completedBookingCount: completedCount } = ctx.business;
+  if (completedCount < ASSISTANT_AFTER_BOOKINGS)
+    return { completedCount, isActive: false, suggestions: [] };
+
+  const isNew = eq(suggestions.status, 'new');
+  // Drafts say "tomorrow", so yesterday's must never show while the daily review is still to come.
+  const isCurrent = and(
+    eq(suggestions.businessId, businessId),
+    isNew,
+    eq(suggestions.reviewedOn, todayOf(ctx)),
+  );
+  if ((await ctx.db.$count(suggestions, isCurrent)) === 0)
+    await reviewBusiness(ctx, { businessId });
+
+  const all = (await findSuggestions(ctx, isNew)).map(({ suggestion, client }) => ({
+    ...suggestion,
+    channel: channelTo(client),
+    phone: client?.phone ?? null,
+  }));
+  return {
+    completedCount,
+    isActive: true,
+    suggestions: SUGGESTION_TYPES.flatMap((type) =>
+      all.filter((suggestion) => suggestion.type === type),
+    ),
+  };
+}
+
+export async function sendSuggestion(
+  ctx: ProContext,
+  { id, text }: Request<'sendSuggestion'>,
+): Promise<void> {
+  const isSent = await withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
+    await reviewBusiness(tx, { businessId: business.id });
+    const { suggestion, client } = first(await findSuggestions(tx, eq(suggestions.id, id))) ?? {};
+    if (!suggestion || !client || suggestion.status !== 'new') return suggestion?.status === 'sent';
+
+    await tx.db
+      .update(suggestions)
+      .set({ status: 'sent', draftText: text })
+      .where(eq(suggestions.id, id));
+    if (channelTo(client) !== 'sms')
+      await postMessage(tx, { side: 'pro', business, client }, { id, text, aiDrafted: true });
+    return true;
+  });
+  if (!isSent)
+    throw new Refusal(
+      'not_found',
+      'Your calendar has changed since this was drafted, so nothing was sent.',
+    );
+}
+
+export async function dismissSuggestion(
+  ctx: ProContext,
+  { id }: Request<'dismissSuggestion'>,
+): Promise<void> {
+  const canGo = and(
+    eq(suggestions.id, id),
+    eq(suggestions.businessId, ctx.business.id),
+    ne(suggestions.status, 'sent'),
+    ne(suggestions.type, 'forecast'),
+  );
+  await withBusinessLock(ctx, ctx.business.id, (tx) =>
+    tx.db.update(suggestions).set({ status: 'dismissed' }).where(canGo).returning().then(only),
+  );
+}
+
+export async function getSuggestedTime(
+  ctx: Context,
+  { code }: Request<'getSuggestedTime'>,
+): Promise<Output<'getSuggestedTime'>> {
+  const { serviceId, slotStart, timezone } = await ctx.db
+    .select({
+      serviceId: suggestions.serviceId,
+      slotStart: suggestions.slotStart,
+      timezone: businesses.timezone,
+    })
+    .from(suggestions)
+    .innerJoin(businesses, eq(businesses.id, suggestions.businessId))
+    .where(eq(suggestions.linkCode, code))
+    .limit(1)
+    .then(only);
+  return { serviceId: found(serviceId), start: zonedTime(found(slotStart), timezone) };
+}

@@ -1,0 +1,1 @@
+export { listForms, removeForm, saveForm } from './templates';

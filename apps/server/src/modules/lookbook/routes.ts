@@ -1,0 +1,1 @@
+export { addLookbookItem, captionLookbookItem, listLookbook, removeLookbookItem } from './lookbook';

@@ -1,0 +1,80 @@
+import { appLinks, DAY, fields, found, Refusal } from '@fullchair/domain';
+import type { Channel, Role, ThreadAddress } from '@fullchair/domain';
+import { eq } from 'drizzle-orm';
+import { only } from '../../db/rows';
+import { businesses } from '../../db/tables/businesses';
+import type { BusinessRow } from '../../db/tables/businesses';
+import { clients } from '../../db/tables/clients';
+import type { ClientRow } from '../../db/tables/clients';
+import { messages } from '../../db/tables/messages';
+import type { Context } from '../../platform/context';
+import type { ProContext, PublicContext } from '../../platform/handlers';
+import { appUrl } from '../../platform/settings';
+import { sign, unsign } from '../../platform/signing';
+import { businessBySlug } from '../businesses/business';
+import { recordOfAccount } from '../clients/linking';
+import { ownClient } from '../clients/records';
+
+const REPLY_LINK_LIFE = 30 * DAY;
+
+/** One pro and one client, from one side. A stranger has no record until they first write. */
+export interface Conversation {
+  side: Role;
+  business: BusinessRow;
+  client: ClientRow | undefined;
+}
+
+/** It names a message, not the client, so that it still works after a merge. */
+export function replyLink({ settings }: Context, messageId: string): string {
+  return appUrl(settings, appLinks.thread('link', sign(settings, 'reply', messageId)));
+}
+
+async function byReplyLink(ctx: Context, token: string): Promise<Conversation> {
+  const { sentAt, ...parties } = await ctx.db
+    .select({ sentAt: messages.sentAt, business: businesses, client: clients })
+    .from(messages)
+    .innerJoin(businesses, eq(businesses.id, messages.businessId))
+    .innerJoin(clients, eq(clients.id, messages.clientId))
+    .where(eq(messages.id, found(unsign(ctx.settings, 'reply', token))))
+    .then(only);
+  if (ctx.now() > sentAt + REPLY_LINK_LIFE) throw new Refusal('link_expired');
+  return { side: 'client', ...parties };
+}
+
+export async function conversationAt(
+  ctx: PublicContext,
+  { as, ref }: ThreadAddress,
+): Promise<Conversation> {
+  if (as === 'link') return byReplyLink(ctx, ref);
+  if (!ctx.user) throw new Refusal('signed_out');
+  if (as === 'pro') {
+    const business = found(ctx.business);
+    return {
+      side: as,
+      business,
+      client: await ownClient(ctx as ProContext, found(fields.id.safeParse(ref).data)),
+    };
+  }
+  const business = await businessBySlug(ctx, ref);
+  return { side: as, business, client: await recordOfAccount(ctx, business.id, ctx.user.id) };
+}
+
+export function channelTo(
+  client: Pick<ClientRow, 'userId' | 'email' | 'phone'> | null | undefined,
+): Channel {
+  if (client?.userId) return 'app';
+  if (client?.email) return 'email';
+  return client?.phone ? 'sms' : 'none';
+}
+
+/** Why this side can't send through Fullchair. */
+export function whyClosed({ side, business, client }: Conversation): string | null {
+  if (side === 'client')
+    return client?.isBlocked ? `${business.name} isn't taking messages.` : null;
+  return {
+    app: null,
+    email: null,
+    sms: 'This client has only a phone number.',
+    none: 'Add an email or phone number to message this client.',
+  }[channelTo(client)];
+}

@@ -1,0 +1,67 @@
+import { appLinks } from '@fullchair/domain';
+import { and, eq, lt } from 'drizzle-orm';
+import { first } from '../../db/rows';
+import { users } from '../../db/tables/accounts';
+import { businesses } from '../../db/tables/businesses';
+import { clients } from '../../db/tables/clients';
+import { messages } from '../../db/tables/messages';
+import type { Context } from '../../platform/context';
+import type { JobPayloads } from '../../platform/jobs';
+import { renderLetter } from '../../platform/letter';
+import { appUrl } from '../../platform/settings';
+import { replyLink } from './conversation';
+import { isUnreadBy } from './read';
+
+/** A client with no account gets each message by email. Others get one email until they next read. */
+export async function emailMessage(
+  ctx: Context,
+  { messageId }: JobPayloads['emailMessage'],
+): Promise<void> {
+  const row = await ctx.db
+    .select({ message: messages, business: businesses, client: clients })
+    .from(messages)
+    .innerJoin(businesses, eq(businesses.id, messages.businessId))
+    .innerJoin(clients, eq(clients.id, messages.clientId))
+    .where(eq(messages.id, messageId))
+    .then(first);
+  if (!row || row.message.isRead) return;
+  const { message, business, client } = row;
+  const reader =
+    message.sender === 'pro'
+      ? ({
+          side: 'client',
+          userId: client.userId,
+          from: business.name,
+          ref: business.slug,
+        } as const)
+      : ({ side: 'pro', userId: business.ownerId, from: client.name, ref: client.id } as const);
+
+  const account =
+    reader.userId &&
+    (await ctx.db.select().from(users).where(eq(users.id, reader.userId)).then(first));
+  if (account) {
+    const earlier = and(
+      eq(messages.clientId, client.id),
+      lt(messages.position, message.position),
+      isUnreadBy(reader.side),
+    );
+    if (!account.messageEmails || (await ctx.db.$count(messages, earlier)) > 0) return;
+  }
+  const to = account ? account.email : client.email;
+  const heading = `${reader.from} sent you a message`;
+  const letter = renderLetter({
+    subject: heading,
+    heading,
+    paragraphs: [message.text],
+    action: {
+      label: 'Reply',
+      url: account
+        ? appUrl(ctx.settings, appLinks.thread(reader.side, reader.ref))
+        : replyLink(ctx, messageId),
+    },
+    footnote: message.aiDrafted
+      ? 'To stop suggestions like this, open the conversation and turn them off.'
+      : undefined,
+  });
+  if (to) await ctx.mail.send({ key: messageId, to, ...letter });
+}

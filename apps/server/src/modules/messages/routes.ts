@@ -1,0 +1,2 @@
+export { countUnread, getThread, listMessages, listThreads } from './read';
+export { markRead, sendMessage, setNudges } from './send';

@@ -1,0 +1,2 @@
+export { addWalkIn, dropWalkIn, getQueue, orderQueue } from './queue';
+export { startWalkIn } from './start';

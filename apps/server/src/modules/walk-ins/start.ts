@@ -1,0 +1,60 @@
+import { formatTime, MINUTE, proActions, requireOpen, zonedTime } from '@fullchair/domain';
+import type { Request } from '@fullchair/domain';
+import { and, eq } from 'drizzle-orm';
+import { only } from '../../db/rows';
+import { walkIns } from '../../db/tables/trades';
+import type { ProContext } from '../../platform/handlers';
+import { warnOnce } from '../appointments/warnings';
+import { busyTimes } from '../bookings/busy';
+import { commitChange } from '../bookings/commit';
+import { insertBooking, takeTime, timesFrom } from '../bookings/door';
+import { confirmBooking } from '../bookings/holds';
+import { serviceOf } from '../businesses/services';
+import { ownClient } from '../clients/records';
+
+export function startWalkIn(
+  ctx: ProContext,
+  { id, confirmed }: Request<'startWalkIn'>,
+): Promise<void> {
+  const isThis = and(eq(walkIns.id, id), eq(walkIns.businessId, ctx.business.id));
+  return takeTime(ctx, ctx.business.id, async (tx, business) => {
+    const walkIn = await tx.db.select().from(walkIns).where(isThis).then(only);
+    if (walkIn.status !== 'waiting') return;
+    const service = await serviceOf(tx, business.id, walkIn.serviceId);
+    const times = timesFrom(Math.floor(tx.now() / MINUTE) * MINUTE, service);
+
+    const clashes = await busyTimes(tx, [business.id], {
+      start: times.start,
+      end: times.busyUntil,
+    });
+    const warnings = clashes
+      .sort((a, b) => a.start - b.start)
+      .map(
+        ({ start, isBlock }) =>
+          `It runs into your ${formatTime(zonedTime(start, business.timezone))} ${isBlock ? 'block' : 'booking'}.`,
+      );
+    warnOnce(confirmed, warnings);
+
+    const client = walkIn.clientId ? await ownClient(tx, walkIn.clientId) : null;
+    const particulars = {
+      ...times,
+      source: 'walk_in',
+      depositCents: 0,
+      guestName: walkIn.name,
+    } as const;
+    const file = await confirmBooking(
+      tx,
+      await insertBooking(tx, { business, client, account: null }, service, particulars),
+      'pro',
+    );
+    requireOpen(proActions(file, tx.now()).checkIn);
+    await commitChange(tx, file, {
+      changes: { status: 'checked_in' },
+      events: [{ type: 'checked_in', actor: 'pro' }],
+    });
+    await tx.db
+      .update(walkIns)
+      .set({ status: 'in_chair', bookingId: file.booking.id })
+      .where(isThis);
+  });
+}

@@ -1,0 +1,116 @@
+import { isHold, isOpen, MINUTE, Refusal, sumOf } from '@fullchair/domain';
+import type { Output, Quote, Request, Role } from '@fullchair/domain';
+import { and, eq, gte, inArray, isNotNull } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { sessions, users } from '../db/tables/accounts';
+import { bookings } from '../db/tables/bookings';
+import { services } from '../db/tables/businesses';
+import { passkeys } from '../db/tables/passkeys';
+import { designRequests } from '../db/tables/trades';
+import { carryOut, quoteFor } from '../modules/bookings/commands';
+import { loadFile } from '../modules/bookings/file';
+import { releaseHold } from '../modules/bookings/holds';
+import { saveBusiness } from '../modules/businesses/business';
+import { withBusinessLock } from '../modules/businesses/lock';
+import { standingFigures } from '../modules/money/standing';
+import { isVisitOf } from '../modules/visits/read';
+import { inTransaction } from '../platform/context';
+import type { Context } from '../platform/context';
+import type { UserContext } from '../platform/handlers';
+import { enqueue } from '../platform/jobs';
+
+export function openBookings(
+  ctx: Context,
+  matching: SQL | undefined,
+): Promise<{ id: string; businessId: string }[]> {
+  return ctx.db
+    .select({ id: bookings.id, businessId: bookings.businessId })
+    .from(bookings)
+    .where(and(inArray(bookings.status, ['booked', 'checked_in']), matching));
+}
+
+function isComingVisit(ctx: UserContext): SQL | undefined {
+  return and(isVisitOf(ctx), eq(bookings.status, 'booked'), gte(bookings.start, ctx.now()));
+}
+
+/** Cancels each open booking that matches, as one side would by hand. */
+export async function cancelAll(
+  ctx: Context,
+  matching: SQL | undefined,
+  askedBy: Role,
+): Promise<void> {
+  for (const { id, businessId } of await openBookings(ctx, matching)) {
+    const { plan } = await ctx.plans.getPlan(businessId);
+    await withBusinessLock(ctx, businessId, async (tx) => {
+      const file = await loadFile(tx, id);
+      if (isHold(file.booking)) await releaseHold(tx, file, askedBy);
+      else if (isOpen(file.booking)) {
+        const quoted = await quoteFor(tx, file, { action: 'cancel', askedBy }, plan);
+        await carryOut(tx, quoted, { actor: askedBy, shown: quoted.quote.amounts });
+      }
+    });
+  }
+}
+
+export async function previewDeletion(ctx: UserContext): Promise<Output<'previewDeletion'>> {
+  const quotes: Quote[] = [];
+  for (const { id, businessId } of await openBookings(
+    ctx,
+    and(isComingVisit(ctx), isNotNull(bookings.confirmedAt)),
+  )) {
+    const { plan } = await ctx.plans.getPlan(businessId);
+    quotes.push(
+      (await quoteFor(ctx, await loadFile(ctx, id), { action: 'cancel', askedBy: 'client' }, plan))
+        .quote,
+    );
+  }
+  const visits = {
+    count: quotes.length,
+    feeCents: sumOf(quotes, ({ bill }) => bill.serviceCents),
+    refundCents: sumOf(quotes, ({ amounts }) => amounts.refundCents),
+  };
+  const { business } = ctx;
+  if (!business) return { visits, business: null };
+  const { held, onItsWay } = await standingFigures({ ...ctx, business });
+  const open = await openBookings(
+    ctx,
+    and(eq(bookings.businessId, business.id), isNotNull(bookings.confirmedAt)),
+  );
+  return {
+    visits,
+    business: { bookingCount: open.length, refundCents: held, balanceCents: onItsWay },
+  };
+}
+
+/** Ends access at once. A job winds up the money, and only then erases the person. */
+export async function deleteAccount(
+  live: UserContext,
+  { shownFeeCents }: Request<'deleteAccount'>,
+): Promise<void> {
+  // One instant for the check and every cancellation, so no window can close between them.
+  const now = live.now();
+  const ctx = { ...live, now: () => now };
+  const { user, business } = ctx;
+  if ((await previewDeletion(ctx)).visits.feeCents !== shownFeeCents)
+    throw new Refusal('amount_changed');
+  await cancelAll(ctx, isComingVisit(ctx), 'client');
+
+  await inTransaction(ctx, async (tx) => {
+    if (business) {
+      await saveBusiness(tx, business.id, { isListed: false, closedAt: now });
+      await tx.db
+        .update(services)
+        .set({ active: false })
+        .where(eq(services.businessId, business.id));
+      await tx.db
+        .update(designRequests)
+        .set({ status: 'declined', quoteId: null })
+        .where(eq(designRequests.businessId, business.id));
+    }
+    await tx.db.update(users).set({ deletedAt: now }).where(eq(users.id, user.id));
+    await tx.db.delete(sessions).where(eq(sessions.userId, user.id));
+    await tx.db.delete(passkeys).where(eq(passkeys.userId, user.id));
+    await enqueue(tx, 'closeAccount', { userId: user.id });
+  });
+  ctx.live.disconnect(user.id);
+}
