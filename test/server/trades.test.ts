@@ -13,7 +13,8 @@ import {
   refOf,
   startsOn,
 } from '../support/bookings';
-import { filledIn, photoOf } from '../support/forms';
+import { filledIn } from '../support/bookings';
+import { photoOf } from '../support/photos';
 import { at, newClient, newPro } from '../support/people';
 import type { Pro } from '../support/people';
 import { world } from './world';

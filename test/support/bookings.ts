@@ -5,33 +5,9 @@ import type { Approval } from '../fake-gateway';
 import { at, newClient, newPro } from './people';
 import type { Client, Pro, ProOptions } from './people';
 import type { World } from './world';
+import { approve, checkOut, despiteWarning, refOf, run } from '../../dev/support/acts';
 
-/** The last part of a URL: a pay page's ref, or a link's token. */
-export function refOf(url: string | null) {
-  return url!.split('/').at(-1)!;
-}
-
-export async function checkOut(
-  client: { api: Api },
-  serviceId: string,
-  start: string,
-  method: OnlineMethod = 'card',
-) {
-  const { deal } = await client.api.getOffer({ serviceId, start });
-  return client.api.checkout({ serviceId, start, deal, method, accepted: true, surface: 'web' });
-}
-
-export function comeBackFrom(world: World, payUrl: string | null) {
-  return world.server.app.inject(
-    new URL(world.gateway.records.payments[refOf(payUrl)]!.returnUrl!).pathname,
-  );
-}
-
-/** Approves on the provider's page and follows its redirect, as a payer would. */
-export function approve(world: World, payUrl: string | null, approval?: Approval) {
-  world.gateway.approve(refOf(payUrl), approval);
-  return comeBackFrom(world, payUrl);
-}
+export * from '../../dev/support/acts';
 
 interface BookingOptions extends Approval {
   start?: string;
@@ -55,16 +31,6 @@ export async function booked(world: World, options: ProOptions & BookingOptions 
   return { pro, client, id: await book(world, client, pro, options) };
 }
 
-/** Says yes to whatever warning comes back. */
-export async function despiteWarning<Result>(call: (confirmed: string) => Promise<Result>) {
-  try {
-    return await call('');
-  } catch (error) {
-    if (error instanceof Refusal && error.code === 'needs_confirmation') return call(error.message);
-    throw error;
-  }
-}
-
 export function bookByHand(
   pro: Pro,
   start: string,
@@ -82,14 +48,6 @@ export function bookByHand(
   return despiteWarning((confirmed) => pro.api.addAppointment({ ...request, confirmed }));
 }
 
-/** Quotes a command and confirms it, as the pro's sheets do. */
-export async function run(pro: { api: Api }, id: string, command: Command, reason?: string) {
-  const { amounts: shown } = await pro.api.quoteCommand({ id, command });
-  return despiteWarning((confirmed) =>
-    pro.api.runCommand({ id, command, shown, reason, confirmed, requestId: randomUUID() }),
-  );
-}
-
 export function complete(
   pro: Pro,
   id: string,
@@ -102,10 +60,6 @@ export function complete(
     collect: 'cash',
     ...options,
   });
-}
-
-export async function cancelAsClient({ api }: { api: Api }, ref: string) {
-  return api.cancelVisit({ ref, shown: (await api.quoteVisitCancel({ ref })).amounts });
 }
 
 export async function startPayingByLink(

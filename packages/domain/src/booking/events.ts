@@ -4,7 +4,6 @@ import type { PaymentMethod } from './records';
 export const ACTORS = ['client', 'pro', 'system'] as const;
 
 export const EVENT_TYPES = [
-  'held',
   'released',
   'booked',
   'accepted',

@@ -7,13 +7,15 @@ export const MAX_CHOICES = 12;
 
 const fieldId = z.string().regex(/^q[\w-]{1,40}$/);
 
-const field = z
+export const formField = z
   .object({
     id: fieldId,
     label: line(200).min(1, 'Write the question.'),
     type: z.enum(FIELD_TYPES),
     required: z.boolean(),
-    options: z.array(line(80).min(1, 'Fill in each answer.')).max(MAX_CHOICES),
+    options: z
+      .array(line(80).min(1, 'Fill in each answer.'))
+      .max(MAX_CHOICES, `Give at most ${MAX_CHOICES} answers.`),
   })
   .refine(
     ({ type, options }) =>
@@ -28,7 +30,7 @@ export const formContent = z.object({
   kind: z.enum(FORM_KINDS),
   name: line(60).min(1, 'Name the form.'),
   intro: paragraph(4000),
-  fields: z.array(field).min(1, 'Add a question.').max(MAX_FORM_FIELDS),
+  fields: z.array(formField).min(1, 'Add a question.').max(MAX_FORM_FIELDS),
 });
 
 export const formTemplate = formContent.extend({ id, version: z.number() });

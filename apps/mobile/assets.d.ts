@@ -1,0 +1,4 @@
+declare module '@assets/*' {
+  const asset: number;
+  export default asset;
+}

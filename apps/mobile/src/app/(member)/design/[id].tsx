@@ -1,0 +1,1 @@
+export { SentDesignScreen as default } from '@/screens/sent-design';

@@ -1,0 +1,1 @@
+export { AppointmentFormScreen as default } from '@/screens/fill-form';

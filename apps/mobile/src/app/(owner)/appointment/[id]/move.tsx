@@ -1,0 +1,1 @@
+export { MoveAppointmentScreen as default } from '@/screens/move-appointment';

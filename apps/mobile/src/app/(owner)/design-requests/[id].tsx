@@ -1,0 +1,1 @@
+export { DesignRequestScreen as default } from '@/screens/design-request';

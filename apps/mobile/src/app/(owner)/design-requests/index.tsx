@@ -1,0 +1,1 @@
+export { DesignRequestsScreen as default } from '@/screens/design-requests';

@@ -1,0 +1,1 @@
+export { FormBuilderScreen as default } from '@/screens/form-builder';

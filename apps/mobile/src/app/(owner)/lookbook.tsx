@@ -1,0 +1,1 @@
+export { LookbookScreen as default } from '@/screens/lookbook';

@@ -1,0 +1,1 @@
+export { MoneyLinesScreen as default } from '@/screens/money-lines';

@@ -1,0 +1,1 @@
+export { ProTabs as default } from '@/screens/shell/layouts';

@@ -1,0 +1,1 @@
+export { MoveVisitScreen as default } from '@/screens/move-visit';

@@ -1,0 +1,1 @@
+export { SendDesignScreen as default } from '@/screens/send-design';

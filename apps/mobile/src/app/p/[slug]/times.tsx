@@ -1,0 +1,1 @@
+export { PickTimeScreen as default } from '@/screens/pick-time';

@@ -1,0 +1,1 @@
+export { SuggestedTimeScreen as default } from '@/screens/suggested-time';

@@ -1,0 +1,48 @@
+import { bookingNote } from '@/components/booking-status';
+import { ClientMarkBadges } from '@/components/client-marks';
+import { Row } from '@/components/row';
+import { Hint, Text } from '@/components/text';
+import { dotted } from '@/lib/when';
+import { appLinks, formatDate, formatTime, isOpen } from '@fullchair/domain';
+import type { AppointmentSummary } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface AppointmentRowProps {
+  appointment: AppointmentSummary;
+  /** For a list that spans days. */
+  showsDate?: boolean;
+  note?: string | false;
+}
+
+export function AppointmentRow({
+  appointment,
+  showsDate,
+  note = bookingNote(appointment),
+}: AppointmentRowProps): ReactNode {
+  const { id, start, clientName, serviceName, client } = appointment;
+  const [first, second] = showsDate
+    ? [formatDate(start, 'short'), formatTime(start)]
+    : formatTime(start).split(' ');
+  const when = (
+    <>
+      <View className={showsDate ? 'min-w-14' : 'min-w-11'}>
+        <Text variant="strong">{first}</Text>
+        <Hint>{second}</Hint>
+      </View>
+      <View
+        className={`w-[3px] self-stretch rounded-full ${isOpen(appointment) ? 'bg-brand' : 'bg-outline'}`}
+      />
+    </>
+  );
+  return (
+    <Row
+      title={clientName}
+      detail={dotted(serviceName, note)}
+      leading={when}
+      trailing={<ClientMarkBadges client={client} />}
+      onPress={() => router.push(appLinks.appointment(id))}
+    />
+  );
+}

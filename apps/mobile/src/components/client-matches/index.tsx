@@ -1,0 +1,34 @@
+import { RowCard } from '@/components/card';
+import { ClientRow, contactLine } from '@/components/client-row';
+import { useDebounced } from '@/hooks/common/use-debounced';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import type { ClientSummary } from '@fullchair/domain';
+import { keepPreviousData } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+/** The first few clients who match what has been typed. */
+export function ClientMatches({
+  search,
+  onPick,
+}: {
+  search: string;
+  onPick(client: ClientSummary): void;
+}): ReactNode {
+  const { data } = useApiQuery(
+    'listClients',
+    { search: useDebounced(search), sort: 'last_visit' },
+    { placeholderData: keepPreviousData },
+  );
+  return (
+    <RowCard>
+      {data?.items.slice(0, 4).map((client) => (
+        <ClientRow
+          key={client.id}
+          client={client}
+          detail={contactLine(client) || undefined}
+          onPress={() => onPick(client)}
+        />
+      ))}
+    </RowCard>
+  );
+}

@@ -1,0 +1,40 @@
+import { Avatar } from '@/components/avatar';
+import { ClientMarkBadges } from '@/components/client-marks';
+import { Row } from '@/components/row';
+import { dotted } from '@/lib/when';
+import { formatPhone } from '@fullchair/domain';
+import type { ClientSummary } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+
+export function visitCounts({ completedCount, noShowCount }: ClientSummary): string {
+  return dotted(
+    completedCount === 0 ? t('clients.noVisits') : t('clients.visits', { count: completedCount }),
+    noShowCount > 0 && t('clients.noShows', { count: noShowCount }),
+  );
+}
+
+export function contactLine({ phone, email }: ClientSummary): string {
+  return dotted(phone && formatPhone(phone), email);
+}
+
+export function ClientRow({
+  client,
+  detail = visitCounts(client),
+  onPress,
+}: {
+  client: ClientSummary;
+  detail?: string;
+  onPress?(): void;
+}): ReactNode {
+  return (
+    <Row
+      title={client.name}
+      detail={detail}
+      leading={<Avatar name={client.name} />}
+      trailing={<ClientMarkBadges client={client} />}
+      onPress={onPress ?? (() => router.push(`/client/${client.id}`))}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { Button } from '@/components/button';
+import type { ButtonProps } from '@/components/button';
+import { Glyph } from '@/components/glyph';
+import type { GlyphName } from '@/components/glyph';
+import { Text } from '@/components/text';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface EmptyStateProps extends PropsWithChildren {
+  glyph: GlyphName;
+  title: string;
+  detail?: string;
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
+}
+
+export function EmptyState({ glyph, title, detail, action, children }: EmptyStateProps): ReactNode {
+  return (
+    <View className="items-center gap-2 px-4 py-8">
+      <View className="mb-2 size-20 items-center justify-center rounded-b-card rounded-t-[40px] bg-brandTint">
+        <Glyph name={glyph} size={38} />
+      </View>
+      <Text variant="heading" className="text-center">
+        {title}
+      </Text>
+      {detail ? (
+        <Text tone="muted" className="text-center">
+          {detail}
+        </Text>
+      ) : null}
+      {action && <Button {...action} isSmall className="mt-3" />}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import { EmptyState } from '@/components/empty-state';
+import { useOnline } from '@/hooks/common/use-online';
+import { isRefusal, reasonFor } from '@/lib/notify';
+import { Refusal } from '@fullchair/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { Redirect, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface Loading<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): unknown;
+}
+
+export function Skeleton({ heights = [96, 64, 64, 64] }: { heights?: number[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
+      {heights.map((height, index) => (
+        <View key={index} className="rounded-card bg-panel" style={{ height }} />
+      ))}
+    </View>
+  );
+}
+
+function Waiting({
+  query: { error, refetch },
+  isInline,
+}: {
+  query: Loading<unknown>;
+  isInline?: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (!useOnline())
+    return (
+      <EmptyState
+        glyph="offline"
+        title={t('common.offline')}
+        detail={t('common.loadsWhenOnline')}
+      />
+    );
+  if (!error) return <Skeleton heights={isInline ? [96] : undefined} />;
+  if (isRefusal(error, 'signed_out')) return <Redirect href="/" />;
+  const isFinal = isRefusal(
+    error,
+    'not_found',
+    'link_expired',
+    'payouts_not_ready',
+    'action_closed',
+  );
+  const action = isFinal
+    ? { label: t('common.toStart'), onPress: () => router.replace('/') }
+    : { label: t('common.retry'), onPress: refetch };
+  return (
+    <EmptyState
+      glyph="trouble"
+      title={t('common.didNotLoad')}
+      detail={reasonFor(error)}
+      action={isFinal && isInline ? undefined : action}
+    />
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Loading<Data>;
+  /** For a part of a screen, which has its gutters already. */
+  isInline?: boolean;
+  children(data: Data): ReactNode;
+}
+
+/** Shows a query's data, and until there is some, its loading, offline or failed state. */
+export function Loaded<Data>({ query, isInline, children }: LoadedProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <View className={isInline ? '' : 'flex-1 px-6 pt-1'}>
+      <Waiting query={query} isInline={isInline} />
+    </View>
+  );
+}
+
+/** One item of a list's query, as if it had a query of its own. */
+export function itemOf<Item extends { id: string }>(
+  list: UseQueryResult<Item[]>,
+  id: string,
+): Loading<Item> {
+  const isMissing = list.isSuccess && !list.isFetching;
+  return {
+    data: list.data?.find((item) => item.id === id),
+    error: isMissing ? new Refusal('not_found') : list.error,
+    refetch: list.refetch,
+  };
+}
+
+/** Two queries as one, which has data once both do. */
+export function both<One, Other>(one: Loading<One>, other: Loading<Other>): Loading<[One, Other]> {
+  return {
+    data: one.data === undefined || other.data === undefined ? undefined : [one.data, other.data],
+    error: one.error ?? other.error,
+    refetch: () => [one.refetch(), other.refetch()],
+  };
+}

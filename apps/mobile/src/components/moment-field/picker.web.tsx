@@ -1,0 +1,27 @@
+import { fieldBox } from '@/components/field';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import type { MomentPickerProps } from './picker';
+
+/** The browser's own picker, dressed as one of our fields. */
+export function MomentPicker({
+  label,
+  mode,
+  value,
+  onChange,
+  error,
+}: MomentPickerProps): ReactNode {
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      value={value}
+      step={mode === 'time' ? 300 : 1}
+      max={mode === 'date' ? '2099-12-31' : undefined}
+      onChange={({ target }) => target.value && onChange(target.value)}
+      onClick={({ currentTarget }) => currentTarget.showPicker()}
+      style={{ colorScheme: useColorScheme() ?? undefined }}
+      className={`w-full min-w-0 appearance-none border-solid bg-transparent !px-3 text-left font-sans text-control text-ink [&::-webkit-calendar-picker-indicator]:hidden ${fieldBox(error)}`}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { Icon } from '@/components/icon';
+import type { IconName } from '@/components/icon';
+import { Hint, Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useOnline } from '@/hooks/common/use-online';
+import { formatMoney } from '@fullchair/domain';
+import type { ActionState } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface RowProps {
+  title: string;
+  detail?: string | null;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** In place of the chevron. */
+  trailing?: ReactNode;
+  tone?: 'ink' | 'bad';
+  isDisabled?: boolean;
+  onPress?(): unknown;
+}
+
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  tone = 'ink',
+  isDisabled,
+  onPress,
+}: RowProps): ReactNode {
+  const content = (
+    <View className="min-h-14 flex-row items-center gap-3 py-2.5">
+      {leading}
+      {icon && <Icon name={icon} color={isDisabled ? 'muted' : tone === 'ink' ? 'brand' : tone} />}
+      <View className="flex-1">
+        <Text variant="strong" tone={isDisabled ? 'muted' : tone} numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? <Hint numberOfLines={3}>{detail}</Hint> : null}
+      </View>
+      {trailing ??
+        (onPress && !isDisabled && <Icon name="chevron-forward" size={17} color="muted" />)}
+    </View>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} disabled={isDisabled}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
+}
+
+/** A row that needs the server. Offline, or where the server has closed it, it says why. */
+export function ActionRow({
+  state,
+  detail,
+  ...row
+}: RowProps & { state?: ActionState }): ReactNode {
+  const { t } = useTranslation();
+  const reason = useOnline() ? state?.closedBecause : t('common.offline');
+  return <Row {...row} detail={reason ?? detail} isDisabled={Boolean(reason)} />;
+}
+
+/** An amount at the end of a row, with a word about it underneath. */
+export function RowAmount({ cents, note }: { cents: number; note?: string | false }): ReactNode {
+  return (
+    <View className="items-end">
+      <Text variant="strong">{formatMoney(cents)}</Text>
+      {note ? <Hint>{note}</Hint> : null}
+    </View>
+  );
+}

@@ -1,0 +1,127 @@
+import { Icon } from '@/components/icon';
+import type { IconName } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
+import { OfflineBanner } from '@/components/offline-banner';
+import { InTabs, TAB_BAR_ROOM } from '@/components/tab-layout';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { goBack } from '@/lib/navigation';
+import { dotted } from '@/lib/when';
+import { use } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface ScreenProps extends PropsWithChildren {
+  title?: string;
+  /** Opposite the back arrow, or beside a tab's title. */
+  action?: ReactNode;
+  /** Above a tab's title. */
+  eyebrow?: ReactNode;
+  /** Null leaves no way back. */
+  onBack?: (() => void) | null;
+}
+
+function TabHeader({ title, action, eyebrow }: ScreenProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3 px-6 pb-3 pt-6">
+      <View className="flex-1">
+        {eyebrow}
+        <Text variant="title" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+function StackHeader({ title, action, onBack = goBack }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-16 flex-row items-center px-3 pt-2">
+      <View className="min-w-11">
+        {onBack && <IconButton label={t('common.back')} icon="arrow-back" onPress={onBack} />}
+      </View>
+      <View className="flex-1">
+        {title ? (
+          <Text variant="subheading" role="heading" numberOfLines={1} className="text-center">
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      <View className="min-w-11">{action}</View>
+    </View>
+  );
+}
+
+export function Screen({ children, ...header }: ScreenProps): ReactNode {
+  const isTab = use(InTabs);
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <OfflineBanner />
+        {isTab ? <TabHeader {...header} /> : <StackHeader {...header} />}
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Room under scrolling content, so that its end clears the home bar and any tab bar. */
+export function useBottomRoom(): number {
+  return useSafeAreaInsets().bottom + (use(InTabs) ? TAB_BAR_ROOM : 24);
+}
+
+export function Body({ children }: PropsWithChildren): ReactNode {
+  const paddingBottom = useBottomRoom();
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+    >
+      <View className="grow gap-5 px-6 pt-1">{children}</View>
+    </ScrollView>
+  );
+}
+
+/** Pins a screen's main action within reach of a thumb. */
+export function Footer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View
+      className="gap-1.5 border-t border-hairline bg-page px-6 pt-3"
+      style={{ paddingBottom: Math.max(useSafeAreaInsets().bottom, 20) }}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** A small control above a tab's title, which opens a choice. */
+export function Eyebrow({
+  icon,
+  label,
+  hint,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  hint: string;
+  onPress(): void;
+}): ReactNode {
+  return (
+    <Touchable
+      label={dotted(label, hint)}
+      onPress={onPress}
+      className="z-10 -mb-2 -mt-3 min-h-11 flex-row items-center gap-1 self-start"
+    >
+      <Icon name={icon} size={16} color="brand" />
+      <Text variant="label" className="shrink">
+        {label}
+      </Text>
+      <Icon name="chevron-down" size={14} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,67 @@
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { ThemeScope } from '@/components/theme-scope';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Modal from 'react-native-modal';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  detail?: string;
+  /** The sheet's buttons, which stay in sight while the rest scrolls. */
+  footer?: ReactNode;
+  onClose(): void;
+}
+
+export function SheetPanel({
+  title,
+  detail,
+  footer,
+  onClose,
+  overlay,
+  children,
+}: SheetProps & { overlay?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const timing = useReducedMotion() ? 1 : 220;
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      statusBarTranslucent
+      backdropOpacity={0.45}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-black" />
+      }
+      animationInTiming={timing}
+      backdropTransitionInTiming={timing}
+      onBackButtonPress={onClose}
+      style={{ margin: 0, paddingTop: top + 32, justifyContent: 'flex-end' }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flexShrink: 1, pointerEvents: 'box-none' }}>
+        <ThemeScope className="w-full max-w-column shrink self-center rounded-t-[28px] bg-raised">
+          <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />
+          <View className="flex-row items-center gap-2 pl-6 pr-3 pt-2">
+            <Text variant="heading" role="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton label={t('common.close')} icon="close" color="muted" onPress={onClose} />
+          </View>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <View className="gap-4 px-6 pb-1">
+              {detail ? <Text tone="muted">{detail}</Text> : null}
+              {children}
+            </View>
+          </ScrollView>
+          <View className="gap-1 px-6 pt-3" style={{ paddingBottom: Math.max(bottom, 16) }}>
+            {footer}
+          </View>
+        </ThemeScope>
+      </KeyboardAvoidingView>
+      {overlay}
+    </Modal>
+  );
+}

@@ -1,0 +1,106 @@
+import { Field } from '@/components/field';
+import { Text } from '@/components/text';
+import { TextButton } from '@/components/text-button';
+import { TextField } from '@/components/text-field';
+import { useColors } from '@/hooks/common/use-colors';
+import type { Bound } from '@/hooks/common/use-schema-form';
+import {
+  MAX_SIGNATURE_LENGTH,
+  SIGNATURE_BOX,
+  TYPED_SIGNATURE,
+  typedSignature,
+} from '@fullchair/domain';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
+
+const { width, height } = SIGNATURE_BOX;
+
+export function Signature({ label, value }: { label: string; value: string }): ReactNode {
+  const { ink } = useColors();
+  const typed = typedSignature(value);
+  if (typed !== null) return <Text variant="heading">{typed}</Text>;
+  return (
+    <View role="img" aria-label={label} style={{ aspectRatio: width / height }}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        <Path
+          d={value}
+          stroke={ink}
+          strokeWidth={4}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+          fill="none"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+function Pad({ label, value, onChange, error }: Bound<string> & { label: string }): ReactNode {
+  const [scale, setScale] = useState(1);
+  // The stroke stays here until the finger lifts, so that the form isn't redrawn at every point.
+  const [stroke, setStroke] = useState({ path: '', isDone: false });
+  const point = ({ x, y }: { x: number; y: number }): string =>
+    [Math.min(x * scale, width), Math.min(y * scale, height)]
+      .map((at) => Math.max(0, Math.round(at)))
+      .join(' ');
+
+  const keep = useEffectEvent(
+    (path: string) => path.length <= MAX_SIGNATURE_LENGTH && onChange(path),
+  );
+  useEffect(() => void (stroke.isDone && keep(stroke.path)), [stroke]);
+
+  const pen = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin((touch) => setStroke({ path: `${value}M${point(touch)}`, isDone: false }))
+    .onUpdate((touch) =>
+      setStroke(({ path }) => ({ path: `${path}L${point(touch)}`, isDone: false })),
+    )
+    .onFinalize(() => setStroke(({ path }) => ({ path, isDone: true })));
+
+  return (
+    <GestureDetector gesture={pen}>
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setScale(width / nativeEvent.layout.width)}
+        className={`rounded-control border border-dashed ${error ? 'border-bad' : 'border-field'}`}
+      >
+        <Signature label={label} value={stroke.isDone ? value : stroke.path || value} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+export function SignatureField(field: Bound<string> & { label: string }): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange } = field;
+  const typed = typedSignature(value);
+  return (
+    <View>
+      {typed === null ? (
+        <Field {...field}>
+          <Pad {...field} />
+        </Field>
+      ) : (
+        <TextField
+          {...field}
+          value={typed}
+          onChange={(name) => onChange(TYPED_SIGNATURE + name)}
+          hint={t('forms.typedHint')}
+          maxLength={80}
+        />
+      )}
+      <View className="flex-row justify-between">
+        <TextButton
+          label={typed === null ? t('forms.typeInstead') : t('forms.drawInstead')}
+          onPress={() => onChange(typed === null ? TYPED_SIGNATURE : '')}
+        />
+        {typed === null && <TextButton label={t('common.clear')} onPress={() => onChange('')} />}
+      </View>
+    </View>
+  );
+}

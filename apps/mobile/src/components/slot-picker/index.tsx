@@ -1,0 +1,168 @@
+import { Chip } from '@/components/chips';
+import { DayCell } from '@/components/day-cell';
+import { EmptyState } from '@/components/empty-state';
+import { Field } from '@/components/field';
+import { Loaded } from '@/components/loaded';
+import { loadMore } from '@/components/paged-list';
+import { Section } from '@/components/section';
+import { Hint } from '@/components/text';
+import type { PagedQuery } from '@/hooks/services/api/use-api-pages';
+import { PARTS_OF_DAY, partOfDay } from '@/lib/when';
+import { formatDate, formatTime, matchesDeviceZone } from '@fullchair/domain';
+import type { Availability, LocalDate, ZonedTime } from '@fullchair/domain';
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+type Day = Availability['days'][number];
+
+const DAY_WIDTH = 60;
+
+export function byNextDate({ nextFrom }: Availability): { from: LocalDate } | null {
+  return nextFrom ? { from: nextFrom } : null;
+}
+
+interface SlotChoice {
+  value: ZonedTime | undefined;
+  onChange(start: ZonedTime | undefined): void;
+}
+
+function Times({ starts, value, onChange }: SlotChoice & Pick<Day, 'starts'>): ReactNode {
+  const { t } = useTranslation();
+  return PARTS_OF_DAY.map((part) => {
+    const within = starts.filter((start) => partOfDay(start) === part);
+    if (within.length === 0) return null;
+    return (
+      <Field key={part} label={t(`names.partOfDay.${part}`)}>
+        <View
+          role="radiogroup"
+          aria-label={t(`names.partOfDay.${part}`)}
+          className="-m-1 flex-row flex-wrap"
+        >
+          {within.map((start) => (
+            <View key={start} className="w-1/3 p-1">
+              <Chip
+                label={formatTime(start)}
+                isSelected={start === value}
+                onPress={() => onChange(start)}
+              />
+            </View>
+          ))}
+        </View>
+      </Field>
+    );
+  });
+}
+
+function DayStrip({
+  days,
+  shown,
+  onPick,
+  onEnd,
+}: {
+  days: Day[];
+  shown: Day;
+  onPick(date: LocalDate): void;
+  onEnd(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const noteOn = ({ starts, hasHours }: Day): string => {
+    if (starts.length > 0) return t('booking.open');
+    return hasHours ? t('booking.full') : t('booking.closed');
+  };
+  return (
+    <View role="radiogroup" aria-label={t('common.date')} className="-mx-6">
+      <FlatList
+        horizontal
+        data={days}
+        keyExtractor={({ date }) => date}
+        getItemLayout={(_, index) => ({ index, length: DAY_WIDTH, offset: index * DAY_WIDTH })}
+        initialScrollIndex={Math.max(0, days.findIndex(({ starts }) => starts.length > 0) - 2)}
+        windowSize={5}
+        onEndReached={onEnd}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ paddingHorizontal: 21 }}
+        renderItem={({ item: day }) => (
+          <View className="px-[3px]" style={{ width: DAY_WIDTH }}>
+            <DayCell
+              date={day.date}
+              note={noteOn(day)}
+              tone={day.starts.length > 0 ? 'ink' : 'muted'}
+              isSelected={day === shown}
+              onPress={() => onPick(day.date)}
+              className={`border ${day.starts.length > 0 && day !== shown ? 'border-outline' : 'border-transparent'}`}
+            />
+          </View>
+        )}
+      />
+    </View>
+  );
+}
+
+/** A strip of dates over the day's free times. It opens on the first day that has any. */
+export function SlotPicker({
+  query,
+  zone,
+  value,
+  onChange,
+}: SlotChoice & { query: PagedQuery<Availability>; zone: string }): ReactNode {
+  const { t } = useTranslation();
+  const [picked, setPicked] = useState<LocalDate>();
+  const days = query.data?.pages.flatMap((page) => page.days) ?? [];
+  const shown =
+    days.find(({ date }) => date === picked) ?? days.find(({ starts }) => starts.length > 0);
+  const isGone = value !== undefined && query.isSuccess && !shown?.starts.includes(value);
+
+  useEffect(() => {
+    if (isGone) onChange(undefined);
+    if (!shown && !query.isError) loadMore(query);
+  });
+
+  const pick = (date: LocalDate): void => {
+    setPicked(date);
+    onChange(undefined);
+  };
+  const isStillLooking = !shown && query.hasNextPage;
+  const [firstStart] = shown?.starts ?? [];
+  return (
+    <Loaded
+      isInline
+      query={{
+        data: isStillLooking ? undefined : query.data,
+        error: query.error,
+        refetch: query.refetch,
+      }}
+    >
+      {() =>
+        shown ? (
+          <Section
+            title={formatDate(shown.date, 'monthAndYear')}
+            action={
+              firstStart &&
+              !matchesDeviceZone(firstStart) && <Hint>{t('booking.inZone', { zone })}</Hint>
+            }
+          >
+            <DayStrip days={days} shown={shown} onPick={pick} onEnd={() => loadMore(query)} />
+            <View className="mt-2 gap-4">
+              <Times starts={shown.starts} value={value} onChange={onChange} />
+              {!firstStart && (
+                <EmptyState
+                  glyph="calendar"
+                  title={t('booking.noTimesThisDay')}
+                  detail={t('booking.pickAnotherDay')}
+                />
+              )}
+            </View>
+          </Section>
+        ) : (
+          <EmptyState
+            glyph="calendar"
+            title={t('booking.noFreeTimes')}
+            detail={t('booking.checkBack')}
+          />
+        )
+      }
+    </Loaded>
+  );
+}

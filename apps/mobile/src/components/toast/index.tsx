@@ -1,0 +1,36 @@
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FlashMessage from 'react-native-flash-message';
+import type { MessageComponentProps } from 'react-native-flash-message';
+
+function Toast({ message: { message, type } }: MessageComponentProps): ReactNode {
+  const isFailure = type === 'danger';
+  return (
+    <View
+      role="alert"
+      aria-live="assertive"
+      className={`mx-4 flex-row items-center gap-2.5 rounded-control px-4 py-3.5 ${isFailure ? 'bg-bad' : 'bg-ink'}`}
+      style={{ marginTop: useSafeAreaInsets().top + 8 }}
+    >
+      <Icon name={isFailure ? 'alert-circle' : 'checkmark-circle'} color="page" />
+      <Text variant="strong" tone="page" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+export function ToastHost(): ReactNode {
+  return (
+    <FlashMessage
+      position="top"
+      duration={3000}
+      animated={!useReducedMotion()}
+      MessageComponent={Toast}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import type { Adapters } from '@/interfaces/adapters';
+import { createContext, use } from 'react';
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error('The app needs its adapters');
+  return adapters;
+}

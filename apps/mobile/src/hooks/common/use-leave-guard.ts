@@ -1,0 +1,21 @@
+import { goBack } from '@/lib/navigation';
+import { askToDiscard } from '@/store/question';
+import { useNavigation } from 'expo-router';
+import { useRef } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+
+/** Asks before unsaved typing is lost. What it returns leaves without asking, after a save. */
+export function useLeaveGuard(
+  hasChanges: boolean,
+): (fallback: string, go?: (path: string) => void) => void {
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isSaved.current || (await askToDiscard())) navigation.dispatch(data.action);
+  });
+  return (path, go = goBack) => {
+    isSaved.current = true;
+    go(path);
+  };
+}

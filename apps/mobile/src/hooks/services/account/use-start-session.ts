@@ -1,0 +1,15 @@
+import { refetchTopics } from '@/lib/query-client';
+import { useSession } from '@/store/session';
+import { TOPICS } from '@fullchair/domain';
+import type { Session } from '@fullchair/domain';
+import { useQueryClient } from '@tanstack/react-query';
+
+export function useStartSession(by: 'code' | 'passkey'): (session: Session) => void {
+  const queryClient = useQueryClient();
+  return ({ token, user }) => {
+    queryClient.setQueryData(['getMe', {}], user);
+    useSession.setState({ token, offersPasskey: by === 'code' });
+    // What a guest was shown may differ for this person.
+    void refetchTopics(queryClient, TOPICS);
+  };
+}

@@ -1,0 +1,20 @@
+import { useCall } from './use-api';
+import type { Input, Output, RouteName } from '@fullchair/domain';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { UseQueryResult, UseQueryOptions } from '@tanstack/react-query';
+
+type Options<Name extends RouteName> = Omit<UseQueryOptions<Output<Name>>, 'queryKey' | 'queryFn'>;
+
+/** Reads a route, once there is an input for it. */
+export function useApiQuery<Name extends RouteName>(
+  name: Name,
+  input: Input<Name> | null,
+  options?: Options<Name>,
+): UseQueryResult<Output<Name>> {
+  const call = useCall();
+  return useQuery({
+    ...options,
+    queryKey: [name, input],
+    queryFn: input ? () => call(name, input) : skipToken,
+  });
+}

@@ -1,0 +1,79 @@
+import { useCall } from '@/hooks/services/api/use-api';
+import type { Call } from '@/hooks/services/api/use-api';
+import { useBusiness, useBusinessNow, useServices } from '@/hooks/services/business/use-business';
+import { KEPT_OFFLINE } from '@/lib/offline-cache';
+import { MINUTE, SECOND, addDays, dateOf, startOfWeek } from '@fullchair/domain';
+import type { AppointmentSummary, CalendarDay, Output } from '@fullchair/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useQueryClient, skipToken, useQuery } from '@tanstack/react-query';
+
+export type KeptClient = Output<'listClientsWithNotes'>['items'][number];
+
+const CLIENT_BOOK = ['listClientsWithNotes', 'all'];
+
+/** From last week to two months ahead. */
+const KEPT_WEEKS = [0, 1, -1, 2, 3, 4, 5, 6, 7, 8, 9];
+
+const SYNC_CHECK_EVERY = 2 * SECOND;
+const STAYS_FRESH = 30 * MINUTE;
+
+async function fetchClientBook(call: Call, offset = 0): Promise<KeptClient[]> {
+  const { items, nextOffset } = await call('listClientsWithNotes', { offset });
+  return nextOffset === null ? items : [...items, ...(await fetchClientBook(call, nextOffset))];
+}
+
+/** Keeps the calendar and clients on the device, whether or not their screens were ever opened. */
+export function useOfflineSync(): void {
+  const call = useCall();
+  const queryClient = useQueryClient();
+  const now = useBusinessNow();
+  const monday = now && startOfWeek(dateOf(now));
+  useBusiness();
+  useServices();
+
+  useEffect(() => {
+    if (!monday) return undefined;
+    let isStopped = false;
+    const kept = { ...KEPT_OFFLINE, staleTime: STAYS_FRESH };
+    const sync = async (): Promise<void> => {
+      const startedAt = Date.now();
+      for (const input of KEPT_WEEKS.map((week) => ({ from: addDays(monday, 7 * week) }))) {
+        if (!isStopped)
+          await queryClient.prefetchQuery({
+            ...kept,
+            queryKey: ['getCalendar', input],
+            queryFn: () => call('getCalendar', input),
+          });
+      }
+      if (!isStopped)
+        await queryClient.prefetchQuery({
+          ...kept,
+          queryKey: CLIENT_BOOK,
+          queryFn: () => fetchClientBook(call),
+        });
+      // Only what went stale is fetched, and a large business rests longer between rounds.
+      if (!isStopped)
+        timer = setTimeout(
+          sync,
+          SYNC_CHECK_EVERY + Math.min(MINUTE, 10 * (Date.now() - startedAt)),
+        );
+    };
+    let timer = setTimeout(sync, 0);
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+    };
+  }, [call, queryClient, monday]);
+}
+
+export function useClientBook(): UseQueryResult<KeptClient[]> {
+  return useQuery<KeptClient[]>({ ...KEPT_OFFLINE, queryKey: CLIENT_BOOK, queryFn: skipToken });
+}
+
+export function useKeptAppointment(id: string): AppointmentSummary | undefined {
+  const weeks = useQueryClient().getQueriesData<CalendarDay[]>({ queryKey: ['getCalendar'] });
+  return weeks
+    .flatMap(([, days = []]) => days.flatMap((day) => day.appointments))
+    .find((appointment) => appointment.id === id);
+}

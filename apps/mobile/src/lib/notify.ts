@@ -1,0 +1,23 @@
+import { NoAnswer } from '@/interfaces/backend';
+import { Refusal } from '@fullchair/domain';
+import type { RefusalCode } from '@fullchair/domain';
+import { t } from 'i18next';
+import { showMessage } from 'react-native-flash-message';
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
+  return error instanceof Refusal && codes.includes(error.code);
+}
+
+export function reasonFor(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  if (!(error instanceof NoAnswer)) return t('common.failed');
+  return error.reason === 'timeout' ? t('common.timedOut') : t('common.offline');
+}
+
+export function notify(message: string): void {
+  showMessage({ message });
+}
+
+export function notifyFailure(error: Error): void {
+  showMessage({ message: reasonFor(error), type: 'danger' });
+}

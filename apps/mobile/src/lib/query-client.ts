@@ -1,0 +1,34 @@
+import { SECOND, contract } from '@fullchair/domain';
+import type { Route, RouteName, Topic } from '@fullchair/domain';
+import { AppState } from 'react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+
+/** A query's key starts with its route's name, and so the contract says which changes concern it. */
+export function refetchTopics(queryClient: QueryClient, topics: readonly Topic[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey: [name] }) =>
+      (contract[name as RouteName] as Route).topics.some((topic) => topics.includes(topic)),
+  });
+}
+
+export function createQueryClient(): QueryClient {
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      setOnline(isConnected !== false && isInternetReachable !== false),
+    ),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+  return new QueryClient({
+    defaultOptions: {
+      queries: { retry: false, staleTime: 10 * SECOND },
+      // A booking or payment must fail at once when offline, never wait and happen later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

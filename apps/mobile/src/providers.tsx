@@ -1,0 +1,25 @@
+import '@/locales';
+import { AdaptersContext } from '@/hooks/common/use-adapters';
+import type { Adapters } from '@/interfaces/adapters';
+import { OFFLINE_CACHE } from '@/lib/offline-cache';
+import { createQueryClient } from '@/lib/query-client';
+import { useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+export function Providers({
+  adapters,
+  children,
+}: PropsWithChildren<{ adapters: Adapters }>): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <AdaptersContext value={adapters}>
+        <PersistQueryClientProvider client={queryClient} persistOptions={OFFLINE_CACHE}>
+          {children}
+        </PersistQueryClientProvider>
+      </AdaptersContext>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,116 @@
+import { CommandSheet } from './command-sheet';
+import type { SheetFor } from './command-sheet';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { MoneyField } from '@/components/number-field';
+import { ShareableLink } from '@/components/shareable-link';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { shareText } from '@/lib/sharing';
+import { formatMoney } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+export function RefundSheet(props: SheetFor): ReactNode {
+  const { t } = useTranslation();
+  const { bill, movements } = props.appointment;
+  const [serviceCents, setService] = useState(bill.serviceCents);
+  const [tipCents, setTip] = useState(bill.tipCents);
+  const hasCash = movements.some(({ method }) => method === 'cash');
+  return (
+    <CommandSheet
+      {...props}
+      command={{ action: 'refund', serviceCents, tipCents }}
+      title={t('appointment.refund')}
+      detail={hasCash ? t('appointment.refundCash') : t('appointment.refundDetail')}
+      verb={t('common.confirm')}
+    >
+      <View className="flex-row gap-3">
+        <MoneyField
+          className="flex-1"
+          label={t('appointment.ofService')}
+          value={serviceCents}
+          onChange={setService}
+        />
+        {bill.tipCents > 0 && (
+          <MoneyField
+            className="flex-1"
+            label={t('appointment.ofTip')}
+            value={tipCents}
+            onChange={setTip}
+          />
+        )}
+      </View>
+    </CommandSheet>
+  );
+}
+
+export function ChargeCardSheet(props: SheetFor): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <CommandSheet
+      {...props}
+      command={{ action: 'chargeCard' }}
+      title={t('appointment.chargeCard')}
+      verb={t('appointment.retry')}
+    />
+  );
+}
+
+export function RecordCashSheet(props: SheetFor): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <CommandSheet
+      {...props}
+      command={{ action: 'recordCash' }}
+      title={t('appointment.recordCash')}
+      verb={t('appointment.gotCash')}
+    />
+  );
+}
+
+export function ForgiveSheet(props: SheetFor): ReactNode {
+  const { t } = useTranslation();
+  const amount = formatMoney(props.appointment.owedCents);
+  return (
+    <CommandSheet
+      {...props}
+      command={{ action: 'forgive' }}
+      title={t('appointment.forgive')}
+      detail={t('appointment.forgiveDetail')}
+      verb={t('appointment.waiveAmount', { amount })}
+    />
+  );
+}
+
+export function LinkSheet({ appointment, onClose }: SheetFor): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('appointment.link')} detail={t('appointment.linkDetail')} onClose={onClose}>
+      <ShareableLink url={appointment.payLink} />
+    </Sheet>
+  );
+}
+
+export function AcceptanceSheet({ appointment, onClose }: SheetFor): ReactNode {
+  const { t } = useTranslation();
+  const record = appointment.acceptance?.record ?? '';
+  return (
+    <Sheet
+      title={t('appointment.acceptance')}
+      detail={t('appointment.acceptanceDetail')}
+      onClose={onClose}
+      footer={
+        <Button icon="share-outline" label={t('common.share')} onPress={() => shareText(record)} />
+      }
+    >
+      <Card isFilled>
+        <Text selectable variant="small">
+          {record}
+        </Text>
+      </Card>
+    </Sheet>
+  );
+}

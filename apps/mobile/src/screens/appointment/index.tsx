@@ -1,0 +1,160 @@
+import { Collection, OtherActions } from './_components/action-rows';
+import { AppointmentForms } from './_components/paperwork';
+import { Timeline } from './_components/timeline';
+import { Avatar } from '@/components/avatar';
+import { BookingMoney, OpenBill } from '@/components/booking-money';
+import { StatusBadges } from '@/components/booking-status';
+import { BreakdownCard } from '@/components/breakdown';
+import { Button } from '@/components/button';
+import { RowCard } from '@/components/card';
+import { ClientRow } from '@/components/client-row';
+import { Loaded } from '@/components/loaded';
+import { Notice } from '@/components/notice';
+import { Row } from '@/components/row';
+import { Body, Footer, Screen } from '@/components/screen';
+import { Hint, Text } from '@/components/text';
+import { useOnline } from '@/hooks/common/use-online';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { useBusiness } from '@/hooks/services/business/use-business';
+import { useKeptAppointment } from '@/hooks/services/offline/use-offline-copy';
+import { notifyFailure } from '@/lib/notify';
+import { bookingWhen } from '@/lib/when';
+import { SECOND, appLinks, hasPolicyFee, isOpen, totalOf } from '@fullchair/domain';
+import type { Appointment, AppointmentSummary } from '@fullchair/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function Heading({ appointment }: { appointment: AppointmentSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { client, clientName, source } = appointment;
+  const zone = useBusiness().data?.zoneName ?? '';
+  return (
+    <View className="gap-1.5">
+      <StatusBadges booking={appointment} />
+      <Text variant="title">{appointment.serviceName}</Text>
+      <Text tone="muted" className="mb-2">
+        {bookingWhen(appointment, zone)}
+      </Text>
+      <RowCard>
+        {client ? (
+          <ClientRow client={client} />
+        ) : (
+          <Row
+            title={clientName}
+            detail={t(`names.source.${source}`)}
+            leading={<Avatar name={clientName} />}
+          />
+        )}
+      </RowCard>
+    </View>
+  );
+}
+
+function MainActions({
+  id,
+  actions: { checkIn, complete },
+}: Pick<Appointment, 'id' | 'actions'>): ReactNode {
+  const { t } = useTranslation();
+  const arrive = useApiMutation('checkIn', { onError: notifyFailure });
+  const reason = useOnline() ? complete?.closedBecause : t('common.offline');
+  if (!complete) return null;
+  return (
+    <Footer>
+      <View className="flex-row flex-wrap gap-2">
+        {checkIn && (
+          <Button
+            look="outline"
+            label={t('appointment.checkIn')}
+            isBusy={arrive.isPending}
+            isDisabled={Boolean(reason)}
+            onPress={() => arrive.mutate({ id })}
+            className="flex-auto"
+          />
+        )}
+        <Button
+          label={t('appointment.complete')}
+          isDisabled={Boolean(reason)}
+          onPress={() => router.push(`${appLinks.appointment(id)}/complete`)}
+          className="flex-auto"
+        />
+      </View>
+      {reason ? <Hint className="text-center">{reason}</Hint> : null}
+    </Footer>
+  );
+}
+
+/** All that the calendar kept of a booking, for when the server is out of reach. */
+function KeptDetails({ appointment }: { appointment: AppointmentSummary }): ReactNode {
+  const { id, depositStatus, depositCents } = appointment;
+  return (
+    <>
+      <Body>
+        <Heading appointment={appointment} />
+        {isOpen(appointment) && (
+          <OpenBill booking={appointment} paidCents={depositStatus === 'paid' ? depositCents : 0} />
+        )}
+      </Body>
+      {isOpen(appointment) && (
+        <MainActions id={id} actions={{ complete: { closedBecause: null, amountCents: 0 } }} />
+      )}
+    </>
+  );
+}
+
+function FullDetails({ appointment }: { appointment: Appointment }): ReactNode {
+  const { t } = useTranslation();
+  const { breakdown, policyPaused, status, holdSecondsLeft } = appointment;
+  return (
+    <>
+      <Body>
+        <Heading appointment={appointment} />
+        {holdSecondsLeft !== null && (
+          <Notice
+            tint="waiting"
+            icon="hourglass-outline"
+            title={t('appointment.held')}
+            detail={t('appointment.heldDetail')}
+          />
+        )}
+        {policyPaused && status === 'booked' && (
+          <Notice
+            tint="waiting"
+            icon="swap-horizontal"
+            title={t('appointment.awaitingMove')}
+            detail={t('appointment.awaitingMoveDetail')}
+          />
+        )}
+        <Collection appointment={appointment} />
+        <AppointmentForms appointment={appointment} />
+        <BookingMoney booking={appointment} />
+        {breakdown && totalOf(breakdown) > 0 && (
+          <BreakdownCard breakdown={breakdown} isFee={hasPolicyFee(appointment)} />
+        )}
+        <OtherActions appointment={appointment} />
+        <Timeline appointment={appointment} />
+      </Body>
+      <MainActions {...appointment} />
+    </>
+  );
+}
+
+export function AppointmentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // Time alone opens some actions, and no live update says so.
+  const query = useApiQuery('getAppointment', { id }, { refetchInterval: 30 * SECOND });
+  const kept = useKeptAppointment(id);
+  const isOnline = useOnline();
+  return (
+    <Screen title={t('appointment.title')}>
+      {kept && !isOnline && !query.data ? (
+        <KeptDetails appointment={kept} />
+      ) : (
+        <Loaded query={query}>{(appointment) => <FullDetails appointment={appointment} />}</Loaded>
+      )}
+    </Screen>
+  );
+}

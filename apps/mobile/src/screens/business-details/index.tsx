@@ -1,0 +1,83 @@
+import { ActionButton } from '@/components/action-button';
+import { Portrait } from '@/components/avatar';
+import { BusinessFields } from '@/components/business-fields';
+import { Loaded } from '@/components/loaded';
+import { NumberField } from '@/components/number-field';
+import { Body, Footer, Screen } from '@/components/screen';
+import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
+import { usePhotoSources } from '@/hooks/common/use-photo-sources';
+import { useSchemaForm } from '@/hooks/common/use-schema-form';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useBusiness } from '@/hooks/services/business/use-business';
+import { pickPhoto } from '@/lib/pick-photo';
+import { businessDetails, taxRatePct } from '@fullchair/domain';
+import type { Business } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function BusinessPhoto({ business }: { business: Business }): ReactNode {
+  const { t } = useTranslation();
+  const upload = useApiMutation('setBusinessPhoto');
+  async function replace(): Promise<void> {
+    const image = await pickPhoto();
+    if (image) upload.mutate({ image });
+  }
+  return (
+    <View className="flex-row items-center gap-4">
+      <Portrait of={business} size={88} />
+      {usePhotoSources().includes('library') && (
+        <ActionButton
+          isSmall
+          look="outline"
+          className="shrink"
+          label={t('business.changePhoto')}
+          mutation={upload}
+          onPress={replace}
+        />
+      )}
+    </View>
+  );
+}
+
+function DetailsForm({ business }: { business: Business }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(businessDetails, business);
+  const [tax, setTax] = useState(business.taxRatePct);
+  const leave = useLeaveGuard(form.isDirty || tax !== business.taxRatePct);
+  const save = useApiMutation('updateBusiness', { onSuccess: () => leave('/business') });
+  return (
+    <>
+      <Body>
+        <BusinessPhoto business={business} />
+        <BusinessFields form={form} />
+        <NumberField
+          label={t('business.taxRate')}
+          suffix="%"
+          hint={t('business.taxHint')}
+          error={taxRatePct.safeParse(tax).error?.issues[0]?.message}
+          value={tax}
+          onChange={setTax}
+        />
+      </Body>
+      <Footer>
+        <ActionButton
+          label={t('common.save')}
+          mutation={save}
+          problem={form.problem}
+          onPress={form.submit((details) => save.mutateAsync({ ...details, taxRatePct: tax }))}
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function BusinessDetailsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('business.details')}>
+      <Loaded query={useBusiness()}>{(business) => <DetailsForm business={business} />}</Loaded>
+    </Screen>
+  );
+}

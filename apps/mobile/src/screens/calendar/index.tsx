@@ -1,0 +1,206 @@
+import { BlockSheet, draftOf } from './_components/block-sheet';
+import type { BlockDraft } from './_components/block-sheet';
+import { MonthSheet } from './_components/month-sheet';
+import { TimeGrid } from './_components/time-grid';
+import type { Gap } from './_components/time-grid';
+import { optionsFrom } from '@/components/chips';
+import { DayCell } from '@/components/day-cell';
+import { EmptyState } from '@/components/empty-state';
+import { Loaded } from '@/components/loaded';
+import { MenuButton, MenuSheet } from '@/components/menu';
+import type { MenuItem } from '@/components/menu';
+import { Body, Eyebrow, Screen } from '@/components/screen';
+import { Segmented } from '@/components/segmented';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import {
+  useBusiness,
+  useBusinessNow,
+  useHome,
+  useServices,
+} from '@/hooks/services/business/use-business';
+import { KEPT_OFFLINE } from '@/lib/offline-cache';
+import { dotted } from '@/lib/when';
+import {
+  MINUTE,
+  addDays,
+  clockTime,
+  dateOf,
+  datesFrom,
+  formatClock,
+  formatDate,
+  matchesDeviceZone,
+  startOfWeek,
+} from '@fullchair/domain';
+import type { LocalDate, ZonedTime } from '@fullchair/domain';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, useWindowDimensions } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+const SWIPE_DISTANCE = 60;
+
+function Planner({ now }: { now: ZonedTime }): ReactNode {
+  const { t } = useTranslation();
+  const today = dateOf(now);
+  const [date = today, setDate] = useState<LocalDate>();
+  const [view, setView] = useState<'day' | 'week'>('day');
+  const [isJumping, setJumping] = useState(false);
+  const [gap, setGap] = useState<Gap>();
+  const [block, setBlock] = useState<BlockDraft>();
+  const from = startOfWeek(date);
+  const week = useApiQuery(
+    'getCalendar',
+    { from },
+    { ...KEPT_OFFLINE, staleTime: MINUTE, refetchInterval: MINUTE },
+  );
+  const hasNoServices = useServices().data?.length === 0;
+  const zone = useBusiness().data?.zoneName;
+  const isWeek = view === 'week';
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-20, 20])
+    .failOffsetY([-20, 20])
+    .onEnd(
+      ({ translationX }) =>
+        Math.abs(translationX) > SWIPE_DISTANCE &&
+        setDate(addDays(date, -Math.sign(translationX) * (isWeek ? 7 : 1))),
+    );
+
+  function waysToFill(free: Gap): MenuItem[] {
+    const [startTime, endTime] = [clockTime(free.startMin), clockTime(free.endMin)];
+    return [
+      {
+        label: t('calendar.addBooking'),
+        icon: 'person-add-outline',
+        value: () => router.push(`/appointment/new?date=${free.date}&time=${startTime}`),
+      },
+      {
+        label: t('calendar.blockTime'),
+        icon: 'remove-circle-outline',
+        value: () =>
+          setBlock({
+            id: randomUUID(),
+            reason: '',
+            isSaved: false,
+            startDate: free.date,
+            endDate: free.date,
+            startTime,
+            endTime,
+          }),
+      },
+    ];
+  }
+  const eyebrow = (
+    <Eyebrow
+      label={dotted(
+        formatDate(date, 'year'),
+        zone && !matchesDeviceZone(now) && t('booking.inZone', { zone }),
+      )}
+      hint={t('calendar.jump')}
+      icon="calendar-outline"
+      onPress={() => setJumping(true)}
+    />
+  );
+  const actions = (
+    <View className="-mr-3 flex-row items-center">
+      <Segmented
+        label={t('calendar.view')}
+        options={optionsFrom(['day', 'week'] as const, (option) => t(`names.period.${option}`))}
+        value={view}
+        onChange={setView}
+      />
+      <MenuButton
+        icon="add"
+        title={t('common.add')}
+        items={waysToFill({ date, startMin: 12 * 60, endMin: 13 * 60 })}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={formatDate(date, useWindowDimensions().width < 380 ? 'shortMonth' : 'month')}
+      eyebrow={eyebrow}
+      action={actions}
+    >
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false} className="flex-1">
+          <View
+            role="radiogroup"
+            aria-label={t('common.date')}
+            className={`mx-6 flex-row pb-1 ${isWeek ? 'pl-11' : 'gap-0.5'}`}
+          >
+            {datesFrom(from, 7).map((day) => (
+              <DayCell
+                key={day}
+                date={day}
+                tone={day === today ? 'accent' : 'ink'}
+                isSelected={day === date}
+                className="flex-1"
+                onPress={() => {
+                  setDate(day);
+                  setView('day');
+                }}
+              />
+            ))}
+          </View>
+          <Loaded query={week}>
+            {(days) => (
+              <Body>
+                {hasNoServices && (
+                  <EmptyState
+                    glyph="services"
+                    title={t('services.addFirst')}
+                    detail={t('calendar.hoursComeFrom')}
+                    action={{
+                      label: t('services.add'),
+                      onPress: () => router.push('/services/new'),
+                    }}
+                  />
+                )}
+                <TimeGrid
+                  days={days.filter((day) => isWeek || day.date === date)}
+                  now={now}
+                  onGap={setGap}
+                  onBlock={(picked) => setBlock(draftOf(picked))}
+                />
+              </Body>
+            )}
+          </Loaded>
+        </View>
+      </GestureDetector>
+      {isJumping && (
+        <MonthSheet
+          value={date}
+          today={today}
+          onChange={setDate}
+          onClose={() => setJumping(false)}
+        />
+      )}
+      {gap && (
+        <MenuSheet
+          title={`${formatDate(gap.date)}, ${formatClock(clockTime(gap.startMin))}`}
+          items={waysToFill(gap)}
+          onClose={() => setGap(undefined)}
+        />
+      )}
+      {block && <BlockSheet initial={block} onClose={() => setBlock(undefined)} />}
+    </Screen>
+  );
+}
+
+export function CalendarScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [home, now] = [useHome(), useBusinessNow()];
+  return now ? (
+    <Planner now={now} />
+  ) : (
+    <Screen title={t('calendar.title')}>
+      <Loaded query={home}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { ClientMatches } from '@/components/client-matches';
+import { ClientSheet } from '@/components/client-sheet';
+import { MenuButton } from '@/components/menu';
+import type { MenuItem } from '@/components/menu';
+import { SearchField } from '@/components/search-field';
+import { Sheet } from '@/components/sheet';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { notifyFailure } from '@/lib/notify';
+import { ask } from '@/store/question';
+import type { ClientDetail, ClientSummary } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function MergeWithSheet({ id, onClose }: { id: string; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const pick = (other: ClientSummary): void => {
+    onClose();
+    router.push(`/client/${id}/merge?otherId=${other.id}`);
+  };
+  return (
+    <Sheet title={t('clients.mergeWith')} onClose={onClose}>
+      <View className="min-h-80 gap-3">
+        <SearchField autoFocus label={t('clients.search')} value={search} onChange={setSearch} />
+        <ClientMatches search={search} onPick={pick} />
+      </View>
+    </Sheet>
+  );
+}
+
+export function ClientMenu({ client }: { client: ClientDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { id, isBlocked, hasAccount } = client;
+  const [sheet, setSheet] = useState<'edit' | 'merge'>();
+  const close = (): void => setSheet(undefined);
+  const edit = useApiMutation('editClient', { onSuccess: close });
+  const block = useApiMutation('editClient', { onError: notifyFailure });
+  const unlink = useApiMutation('unlinkClient', { onError: notifyFailure });
+
+  async function confirmUnlink(): Promise<void> {
+    const message = t('clients.unlinkDetail');
+    if (await ask({ title: t('clients.unlink'), message, yes: t('common.confirm') }))
+      unlink.mutate({ id });
+  }
+  const items: MenuItem[] = [
+    { label: t('clients.edit'), icon: 'create-outline', value: () => setSheet('edit') },
+    { label: t('clients.mergeWith'), icon: 'git-merge-outline', value: () => setSheet('merge') },
+    hasAccount && { label: t('clients.unlink'), icon: 'unlink-outline', value: confirmUnlink },
+    {
+      label: isBlocked ? t('clients.unblock') : t('clients.block'),
+      detail: isBlocked ? undefined : t('clients.blockDetail'),
+      icon: 'ban-outline',
+      value: () => block.mutate({ id, isBlocked: !isBlocked }),
+    },
+  ];
+  return (
+    <>
+      <MenuButton title={t('clients.options')} items={items} />
+      {sheet === 'edit' && (
+        <ClientSheet
+          title={t('clients.edit')}
+          client={client}
+          mutation={edit}
+          save={(input) => edit.mutateAsync({ id, ...input })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'merge' && <MergeWithSheet id={id} onClose={close} />}
+    </>
+  );
+}

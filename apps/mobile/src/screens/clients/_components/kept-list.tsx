@@ -1,0 +1,28 @@
+import { ClientRow } from '@/components/client-row';
+import { EmptyState } from '@/components/empty-state';
+import { Loaded } from '@/components/loaded';
+import { List } from '@/components/paged-list';
+import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
+import { fold, searchTerms } from '@fullchair/domain';
+import type { ClientSummary } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function KeptList({ search }: { search: string }): ReactNode {
+  const { t } = useTranslation();
+  const terms = searchTerms(search);
+  const matches = ({ name, email, phone }: ClientSummary): boolean =>
+    terms.every((term) => [fold(name), email, phone].join(' ').includes(term));
+  return (
+    <Loaded query={useClientBook()}>
+      {(clients) => (
+        <List
+          items={clients.filter(matches)}
+          empty={<EmptyState glyph="search" title={t('clients.noMatch')} />}
+          keyOf={({ id }) => id}
+          renderItem={(client) => <ClientRow client={client} />}
+        />
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,84 @@
+import { KeptList } from './_components/kept-list';
+import { LiveList } from './_components/live-list';
+import { optionsFrom } from '@/components/chips';
+import { ClientSheet } from '@/components/client-sheet';
+import { IconButton } from '@/components/icon-button';
+import { MenuButton } from '@/components/menu';
+import { Screen } from '@/components/screen';
+import { SearchField } from '@/components/search-field';
+import { OptionSheet } from '@/components/select-field';
+import { useDebounced } from '@/hooks/common/use-debounced';
+import { useOnline } from '@/hooks/common/use-online';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { notifyFailure } from '@/lib/notify';
+import { saveCsv } from '@/lib/sharing';
+import { CLIENT_SORTS } from '@fullchair/domain';
+import type { ClientSort } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+export function ClientsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [sort, setSort] = useState<ClientSort>('name');
+  const [sheet, setSheet] = useState<'add' | 'sort'>();
+  const close = (): void => setSheet(undefined);
+  const search = useDebounced(typed, 100);
+  const download = useApiMutation('exportClients', { onSuccess: saveCsv, onError: notifyFailure });
+  const add = useApiMutation('addClient', {
+    onSuccess({ id }) {
+      close();
+      router.push(`/client/${id}`);
+    },
+  });
+
+  const actions = (
+    <View className="-mr-3 flex-row">
+      <IconButton label={t('clients.new')} icon="add" onPress={() => setSheet('add')} />
+      <IconButton
+        label={t('clients.sortBy')}
+        icon="swap-vertical"
+        onPress={() => setSheet('sort')}
+      />
+      <MenuButton
+        title={t('clients.importExport')}
+        items={[
+          {
+            label: t('clients.import'),
+            icon: 'download-outline',
+            value: () => router.push('/client/import'),
+          },
+          { label: t('clients.export'), icon: 'share-outline', value: () => download.mutate({}) },
+        ]}
+      />
+    </View>
+  );
+  return (
+    <Screen title={t('clients.title')} action={actions}>
+      <View className="px-6 pb-2.5">
+        <SearchField label={t('clients.search')} value={typed} onChange={setTyped} />
+      </View>
+      {useOnline() ? <LiveList search={search} sort={sort} /> : <KeptList search={search} />}
+      {sheet === 'add' && (
+        <ClientSheet
+          title={t('clients.new')}
+          mutation={add}
+          save={add.mutateAsync}
+          onClose={close}
+        />
+      )}
+      {sheet === 'sort' && (
+        <OptionSheet
+          title={t('clients.sortBy')}
+          options={optionsFrom(CLIENT_SORTS, (option) => t(`names.clientSort.${option}`))}
+          value={sort}
+          onChange={setSort}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,125 @@
+import { ActionButton } from '@/components/action-button';
+import { AmountList, unlessZero } from '@/components/amounts';
+import { cardName } from '@/components/breakdown';
+import { Button } from '@/components/button';
+import { Chips } from '@/components/chips';
+import { Notice } from '@/components/notice';
+import { MoneyField } from '@/components/number-field';
+import { Body, Footer } from '@/components/screen';
+import { Section } from '@/components/section';
+import type { Bound } from '@/hooks/common/use-schema-form';
+import { useCommand } from '@/hooks/services/appointments/use-command';
+import { reasonFor } from '@/lib/notify';
+import { COLLECTION_WAYS, formatMoney } from '@fullchair/domain';
+import type { Appointment, CollectionWay } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+export interface Bill {
+  priceCents: number;
+  tipCents: number;
+  collect: CollectionWay;
+}
+
+interface BillStepProps extends Bound<Bill> {
+  appointment: Appointment;
+  onHandOver(): void;
+}
+
+const WAY_ICONS = {
+  saved_card: 'card-outline',
+  link: 'qr-code-outline',
+  cash: 'cash-outline',
+} as const;
+
+export function BillStep({
+  appointment,
+  value: bill,
+  onChange,
+  onHandOver,
+}: BillStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { quote, problem, isReady, mutation, run } = useCommand(appointment.id, {
+    action: 'complete',
+    ...bill,
+  });
+  const dueCents = quote
+    ? quote.amounts.cardCents + quote.amounts.cashCents + quote.amounts.owedCents
+    : 0;
+  const ways = COLLECTION_WAYS.filter((way) => way !== 'saved_card' || appointment.card);
+  return (
+    <>
+      <Body>
+        <Notice
+          tint="muted"
+          icon="person-outline"
+          title={appointment.clientName}
+          detail={appointment.serviceName}
+        />
+        <View className="flex-row gap-3">
+          <MoneyField
+            className="flex-1"
+            label={t('appointment.finalPrice')}
+            value={bill.priceCents}
+            onChange={(priceCents) => onChange({ ...bill, priceCents })}
+          />
+          <MoneyField
+            className="flex-1"
+            label={t('booking.tip')}
+            value={bill.tipCents}
+            onChange={(tipCents) => onChange({ ...bill, tipCents })}
+          />
+        </View>
+        <Button
+          isSmall
+          look="outline"
+          icon="phone-portrait-outline"
+          label={t('appointment.handOver')}
+          onPress={onHandOver}
+        />
+        <Section title={t('booking.payWith')}>
+          <Chips
+            layout="fill"
+            label={t('booking.payWith')}
+            options={ways.map((way) => ({
+              value: way,
+              icon: WAY_ICONS[way],
+              label: way === 'saved_card' ? cardName(appointment.card) : t(`names.way.${way}`),
+            }))}
+            value={bill.collect}
+            onChange={(collect) => onChange({ ...bill, collect })}
+          />
+        </Section>
+        {quote && (
+          <AmountList
+            lines={[
+              [appointment.serviceName, quote.bill.serviceCents],
+              unlessZero(t('booking.tax'), quote.bill.taxCents),
+              unlessZero(t('booking.tip'), quote.bill.tipCents),
+              unlessZero(t('names.deposit.paid'), -appointment.paidCents),
+              unlessZero(t('booking.refunded'), quote.amounts.refundCents),
+              unlessZero(t('booking.writtenOff'), -quote.writtenOffCents),
+            ]}
+            total={[t('appointment.dueNow'), dueCents]}
+          />
+        )}
+      </Body>
+      <Footer>
+        <ActionButton
+          label={
+            dueCents > 0
+              ? t(`names.collectBy.${bill.collect}`, { amount: formatMoney(dueCents) })
+              : t('appointment.completeOnly')
+          }
+          mutation={mutation}
+          isBusy={!isReady && !problem}
+          closedBecause={
+            problem ? reasonFor(problem) : dueCents > 0 && quote?.obstacles[bill.collect]
+          }
+          onPress={run}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { ActionButton } from '@/components/action-button';
+import { MoneyField } from '@/components/number-field';
+import { SelectField } from '@/components/select-field';
+import { Sheet } from '@/components/sheet';
+import { MinutesStepper } from '@/components/stepper';
+import { TextField } from '@/components/text-field';
+import { useSchemaForm } from '@/hooks/common/use-schema-form';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { DURATION_MINUTES, designQuote } from '@fullchair/domain';
+import type { DesignRequest, Service } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface AnswerProps {
+  design: DesignRequest;
+  onClose(): void;
+}
+
+export function QuoteSheet({
+  design: { id, quote, reply },
+  services,
+  onClose,
+}: AnswerProps & { services: Service[] }): ReactNode {
+  const { t } = useTranslation();
+  const serviceId =
+    (services.find(({ category }) => category === 'custom') ?? services[0])?.id ?? '';
+  const form = useSchemaForm(designQuote, {
+    priceCents: NaN,
+    depositCents: NaN,
+    durationMin: 120,
+    ...quote,
+    serviceId,
+    reply,
+  });
+  const send = useApiMutation('quoteDesign', { onSuccess: onClose });
+  const footer = (
+    <ActionButton
+      label={t('designs.sendQuote')}
+      mutation={send}
+      problem={form.problem}
+      onPress={form.submit((terms) => send.mutateAsync({ id, ...terms }))}
+    />
+  );
+  return (
+    <Sheet
+      title={t('designs.yourQuote')}
+      hasChanges={form.isDirty}
+      footer={footer}
+      onClose={onClose}
+    >
+      <View className="flex-row gap-3">
+        <MoneyField className="flex-1" label={t('services.price')} {...form.field('priceCents')} />
+        <MoneyField
+          className="flex-1"
+          label={t('services.deposit')}
+          {...form.field('depositCents')}
+        />
+      </View>
+      <MinutesStepper
+        label={t('services.length')}
+        range={DURATION_MINUTES}
+        {...form.field('durationMin')}
+      />
+      <SelectField
+        label={t('designs.bookedAs')}
+        hint={t('designs.bookedAsHint')}
+        options={services.map((service) => ({ value: service.id, label: service.name }))}
+        {...form.field('serviceId')}
+      />
+      <TextField multiline label={t('designs.note')} {...form.field('reply')} />
+    </Sheet>
+  );
+}
+
+export function DeclineSheet({ design: { id }, onClose }: AnswerProps): ReactNode {
+  const { t } = useTranslation();
+  const [reply, setReply] = useState('');
+  const decline = useApiMutation('declineDesign', { onSuccess: onClose });
+  const footer = (
+    <ActionButton
+      look="destructive"
+      label={t('designs.declineRequest')}
+      mutation={decline}
+      onPress={() => decline.mutate({ id, reply })}
+    />
+  );
+  return (
+    <Sheet title={t('designs.decline')} hasChanges={reply !== ''} footer={footer} onClose={onClose}>
+      <TextField
+        multiline
+        label={t('designs.note')}
+        maxLength={1000}
+        value={reply}
+        onChange={setReply}
+      />
+    </Sheet>
+  );
+}

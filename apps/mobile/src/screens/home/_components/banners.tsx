@@ -1,0 +1,61 @@
+import { Notice } from '@/components/notice';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { useServices } from '@/hooks/services/business/use-business';
+import { PLAN_NAMES, appLinks } from '@fullchair/domain';
+import type { Business } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function SetupBanners({ business }: { business: Business }): ReactNode {
+  const { t } = useTranslation();
+  const { data: services } = useServices();
+  const unpaid = useApiQuery('getPlanOverview', {}).data?.unpaid;
+  return (
+    <>
+      {!business.payoutsEnabled && (
+        <Notice
+          tint="waiting"
+          icon="wallet-outline"
+          title={t('home.finishPayouts')}
+          detail={t('home.finishPayoutsDetail')}
+          onPress={() => router.push(appLinks.payouts())}
+        />
+      )}
+      {unpaid?.status === 'open' && (
+        <Notice
+          tint="bad"
+          icon="card-outline"
+          title={t('plan.unpaid', { plan: PLAN_NAMES[unpaid.plan] })}
+          detail={t('home.checkCard')}
+          onPress={() => router.push(appLinks.plan())}
+        />
+      )}
+      {services?.length === 0 && (
+        <Notice
+          tint="brand"
+          icon="pricetag-outline"
+          title={t('services.addFirst')}
+          detail={t('services.addFirstDetail')}
+          onPress={() => router.push('/services/new')}
+        />
+      )}
+    </>
+  );
+}
+
+export function AssistantCard(): ReactNode {
+  const { t } = useTranslation();
+  const suggestions = useApiQuery('getAssistant', {}).data?.suggestions ?? [];
+  const drafts = suggestions.filter(({ draftText }) => draftText).length;
+  if (!suggestions[0]) return null;
+  return (
+    <Notice
+      tint="accent"
+      icon="sparkles"
+      title={suggestions[0].title}
+      detail={drafts > 0 ? t('home.draftsReady', { count: drafts }) : t('home.seeWhy')}
+      onPress={() => router.push('/assistant')}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { LooseEnds, Today } from './_components/agenda';
+import { AssistantCard, SetupBanners } from './_components/banners';
+import { NailDesk } from './_components/nail-desk';
+import { PrepNotes } from './_components/prep-notes';
+import { TakingsCard } from './_components/takings-card';
+import { TattooDesk } from './_components/tattoo-desk';
+import { WalkInQueue } from './_components/walk-in-queue';
+import { Portrait } from '@/components/avatar';
+import { Loaded, both } from '@/components/loaded';
+import { PasskeyOffer } from '@/components/passkey-offer';
+import { Body, Screen } from '@/components/screen';
+import { Hint } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useMe } from '@/hooks/services/account/use-me';
+import { useBusiness, useBusinessNow, useHome } from '@/hooks/services/business/use-business';
+import { partOfDay } from '@/lib/when';
+import { firstName, formatDate } from '@fullchair/domain';
+import type { Business, Home, Trade } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+const TRADE_DESKS: Partial<Record<Trade, () => ReactNode>> = {
+  barber: WalkInQueue,
+  nail_tech: NailDesk,
+  hairstylist: PrepNotes,
+  tattoo_artist: TattooDesk,
+};
+
+function Day({ home, business }: { home: Home; business: Business }): ReactNode {
+  const Desk = TRADE_DESKS[business.trade];
+  return (
+    <Body>
+      <View className="gap-2.5">
+        <SetupBanners business={business} />
+        {(!Desk || business.trade === 'barber') && <TakingsCard home={home} />}
+        <AssistantCard />
+      </View>
+      {Desk && <Desk />}
+      <Today home={home} />
+      <LooseEnds home={home} />
+      <PasskeyOffer />
+    </Body>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [home, business, now] = [useHome(), useBusiness(), useBusinessNow()];
+  const name = firstName(useMe()?.displayName ?? '');
+  return (
+    <Screen
+      title={now ? `${t(`names.partOfDay.${partOfDay(now)}`)}, ${name}` : t('home.title')}
+      eyebrow={now && <Hint>{formatDate(now, 'long')}</Hint>}
+      action={
+        business.data && (
+          <Touchable label={t('settings.title')} onPress={() => router.push('/account')}>
+            <Portrait isRound of={business.data} size={44} />
+          </Touchable>
+        )
+      }
+    >
+      <Loaded query={both(home, business)}>
+        {([today, details]) => <Day home={today} business={details} />}
+      </Loaded>
+    </Screen>
+  );
+}

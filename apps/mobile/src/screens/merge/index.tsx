@@ -1,0 +1,95 @@
+import { ActionButton } from '@/components/action-button';
+import { Avatar } from '@/components/avatar';
+import { RowCard } from '@/components/card';
+import { ClientMarkBadges } from '@/components/client-marks';
+import { contactLine, visitCounts } from '@/components/client-row';
+import { Loaded, both } from '@/components/loaded';
+import { Notice } from '@/components/notice';
+import { Row } from '@/components/row';
+import { Body, Footer, Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { Hint } from '@/components/text';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { goBack } from '@/lib/navigation';
+import { reasonFor } from '@/lib/notify';
+import { dotted } from '@/lib/when';
+import { formatPrice } from '@fullchair/domain';
+import type { ClientSummary } from '@fullchair/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+function RecordLine({ client }: { client: ClientSummary }): ReactNode {
+  const detail = dotted(
+    visitCounts(client),
+    formatPrice(client.totalSpendCents),
+    contactLine(client),
+  );
+  return (
+    <Row
+      title={client.name}
+      detail={detail}
+      leading={<Avatar name={client.name} />}
+      trailing={<ClientMarkBadges client={client} />}
+    />
+  );
+}
+
+export function MergeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id, otherId } = useLocalSearchParams<{ id: string; otherId: string }>();
+  const leave = (): void => goBack(`/client/${id}`);
+  const merge = useApiMutation('mergeClients', { onSuccess: leave });
+  const keepApart = useApiMutation('keepApart', { onSuccess: leave });
+  const { data: preview, error } = useApiQuery('previewMerge', { id, otherId });
+  return (
+    <Screen title={t('clients.mergeTitle')}>
+      <Loaded
+        query={both(useApiQuery('getClient', { id }), useApiQuery('getClient', { id: otherId }))}
+      >
+        {(pair) => (
+          <>
+            <Body>
+              <RowCard>
+                {pair.map((client, index) => (
+                  <RecordLine key={index} client={client} />
+                ))}
+              </RowCard>
+              {preview && (
+                <Section title={t('clients.wouldBecome')}>
+                  <RowCard>
+                    <RecordLine client={preview.merged} />
+                  </RowCard>
+                  <Hint>{t('clients.mergeNote')}</Hint>
+                  {preview.newlyVisibleBookings !== null && (
+                    <Notice
+                      tint="waiting"
+                      icon="eye-outline"
+                      title={t('clients.hasAccount')}
+                      detail={t('clients.willSee', { count: preview.newlyVisibleBookings })}
+                    />
+                  )}
+                </Section>
+              )}
+            </Body>
+            <Footer>
+              <ActionButton
+                label={t('clients.merge')}
+                mutation={merge}
+                closedBecause={error && reasonFor(error)}
+                onPress={() => merge.mutate({ id, otherId })}
+              />
+              <ActionButton
+                look="quiet"
+                label={t('clients.keepApart')}
+                mutation={keepApart}
+                onPress={() => keepApart.mutate({ id, otherId })}
+              />
+            </Footer>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,131 @@
+import { PickClientSheet } from './_components/client-sheet';
+import type { Who } from './_components/client-sheet';
+import { ActionButton } from '@/components/action-button';
+import { EmptyState } from '@/components/empty-state';
+import { Loaded, both } from '@/components/loaded';
+import { Body, Footer, Screen } from '@/components/screen';
+import { PickerField, SelectField } from '@/components/select-field';
+import { SwitchRow } from '@/components/toggles';
+import { WhenFields, formatWhen } from '@/components/when-fields';
+import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { useBusiness, useHome, useServices } from '@/hooks/services/business/use-business';
+import { dotted } from '@/lib/when';
+import { appLinks, dateOf, depositFor, formatDuration, formatPrice } from '@fullchair/domain';
+import type { Business, LocalDate, Service } from '@fullchair/domain';
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+type Preset = { date?: string; time?: string; clientId?: string; serviceId?: string };
+
+function ManualBooking({
+  services,
+  business,
+  today,
+}: {
+  services: [Service, ...Service[]];
+  business: Business;
+  today: LocalDate;
+}): ReactNode {
+  const { t } = useTranslation();
+  const preset = useLocalSearchParams<Preset>();
+  const { data: presetClient } = useApiQuery(
+    'getClient',
+    preset.clientId ? { id: preset.clientId } : null,
+  );
+  const [requestId] = useState(randomUUID);
+  const [who = presetClient, setWho] = useState<Who>();
+  const [isPicking, setPicking] = useState(false);
+  const [serviceId, setServiceId] = useState(preset.serviceId);
+  const [when, setWhen] = useState({ date: preset.date ?? today, time: preset.time ?? '12:00' });
+  const [askDeposit, setAskDeposit] = useState(false);
+  const service = services.find(({ id }) => id === serviceId) ?? services[0];
+  const mustPrepay =
+    useApiQuery('getPolicy', {}).data?.prepayAfterNoShows && who && 'id' in who && who.isNoShow;
+  const depositCents = mustPrepay ? service.priceCents : depositFor(service);
+
+  const leave = useLeaveGuard(who !== presetClient);
+  const add = useApiMutation('addAppointment', {
+    onSuccess: ({ id }) => leave(appLinks.appointment(id), router.replace),
+  });
+  return (
+    <>
+      <Body>
+        <PickerField
+          label={t('appointment.client')}
+          text={who?.name}
+          onPress={() => setPicking(true)}
+        />
+        <SelectField
+          label={t('booking.service')}
+          options={services.map(({ id, name, durationMin, priceCents }) => ({
+            value: id,
+            label: dotted(name, formatDuration(durationMin), formatPrice(priceCents)),
+          }))}
+          value={service.id}
+          onChange={setServiceId}
+        />
+        <WhenFields serviceId={service.id} value={when} onChange={setWhen} />
+        {depositCents > 0 && business.payoutsEnabled && (
+          <SwitchRow
+            label={t('appointment.askDeposit', { amount: formatPrice(depositCents) })}
+            detail={t('appointment.askDepositDetail')}
+            value={askDeposit}
+            onChange={setAskDeposit}
+          />
+        )}
+      </Body>
+      <Footer>
+        <ActionButton
+          label={t('appointment.bookFor', { when: formatWhen(when) })}
+          mutation={add}
+          closedBecause={!who && t('appointment.pickClient')}
+          onPress={() =>
+            who &&
+            add.mutate({
+              requestId,
+              serviceId: service.id,
+              ...when,
+              askDeposit,
+              client: 'id' in who ? { id: who.id } : who,
+            })
+          }
+        />
+      </Footer>
+      {isPicking && (
+        <PickClientSheet
+          onClose={() => setPicking(false)}
+          onPick={(picked) => {
+            setWho(picked);
+            setPicking(false);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function NewAppointmentScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('appointment.new')}>
+      <Loaded query={both(both(useServices(), useBusiness()), useHome())}>
+        {([[[first, ...others], business], { now }]) =>
+          first ? (
+            <ManualBooking services={[first, ...others]} business={business} today={dateOf(now)} />
+          ) : (
+            <EmptyState
+              glyph="services"
+              title={t('services.addFirst')}
+              action={{ label: t('services.add'), onPress: () => router.push('/services/new') }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { ActionButton } from '@/components/action-button';
+import { Loaded, both } from '@/components/loaded';
+import { RemoveButton } from '@/components/remove-button';
+import { Body, Footer, Screen } from '@/components/screen';
+import { ServiceFields, blankService } from '@/components/service-fields';
+import { SwitchRow } from '@/components/toggles';
+import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
+import { useSchemaForm } from '@/hooks/common/use-schema-form';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useBusiness, useServices } from '@/hooks/services/business/use-business';
+import { serviceInput } from '@fullchair/domain';
+import type { Business, Service } from '@fullchair/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+function Editor({
+  service,
+  services,
+  business,
+}: {
+  service: Service | undefined;
+  services: Service[];
+  business: Business;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(
+    serviceInput,
+    service ?? blankService(business.trade, services.at(-1)),
+  );
+  const leave = useLeaveGuard(form.isDirty);
+  const done = { onSuccess: () => leave('/services') };
+  const [add, edit, remove] = [
+    useApiMutation('addService', done),
+    useApiMutation('editService', done),
+    useApiMutation('removeService', done),
+  ];
+  return (
+    <>
+      <Body>
+        <ServiceFields
+          form={form}
+          business={business}
+          otherServices={services.filter((other) => other !== service)}
+        />
+        <SwitchRow
+          label={t('services.online')}
+          detail={t('services.onlineDetail')}
+          {...form.field('active')}
+        />
+        {service && (
+          <RemoveButton
+            label={t('services.remove')}
+            consequence={t('services.removeDetail')}
+            mutation={remove}
+            onConfirmed={() => remove.mutate(service)}
+          />
+        )}
+      </Body>
+      <Footer>
+        <ActionButton
+          label={t('services.save')}
+          mutation={service ? edit : add}
+          problem={form.problem}
+          onPress={form.submit((input) =>
+            service ? edit.mutateAsync({ ...input, id: service.id }) : add.mutateAsync(input),
+          )}
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function ServiceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title={id === 'new' ? t('services.new') : t('services.edit')}>
+      <Loaded query={both(useServices(), useBusiness())}>
+        {([services, business]) => (
+          <Editor
+            service={services.find((service) => service.id === id)}
+            services={services}
+            business={business}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { ActionButton } from '@/components/action-button';
+import { Sheet } from '@/components/sheet';
+import { TextField } from '@/components/text-field';
+import { useSchemaForm } from '@/hooks/common/use-schema-form';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { nameForm } from '@/validations/profile';
+import type { User } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function NameSheet({
+  me: { displayName },
+  onClose,
+}: {
+  me: User;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(nameForm, { displayName });
+  const save = useApiMutation('updateMe', { onSuccess: onClose });
+  return (
+    <Sheet
+      title={t('settings.profile')}
+      hasChanges={form.isDirty}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          label={t('common.save')}
+          mutation={save}
+          onPress={form.submit(save.mutateAsync)}
+        />
+      }
+    >
+      <TextField
+        label={t('welcome.yourName')}
+        autoFocus
+        autoCapitalize="words"
+        {...form.field('displayName')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { Loaded } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { QuestionHost } from '@/components/sheet/question-host';
+import { ThemeScope } from '@/components/theme-scope';
+import { ToastHost } from '@/components/toast';
+import { useColors } from '@/hooks/common/use-colors';
+import { useLiveUpdates } from '@/hooks/services/account/use-live-updates';
+import { useMeQuery } from '@/hooks/services/account/use-me';
+import { useReminderMirror } from '@/hooks/services/account/use-reminder-mirror';
+import { useOfflineSync } from '@/hooks/services/offline/use-offline-copy';
+import { useSession } from '@/store/session';
+import type { User } from '@fullchair/domain';
+import { useIsRestoring } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { ReactNode } from 'react';
+import { View, useColorScheme } from 'react-native';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+
+function Guards({ me }: { me: User | undefined }): ReactNode {
+  const isMember = Boolean(me?.displayName);
+  const isOwner = Boolean(me?.hasBusiness);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="index" />
+      <Stack.Protected guard={!me}>
+        <Stack.Screen name="(guest)" />
+      </Stack.Protected>
+      <Stack.Protected guard={me?.displayName === ''}>
+        <Stack.Screen name="about-you" />
+      </Stack.Protected>
+      <Stack.Protected guard={isMember}>
+        <Stack.Screen name="(member)" />
+        <Stack.Protected guard={me?.activeRole === 'client'}>
+          <Stack.Screen name="(client-tabs)" />
+        </Stack.Protected>
+      </Stack.Protected>
+      <Stack.Protected guard={isOwner}>
+        <Stack.Screen name="(owner)" />
+        <Stack.Protected guard={me?.activeRole === 'pro'}>
+          <Stack.Screen name="(pro-tabs)" />
+        </Stack.Protected>
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+function OfflineSync(): null {
+  useOfflineSync();
+  return null;
+}
+
+export function Shell(): ReactNode {
+  const { token, isRestored } = useSession();
+  const isReady = !useIsRestoring() && isRestored;
+  const me = useMeQuery();
+  const theme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const background = useColors().page;
+  useLiveUpdates();
+  useReminderMirror();
+  useEffect(() => void (isReady && hideSplash()), [isReady]);
+
+  return (
+    <ThemeScope className="flex-1 bg-panel">
+      <View className="w-full max-w-column flex-1 self-center overflow-hidden bg-page">
+        <StatusBar />
+        <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background } }}>
+          {isReady &&
+            (token && !me.data ? (
+              <Screen onBack={null}>
+                <Loaded query={me}>{() => null}</Loaded>
+              </Screen>
+            ) : (
+              <Guards me={me.data} />
+            ))}
+        </ThemeProvider>
+        {me.data?.hasBusiness && <OfflineSync />}
+        <QuestionHost />
+        <ToastHost />
+      </View>
+    </ThemeScope>
+  );
+}

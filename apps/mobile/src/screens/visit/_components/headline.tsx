@@ -1,0 +1,103 @@
+import { StatusBadges } from '@/components/booking-status';
+import { Notice } from '@/components/notice';
+import { SuccessMark } from '@/components/success-mark';
+import { useElapsed } from '@/hooks/common/use-elapsed';
+import { SECOND, clockTime } from '@fullchair/domain';
+import type { Visit } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+function HoldCountdown({
+  secondsLeft,
+  fetchedAt,
+}: {
+  secondsLeft: number;
+  fetchedAt: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const left = Math.max(0, secondsLeft - Math.floor(useElapsed(fetchedAt, SECOND) / SECOND));
+  return (
+    <Notice
+      tint="waiting"
+      icon="hourglass-outline"
+      title={t('visit.heldFor', { time: clockTime(left).replace(/^0/, '') })}
+      detail={t('visit.finishToKeep')}
+    />
+  );
+}
+
+function PaymentState({ visit }: { visit: Visit }): ReactNode {
+  const { t } = useTranslation();
+  if (visit.processingCents > 0) {
+    return (
+      <Notice
+        tint="waiting"
+        icon="time-outline"
+        title={t('visit.processing')}
+        detail={t('visit.processingDetail')}
+      />
+    );
+  }
+  if (!visit.paymentFailure || !visit.actions.pay) return null;
+  return (
+    <Notice
+      tint="bad"
+      icon="alert-circle-outline"
+      title={t(`names.paymentFailure.${visit.paymentFailure}`)}
+      detail={t('visit.tryAgain')}
+    />
+  );
+}
+
+/** What matters most about the booking right now. */
+export function Headline({
+  visit,
+  isFresh,
+  fetchedAt,
+}: {
+  visit: Visit;
+  isFresh: boolean;
+  fetchedAt: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const {
+    status,
+    isConfirmed,
+    holdSecondsLeft,
+    owedCents,
+    processingCents,
+    cancellation,
+    provider: { name },
+  } = visit;
+  const isJustBooked =
+    isFresh && status === 'booked' && isConfirmed && owedCents + processingCents === 0;
+  return (
+    <>
+      {isJustBooked ? (
+        <SuccessMark title={t('visit.booked')} detail={t('visit.expecting', { name })} />
+      ) : (
+        <StatusBadges booking={visit} />
+      )}
+      {holdSecondsLeft !== null && processingCents === 0 && (
+        <HoldCountdown secondsLeft={holdSecondsLeft} fetchedAt={fetchedAt} />
+      )}
+      <PaymentState visit={visit} />
+      {visit.policyPaused && status === 'booked' && (
+        <Notice
+          tint="waiting"
+          icon="swap-horizontal"
+          title={t('visit.movedByPro', { name })}
+          detail={t('visit.movedDetail')}
+        />
+      )}
+      {cancellation?.by === 'pro' && (
+        <Notice
+          tint="muted"
+          icon="close-circle-outline"
+          title={t('visit.cancelledByPro', { name })}
+          detail={cancellation.reason}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { VisitProps } from './props';
+import { ActionButton } from '@/components/action-button';
+import { AcceptTerms } from '@/components/paying';
+import { Footer } from '@/components/screen';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { usePayPage } from '@/hooks/services/visits/use-pay-page';
+import { notify } from '@/lib/notify';
+import { SURFACE } from '@/lib/provider-page';
+import { formatMoney, isOpen } from '@fullchair/domain';
+import type { OnlineMethod } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** The footer, when the booking is waiting for the client to pay or to accept its policy. */
+export function NextStep({
+  visit,
+  visitRef: ref,
+  method,
+  withCard,
+}: VisitProps & { method: OnlineMethod; withCard: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { actions, start: acceptedStart } = visit;
+  const [isTicked, setTicked] = useState(false);
+  const openPayPage = usePayPage();
+  const pay = useApiMutation('payVisit', { onSuccess: ({ payUrl }) => openPayPage(ref, payUrl) });
+  const accept = useApiMutation('acceptVisitPolicy', {
+    onSuccess: () => notify(t('visit.accepted')),
+  });
+  if (!actions.pay && !actions.acceptPolicy) return null;
+
+  const needsTick = isOpen(visit);
+  const closedBecause =
+    actions.pay?.closedBecause ?? (needsTick && !isTicked && t('checkout.acceptFirst'));
+  const amountCents = actions.pay?.amountCents ?? 0;
+  return (
+    <Footer>
+      {needsTick && (
+        <AcceptTerms
+          cardTerms={withCard && visit.terms.cardTerms}
+          value={isTicked}
+          onChange={setTicked}
+        />
+      )}
+      {actions.pay ? (
+        <ActionButton
+          label={
+            amountCents > 0
+              ? t('visit.pay', { amount: formatMoney(amountCents) })
+              : t('checkout.saveCardAndBook')
+          }
+          mutation={pay}
+          closedBecause={closedBecause}
+          onPress={() => pay.mutate({ ref, method, amountCents, acceptedStart, surface: SURFACE })}
+        />
+      ) : (
+        <ActionButton
+          label={t('visit.acceptTime')}
+          mutation={accept}
+          closedBecause={closedBecause}
+          onPress={() => accept.mutate({ ref, acceptedStart })}
+        />
+      )}
+    </Footer>
+  );
+}

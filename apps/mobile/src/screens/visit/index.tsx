@@ -1,0 +1,102 @@
+import { Headline } from './_components/headline';
+import { NextStep } from './_components/next-step';
+import type { VisitProps } from './_components/props';
+import { VisitActions } from './_components/visit-actions';
+import { BookingCard } from '@/components/booking-card';
+import { BookingMoney } from '@/components/booking-money';
+import { EmptyState } from '@/components/empty-state';
+import { FormList } from '@/components/form-answers';
+import { Loaded } from '@/components/loaded';
+import { MethodPicker } from '@/components/paying';
+import { BookingPolicy } from '@/components/policy-terms';
+import { Body, Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { MINUTE, SECOND, appLinks, isOpen } from '@fullchair/domain';
+import type { FormResponse, OnlineMethod, Visit } from '@fullchair/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+function Released({ visit: { provider, serviceId } }: { visit: Visit }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      glyph="hourglass"
+      title={t('visit.released')}
+      detail={t('visit.releasedDetail')}
+      action={{
+        label: t('booking.pickTime'),
+        onPress: () => router.replace(`/p/${provider.slug}/times?serviceId=${serviceId}`),
+      }}
+    />
+  );
+}
+
+function Details({ visit, visitRef, headline }: VisitProps & { headline: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const [method, setMethod] = useState<OnlineMethod>('card');
+  const withCard = visit.actions.pay ? method === 'card' : visit.hasCardTerms;
+  const fill = (form: FormResponse): void =>
+    router.push(`${appLinks.visit(visitRef)}/form/${form.id}`);
+  return (
+    <>
+      <Body>
+        {headline}
+        <BookingCard provider={visit.provider} booking={visit} />
+        {visit.forms.length > 0 && (
+          <Section title={t('forms.title')}>
+            <FormList forms={visit.forms} onFill={isOpen(visit) ? fill : undefined} />
+          </Section>
+        )}
+        {visit.status === 'booked' && <BookingPolicy terms={visit.terms} withCard={withCard} />}
+        <MethodPicker methods={visit.methods} value={method} onChange={setMethod} />
+        <BookingMoney booking={visit} />
+        <VisitActions visit={visit} visitRef={visitRef} />
+      </Body>
+      {/* The key empties the tick whenever the terms that it was for change. */}
+      <NextStep key={visit.start + method} {...{ visit, visitRef, method, withCard }} />
+    </>
+  );
+}
+
+export function VisitScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { ref, returned } = useLocalSearchParams<{ ref: string; returned?: string }>();
+  // A link has no live updates, so it asks, and often while a payment is under way.
+  const query = useApiQuery(
+    'getVisit',
+    { ref },
+    {
+      refetchInterval: ({ state: { data } }) =>
+        data?.actions.pay || data?.processingCents ? 5 * SECOND : MINUTE,
+    },
+  );
+  return (
+    <Screen
+      title={t('visit.title')}
+      onBack={returned ? () => router.dismissTo('/bookings') : undefined}
+    >
+      <Loaded query={query}>
+        {(visit) =>
+          !visit.isConfirmed && visit.status === 'cancelled' ? (
+            <Released visit={visit} />
+          ) : (
+            <Details
+              visit={visit}
+              visitRef={ref}
+              headline={
+                <Headline
+                  visit={visit}
+                  isFresh={Boolean(returned)}
+                  fetchedAt={query.dataUpdatedAt}
+                />
+              }
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { Portrait } from '@/components/avatar';
+import { StatusBadges } from '@/components/booking-status';
+import { RowCard } from '@/components/card';
+import { optionsFrom } from '@/components/chips';
+import { DesignRow } from '@/components/design-summary';
+import { EmptyState } from '@/components/empty-state';
+import { PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { Segmented } from '@/components/segmented';
+import { Hint, Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { bookingWhen } from '@/lib/when';
+import { appLinks } from '@fullchair/domain';
+import type { DesignRequest, VisitSummary } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function VisitTile({ visit }: { visit: VisitSummary }): ReactNode {
+  const { provider } = visit;
+  return (
+    <Touchable
+      onPress={() => router.push(appLinks.visit(visit.id))}
+      className="flex-row items-center gap-3.5 rounded-card border border-hairline p-3"
+    >
+      <Portrait of={provider} size={76} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="subheading">{visit.serviceName}</Text>
+        <Text variant="small">{bookingWhen(visit, provider.zoneName)}</Text>
+        <Hint className="mb-1">{provider.name}</Hint>
+        <StatusBadges booking={visit} />
+      </View>
+    </Touchable>
+  );
+}
+
+function SentDesigns({ statuses }: { statuses: DesignRequest['status'][] }): ReactNode {
+  const designs =
+    useApiQuery('listSentDesigns', {}).data?.filter(({ status }) => statuses.includes(status)) ??
+    [];
+  if (designs.length === 0) return null;
+  return (
+    <View className="mb-3">
+      <RowCard>
+        {designs.map((design) => (
+          <DesignRow
+            key={design.id}
+            design={design}
+            name={design.provider.name}
+            href={appLinks.sentDesign(design.id)}
+          />
+        ))}
+      </RowCard>
+    </View>
+  );
+}
+
+export function VisitsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
+  const isUpcoming = when === 'upcoming';
+  return (
+    <Screen title={t('visit.mine')}>
+      <View className="px-6 pb-3">
+        <Segmented
+          label={t('visit.tab')}
+          options={optionsFrom(['upcoming', 'past'] as const, (option) =>
+            t(`names.when.${option}`),
+          )}
+          value={when}
+          onChange={setWhen}
+        />
+      </View>
+      <PagedList
+        hasCards
+        query={useApiPages('listVisits', { when }, byOffset)}
+        header={<SentDesigns statuses={isUpcoming ? ['new', 'quoted'] : ['declined']} />}
+        keyOf={({ id }) => id}
+        renderItem={(visit) => <VisitTile visit={visit} />}
+        empty={
+          <EmptyState
+            glyph="calendar"
+            title={isUpcoming ? t('visit.noneUpcoming') : t('visit.nonePast')}
+            action={{ label: t('visit.findPro'), onPress: () => router.navigate('/discover') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
