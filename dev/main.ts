@@ -18,7 +18,9 @@ import { openStateStore } from './saved-state';
 import type { StateStore } from './saved-state';
 import { DATABASE_URL, dropDatabase, ensureDatabase } from './support/databases';
 
-const { values: flags } = parseArgs({ options: { 'local-plans': { type: 'boolean' }, lan: { type: 'string' } } });
+const { values: flags } = parseArgs({
+  options: { 'local-plans': { type: 'boolean' }, lan: { type: 'string' } },
+});
 const host = flags.lan ?? 'localhost';
 
 const settings = serverSettings.parse({
@@ -42,21 +44,41 @@ async function prepareDatabase(): Promise<StateStore> {
 }
 
 function startApp(): void {
-  const expo = spawn(process.execPath, [createRequire(import.meta.url).resolve('expo/bin/cli'), 'start', '--port', '8081', flags.lan ? '--lan' : '--localhost'], {
-    cwd: `${import.meta.dirname}/app`,
-    stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, EXPO_PUBLIC_SERVER_URL: settings.PUBLIC_URL, EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  const expo = spawn(
+    process.execPath,
+    [
+      createRequire(import.meta.url).resolve('expo/bin/cli'),
+      'start',
+      '--port',
+      '8081',
+      flags.lan ? '--lan' : '--localhost',
+    ],
+    {
+      cwd: `${import.meta.dirname}/app`,
+      stdio: ['ignore', 'inherit', 'inherit'],
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_SERVER_URL: settings.PUBLIC_URL,
+        EXPO_OFFLINE: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+    },
+  );
   expo.on('exit', (code) => process.exit(code ?? 0));
   process.on('exit', () => expo.kill());
 }
 
 async function main(): Promise<void> {
   const store = await prepareDatabase();
-  const inbox = await startInbox(({ to, subject }) => /^\d{6} /.test(subject) && console.log(`Sign-in code for ${to}: ${subject.slice(0, 6)}`));
+  const inbox = await startInbox(
+    ({ to, subject }) =>
+      /^\d{6} /.test(subject) && console.log(`Sign-in code for ${to}: ${subject.slice(0, 6)}`),
+  );
   const gateway = new FakeGateway(store.saved?.gateway);
   setClockAhead(store.saved?.clockAheadMs ?? 0);
-  const save = (isSeeding = false): Promise<void> => store.save({ isSeeding, clockAheadMs: clockAhead(), gateway: gateway.records });
+  const save = (isSeeding = false): Promise<void> =>
+    store.save({ isSeeding, clockAheadMs: clockAhead(), gateway: gateway.records });
 
   const server = await createServer({
     settings,
@@ -73,9 +95,14 @@ async function main(): Promise<void> {
     await save();
   }
   setInterval(() => save().catch(console.error), 1000);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void save().finally(() => process.exit(0)));
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void save().finally(() => process.exit(0)));
 
-  await Promise.all([server.listen(), server.startWorker(), devConsole({ ctx: server.ctx, inbox, gateway }).listen({ host: 'localhost', port: 4001 })]);
+  await Promise.all([
+    server.listen(),
+    server.startWorker(),
+    devConsole({ ctx: server.ctx, inbox, gateway }).listen({ host: 'localhost', port: 4001 }),
+  ]);
   startApp();
   console.log(`
 Fullchair is running.

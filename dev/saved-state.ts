@@ -16,7 +16,9 @@ export interface StateStore {
 
 export async function openStateStore(connectionString: string): Promise<StateStore> {
   const pool = new Pool({ connectionString, max: 1 }).on('error', () => undefined);
-  await pool.query('create table if not exists dev_state (id int primary key, state json not null)');
+  await pool.query(
+    'create table if not exists dev_state (id int primary key, state json not null)',
+  );
   const { rows } = await pool.query<{ state: DevState }>('select state from dev_state');
   let last = '';
   return {
@@ -25,7 +27,10 @@ export async function openStateStore(connectionString: string): Promise<StateSto
     async save(state) {
       const json = JSON.stringify(state);
       if (json === last) return;
-      await pool.query('insert into dev_state values (1, $1) on conflict (id) do update set state = $1', [json]);
+      await pool.query(
+        'insert into dev_state values (1, $1) on conflict (id) do update set state = $1',
+        [json],
+      );
       last = json;
     },
   };

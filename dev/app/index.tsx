@@ -5,7 +5,18 @@ import { devicePasskeys } from '@/services/device-passkeys';
 import { httpBackend } from '@/services/http-backend';
 import { recordingPush } from './recording-push';
 
-const push = recordingPush((planned) => planned.length > 0 && console.info('Planned notifications:', planned.map(({ at, title }) => `${at.toISOString()} ${title}`)));
-const adapters = { backend: httpBackend(process.env.EXPO_PUBLIC_SERVER_URL ?? ''), push, passkeys: devicePasskeys };
+const push = recordingPush(
+  (planned) =>
+    planned.length > 0 &&
+    console.info(
+      'Planned notifications:',
+      planned.map(({ at, title }) => `${at.toISOString()} ${title}`),
+    ),
+);
+const adapters = {
+  backend: httpBackend(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
+  push,
+  passkeys: devicePasskeys,
+};
 
 registerRootComponent(() => <Root adapters={adapters} />);

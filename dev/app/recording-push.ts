@@ -6,7 +6,9 @@ export interface RecordingPush extends Push {
 }
 
 /** Keeps notifications in a list, and shows none. */
-export function recordingPush(onSchedule?: (planned: PlannedNotification[]) => unknown): RecordingPush {
+export function recordingPush(
+  onSchedule?: (planned: PlannedNotification[]) => unknown,
+): RecordingPush {
   const push: RecordingPush = {
     isAllowed: true,
     planned: [],

@@ -14,8 +14,12 @@ import { scenesOf } from './visits';
 import type { Scene } from './visits';
 
 function paydays({ ctx }: Server, shops: Shop[], now: number): Scene[] {
-  const play = (): Promise<unknown> => Promise.all(shops.map(({ business }) => transferBalance(ctx, { businessId: business.id })));
-  return Array.from({ length: HISTORY_DAYS / 7 }, (_, week) => ({ at: now - (7 * week + 1) * DAY, play }));
+  const play = (): Promise<unknown> =>
+    Promise.all(shops.map(({ business }) => transferBalance(ctx, { businessId: business.id })));
+  return Array.from({ length: HISTORY_DAYS / 7 }, (_, week) => ({
+    at: now - (7 * week + 1) * DAY,
+    play,
+  }));
 }
 
 /** Plays out the town's last few months, in order, by winding the clock back and letting it run. */
@@ -25,8 +29,14 @@ export async function seedDemo(server: Server, gateway: FakeGateway): Promise<vo
   const shops = await Promise.all(PROS.map((pro) => openShop(stage, pro)));
 
   const visits = shops.flatMap((shop, index) => diaryFor(shop, index, now));
-  const scenes = [...visits.flatMap((visit, index) => scenesOf(stage, visit, index)), ...paydays(server, shops, now), { at: now - 12 * MINUTE, play: () => dressToday(stage, shops) }];
-  for (const { at, play } of scenes.filter((scene) => scene.at <= now).sort((a, b) => a.at - b.at)) {
+  const scenes = [
+    ...visits.flatMap((visit, index) => scenesOf(stage, visit, index)),
+    ...paydays(server, shops, now),
+    { at: now - 12 * MINUTE, play: () => dressToday(stage, shops) },
+  ];
+  for (const { at, play } of scenes
+    .filter((scene) => scene.at <= now)
+    .sort((a, b) => a.at - b.at)) {
     setClockTo(at);
     await play();
   }
