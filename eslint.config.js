@@ -73,11 +73,13 @@ export default defineConfig(
           noWarnOnMultipleProjects: true,
         },
       },
-      'import/internal-regex': '^@/',
+      'import/internal-regex': '^@(assets)?/',
     },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
+      // Slow, and tsc checks the same.
+      'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/order': [

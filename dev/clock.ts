@@ -1,18 +1,18 @@
 import timekeeper from 'timekeeper';
 
-const realNow = Date.now;
-let aheadMs = 0;
+const getSystemTime = Date.now;
+let clockOffsetMs = 0;
 
-/** Runs this process's clock ahead of the real one. Jobs follow it too. */
-export function setClockAhead(ms: number): void {
-  aheadMs = ms;
-  timekeeper.travel(new Date(realNow() + ms));
+/** Shifts this process's `Date` by `offsetMs`. The job worker reads the same clock. */
+export function setClockOffset(offsetMs: number): void {
+  clockOffsetMs = offsetMs;
+  timekeeper.travel(new Date(getSystemTime() + offsetMs));
 }
 
-export function setClockTo(instant: number): void {
-  setClockAhead(instant - realNow());
+export function setClockTime(instant: number): void {
+  setClockOffset(instant - getSystemTime());
 }
 
-export function clockAhead(): number {
-  return aheadMs;
+export function getClockOffset(): number {
+  return clockOffsetMs;
 }

@@ -3,44 +3,33 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface Received {
+export interface ReceivedEmail {
   to: string;
   subject: string;
   html: string;
 }
 
-export interface Inbox {
+export interface SmtpInbox {
   url: string;
-  mail: Received[];
   close(): void;
 }
 
-/** A loopback SMTP server that keeps what it is sent. */
-export async function startInbox(
-  onMail: (mail: Received) => void = () => undefined,
-): Promise<Inbox> {
-  const mail: Received[] = [];
-  const smtp = new SMTPServer({
+/** Starts an SMTP server on a free loopback port and passes each email to `onEmail`. */
+export async function startInbox(onEmail: (email: ReceivedEmail) => void): Promise<SmtpInbox> {
+  const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onData(stream, { envelope }, done) {
+    closeTimeout: 100,
+    onData(stream, { envelope }, callback) {
+      const to = envelope.rcptTo.map(({ address }) => address).join();
       simpleParser(stream).then(({ subject = '', html }) => {
-        const received = {
-          to: envelope.rcptTo.map(({ address }) => address).join(),
-          subject,
-          html: html || '',
-        };
-        mail.push(received);
-        onMail(received);
-        done();
-      }, done);
+        onEmail({ to, subject, html: html || '' });
+        callback();
+      }, callback);
     },
   });
-  const listener = smtp.listen(0, '127.0.0.1');
+  const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  return {
-    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
-    mail,
-    close: () => smtp.close(),
-  };
+  const { port } = listener.address() as AddressInfo;
+  return { url: `smtp://127.0.0.1:${port}`, close: () => smtpServer.close() };
 }

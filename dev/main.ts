@@ -1,5 +1,3 @@
-import { spawn } from 'node:child_process';
-import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
 import { createSmtpMail } from '@fullchair/server/adapters/smtp';
 import { users } from '@fullchair/server/db/tables/accounts';
@@ -8,77 +6,74 @@ import { serverSettings } from '@fullchair/server/platform/settings';
 import { createServer } from '@fullchair/server/server';
 import { FakeGateway } from '../test/fake-gateway';
 import { serveGatewayPages } from '../test/fake-gateway/pages';
-import { clockAhead, setClockAhead } from './clock';
-import { devConsole } from './console';
+import { getClockOffset, setClockOffset } from './clock';
+import { createDevConsole } from './console';
 import { seedDemo } from './demo';
-import { DEMO_ACCOUNTS } from './demo/town';
+import { DEMO_ACCOUNTS } from './demo/fixtures';
+import { APP_PORT, startExpoServer } from './expo-server';
 import { startInbox } from './inbox';
+import type { ReceivedEmail } from './inbox';
 import { localPlans } from './local-plans';
-import { openStateStore } from './saved-state';
-import type { StateStore } from './saved-state';
+import { openStateStore } from './state-store';
+import type { StateStore } from './state-store';
 import { DATABASE_URL, dropDatabase, ensureDatabase } from './support/databases';
 
+const API_PORT = 4000;
+const CONSOLE_PORT = 4001;
+const STATE_SAVE_INTERVAL_MS = 1000;
+
 const { values: flags } = parseArgs({
-  options: { 'local-plans': { type: 'boolean' }, lan: { type: 'string' } },
+  options: { 'local-plans': { type: 'boolean' }, host: { type: 'string', default: 'localhost' } },
 });
-const host = flags.lan ?? 'localhost';
 
 const settings = serverSettings.parse({
   DATABASE_URL,
-  HOST: flags.lan ?? 'localhost',
-  PUBLIC_URL: `http://${host}:4000`,
-  APP_URL: `http://${host}:8081`,
-  SECRET: 'a secret that only development ever uses',
+  HOST: flags.host,
+  PORT: API_PORT,
+  PUBLIC_URL: `http://${flags.host}:${API_PORT}`,
+  APP_URL: `http://${flags.host}:${APP_PORT}`,
+  SECRET: 'development-only-secret-development-only',
   MAIL_FROM: 'bookings@fullchair.test',
   LOG_LEVEL: 'warn',
 });
 
-/** A demo that was interrupted while it was being made is made again. */
+const emails: ReceivedEmail[] = [];
+
+function receiveEmail(email: ReceivedEmail): void {
+  emails.push(email);
+  const signInCode = /^\d{6}\b/.exec(email.subject)?.[0];
+  if (signInCode) console.log(`Sign-in code for ${email.to}: ${signInCode}`);
+}
+
+/** Creates the database if it is missing, and recreates it if its seed was interrupted. */
 async function prepareDatabase(): Promise<StateStore> {
   await ensureDatabase(DATABASE_URL);
   const store = await openStateStore(DATABASE_URL);
-  if (!store.saved?.isSeeding) return store;
+  if (!store.initialState?.isSeeding) return store;
   await store.close();
   await dropDatabase(DATABASE_URL);
   return prepareDatabase();
 }
 
-function startApp(): void {
-  const expo = spawn(
-    process.execPath,
-    [
-      createRequire(import.meta.url).resolve('expo/bin/cli'),
-      'start',
-      '--port',
-      '8081',
-      flags.lan ? '--lan' : '--localhost',
-    ],
-    {
-      cwd: `${import.meta.dirname}/app`,
-      stdio: ['ignore', 'inherit', 'inherit'],
-      env: {
-        ...process.env,
-        EXPO_PUBLIC_SERVER_URL: settings.PUBLIC_URL,
-        EXPO_OFFLINE: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-        EXPO_NO_TELEMETRY: '1',
-      },
-    },
-  );
-  expo.on('exit', (code) => process.exit(code ?? 0));
-  process.on('exit', () => expo.kill());
+function printInstructions(): void {
+  console.log(`
+Fullchair is running.
+  App                ${settings.APP_URL}
+  API                ${settings.PUBLIC_URL}
+  Inbox and clock    http://localhost:${CONSOLE_PORT}
+
+Sign in with any new address, or one of these. Codes are printed here.
+${DEMO_ACCOUNTS.map(({ email, description }) => `  ${email.padEnd(24)} ${description}`).join('\n')}
+`);
 }
 
 async function main(): Promise<void> {
   const store = await prepareDatabase();
-  const inbox = await startInbox(
-    ({ to, subject }) =>
-      /^\d{6} /.test(subject) && console.log(`Sign-in code for ${to}: ${subject.slice(0, 6)}`),
-  );
-  const gateway = new FakeGateway(store.saved?.gateway);
-  setClockAhead(store.saved?.clockAheadMs ?? 0);
-  const save = (isSeeding = false): Promise<void> =>
-    store.save({ isSeeding, clockAheadMs: clockAhead(), gateway: gateway.records });
+  const inbox = await startInbox(receiveEmail);
+  const gateway = new FakeGateway(store.initialState?.gateway);
+  setClockOffset(store.initialState?.clockOffsetMs ?? 0);
+  const saveState = ({ isSeeding = false } = {}): Promise<void> =>
+    store.save({ isSeeding, clockOffsetMs: getClockOffset(), gateway: gateway.records });
 
   const server = await createServer({
     settings,
@@ -89,30 +84,24 @@ async function main(): Promise<void> {
   serveGatewayPages(server.app, gateway, settings.PUBLIC_URL);
 
   if ((await server.ctx.db.$count(users)) === 0) {
-    console.log('Making the demo town. This happens once, and takes about half a minute.');
-    await save(true);
+    console.log('Seeding the demo data. This runs once, for about half a minute.');
+    await saveState({ isSeeding: true });
     await seedDemo(server, gateway);
-    await save();
+    await saveState();
   }
-  setInterval(() => save().catch(console.error), 1000);
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void save().finally(() => process.exit(0)));
+  setInterval(() => saveState().catch(console.error), STATE_SAVE_INTERVAL_MS);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => saveState().finally(() => process.exit(0)));
+  }
 
-  await Promise.all([
-    server.listen(),
-    server.startWorker(),
-    devConsole({ ctx: server.ctx, inbox, gateway }).listen({ host: 'localhost', port: 4001 }),
-  ]);
-  startApp();
-  console.log(`
-Fullchair is running.
-  App                ${settings.APP_URL}
-  API                ${settings.PUBLIC_URL}
-  Inbox and clock    http://localhost:4001
-
-Sign in with any new address, or one of these. Codes are printed here.
-${DEMO_ACCOUNTS.map(({ email, about }) => `  ${email.padEnd(24)} ${about}`).join('\n')}
-`);
+  await server.listen();
+  await server.startWorker();
+  await createDevConsole({ ctx: server.ctx, emails, gateway }).listen({
+    host: 'localhost',
+    port: CONSOLE_PORT,
+  });
+  startExpoServer({ apiUrl: settings.PUBLIC_URL, isLan: flags.host !== 'localhost' });
+  printInstructions();
 }
 
 await main().catch((error: Error) => {

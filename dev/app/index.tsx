@@ -1,21 +1,20 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import type { PlannedNotification } from '@/interfaces/push';
 import { Root } from '@/root';
 import { devicePasskeys } from '@/services/device-passkeys';
 import { httpBackend } from '@/services/http-backend';
-import { recordingPush } from './recording-push';
+import { createRecordingPush } from './recording-push';
 
-const push = recordingPush(
-  (planned) =>
-    planned.length > 0 &&
-    console.info(
-      'Planned notifications:',
-      planned.map(({ at, title }) => `${at.toISOString()} ${title}`),
-    ),
-);
+function logNotifications(notifications: PlannedNotification[]): void {
+  for (const { at, title } of notifications) {
+    console.debug(`Notification scheduled at ${at.toISOString()}: ${title}`);
+  }
+}
+
 const adapters = {
   backend: httpBackend(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
-  push,
+  push: createRecordingPush(logNotifications),
   passkeys: devicePasskeys,
 };
 

@@ -1,20 +1,20 @@
 import type { PlannedNotification, Push } from '@/interfaces/push';
 
 export interface RecordingPush extends Push {
-  isAllowed: boolean;
-  planned: PlannedNotification[];
+  isPermissionGranted: boolean;
+  notifications: PlannedNotification[];
 }
 
-/** Keeps notifications in a list, and shows none. */
-export function recordingPush(
-  onSchedule?: (planned: PlannedNotification[]) => unknown,
+/** Records scheduled notifications in `notifications` and displays none. */
+export function createRecordingPush(
+  onSchedule?: (notifications: PlannedNotification[]) => void,
 ): RecordingPush {
   const push: RecordingPush = {
-    isAllowed: true,
-    planned: [],
-    register: async () => push.isAllowed,
+    isPermissionGranted: true,
+    notifications: [],
+    register: async () => push.isPermissionGranted,
     async schedule(notifications) {
-      push.planned = notifications;
+      push.notifications = notifications;
       onSchedule?.(notifications);
     },
   };

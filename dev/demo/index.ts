@@ -3,46 +3,58 @@ import { transferBalance } from '@fullchair/server/modules/ledger/transfers';
 import type { Server } from '@fullchair/server/server';
 import { sql } from 'drizzle-orm';
 import type { FakeGateway } from '../../test/fake-gateway';
-import { clockAhead, setClockAhead, setClockTo } from '../clock';
-import { diaryFor, HISTORY_DAYS } from './diary';
-import { openShop } from './shops';
-import type { Shop } from './shops';
-import { stageOn } from './stage';
-import { dressToday } from './today';
-import { PROS } from './town';
-import { scenesOf } from './visits';
-import type { Scene } from './visits';
+import { getClockOffset, setClockOffset, setClockTime } from '../clock';
+import { HISTORY_DAYS, planBookings } from './booking-plan';
+import { buildBookingSteps } from './booking-steps';
+import { seedBusiness } from './businesses';
+import type { SeededBusiness } from './businesses';
+import { createSeedContext } from './context';
+import type { SeedStep } from './context';
+import { DEMO_PROS } from './fixtures';
+import { seedRecentActivity } from './recent-activity';
 
-function paydays({ ctx }: Server, shops: Shop[], now: number): Scene[] {
-  const play = (): Promise<unknown> =>
-    Promise.all(shops.map(({ business }) => transferBalance(ctx, { businessId: business.id })));
-  return Array.from({ length: HISTORY_DAYS / 7 }, (_, week) => ({
-    at: now - (7 * week + 1) * DAY,
-    play,
+const BUSINESS_AGE_DAYS = HISTORY_DAYS + 25;
+
+function buildWeeklyTransferSteps(
+  { ctx }: Server,
+  { business }: SeededBusiness,
+  now: number,
+): SeedStep[] {
+  return Array.from({ length: HISTORY_DAYS / 7 }, (_, weekIndex) => ({
+    runAt: now - (7 * weekIndex + 1) * DAY,
+    run: () => transferBalance(ctx, { businessId: business.id }),
   }));
 }
 
-/** Plays out the town's last few months, in order, by winding the clock back and letting it run. */
-export async function seedDemo(server: Server, gateway: FakeGateway): Promise<void> {
-  const [now, ahead, stage] = [Date.now(), clockAhead(), stageOn(server, gateway)];
-  setClockTo(now - (HISTORY_DAYS + 25) * DAY);
-  const shops = await Promise.all(PROS.map((pro) => openShop(stage, pro)));
-
-  const visits = shops.flatMap((shop, index) => diaryFor(shop, index, now));
-  const scenes = [
-    ...visits.flatMap((visit, index) => scenesOf(stage, visit, index)),
-    ...paydays(server, shops, now),
-    { at: now - 12 * MINUTE, play: () => dressToday(stage, shops) },
-  ];
-  for (const { at, play } of scenes
-    .filter((scene) => scene.at <= now)
-    .sort((a, b) => a.at - b.at)) {
-    setClockTo(at);
-    await play();
-  }
-  setClockAhead(ahead);
-  // Months of old emails would bury the inbox.
-  await server.ctx.db.execute(sql`
+/** Without this, the worker would deliver months of backdated emails to the inbox. */
+async function deleteEmailJobs({ ctx }: Server): Promise<void> {
+  await ctx.db.execute(sql`
     select count(graphile_worker.remove_job(key)) from graphile_worker.jobs
     where task_identifier in ('sendNotice', 'sendInvoice')`);
+}
+
+/** Seeds through the real API, in time order on a backdated clock, so the data obeys every rule. */
+export async function seedDemo(server: Server, gateway: FakeGateway): Promise<void> {
+  const now = Date.now();
+  const originalOffsetMs = getClockOffset();
+  const context = createSeedContext(server, gateway);
+
+  setClockTime(now - BUSINESS_AGE_DAYS * DAY);
+  const businesses = await Promise.all(DEMO_PROS.map((pro) => seedBusiness(context, pro)));
+
+  const steps = businesses.flatMap((business, businessIndex) => [
+    ...planBookings(business, businessIndex, now).flatMap((booking, index) =>
+      buildBookingSteps(context, booking, index),
+    ),
+    ...buildWeeklyTransferSteps(server, business, now),
+    { runAt: now - 12 * MINUTE, run: () => seedRecentActivity(context, business) },
+  ]);
+  const pastSteps = steps.filter(({ runAt }) => runAt <= now).sort((a, b) => a.runAt - b.runAt);
+  for (const step of pastSteps) {
+    setClockTime(step.runAt);
+    await step.run();
+  }
+
+  setClockOffset(originalOffsetMs);
+  await deleteEmailJobs(server);
 }

@@ -1,11 +1,11 @@
-import { formatMoney, LIGHT_COLORS as color } from '@fullchair/domain';
+import { LIGHT_COLORS as color, formatMoney } from '@fullchair/domain';
 import { html } from '@fullchair/server/platform/html';
 import type { App } from '@fullchair/server/platform/pages';
 import { z } from 'zod';
 import { lookUp } from './records';
 import type { Approval, FakeGateway } from '.';
 
-const PATH = '/fake-gateway';
+const PATH_PREFIX = '/fake-gateway';
 
 const APPROVALS: Record<string, Approval> = {
   Approve: {},
@@ -13,32 +13,50 @@ const APPROVALS: Record<string, Approval> = {
   'Approve, but stay pending': { onCapture: 'pending' },
 };
 
-function page(
-  title: string,
-  detail: string,
-  choices: string[],
-  carried: Record<string, string> = {},
-): string {
-  const links = choices.map((choice, index) => {
-    const look =
-      index === 0
-        ? `background:${color.ink};color:${color.page}`
-        : `background:${color.panel};color:${color.ink}`;
-    return html`<a
-      href="?${String(new URLSearchParams({ ...carried, choice }))}"
-      style="display:block;margin-top:10px;padding:16px;border-radius:8px;text-align:center;text-decoration:none;${look}"
-      >${choice}</a
-    >`;
-  });
+const params = z.object({ ref: z.string() });
+const choiceQuery = z.object({ choice: z.string().optional() });
+
+interface ChoicePage {
+  title: string;
+  detail: string;
+  choices: string[];
+  /** Added to each choice's link. */
+  query?: Record<string, string>;
+}
+
+function renderChoicePage({ title, detail, choices, query }: ChoicePage): string {
+  const links = choices.map(
+    (choice) => html`<a href="?${String(new URLSearchParams({ ...query, choice }))}">${choice}</a>`,
+  );
   return html`<!doctype html>
     <html lang="en">
       <meta charset="utf-8" />
       <meta name="viewport" content="width=device-width,initial-scale=1" />
       <title>Test gateway</title>
-      <main
-        style="max-width:380px;margin:48px auto;padding:0 24px;font:16px/1.5 system-ui,sans-serif"
-      >
-        <p style="color:${color.accent}">Test gateway. No real money moves.</p>
+      <style>
+        main {
+          max-width: 380px;
+          margin: 48px auto;
+          padding: 0 24px;
+          font: 16px/1.5 system-ui;
+        }
+        a {
+          display: block;
+          margin-top: 10px;
+          padding: 16px;
+          border-radius: 8px;
+          text-align: center;
+          text-decoration: none;
+          background: ${color.panel};
+          color: ${color.ink};
+        }
+        a:first-of-type {
+          background: ${color.ink};
+          color: ${color.page};
+        }
+      </style>
+      <main>
+        <p>Test gateway. No real money moves.</p>
         <h1>${title}</h1>
         <p>${detail}</p>
         ${links}
@@ -46,48 +64,51 @@ function page(
     </html>`.markup;
 }
 
-/** The pages that a provider would host: one to pay on, and one to set up payouts on. */
-export function serveGatewayPages(app: App, gateway: FakeGateway, publicUrl: string): void {
-  gateway.pagesUrl = publicUrl + PATH;
-  const params = z.object({ ref: z.string() });
-  const chosen = z.object({ choice: z.string().optional() });
-
+function servePaymentPage(app: App, gateway: FakeGateway): void {
   app.get(
-    `${PATH}/pay/:ref`,
-    { schema: { params, querystring: chosen } },
-    ({ params: { ref }, query: { choice } }, reply) => {
+    `${PATH_PREFIX}/pay/:ref`,
+    { schema: { params, querystring: choiceQuery } },
+    (request, reply) => {
+      const { ref } = request.params;
+      const { choice } = request.query;
       const { method, amountCents, description, returnUrl } = lookUp(gateway.records.payments, ref);
       if (!choice) {
         const title =
-          amountCents === 0
-            ? 'Save a card'
-            : `${formatMoney(amountCents)} by ${method === 'card' ? 'card' : 'PayPal'}`;
+          amountCents === 0 ? 'Save a card' : `${formatMoney(amountCents)} by ${method}`;
+        const choices = [...Object.keys(APPROVALS), 'Decline', 'Go back'];
         return reply
           .type('text/html')
-          .send(page(title, description, [...Object.keys(APPROVALS), 'Decline', 'Go back']));
+          .send(renderChoicePage({ title, detail: description, choices }));
       }
       if (choice in APPROVALS) gateway.approve(ref, APPROVALS[choice]);
       if (choice === 'Decline') gateway.decline(ref);
       return reply.redirect(returnUrl ?? '/');
     },
   );
+}
 
-  const querystring = chosen.extend({ returnUrl: z.string().startsWith(publicUrl) });
-  app.get(
-    `${PATH}/onboard/:ref`,
-    { schema: { params, querystring } },
-    ({ params: { ref }, query: { choice, returnUrl } }, reply) => {
-      const { businessName } = lookUp(gateway.records.accounts, ref);
-      if (!choice)
-        return reply
-          .type('text/html')
-          .send(
-            page('Set up payouts', businessName, ['Finish setup', 'Leave unfinished'], {
-              returnUrl,
-            }),
-          );
-      gateway.setAccountReady(ref, choice === 'Finish setup');
-      return reply.redirect(returnUrl);
-    },
-  );
+function serveOnboardingPage(app: App, gateway: FakeGateway, publicUrl: string): void {
+  const querystring = choiceQuery.extend({ returnUrl: z.string().startsWith(`${publicUrl}/`) });
+  app.get(`${PATH_PREFIX}/onboard/:ref`, { schema: { params, querystring } }, (request, reply) => {
+    const { ref } = request.params;
+    const { choice, returnUrl } = request.query;
+    if (!choice) {
+      const page = {
+        title: 'Set up payouts',
+        detail: lookUp(gateway.records.accounts, ref).businessName,
+        choices: ['Finish setup', 'Leave unfinished'],
+        query: { returnUrl },
+      };
+      return reply.type('text/html').send(renderChoicePage(page));
+    }
+    gateway.setAccountReady(ref, choice === 'Finish setup');
+    return reply.redirect(returnUrl);
+  });
+}
+
+/** Serves the fake equivalents of the providers' hosted payment and onboarding pages. */
+export function serveGatewayPages(app: App, gateway: FakeGateway, publicUrl: string): void {
+  gateway.pagesUrl = publicUrl + PATH_PREFIX;
+  servePaymentPage(app, gateway);
+  serveOnboardingPage(app, gateway, publicUrl);
 }

@@ -1,7 +1,7 @@
 import { addDays } from '@fullchair/domain';
 import type { SuggestionType } from '@fullchair/domain';
 import { expect, test } from 'vitest';
-import { bookByHand, complete, refOf } from '../support/bookings';
+import { bookByHand, complete, getLastPathSegment } from '../support/bookings';
 import { at, everyDay, newClient, newPro, THE_WEEK_BEFORE } from '../support/people';
 import type { Pro, ProOptions } from '../support/people';
 import { world } from './world';
@@ -88,7 +88,7 @@ test('a draft names a real time, is sent only by Send and only once, and its lin
     [{ aiDrafted: true, text: expect.stringMatching(/^Hey!/) }],
     [],
   ]);
-  expect(await client.api.getSuggestedTime({ code: refOf(gap!.draftText) })).toEqual({
+  expect(await client.api.getSuggestedTime({ code: getLastPathSegment(gap!.draftText) })).toEqual({
     serviceId: pro.service.id,
     start: at('14:00', TOMORROW),
   });

@@ -10,7 +10,7 @@ import {
   payableCents,
   payByLink,
   paymentsOf,
-  run,
+  runQuotedCommand,
 } from '../support/bookings';
 import { at, newPro } from '../support/people';
 import type { Pro } from '../support/people';
@@ -236,7 +236,7 @@ describe('refunds', () => {
     const { pro, id } = await inTheChair();
     await pro.api.updateBusiness({ taxRatePct: 10 });
     await complete(pro, id, ON_CARD);
-    const { breakdown } = await run(pro, id, {
+    const { breakdown } = await runQuotedCommand(pro, id, {
       action: 'refund',
       serviceCents: 50_00,
       tipCents: 4_00,
@@ -257,7 +257,7 @@ describe('refunds', () => {
       [56_00, 'refunded'],
     ]);
     await expect(
-      run(pro, id, { action: 'refund', serviceCents: 10_01, tipCents: 0 }),
+      runQuotedCommand(pro, id, { action: 'refund', serviceCents: 10_01, tipCents: 0 }),
     ).rejects.toThrow('Enter at most $10.00.');
   });
 
@@ -288,7 +288,7 @@ describe('disputes', () => {
     await dispute(id, 1, 'open');
     expect(await payableCents(world, pro)).toBe(13_10);
     await expect(
-      run(pro, id, { action: 'refund', serviceCents: 30_00, tipCents: 0 }),
+      runQuotedCommand(pro, id, { action: 'refund', serviceCents: 30_00, tipCents: 0 }),
     ).rejects.toThrow('disputed');
     await dispute(id, 1, 'won');
     expect(await payableCents(world, pro)).toBe(63_10);
@@ -305,7 +305,7 @@ describe('disputes', () => {
   test('hold back the refund of a deposit until they are won', async () => {
     const { pro, id } = await booked(world);
     await dispute(id, 0, 'open');
-    await run(pro, id, { action: 'cancel', askedBy: 'pro' });
+    await runQuotedCommand(pro, id, { action: 'cancel', askedBy: 'pro' });
     await world.runJobs();
     expect([await chargedCents(world, id), await payableCents(world, pro)]).toEqual([20_00, 0]);
     await dispute(id, 0, 'won');

@@ -3,7 +3,15 @@ import { addDays, Refusal, takingsOf } from '@fullchair/domain';
 import type { Command, Input } from '@fullchair/domain';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { book, bookByHand, booked, checkOut, complete, run, startsOn } from '../support/bookings';
+import {
+  book,
+  bookByHand,
+  booked,
+  checkOut,
+  complete,
+  runQuotedCommand,
+  startsOn,
+} from '../support/bookings';
 import { at, newClient, newPro, uniqueEmail } from '../support/people';
 import type { Pro } from '../support/people';
 import { world } from './world';
@@ -22,7 +30,7 @@ async function visit(pro: Pro, id: string, date: string, tipCents = 0) {
 }
 
 async function miss(pro: Pro, id: string, date: string) {
-  return run(pro, (await bookByHand(pro, at('10:00', date), { client: { id } })).id, {
+  return runQuotedCommand(pro, (await bookByHand(pro, at('10:00', date), { client: { id } })).id, {
     action: 'markNoShow',
   });
 }
@@ -91,7 +99,7 @@ test('the No-show mark comes with the second, asks for full prepayment, and goes
     [[client.name], [client.name]],
   );
   expect([
-    (await run(pro, second.id, { action: 'undoNoShow' })).client!.isNoShow,
+    (await runQuotedCommand(pro, second.id, { action: 'undoNoShow' })).client!.isNoShow,
     await deposit(),
   ]).toEqual([false, 20_00]);
 });
@@ -238,7 +246,7 @@ test("a record's totals always equal a recount of its history", async () => {
           ).id,
         );
         for (const command of plan.commands)
-          await run(pro, ids.at(-1)!, command).catch((error) =>
+          await runQuotedCommand(pro, ids.at(-1)!, command).catch((error) =>
             expect(error).toBeInstanceOf(Refusal),
           );
       }

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@fullchair/domain';
 import { expect, test } from 'vitest';
-import { book, chargedCents, checkOut, complete, run } from '../support/bookings';
-import { filledIn } from '../support/bookings';
-import { photoOf } from '../support/photos';
+import {
+  book,
+  chargedCents,
+  checkOut,
+  complete,
+  fillForm,
+  runQuotedCommand,
+} from '../support/bookings';
 import { importFile } from '../support/imports';
 import { at, newClient, newPro } from '../support/people';
+import { photoOf } from '../support/photos';
 import { world } from './world';
 
 /** The tables, queued jobs included, in which any of these words appears. */
@@ -37,7 +43,7 @@ test("a client is erased everywhere but a signed consent, and the pro's totals s
     await book(world, client, pro, { start: at('18:00') }),
     await book(world, client, pro, { start: at('10:00', '2027-03-01') }),
   ];
-  await run(
+  await runQuotedCommand(
     pro,
     await book(world, client, pro, { start: at('14:00') }),
     { action: 'cancel', askedBy: 'pro' },
@@ -57,7 +63,7 @@ test("a client is erased everywhere but a signed consent, and the pro's totals s
     images: [await photoOf()],
   });
   const [consent] = (await client.api.getVisit({ ref: past })).forms;
-  await client.api.answerVisitForm({ ref: past, formId: consent!.id, ...filledIn(consent!) });
+  await client.api.answerVisitForm({ ref: past, formId: consent!.id, ...fillForm(consent!) });
   world.setClock(at('11:00'));
   await pro.api.setIdChecked({ id: past, idChecked: true });
   await complete(pro, past, { collect: 'saved_card' });

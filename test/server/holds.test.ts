@@ -1,14 +1,14 @@
 import { MINUTE, SECOND } from '@fullchair/domain';
 import { describe, expect, test } from 'vitest';
 import {
-  approve,
+  approvePayment,
   book,
   cancelAsClient,
   chargedCents,
   checkOut,
-  comeBackFrom,
+  followReturnUrl,
+  getLastPathSegment,
   paymentsOf,
-  refOf,
   startsOn,
 } from '../support/bookings';
 import { at, GEL_SET, newClient, newPro, THE_WEEK_BEFORE } from '../support/people';
@@ -44,7 +44,7 @@ test('a paid deposit confirms the booking, and only then does anyone hear of it'
   });
   expect([...world.mailbox.to(client), ...world.mailbox.to(pro)]).toEqual([]);
 
-  const { headers } = await approve(world, payUrl);
+  const { headers } = await approvePayment(world, payUrl);
   await world.runJobs();
   expect(headers.location).toBe(`http://localhost:4000/booking/${id}?returned=1`);
   expect(await visit()).toMatchObject({
@@ -83,7 +83,7 @@ test('a required card is saved with nothing charged', async () => {
     policy: { cardRequired: true },
   });
   expect(await visit()).toMatchObject({ isConfirmed: false, methods: ['card'] });
-  await approve(world, payUrl);
+  await approvePayment(world, payUrl);
   expect(await visit()).toMatchObject({
     isConfirmed: true,
     hasCardTerms: true,
@@ -94,7 +94,7 @@ test('a required card is saved with nothing charged', async () => {
 
 test('a declined card holds the time for ten minutes, then leaves no trace', async () => {
   const { pro, client, payUrl, visit, isFree } = await held();
-  world.gateway.decline(refOf(payUrl));
+  world.gateway.decline(getLastPathSegment(payUrl));
   await world.passTo(after(10) - SECOND);
   expect(await visit()).toMatchObject({ paymentFailure: 'declined', holdSecondsLeft: 1 });
   expect(await isFree()).toBe(false);
@@ -115,9 +115,9 @@ test('a declined card holds the time for ten minutes, then leaves no trace', asy
 
 test('a decline can be retried by the other method, on its own terms', async () => {
   const { id, payUrl, retry, visit } = await held();
-  world.gateway.decline(refOf(payUrl));
-  await comeBackFrom(world, payUrl);
-  await approve(world, (await retry('paypal')).payUrl);
+  world.gateway.decline(getLastPathSegment(payUrl));
+  await followReturnUrl(world, payUrl);
+  await approvePayment(world, (await retry('paypal')).payUrl);
 
   expect(await visit()).toMatchObject({
     isConfirmed: true,
@@ -130,7 +130,7 @@ test('a decline can be retried by the other method, on its own terms', async () 
 
 test('a failed capture goes back to held', async () => {
   const { payUrl, visit } = await held();
-  await approve(world, payUrl, { onCapture: 'failed' });
+  await approvePayment(world, payUrl, { onCapture: 'failed' });
   expect(await visit()).toMatchObject({
     isConfirmed: false,
     paymentFailure: 'declined',
@@ -145,15 +145,15 @@ test('repeating checkout returns the same unpaid hold, and one charge in all', a
   expect(await checkOut(client, pro.service.id, at('10:00'))).toEqual({ bookingId: id, payUrl });
   expect(await visit()).toMatchObject({ isConfirmed: false, holdSecondsLeft: 360 });
 
-  await approve(world, payUrl);
-  await comeBackFrom(world, payUrl);
+  await approvePayment(world, payUrl);
+  await followReturnUrl(world, payUrl);
   expect(await chargedCents(world, id)).toBe(20_00);
 });
 
 test('a new checkout with the same pro replaces the hold, and its old page takes no money', async () => {
   const { pro, client, id, payUrl, visit } = await held();
   await checkOut(client, pro.service.id, at('10:30'));
-  await approve(world, payUrl);
+  await approvePayment(world, payUrl);
   expect(await visit()).toMatchObject({ status: 'cancelled' });
   expect(await chargedCents(world, id)).toBe(0);
 });
@@ -180,7 +180,7 @@ describe('when webhooks go astray', () => {
   test('an approval is found with no webhook and no return, and late webhooks change nothing', async () => {
     const { client, id, payUrl, visit } = await held();
     await world.passTo(after(2));
-    world.gateway.approve(refOf(payUrl));
+    world.gateway.approve(getLastPathSegment(payUrl));
     await world.passTo(after(3));
     const confirmed = await visit();
     expect(confirmed).toMatchObject({ isConfirmed: true, depositStatus: 'paid' });
@@ -197,7 +197,7 @@ describe('when webhooks go astray', () => {
   test("the check at the hold's end finds a last-second approval", async () => {
     const { payUrl, visit } = await held();
     await world.passTo(after(9.9));
-    world.gateway.approve(refOf(payUrl));
+    world.gateway.approve(getLastPathSegment(payUrl));
     await world.passTo(after(10) + SECOND);
     expect(await visit()).toMatchObject({ isConfirmed: true });
   });
@@ -216,13 +216,13 @@ describe('when webhooks go astray', () => {
 
   test('the return page, a webhook and the app all at once capture once', async () => {
     const { client, id, payUrl, visit } = await held();
-    world.gateway.approve(refOf(payUrl));
+    world.gateway.approve(getLastPathSegment(payUrl));
     await world.deliverWebhook({ about: 'payment', key: (await paymentsOf(world, id))[0].id });
     await Promise.all([
-      comeBackFrom(world, payUrl),
+      followReturnUrl(world, payUrl),
       world.runJobs(),
       client.api.syncVisit({ ref: id }),
-      comeBackFrom(world, payUrl),
+      followReturnUrl(world, payUrl),
     ]);
     await world.runJobs();
     expect((await visit()).movements).toHaveLength(1);
@@ -235,7 +235,7 @@ describe('an approval that is no longer wanted', () => {
     const { pro, id, payUrl, visit } = await held();
     world.setClock(after(10));
     await book(world, await newClient(world), pro);
-    await approve(world, payUrl);
+    await approvePayment(world, payUrl);
     expect(await visit()).toMatchObject({ status: 'cancelled' });
     expect(await chargedCents(world, id)).toBe(0);
   });
@@ -243,22 +243,22 @@ describe('an approval that is no longer wanted', () => {
   test('costs nothing after the hold, even if no job has released it', async () => {
     const { id, payUrl } = await held();
     world.setClock(after(12));
-    await approve(world, payUrl);
+    await approvePayment(world, payUrl);
     expect(await chargedCents(world, id)).toBe(0);
   });
 
   test('costs nothing from a second tab', async () => {
     const { id, payUrl, retry } = await held();
     const second = await retry('paypal');
-    await Promise.all([approve(world, payUrl), approve(world, second.payUrl)]);
+    await Promise.all([approvePayment(world, payUrl), approvePayment(world, second.payUrl)]);
     expect(await chargedCents(world, id)).toBe(20_00);
   });
 
   test('is refunded unasked if it was captured anyway', async () => {
     const { client, id, payUrl, visit } = await held();
-    await approve(world, payUrl, { onCapture: 'pending' });
+    await approvePayment(world, payUrl, { onCapture: 'pending' });
     await cancelAsClient(client, id);
-    world.gateway.settle(refOf(payUrl), 'succeeded');
+    world.gateway.settle(getLastPathSegment(payUrl), 'succeeded');
     await world.passTo(after(5));
     expect(await visit()).toMatchObject({ status: 'cancelled', depositStatus: 'refunded' });
     expect(await chargedCents(world, id)).toBe(0);
@@ -271,17 +271,17 @@ describe('a pending capture', () => {
     ['failed', { status: 'cancelled', isConfirmed: false }],
   ] as const)('keeps the slot until it has %s', async (result, expected) => {
     const { payUrl, visit, isFree } = await held();
-    await approve(world, payUrl, { onCapture: 'pending' });
+    await approvePayment(world, payUrl, { onCapture: 'pending' });
     await world.passTo(after(600));
     expect(await isFree()).toBe(false);
-    world.gateway.settle(refOf(payUrl), result);
+    world.gateway.settle(getLastPathSegment(payUrl), result);
     await world.passTo(after(700));
     expect(await visit()).toMatchObject(expected);
   });
 
   test('lets go when the start passes', async () => {
     const { payUrl, visit } = await held();
-    await approve(world, payUrl, { onCapture: 'pending' });
+    await approvePayment(world, payUrl, { onCapture: 'pending' });
     await world.passTo(at('10:00'));
     expect(await visit()).toMatchObject({ status: 'cancelled' });
   });

@@ -4,7 +4,7 @@ import { DAY, MINUTE } from '@fullchair/domain';
 import { createServer } from '@fullchair/server/server';
 import { io } from 'socket.io-client';
 import { expect, test, vi } from 'vitest';
-import { refOf } from '../support/bookings';
+import { getLastPathSegment } from '../support/bookings';
 import { newClient, newPro, uniqueEmail } from '../support/people';
 import { world } from './world';
 
@@ -61,7 +61,10 @@ test('a client with no account gets an email, and replies by its link', async ()
   } as const;
   await pro.api.sendMessage({ ...mine, id: randomUUID(), text: 'Running late' });
   await world.runJobs();
-  const link = { as: 'link', ref: refOf(world.mailbox.to({ email })[0]!.text) } as const;
+  const link = {
+    as: 'link',
+    ref: getLastPathSegment(world.mailbox.to({ email })[0]!.text),
+  } as const;
   await world.guest.sendMessage({ ...link, id: randomUUID(), text: 'No problem' });
 
   expect((await pro.api.listMessages(mine)).messages.map(({ text }) => text)).toEqual([

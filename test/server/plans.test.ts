@@ -7,7 +7,15 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { localPlans } from '../../dev/local-plans';
 import type { Approval } from '../fake-gateway';
-import { approve, book, bookByHand, booked, complete, paymentsOf, run } from '../support/bookings';
+import {
+  approvePayment,
+  book,
+  bookByHand,
+  booked,
+  complete,
+  paymentsOf,
+  runQuotedCommand,
+} from '../support/bookings';
 import { at, newClient, newPro } from '../support/people';
 import type { Pro } from '../support/people';
 import { world } from './world';
@@ -15,7 +23,7 @@ import { world } from './world';
 const RENEWAL = Date.parse(at('00:00', '2027-02-26'));
 
 async function giveCard(pro: Pro, approval?: Approval) {
-  await approve(
+  await approvePayment(
     world,
     (await pro.api.payForPlan({ surface: 'web', returnTo: 'plan' })).payUrl,
     approval,
@@ -193,7 +201,8 @@ describe('fees', () => {
       (await complete(pro, after, { collect: 'saved_card', tipCents: 10_00 })).breakdown,
     ).toMatchObject({ plan: 'icon', proceedsCents: 69_10 });
     expect(
-      (await run(pro, before, { action: 'refund', serviceCents: 20_00, tipCents: 0 })).breakdown,
+      (await runQuotedCommand(pro, before, { action: 'refund', serviceCents: 20_00, tipCents: 0 }))
+        .breakdown,
     ).toMatchObject({ plan: 'foundation', commissionCents: 4_00 });
   });
 
@@ -228,10 +237,10 @@ test("Money, its lists, the statement and the bookings' breakdowns agree to the 
   await daily(world.server.ctx);
   await world.passTo(at('23:30'));
   await complete(pro, ids[1]!, { tipCents: 5_00 });
-  await run(pro, ids[2]!, { action: 'markNoShow' });
-  await run(pro, ids[3]!, { action: 'markNoShow' });
+  await runQuotedCommand(pro, ids[2]!, { action: 'markNoShow' });
+  await runQuotedCommand(pro, ids[3]!, { action: 'markNoShow' });
   world.setClock(at('09:00', '2027-02-03'));
-  await run(pro, ids[0]!, { action: 'refund', serviceCents: 33_33, tipCents: 1_00 });
+  await runQuotedCommand(pro, ids[0]!, { action: 'refund', serviceCents: 33_33, tipCents: 1_00 });
   const [, fee] = await paymentsOf(world, ids[2]!);
   world.gateway.dispute(fee.provider_ref, 'open');
   await world.deliverWebhook({ about: 'payment', key: fee.id });

@@ -2,17 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { DAY, DEFAULT_POLICY, HOUR, MINUTE, SECOND } from '@fullchair/domain';
 import { describe, expect, test } from 'vitest';
 import {
-  approve,
+  approvePayment,
   book,
   bookByHand,
   booked,
   cancelAsClient,
   chargedCents,
-  despiteWarning,
+  confirmWarning,
+  getLastPathSegment,
   payableCents,
   payByLink,
-  refOf,
-  run,
+  runQuotedCommand,
   startPayingByLink,
 } from '../support/bookings';
 import { at, newClient, newPro } from '../support/people';
@@ -187,10 +187,10 @@ describe('the pro cancels', () => {
     const { pro, id } = await booked(world);
     world.setClock(START - 3 * HOUR);
     await expect(
-      run(pro, id, { action: 'cancel', askedBy: 'client', feeCents: 30_01 }),
+      runQuotedCommand(pro, id, { action: 'cancel', askedBy: 'client', feeCents: 30_01 }),
     ).rejects.toThrow('at most $30.00');
     expect(
-      await run(pro, id, { action: 'cancel', askedBy: 'client', feeCents: 25_00 }),
+      await runQuotedCommand(pro, id, { action: 'cancel', askedBy: 'client', feeCents: 25_00 }),
     ).toMatchObject({ status: 'late_cancelled', paidCents: 25_00 });
   });
 });
@@ -201,14 +201,19 @@ describe('a no-show', () => {
     world.setClock(START + 15 * MINUTE);
     return {
       ...booking,
-      appointment: await run(booking.pro, booking.id, { action: 'markNoShow', feeCents }),
+      appointment: await runQuotedCommand(booking.pro, booking.id, {
+        action: 'markNoShow',
+        feeCents,
+      }),
     };
   }
 
   test('opens at exactly 15 minutes, and says so before', async () => {
     const { pro, id } = await booked(world);
     world.setClock(START + 15 * MINUTE - SECOND);
-    await expect(run(pro, id, { action: 'markNoShow' })).rejects.toThrow('Opens at 10:15 AM');
+    await expect(runQuotedCommand(pro, id, { action: 'markNoShow' })).rejects.toThrow(
+      'Opens at 10:15 AM',
+    );
   });
 
   test('takes the deposit first, then the card', async () => {
@@ -238,7 +243,9 @@ describe('a no-show', () => {
     });
     expect((await pro.api.getHome({})).owing).toMatchObject([{ id, client: { owedCents: 40_00 } }]);
     expect(world.mailbox.to(client).at(-1)!.text).toContain(appointment.payLink);
-    expect(await run(pro, id, { action: 'chargeCard' })).toMatchObject({ owedCents: 40_00 });
+    expect(await runQuotedCommand(pro, id, { action: 'chargeCard' })).toMatchObject({
+      owedCents: 40_00,
+    });
 
     await payByLink(world, appointment.payLink);
     expect([await payableCents(world, pro), (await pro.api.getHome({})).owing]).toEqual([
@@ -255,18 +262,21 @@ describe('a no-show', () => {
     async (action, breakdown) => {
       const { pro, id, appointment } = await missed({ method: 'paypal' });
       const payUrl = await startPayingByLink(world, appointment.payLink);
-      expect(await run(pro, id, { action })).toMatchObject({ owedCents: 0, breakdown });
-      await approve(world, payUrl);
+      expect(await runQuotedCommand(pro, id, { action })).toMatchObject({
+        owedCents: 0,
+        breakdown,
+      });
+      await approvePayment(world, payUrl);
       expect(await chargedCents(world, id)).toBe(20_00);
     },
   );
 
   test('can have its fee reduced, then waived', async () => {
     const { pro, id } = await missed();
-    await run(pro, id, { action: 'reduceFee', feeCents: 15_00 });
+    await runQuotedCommand(pro, id, { action: 'reduceFee', feeCents: 15_00 });
     await world.runJobs();
     expect(await chargedCents(world, id)).toBe(15_00);
-    expect(await run(pro, id, { action: 'reduceFee', feeCents: 0 })).toMatchObject({
+    expect(await runQuotedCommand(pro, id, { action: 'reduceFee', feeCents: 0 })).toMatchObject({
       client: { noShowCount: 1, totalSpendCents: 0 },
     });
     await world.runJobs();
@@ -275,7 +285,7 @@ describe('a no-show', () => {
 
   test('undone while its time is free is booked again, with the deposit held', async () => {
     const { pro, id } = await missed();
-    expect(await run(pro, id, { action: 'undoNoShow' })).toMatchObject({
+    expect(await runQuotedCommand(pro, id, { action: 'undoNoShow' })).toMatchObject({
       status: 'booked',
       depositStatus: 'paid',
       breakdown: null,
@@ -288,7 +298,7 @@ describe('a no-show', () => {
   test('undone after its time has gone is cancelled with a full refund', async () => {
     const { pro, id } = await missed();
     await bookByHand(pro, at('10:30'));
-    expect(await run(pro, id, { action: 'undoNoShow' })).toMatchObject({
+    expect(await runQuotedCommand(pro, id, { action: 'undoNoShow' })).toMatchObject({
       status: 'cancelled',
       client: { noShowCount: 0 },
     });
@@ -300,7 +310,7 @@ describe('a no-show', () => {
     const pro = await newPro(world);
     const { id } = await bookByHand(pro, at('10:00'));
     world.setClock(at('11:00'));
-    expect(await run(pro, id, { action: 'markNoShow' })).toMatchObject({
+    expect(await runQuotedCommand(pro, id, { action: 'markNoShow' })).toMatchObject({
       owedCents: 60_00,
       acceptance: null,
       movements: [],
@@ -370,11 +380,11 @@ describe('a move', () => {
     await two.client.api.acceptVisitPolicy({ ref: two.id, acceptedStart: at('14:00') });
 
     world.setClock(at('14:15'));
-    expect(await run(one.pro, one.id, { action: 'markNoShow' })).toMatchObject({
+    expect(await runQuotedCommand(one.pro, one.id, { action: 'markNoShow' })).toMatchObject({
       paidCents: 0,
       client: { noShowCount: 0 },
     });
-    expect(await run(two.pro, two.id, { action: 'markNoShow' })).toMatchObject({
+    expect(await runQuotedCommand(two.pro, two.id, { action: 'markNoShow' })).toMatchObject({
       paidCents: 60_00,
       client: { noShowCount: 1 },
     });
@@ -401,8 +411,8 @@ describe('a race has one outcome', () => {
     const { pro, id } = await booked(world);
     world.setClock(at('10:20'));
     const [cancel, noShow] = await Promise.allSettled([
-      run(pro, id, { action: 'cancel', askedBy: 'pro' }),
-      run(pro, id, { action: 'markNoShow' }),
+      runQuotedCommand(pro, id, { action: 'cancel', askedBy: 'pro' }),
+      runQuotedCommand(pro, id, { action: 'markNoShow' }),
     ]);
     await world.runJobs();
 
@@ -417,8 +427,8 @@ describe('a race has one outcome', () => {
     for (const time of ['09:00', '10:00', '11:00', '12:00']) {
       const { id, payLink } = await bookByHand(pro, at(time), { askDeposit: true });
       const payUrl = await startPayingByLink(world, payLink);
-      const cancel = () => run(pro, id, { action: 'cancel', askedBy: 'pro' });
-      await Promise.all([approve(world, payUrl), cancel().catch(cancel)]);
+      const cancel = () => runQuotedCommand(pro, id, { action: 'cancel', askedBy: 'pro' });
+      await Promise.all([approvePayment(world, payUrl), cancel().catch(cancel)]);
       await world.runJobs();
       expect([await chargedCents(world, id), await payableCents(world, pro)]).toEqual([0, 0]);
     }
@@ -444,7 +454,7 @@ describe('a manual booking', () => {
       code: 'needs_confirmation',
       message: warning,
     });
-    await despiteWarning((confirmed) => pro.api.addAppointment({ ...request, confirmed }));
+    await confirmWarning((confirmed) => pro.api.addAppointment({ ...request, confirmed }));
     expect(await pro.api.addAppointment(request)).toMatchObject({
       start: at(time, date),
       source: 'manual',
@@ -463,7 +473,7 @@ describe('a manual booking', () => {
     });
     await expect(
       world.guest.payVisit({
-        ref: refOf(payLink),
+        ref: getLastPathSegment(payLink),
         method: 'card',
         amountCents: 20_00,
         surface: 'web',
@@ -495,15 +505,18 @@ describe('a manual booking', () => {
         acceptedStart: at('14:00'),
         surface: 'web',
       });
-      return world.gateway.records.payments[refOf(payUrl)]!.customerRef;
+      return world.gateway.records.payments[getLastPathSegment(payUrl)]!.customerRef;
     };
 
-    expect([await pay(id), await pay(refOf(payLink))]).toEqual([expect.any(String), null]);
+    expect([await pay(id), await pay(getLastPathSegment(payLink))]).toEqual([
+      expect.any(String),
+      null,
+    ]);
     await expect(world.guest.getVisit({ ref: `${id}_${'0'.repeat(32)}` })).rejects.toMatchObject({
       code: 'not_found',
     });
     world.setClock(START + 61 * DAY);
-    await expect(world.guest.getVisit({ ref: refOf(payLink) })).rejects.toMatchObject({
+    await expect(world.guest.getVisit({ ref: getLastPathSegment(payLink) })).rejects.toMatchObject({
       code: 'link_expired',
     });
   });

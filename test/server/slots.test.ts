@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { formatDateTime } from '@fullchair/domain';
 import { expect, test } from 'vitest';
-import { book, booked, checkOut, despiteWarning, startsOn } from '../support/bookings';
+import { book, booked, checkOut, confirmWarning, startsOn } from '../support/bookings';
 import { at, everyDay, GEL_SET, newClient, newPro } from '../support/people';
 import { world } from './world';
 
@@ -53,7 +53,7 @@ test('a block over bookings lists them and cancels nothing', async () => {
   const { pro, id } = await booked(world);
   const block = { ...TUESDAY, id: randomUUID(), startTime: '00:00', endTime: '24:00' };
   await expect(pro.api.saveBlock(block)).rejects.toThrow('Rina Kato, Tue, Feb 2, 10:00 AM');
-  await despiteWarning((confirmed) => pro.api.saveBlock({ ...block, confirmed }));
+  await confirmWarning((confirmed) => pro.api.saveBlock({ ...block, confirmed }));
   expect(await pro.api.getAppointment({ id })).toMatchObject({ status: 'booked' });
 });
 

@@ -3,20 +3,20 @@ import { HOUR, starterForm } from '@fullchair/domain';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import {
-  approve,
+  approvePayment,
   bookByHand,
   booked,
   cancelAsClient,
   checkOut,
   complete,
-  despiteWarning,
-  refOf,
+  confirmWarning,
+  fillForm,
+  getLastPathSegment,
   startsOn,
 } from '../support/bookings';
-import { filledIn } from '../support/bookings';
-import { photoOf } from '../support/photos';
 import { at, newClient, newPro } from '../support/people';
 import type { Pro } from '../support/people';
+import { photoOf } from '../support/photos';
 import { world } from './world';
 
 const TATTOO = { business: { trade: 'tattoo_artist' } } as const;
@@ -64,7 +64,7 @@ describe('walk-ins', () => {
     await expect(pro.api.startWalkIn({ id })).rejects.toThrow(
       'It runs into your 10:00 AM booking.',
     );
-    await despiteWarning((confirmed) => pro.api.startWalkIn({ id, confirmed }));
+    await confirmWarning((confirmed) => pro.api.startWalkIn({ id, confirmed }));
     expect((await pro.api.getHome({})).appointments).toMatchObject([
       { clientName: 'Theo', status: 'checked_in', source: 'walk_in' },
       { status: 'booked' },
@@ -89,14 +89,14 @@ describe('forms', () => {
     });
     const { bookingId: id } = await client.api.checkout({
       ...request,
-      intake: filledIn(intake!, 'Latex'),
+      intake: fillForm(intake!, 'Latex'),
     });
     await pro.api.saveForm({ id: formId, ...starter, fields: starter.fields.slice(0, 1) });
     await pro.api.removeForm({ id: formId });
 
     const { forms, payLink } = await pro.api.getAppointment({ id });
     expect(forms).toMatchObject([{ fields: starter.fields, answers: { q3: 'Latex' } }]);
-    expect((await world.guest.getVisit({ ref: refOf(payLink) })).forms).toMatchObject([
+    expect((await world.guest.getVisit({ ref: getLastPathSegment(payLink) })).forms).toMatchObject([
       { answers: null, answeredAt: expect.any(String) },
     ]);
   });
@@ -108,9 +108,9 @@ describe('forms', () => {
       'Needs a signed consent form and an ID check first.',
     );
     const [consent] = (await client.api.getVisit({ ref: id })).forms;
-    await client.api.answerVisitForm({ ref: id, formId: consent!.id, ...filledIn(consent!) });
+    await client.api.answerVisitForm({ ref: id, formId: consent!.id, ...fillForm(consent!) });
     await expect(
-      pro.api.answerAppointmentForm({ id, formId: consent!.id, ...filledIn(consent!, 'Changed') }),
+      pro.api.answerAppointmentForm({ id, formId: consent!.id, ...fillForm(consent!, 'Changed') }),
     ).rejects.toThrow('already been signed');
     await expect(complete(pro, id)).rejects.toThrow('Needs an ID check first.');
     expect(await pro.api.listPaperwork({})).toMatchObject([
@@ -172,7 +172,7 @@ describe('design requests', () => {
       code: 'not_found',
     });
     const { bookingId, payUrl } = await checkOut(client, serviceId, at('10:00'));
-    await approve(world, payUrl);
+    await approvePayment(world, payUrl);
 
     expect(await client.api.getVisit({ ref: bookingId })).toMatchObject({
       end: at('12:30'),
@@ -205,9 +205,9 @@ describe('design requests', () => {
   test('a merge keeps them, with forms and messages', async () => {
     const { pro, client, serviceId } = await quoted();
     const { bookingId: ref, payUrl } = await checkOut(client, serviceId, at('10:00'));
-    await approve(world, payUrl);
+    await approvePayment(world, payUrl);
     const [consent] = (await client.api.getVisit({ ref })).forms;
-    await client.api.answerVisitForm({ ref, formId: consent!.id, ...filledIn(consent!) });
+    await client.api.answerVisitForm({ ref, formId: consent!.id, ...fillForm(consent!) });
     await client.api.sendMessage({
       as: 'client',
       ref: pro.business.slug,

@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { dateOf, Refusal, timeOf } from '@fullchair/domain';
+import { dateOf, timeOf } from '@fullchair/domain';
 import type { Api, Command, Input, OnlineMethod } from '@fullchair/domain';
+import {
+  approvePayment,
+  checkOut,
+  confirmWarning,
+  getLastPathSegment,
+  runQuotedCommand,
+} from '../../dev/support/user-actions';
 import type { Approval } from '../fake-gateway';
 import { at, newClient, newPro } from './people';
 import type { Client, Pro, ProOptions } from './people';
 import type { World } from './world';
-import { approve, checkOut, despiteWarning, refOf, run } from '../../dev/support/acts';
 
-export * from '../../dev/support/acts';
+export * from '../../dev/support/user-actions';
 
 interface BookingOptions extends Approval {
   start?: string;
@@ -21,7 +27,7 @@ export async function book(
   { start = at('10:00'), method, ...approval }: BookingOptions = {},
 ) {
   const { bookingId, payUrl } = await checkOut(client, pro.service.id, start, method);
-  if (payUrl) await approve(world, payUrl, approval);
+  if (payUrl) await approvePayment(world, payUrl, approval);
   return bookingId;
 }
 
@@ -45,7 +51,7 @@ export function bookByHand(
     askDeposit: false,
     ...options,
   };
-  return despiteWarning((confirmed) => pro.api.addAppointment({ ...request, confirmed }));
+  return confirmWarning((confirmed) => pro.api.addAppointment({ ...request, confirmed }));
 }
 
 export function complete(
@@ -53,7 +59,7 @@ export function complete(
   id: string,
   options: Partial<Extract<Command, { action: 'complete' }>> = {},
 ) {
-  return run(pro, id, {
+  return runQuotedCommand(pro, id, {
     action: 'complete',
     priceCents: pro.service.priceCents,
     tipCents: 0,
@@ -67,7 +73,7 @@ export async function startPayingByLink(
   payLink: string,
   method: OnlineMethod = 'card',
 ) {
-  const ref = refOf(payLink);
+  const ref = getLastPathSegment(payLink);
   const { actions, start } = await world.guest.getVisit({ ref });
   const { payUrl } = await world.guest.payVisit({
     ref,
@@ -80,7 +86,7 @@ export async function startPayingByLink(
 }
 
 export async function payByLink(world: World, payLink: string, method?: OnlineMethod) {
-  return approve(world, await startPayingByLink(world, payLink, method));
+  return approvePayment(world, await startPayingByLink(world, payLink, method));
 }
 
 export function paymentsOf(world: World, bookingId: string) {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { accountFor } from '@fullchair/server/modules/accounts/codes';
-import { startSession } from '@fullchair/server/modules/accounts/sessions';
 import type { Email } from '@fullchair/server/interfaces/mail';
 import type { WebhookEvent } from '@fullchair/server/interfaces/payments';
+import { accountFor } from '@fullchair/server/modules/accounts/codes';
+import { startSession } from '@fullchair/server/modules/accounts/sessions';
 import { storedPlans } from '@fullchair/server/modules/plans/stored-plans';
 import { createLog } from '@fullchair/server/platform/log';
 import { serverSettings } from '@fullchair/server/platform/settings';

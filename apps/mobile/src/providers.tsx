@@ -1,12 +1,12 @@
 import '@/locales';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AdaptersContext } from '@/hooks/common/use-adapters';
 import type { Adapters } from '@/interfaces/adapters';
 import { OFFLINE_CACHE } from '@/lib/offline-cache';
 import { createQueryClient } from '@/lib/query-client';
-import { useState } from 'react';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 export function Providers({
   adapters,

@@ -1,13 +1,13 @@
 import './global.css';
-import type { Adapters } from '@/interfaces/adapters';
-import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import type { Adapters } from '@/interfaces/adapters';
 import { Providers } from './providers';
 
 const FONTS = {

@@ -1,6 +1,6 @@
-import { notify } from './notify';
-import { t } from 'i18next';
 import { setStringAsync } from 'expo-clipboard';
+import { t } from 'i18next';
+import { notify } from './notify';
 
 export async function copyText(text: string): Promise<void> {
   await setStringAsync(text);

@@ -1,8 +1,8 @@
-import { NoAnswer } from '@/interfaces/backend';
 import { Refusal } from '@fullchair/domain';
 import type { RefusalCode } from '@fullchair/domain';
 import { t } from 'i18next';
 import { showMessage } from 'react-native-flash-message';
+import { NoAnswer } from '@/interfaces/backend';
 
 export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
   return error instanceof Refusal && codes.includes(error.code);

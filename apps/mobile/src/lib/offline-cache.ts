@@ -2,8 +2,8 @@ import { DAY } from '@fullchair/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
-  AsyncStorage as Storage,
   PersistQueryClientOptions,
+  AsyncStorage as Storage,
 } from '@tanstack/react-query-persist-client';
 
 // Android can't read back a stored value of more than about 2 MB.

@@ -1,5 +1,5 @@
-import { notifyFailure } from './notify';
 import { Linking, Platform } from 'react-native';
+import { notifyFailure } from './notify';
 
 export function openUrl(url: string): void {
   Linking.openURL(url).catch(notifyFailure);

@@ -1,12 +1,12 @@
-import { notifyFailure } from './notify';
 import { Refusal } from '@fullchair/domain';
-import { t } from 'i18next';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { t } from 'i18next';
+import { notifyFailure } from './notify';
 
 export type PhotoSource = 'library' | 'camera';
 

@@ -1,8 +1,8 @@
-import { SECOND, contract } from '@fullchair/domain';
+import { contract, SECOND } from '@fullchair/domain';
 import type { Route, RouteName, Topic } from '@fullchair/domain';
-import { AppState } from 'react-native';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
 /** A query's key starts with its route's name, and so the contract says which changes concern it. */
 export function refetchTopics(queryClient: QueryClient, topics: readonly Topic[]): Promise<void> {

@@ -1,5 +1,5 @@
-import { copyText } from './copy-text';
 import type { CsvFile } from '@fullchair/domain';
+import { copyText } from './copy-text';
 
 export async function shareText(text: string): Promise<void> {
   // Closing the share sheet rejects, and is no failure.

@@ -1,5 +1,5 @@
-import type { Passkeys } from '@/interfaces/passkeys';
 import { create, get, isSupported } from 'react-native-passkeys';
+import type { Passkeys } from '@/interfaces/passkeys';
 
 function unlessCancelled(error: Error): null {
   if (error.name === 'NotAllowedError' || /cancel/i.test(error.message)) return null;

@@ -1,7 +1,7 @@
-import type { Push } from '@/interfaces/push';
-import { t } from 'i18next';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
+import { t } from 'i18next';
+import type { Push } from '@/interfaces/push';
 
 const CHANNEL = 'reminders';
 

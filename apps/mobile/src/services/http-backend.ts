@@ -1,10 +1,10 @@
-import { NoAnswer } from '@/interfaces/backend';
-import type { Backend } from '@/interfaces/backend';
-import { Refusal, TOPICS, apiOver, contract, toHttp } from '@fullchair/domain';
+import { apiOver, contract, Refusal, toHttp, TOPICS } from '@fullchair/domain';
 import type { RefusalBody, Topic } from '@fullchair/domain';
 import NetInfo from '@react-native-community/netinfo';
 import axios, { isAxiosError } from 'axios';
 import { io } from 'socket.io-client';
+import { NoAnswer } from '@/interfaces/backend';
+import type { Backend } from '@/interfaces/backend';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;

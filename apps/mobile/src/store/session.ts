@@ -1,6 +1,6 @@
-import { tokenStorage } from '@/lib/token-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { tokenStorage } from '@/lib/token-storage';
 
 interface SessionState {
   token: string | null;

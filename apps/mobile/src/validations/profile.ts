@@ -1,4 +1,4 @@
-import { ROLES, fields } from '@fullchair/domain';
+import { fields, ROLES } from '@fullchair/domain';
 import { t } from 'i18next';
 import { z } from 'zod';
 

@@ -10,6 +10,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { associationPages } from '../modules/accounts/association';
 import { calendarFilePage } from '../modules/notices/calendar-file';
 import { payoutReturnPage } from '../modules/payments/payout-account';
 import { webhookPages } from '../modules/payments/webhooks';
@@ -21,7 +22,6 @@ import { paymentReturnPage } from '../workflows/apply-payment';
 import { serveContract } from './contract-routes';
 import { answerError } from './errors';
 import { serveWebApp } from './web-app';
-import { associationPages } from '../modules/accounts/association';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 

@@ -4,13 +4,13 @@ import type { PaymentRow } from '../db/tables/payments';
 import { bookingDebt } from '../modules/bookings/debt';
 import { loadPayment } from '../modules/payments/intents';
 import { reconcile, reconcileQuietly } from '../modules/payments/reconcile';
+import type { DebtLoader } from '../modules/payments/reconcile';
+import { planDebt } from '../modules/plans/debt';
 import type { Context } from '../platform/context';
 import type { JobPayloads } from '../platform/jobs';
 import { backToApp } from '../platform/pages';
 import type { Pages } from '../platform/pages';
 import { sign, unsign } from '../platform/signing';
-import type { DebtLoader } from '../modules/payments/reconcile';
-import { planDebt } from '../modules/plans/debt';
 
 const debtOf: DebtLoader = (tx, payment, business) =>
   (payment.bookingId ? bookingDebt : planDebt)(tx, payment, business);

@@ -1,4 +1,3 @@
-import { found } from '@fullchair/domain';
 import type { BookingEvent } from '@fullchair/domain';
 import { eq } from 'drizzle-orm';
 import { only } from '../db/rows';

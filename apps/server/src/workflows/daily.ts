@@ -1,11 +1,11 @@
 import { dropExpiredCodes } from '../modules/accounts/codes';
+import { dropExpiredChallenges } from '../modules/accounts/passkeys';
 import { dropExpiredSessions } from '../modules/accounts/sessions';
+import { queueReviews } from '../modules/assistant/review';
 import { queueTransfers } from '../modules/ledger/transfers';
 import { dropSpentLinkCards } from '../modules/visits/cards';
 import type { Context } from '../platform/context';
 import { dropSpentLimits } from '../platform/rate-limit';
-import { dropExpiredChallenges } from '../modules/accounts/passkeys';
-import { queueReviews } from '../modules/assistant/review';
 
 const CHORES = [
   queueTransfers,

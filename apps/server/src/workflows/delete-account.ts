@@ -1,4 +1,4 @@
-import { isHold, isOpen, MINUTE, Refusal, sumOf } from '@fullchair/domain';
+import { isHold, isOpen, Refusal, sumOf } from '@fullchair/domain';
 import type { Output, Quote, Request, Role } from '@fullchair/domain';
 import { and, eq, gte, inArray, isNotNull } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { signInCodes, users } from '../db/tables/accounts';
 import type { UserRow } from '../db/tables/accounts';
-import { bookingEvents, bookings, blocks } from '../db/tables/bookings';
+import { blocks, bookingEvents, bookings } from '../db/tables/bookings';
 import { services } from '../db/tables/businesses';
 import type { BusinessRow } from '../db/tables/businesses';
 import { clientNotes, clients } from '../db/tables/clients';

@@ -4,13 +4,13 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { bookings } from '../db/tables/bookings';
 import { clientNotes, clients } from '../db/tables/clients';
 import type { ClientRow } from '../db/tables/clients';
+import { messages } from '../db/tables/messages';
+import { suggestions } from '../db/tables/suggestions';
+import { designRequests, walkIns } from '../db/tables/trades';
 import { changeClients, ownClient } from '../modules/clients/records';
 import { recountClients } from '../modules/clients/recount';
 import { toClientSummary, todayOf } from '../modules/clients/summary';
 import type { ProContext } from '../platform/handlers';
-import { messages } from '../db/tables/messages';
-import { suggestions } from '../db/tables/suggestions';
-import { designRequests, walkIns } from '../db/tables/trades';
 
 /** Every table that hangs off a client. */
 const BELONGINGS = [bookings, clientNotes, designRequests, messages, suggestions, walkIns];

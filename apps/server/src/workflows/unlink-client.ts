@@ -5,13 +5,13 @@ import { only } from '../db/rows';
 import { users } from '../db/tables/accounts';
 import { bookings } from '../db/tables/bookings';
 import { clients } from '../db/tables/clients';
+import { messages } from '../db/tables/messages';
+import { designRequests } from '../db/tables/trades';
 import { keepApart } from '../modules/clients/duplicates';
 import { addRecordForAccount } from '../modules/clients/linking';
 import { changeClients, ownClient } from '../modules/clients/records';
 import { recountClients } from '../modules/clients/recount';
 import type { ProContext } from '../platform/handlers';
-import { messages } from '../db/tables/messages';
-import { designRequests } from '../db/tables/trades';
 
 /** The account gets a record of its own, which also stops it from being linked here again. */
 export function unlinkClient(ctx: ProContext, { id }: Request<'unlinkClient'>): Promise<void> {

@@ -1,8 +1,8 @@
 import type { Request, User } from '@fullchair/domain';
 import { saveProfile } from '../modules/accounts/profile';
+import { withdrawNudgesTo } from '../modules/assistant/review';
 import { linkAccount } from '../modules/clients/linking';
 import type { UserContext } from '../platform/handlers';
-import { withdrawNudgesTo } from '../modules/assistant/review';
 
 /** Giving a name is what lets an account find the records that pros already keep of it. */
 export async function updateMe(ctx: UserContext, changes: Request<'updateMe'>): Promise<User> {

@@ -1,8 +1,8 @@
 import type { Position } from '../ledger/position';
+import type { Parts } from '../money/parts';
 import type { Plan } from '../plans/plans';
 import type { FeePolicy } from '../policy/policy-fees';
 import type { Term } from '../policy/wording';
-import type { Parts } from '../money/parts';
 
 export const BOOKING_STATUSES = [
   'booked',

@@ -1,19 +1,7 @@
 import { z } from 'zod';
 import { appointmentSummary, confirmed } from './appointments';
 import { availability, dateSpan } from './discovery';
-import {
-  byId,
-  cents,
-  date,
-  day,
-  done,
-  id,
-  inQuery,
-  line,
-  time,
-  wholeNumber,
-  zoned,
-} from './fields';
+import { byId, cents, date, day, done, id, line, time, zoned } from './fields';
 import type { Route } from './route';
 
 export const MAX_BLOCK_DAYS = 366;

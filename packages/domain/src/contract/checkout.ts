@@ -3,8 +3,8 @@ import { onlineMethod, termsByMethod } from './booking-shapes';
 import { feePolicy } from './businesses';
 import { provider } from './discovery';
 import { cents, id, start, surface, zoned } from './fields';
-import type { Route } from './route';
 import { filledForm, formTemplate } from './form-shapes';
+import type { Route } from './route';
 
 /** The figures that a client agrees to. Checkout is refused if they are no longer the offer's. */
 const deal = z.object({

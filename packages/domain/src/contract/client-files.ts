@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, inQuery, wholeNumber } from './fields';
+import { byId } from './fields';
 import { base64Length } from './photos';
 import type { Route } from './route';
 

@@ -1,24 +1,24 @@
 import { accountRoutes } from './accounts';
 import { appointmentRoutes } from './appointments';
+import { assistantRoutes } from './assistant';
 import { businessRoutes } from './businesses';
 import { calendarRoutes } from './calendar';
 import { checkoutRoutes } from './checkout';
+import { clientFileRoutes } from './client-files';
 import { clientHistoryRoutes, clientRoutes } from './clients';
+import { designRoutes } from './designs';
 import { discoveryRoutes } from './discovery';
+import { formRoutes } from './forms';
+import { messageRoutes } from './messages';
+import { moneyRoutes } from './money';
+import { passkeyRoutes } from './passkeys';
+import { planRoutes } from './plans';
 import { reminderRoutes } from './reminders';
 import type { Route, RouteInput, RouteOutput, RouteRequest } from './route';
 import { serviceRoutes } from './services';
+import { tradeRoutes } from './trades';
 import { visitRoutes } from './visits';
 import { cardRoutes, payoutRoutes } from './wallet';
-import { clientFileRoutes } from './client-files';
-import { moneyRoutes } from './money';
-import { planRoutes } from './plans';
-import { assistantRoutes } from './assistant';
-import { designRoutes } from './designs';
-import { formRoutes } from './forms';
-import { messageRoutes } from './messages';
-import { passkeyRoutes } from './passkeys';
-import { tradeRoutes } from './trades';
 
 /** Every route, declared once. The server, the app and the in-memory API are all typed by it. */
 export const contract = {

@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import type { ButtonProps } from '@/components/button';
 import { Hint, Problem } from '@/components/text';
 import { useOnline } from '@/hooks/common/use-online';
 import { reasonFor } from '@/lib/notify';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 interface ActionButtonProps extends ButtonProps {
   /** The call that the button makes. */

@@ -1,7 +1,7 @@
-import { Text } from '@/components/text';
 import { formatMoney } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Text } from '@/components/text';
 
 export type AmountLine = [label: string, cents: number] | false;
 

@@ -1,13 +1,13 @@
-import { bookingNote } from '@/components/booking-status';
-import { ClientMarkBadges } from '@/components/client-marks';
-import { Row } from '@/components/row';
-import { Hint, Text } from '@/components/text';
-import { dotted } from '@/lib/when';
 import { appLinks, formatDate, formatTime, isOpen } from '@fullchair/domain';
 import type { AppointmentSummary } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { bookingNote } from '@/components/booking-status';
+import { ClientMarkBadges } from '@/components/client-marks';
+import { Row } from '@/components/row';
+import { Hint, Text } from '@/components/text';
+import { dotted } from '@/lib/when';
 
 interface AppointmentRowProps {
   appointment: AppointmentSummary;

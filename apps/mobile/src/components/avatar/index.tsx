@@ -1,10 +1,10 @@
-import { Glyph } from '@/components/glyph';
-import { Text } from '@/components/text';
 import { initials } from '@fullchair/domain';
 import type { Photo, Trade } from '@fullchair/domain';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Glyph } from '@/components/glyph';
+import { Text } from '@/components/text';
 
 const GROUNDS = ['bg-accentTint', 'bg-brandTint', 'bg-waitingTint'];
 

@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon';
 import { Text } from '@/components/text';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 export const TINTS = {
   good: 'bg-goodTint',

@@ -1,12 +1,12 @@
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { useColors } from '@/hooks/common/use-colors';
-import { dotted } from '@/lib/when';
 import { formatMoney } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useColors } from '@/hooks/common/use-colors';
+import { dotted } from '@/lib/when';
 
 export interface Bar {
   name: string;

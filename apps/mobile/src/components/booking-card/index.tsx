@@ -1,10 +1,10 @@
+import type { BookingSummary, Provider } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Portrait } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { Hint, Text } from '@/components/text';
 import { bookingWhen, dotted } from '@/lib/when';
-import type { BookingSummary, Provider } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 interface BookingCardProps {
   provider: Provider;

@@ -1,13 +1,13 @@
+import { formatDate, isOpen } from '@fullchair/domain';
+import type { BookingDetail, BookingSummary, MoneyMovement } from '@fullchair/domain';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
 import { AmountList, unlessZero } from '@/components/amounts';
 import { Badge } from '@/components/badge';
 import { RowCard } from '@/components/card';
 import { Row, RowAmount } from '@/components/row';
 import { Section } from '@/components/section';
 import { dotted } from '@/lib/when';
-import { formatDate, isOpen } from '@fullchair/domain';
-import type { BookingDetail, BookingSummary, MoneyMovement } from '@fullchair/domain';
-import { t } from 'i18next';
-import type { ReactNode } from 'react';
 
 function depositLabel({
   depositStatus,

@@ -1,10 +1,10 @@
-import { Badge } from '@/components/badge';
-import type { Tint } from '@/components/badge';
 import { formatPrice, isOpen } from '@fullchair/domain';
 import type { BookingStatus, BookingSummary } from '@fullchair/domain';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Badge } from '@/components/badge';
+import type { Tint } from '@/components/badge';
 
 const STATUS_TINTS: Record<BookingStatus, Tint> = {
   booked: 'good',

@@ -1,11 +1,11 @@
+import { formatPrice, PLAN_NAMES, PLAN_RATES, PROCESSING_PCT } from '@fullchair/domain';
+import type { Amounts, BookingDetail, Breakdown } from '@fullchair/domain';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
 import { AmountList, unlessZero } from '@/components/amounts';
 import type { AmountLine } from '@/components/amounts';
 import { Card } from '@/components/card';
 import { Hint } from '@/components/text';
-import { PLAN_NAMES, PLAN_RATES, PROCESSING_PCT, formatPrice } from '@fullchair/domain';
-import type { Amounts, BookingDetail, Breakdown } from '@fullchair/domain';
-import { t } from 'i18next';
-import type { ReactNode } from 'react';
 
 export function cardName(card: { brand: string; last4: string } | null): string {
   return card ? `${card.brand} ${card.last4}` : t('booking.savedCard');

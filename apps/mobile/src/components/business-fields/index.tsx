@@ -1,3 +1,11 @@
+import { businessDetails, Refusal, TIMEZONES } from '@fullchair/domain';
+import type { City } from '@fullchair/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
 import { optionsFrom } from '@/components/chips';
 import { CitySearch } from '@/components/city-search';
 import { PickerField, SelectField } from '@/components/select-field';
@@ -9,14 +17,6 @@ import type { SchemaForm } from '@/hooks/common/use-schema-form';
 import { useCall } from '@/hooks/services/api/use-api';
 import { locate } from '@/lib/locate';
 import { reasonFor } from '@/lib/notify';
-import { Refusal, TIMEZONES, businessDetails } from '@fullchair/domain';
-import type { City } from '@fullchair/domain';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { z } from 'zod';
 
 export type BusinessDetails = z.infer<typeof businessDetails>;
 

@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import type { Tone } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useColors } from '@/hooks/common/use-colors';
-import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 const LOOKS = {
   primary: { box: 'bg-brand', tone: 'onBrand' },

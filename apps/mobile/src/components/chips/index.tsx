@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Field } from '@/components/field';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
 
 export interface Option<Value> {
   value: Value;

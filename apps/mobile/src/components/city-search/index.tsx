@@ -1,3 +1,9 @@
+import type { City } from '@fullchair/domain';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RowCard } from '@/components/card';
 import { Loaded } from '@/components/loaded';
 import { Row } from '@/components/row';
@@ -5,12 +11,6 @@ import { SearchField } from '@/components/search-field';
 import { Hint } from '@/components/text';
 import { useDebounced } from '@/hooks/common/use-debounced';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import type { City } from '@fullchair/domain';
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 /** Finds a US city by name. Until something is typed, it shows `children`. */
 export function CitySearch({

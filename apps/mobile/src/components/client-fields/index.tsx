@@ -1,8 +1,8 @@
-import { TextField } from '@/components/text-field';
-import type { SchemaForm } from '@/hooks/common/use-schema-form';
 import type { ClientInput } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/text-field';
+import type { SchemaForm } from '@/hooks/common/use-schema-form';
 
 export function ClientFields({ form }: { form: SchemaForm<ClientInput> }): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
-import { Badge } from '@/components/badge';
-import type { Tint } from '@/components/badge';
-import { Icon } from '@/components/icon';
-import type { IconName } from '@/components/icon';
 import type { ClientSummary } from '@fullchair/domain';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Badge } from '@/components/badge';
+import type { Tint } from '@/components/badge';
+import { Icon } from '@/components/icon';
+import type { IconName } from '@/components/icon';
 
 export type Mark = 'isRegular' | 'isNoShow' | 'isBlocked';
 

@@ -1,10 +1,10 @@
+import type { ClientSummary } from '@fullchair/domain';
+import { keepPreviousData } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { RowCard } from '@/components/card';
 import { ClientRow, contactLine } from '@/components/client-row';
 import { useDebounced } from '@/hooks/common/use-debounced';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import type { ClientSummary } from '@fullchair/domain';
-import { keepPreviousData } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
 
 /** The first few clients who match what has been typed. */
 export function ClientMatches({

@@ -1,12 +1,12 @@
-import { Avatar } from '@/components/avatar';
-import { ClientMarkBadges } from '@/components/client-marks';
-import { Row } from '@/components/row';
-import { dotted } from '@/lib/when';
 import { formatPhone } from '@fullchair/domain';
 import type { ClientSummary } from '@fullchair/domain';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { Avatar } from '@/components/avatar';
+import { ClientMarkBadges } from '@/components/client-marks';
+import { Row } from '@/components/row';
+import { dotted } from '@/lib/when';
 
 export function visitCounts({ completedCount, noShowCount }: ClientSummary): string {
   return dotted(

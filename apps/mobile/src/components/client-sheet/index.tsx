@@ -1,12 +1,12 @@
+import { clientInput, formatPhone } from '@fullchair/domain';
+import type { ClientInput, ClientSummary } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { ClientFields } from '@/components/client-fields';
 import { Sheet } from '@/components/sheet';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { clientInput, formatPhone } from '@fullchair/domain';
-import type { ClientInput, ClientSummary } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface ClientSheetProps {
   title: string;

@@ -1,10 +1,10 @@
+import { formatDate } from '@fullchair/domain';
+import type { LocalDate } from '@fullchair/domain';
+import type { ReactNode } from 'react';
 import { Text } from '@/components/text';
 import type { Tone } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { dotted } from '@/lib/when';
-import { formatDate } from '@fullchair/domain';
-import type { LocalDate } from '@fullchair/domain';
-import type { ReactNode } from 'react';
 
 interface DayCellProps {
   date: LocalDate;

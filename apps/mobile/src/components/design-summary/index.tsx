@@ -1,3 +1,9 @@
+import { formatDate, formatPrice } from '@fullchair/domain';
+import type { DesignRequest } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Portrait } from '@/components/avatar';
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
@@ -6,12 +12,6 @@ import { Row } from '@/components/row';
 import { serviceFacts } from '@/components/service-choice';
 import { Hint, Text } from '@/components/text';
 import { dotted } from '@/lib/when';
-import { formatDate, formatPrice } from '@fullchair/domain';
-import type { DesignRequest } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 const TINTS_BY_STATUS = {
   new: 'accent',

@@ -1,10 +1,10 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import type { ButtonProps } from '@/components/button';
 import { Glyph } from '@/components/glyph';
 import type { GlyphName } from '@/components/glyph';
 import { Text } from '@/components/text';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
 interface EmptyStateProps extends PropsWithChildren {
   glyph: GlyphName;

@@ -1,6 +1,6 @@
-import { Hint, Problem, Text } from '@/components/text';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Hint, Problem, Text } from '@/components/text';
 
 export interface FieldProps {
   label: string;

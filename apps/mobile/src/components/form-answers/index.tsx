@@ -1,14 +1,14 @@
-import { RowCard } from '@/components/card';
-import { Row } from '@/components/row';
-import { Sheet } from '@/components/sheet';
-import { Signature } from '@/components/signature';
-import { Hint, Text } from '@/components/text';
 import { formatDate } from '@fullchair/domain';
 import type { FormResponse } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RowCard } from '@/components/card';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { Signature } from '@/components/signature';
+import { Hint, Text } from '@/components/text';
 
 export function FormAnswers({
   form: { intro, fields, answers },

@@ -1,13 +1,13 @@
+import { answerProblems, MAX_ANSWER_LENGTH, optionsOf } from '@fullchair/domain';
+import type { Answers, FormContent } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ChipField, optionsFrom } from '@/components/chips';
 import { SignatureField } from '@/components/signature';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import { MAX_ANSWER_LENGTH, answerProblems, optionsOf } from '@fullchair/domain';
-import type { Answers, FormContent } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 interface FormQuestionsProps extends Bound<Answers> {
   form: FormContent;

@@ -1,29 +1,29 @@
-import { useColors } from '@/hooks/common/use-colors';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { useColors } from '@/hooks/common/use-colors';
 import bank from '@assets/glyphs/bank.png';
 import barber from '@assets/glyphs/barber.png';
 import calendar from '@assets/glyphs/calendar.png';
 import card from '@assets/glyphs/card.png';
 import clients from '@assets/glyphs/clients.png';
 import esthetician from '@assets/glyphs/esthetician.png';
+import forms from '@assets/glyphs/forms.png';
 import hairstylist from '@assets/glyphs/hairstylist.png';
 import hourglass from '@assets/glyphs/hourglass.png';
 import place from '@assets/glyphs/location.png';
 import makeup_artist from '@assets/glyphs/makeup-artist.png';
 import massage_therapist from '@assets/glyphs/massage-therapist.png';
+import messages from '@assets/glyphs/messages.png';
 import nail_tech from '@assets/glyphs/nail-tech.png';
 import offline from '@assets/glyphs/offline.png';
+import passkey from '@assets/glyphs/passkey.png';
+import photos from '@assets/glyphs/photos.png';
 import search from '@assets/glyphs/search.png';
 import services from '@assets/glyphs/services.png';
+import sparkles from '@assets/glyphs/sparkles.png';
 import tattoo_artist from '@assets/glyphs/tattoo-artist.png';
 import trainer from '@assets/glyphs/trainer.png';
 import trouble from '@assets/glyphs/trouble.png';
-import messages from '@assets/glyphs/messages.png';
-import forms from '@assets/glyphs/forms.png';
-import photos from '@assets/glyphs/photos.png';
-import passkey from '@assets/glyphs/passkey.png';
-import sparkles from '@assets/glyphs/sparkles.png';
 
 const GLYPHS = {
   ...{

@@ -1,8 +1,8 @@
+import type { ColorName } from '@fullchair/domain';
+import type { ReactNode } from 'react';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
-import type { ColorName } from '@fullchair/domain';
-import type { ReactNode } from 'react';
 
 interface IconButtonProps {
   label: string;

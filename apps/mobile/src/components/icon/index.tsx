@@ -1,7 +1,7 @@
-import { useColors } from '@/hooks/common/use-colors';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ColorName } from '@fullchair/domain';
 import type { ReactNode } from 'react';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { useColors } from '@/hooks/common/use-colors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

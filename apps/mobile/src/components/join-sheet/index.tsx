@@ -1,3 +1,6 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Sheet } from '@/components/sheet';
 import { SignInForm } from '@/components/sign-in-form';
@@ -6,9 +9,6 @@ import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useMe } from '@/hooks/services/account/use-me';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { nameForm } from '@/validations/profile';
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 function NameForm(): ReactNode {
   const { t } = useTranslation();

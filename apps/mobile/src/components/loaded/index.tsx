@@ -1,12 +1,12 @@
-import { EmptyState } from '@/components/empty-state';
-import { useOnline } from '@/hooks/common/use-online';
-import { isRefusal, reasonFor } from '@/lib/notify';
 import { Refusal } from '@fullchair/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { EmptyState } from '@/components/empty-state';
+import { useOnline } from '@/hooks/common/use-online';
+import { isRefusal, reasonFor } from '@/lib/notify';
 
 interface Loading<Data> {
   data: Data | undefined;

@@ -1,9 +1,9 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
 import type { Option } from '@/components/chips';
 import type { IconName } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { OptionSheet } from '@/components/select-field';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
 
 export type MenuItem = Option<() => unknown> | false;
 

@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { Field } from '@/components/field';
 import type { FieldProps } from '@/components/field';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import type { ReactNode } from 'react';
 import { MomentPicker } from './picker';
 
 type MomentFieldProps = FieldProps & Bound<string>;

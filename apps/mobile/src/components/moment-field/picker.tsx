@@ -1,3 +1,9 @@
+import { dateOf, formatClock, formatDate, timeOf } from '@fullchair/domain';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Button } from '@/components/button';
 import { fieldBox } from '@/components/field';
 import { Sheet } from '@/components/sheet';
@@ -6,12 +12,6 @@ import { Touchable } from '@/components/touchable';
 import { useColors } from '@/hooks/common/use-colors';
 import type { Bound } from '@/hooks/common/use-schema-form';
 import { dotted } from '@/lib/when';
-import { dateOf, formatClock, formatDate, timeOf } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 
 export interface MomentPickerProps extends Bound<string> {
   label: string;

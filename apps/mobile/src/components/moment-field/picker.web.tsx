@@ -1,6 +1,6 @@
-import { fieldBox } from '@/components/field';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { fieldBox } from '@/components/field';
 import type { MomentPickerProps } from './picker';
 
 /** The browser's own picker, dressed as one of our fields. */

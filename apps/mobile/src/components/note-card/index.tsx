@@ -1,10 +1,10 @@
-import { Text } from '@/components/text';
-import { dotted } from '@/lib/when';
 import { formatDate } from '@fullchair/domain';
 import type { Note } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Text } from '@/components/text';
+import { dotted } from '@/lib/when';
 
 export function NoteCard({ note: { text, at, isPinned, isFormula } }: { note: Note }): ReactNode {
   const { t } = useTranslation();

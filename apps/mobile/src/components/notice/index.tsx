@@ -1,11 +1,11 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 import { TINTS } from '@/components/badge';
 import type { Tint } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
 interface NoticeProps extends PropsWithChildren {
   tint: Tint;

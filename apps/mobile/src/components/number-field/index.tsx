@@ -1,9 +1,9 @@
-import { TextField } from '@/components/text-field';
-import type { TextFieldProps } from '@/components/text-field';
-import type { Bound } from '@/hooks/common/use-schema-form';
 import { formatPrice, parseMoney } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { TextField } from '@/components/text-field';
+import type { TextFieldProps } from '@/components/text-field';
+import type { Bound } from '@/hooks/common/use-schema-form';
 
 type NumberFieldProps = Omit<TextFieldProps, keyof Bound<string>> & Bound<number>;
 

@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useOnline } from '@/hooks/common/use-online';
 import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
 import { dotted } from '@/lib/when';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();

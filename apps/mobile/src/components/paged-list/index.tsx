@@ -1,12 +1,12 @@
+import type { Page } from '@fullchair/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Hairline } from '@/components/card';
 import { Loaded } from '@/components/loaded';
 import { useBottomRoom } from '@/components/screen';
 import type { PagedQuery } from '@/hooks/services/api/use-api-pages';
-import type { Page } from '@fullchair/domain';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
 
 interface ListProps<Item> {
   keyOf(item: Item): string;

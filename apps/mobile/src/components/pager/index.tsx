@@ -1,8 +1,8 @@
-import { IconButton } from '@/components/icon-button';
-import { Text } from '@/components/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
 
 export function Pager({
   title,

@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
@@ -5,9 +8,6 @@ import { useAdapters } from '@/hooks/common/use-adapters';
 import { useAddPasskey } from '@/hooks/services/account/use-passkeys';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useSession } from '@/store/session';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export function PasskeyOffer(): ReactNode {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
+import type { OnlineMethod } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chips } from '@/components/chips';
 import { IconButton } from '@/components/icon-button';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { Checkbox } from '@/components/toggles';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import type { OnlineMethod } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export function MethodPicker({
   methods,

@@ -1,7 +1,7 @@
-import { EmptyState } from '@/components/empty-state';
 import type { Business } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
 
 export function PayoutStatus({
   business: { payoutsEnabled, payoutAccountId },

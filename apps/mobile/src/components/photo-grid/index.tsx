@@ -1,16 +1,16 @@
-import { IconButton } from '@/components/icon-button';
-import { Text } from '@/components/text';
-import { ThemeScope } from '@/components/theme-scope';
-import { Touchable } from '@/components/touchable';
-import { dotted } from '@/lib/when';
 import type { Photo } from '@fullchair/domain';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, Modal } from 'react-native';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { ThemeScope } from '@/components/theme-scope';
+import { Touchable } from '@/components/touchable';
+import { dotted } from '@/lib/when';
 
 interface Picture {
   photo: Photo;

@@ -1,11 +1,11 @@
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import type { Bound } from '@/hooks/common/use-schema-form';
-import { PLANS, PLAN_NAMES, PLAN_RATES, PROCESSING_PCT, formatPrice } from '@fullchair/domain';
+import { formatPrice, PLAN_NAMES, PLAN_RATES, PLANS, PROCESSING_PCT } from '@fullchair/domain';
 import type { Plan } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import type { Bound } from '@/hooks/common/use-schema-form';
 
 export function PlanCards({ value, onChange }: Bound<Plan>): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
-import { Section } from '@/components/section';
-import { Hint, Text } from '@/components/text';
 import type { BookingTerms, Term } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Section } from '@/components/section';
+import { Hint, Text } from '@/components/text';
 
 const DOTS = { good: 'bg-good', waiting: 'bg-waiting', bad: 'bg-bad' };
 

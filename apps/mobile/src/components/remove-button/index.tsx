@@ -1,7 +1,7 @@
-import { ActionButton } from '@/components/action-button';
-import { ask } from '@/store/question';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/action-button';
+import { ask } from '@/store/question';
 
 interface RemoveButtonProps {
   label: string;

@@ -1,13 +1,13 @@
-import { Icon } from '@/components/icon';
-import type { IconName } from '@/components/icon';
-import { Hint, Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { useOnline } from '@/hooks/common/use-online';
 import { formatMoney } from '@fullchair/domain';
 import type { ActionState } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '@/components/icon';
+import type { IconName } from '@/components/icon';
+import { Hint, Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useOnline } from '@/hooks/common/use-online';
 
 interface RowProps {
   title: string;

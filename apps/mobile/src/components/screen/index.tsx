@@ -1,3 +1,8 @@
+import { use } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
@@ -7,11 +12,6 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { goBack } from '@/lib/navigation';
 import { dotted } from '@/lib/when';
-import { use } from 'react';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface ScreenProps extends PropsWithChildren {
   title?: string;

@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { BareInput, FOCUS_RING } from '@/components/text-field';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export function SearchField({
   label,

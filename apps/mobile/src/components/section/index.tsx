@@ -1,6 +1,6 @@
-import { Text } from '@/components/text';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Text } from '@/components/text';
 
 export function Section({
   title,

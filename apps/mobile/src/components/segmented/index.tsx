@@ -1,9 +1,9 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Option } from '@/components/chips';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 interface SegmentedProps<Value> extends Bound<NoInfer<Value>> {
   label: string;

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
 import type { Option } from '@/components/chips';
 import { Field, fieldBox } from '@/components/field';
@@ -8,9 +11,6 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { dotted } from '@/lib/when';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** A field that opens something to pick from. */
 export function PickerField({

@@ -1,12 +1,12 @@
-import { Hint, Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import type { Bound } from '@/hooks/common/use-schema-form';
-import { dotted } from '@/lib/when';
 import { formatDuration, formatPrice } from '@fullchair/domain';
 import type { OfferedService } from '@fullchair/domain';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Hint, Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import type { Bound } from '@/hooks/common/use-schema-form';
+import { dotted } from '@/lib/when';
 
 export function serviceFacts({
   durationMin,

@@ -1,3 +1,15 @@
+import {
+  clockTime,
+  MAX_WINDOWS_PER_DAY,
+  MINUTES_PER_DAY,
+  minutesOf,
+  windowsProblem,
+} from '@fullchair/domain';
+import type { HoursWindow, Schedule, Service, Weekday } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
@@ -10,18 +22,6 @@ import { TextButton } from '@/components/text-button';
 import { Checkbox, SwitchRow } from '@/components/toggles';
 import type { Bound } from '@/hooks/common/use-schema-form';
 import { toggled } from '@/lib/lists';
-import {
-  MAX_WINDOWS_PER_DAY,
-  MINUTES_PER_DAY,
-  clockTime,
-  minutesOf,
-  windowsProblem,
-} from '@fullchair/domain';
-import type { HoursWindow, Schedule, Service, Weekday } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 const MONDAY_FIRST: Weekday[] = ['1', '2', '3', '4', '5', '6', '0'];
 

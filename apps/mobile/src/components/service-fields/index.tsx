@@ -1,4 +1,14 @@
-import { HoursEditor, USUAL_HOURS } from './hours-editor';
+import {
+  BUFFER_MINUTES,
+  categoriesOf,
+  depositFor,
+  DURATION_MINUTES,
+  formatPrice,
+  needsPaperwork,
+} from '@fullchair/domain';
+import type { Business, FormKind, Service, ServiceInput, Trade } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ChipField, optionsFrom } from '@/components/chips';
 import type { Option } from '@/components/chips';
 import { MoneyField, NumberField } from '@/components/number-field';
@@ -9,17 +19,7 @@ import { MinutesStepper } from '@/components/stepper';
 import { TextField } from '@/components/text-field';
 import type { SchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import {
-  BUFFER_MINUTES,
-  DURATION_MINUTES,
-  categoriesOf,
-  depositFor,
-  formatPrice,
-  needsPaperwork,
-} from '@fullchair/domain';
-import type { Business, FormKind, Service, ServiceInput, Trade } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { HoursEditor, USUAL_HOURS } from './hours-editor';
 
 export function blankService(trade: Trade, like?: Service): ServiceInput {
   return {

@@ -1,12 +1,12 @@
-import { Button } from '@/components/button';
-import { Hint } from '@/components/text';
-import { copyText } from '@/lib/copy-text';
-import { shareText } from '@/lib/sharing';
 import { LIGHT_COLORS } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { Button } from '@/components/button';
+import { Hint } from '@/components/text';
+import { copyText } from '@/lib/copy-text';
+import { shareText } from '@/lib/sharing';
 
 export function ShareableLink({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();

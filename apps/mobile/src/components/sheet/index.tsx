@@ -1,9 +1,9 @@
+import { useEffect, useId } from 'react';
+import type { ReactNode } from 'react';
+import { askToDiscard, useQuestion } from '@/store/question';
 import { SheetPanel } from './panel';
 import type { SheetProps } from './panel';
 import { QuestionHost } from './question-host';
-import { askToDiscard, useQuestion } from '@/store/question';
-import { useEffect, useId } from 'react';
-import type { ReactNode } from 'react';
 
 /** A bottom sheet. It is open for as long as it is rendered. */
 export function Sheet({

@@ -1,12 +1,12 @@
-import { IconButton } from '@/components/icon-button';
-import { Text } from '@/components/text';
-import { ThemeScope } from '@/components/theme-scope';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Modal from 'react-native-modal';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { ThemeScope } from '@/components/theme-scope';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;

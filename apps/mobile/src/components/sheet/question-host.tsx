@@ -1,8 +1,8 @@
-import { SheetPanel } from './panel';
-import { Button } from '@/components/button';
-import { useQuestion } from '@/store/question';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { useQuestion } from '@/store/question';
+import { SheetPanel } from './panel';
 
 /** Shows what `ask` asks. iOS can present a modal only from the topmost one, so each sheet has a host. */
 export function QuestionHost({ within }: { within?: string }): ReactNode {

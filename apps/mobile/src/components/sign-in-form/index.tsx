@@ -1,3 +1,8 @@
+import { CODE_LENGTH, contract, SECOND } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
 import { Hint, Text } from '@/components/text';
@@ -8,11 +13,6 @@ import { useStartSession } from '@/hooks/services/account/use-start-session';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { reasonFor } from '@/lib/notify';
-import { CODE_LENGTH, SECOND, contract } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 interface SentCode {
   email: string;

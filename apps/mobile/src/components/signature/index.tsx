@@ -1,9 +1,3 @@
-import { Field } from '@/components/field';
-import { Text } from '@/components/text';
-import { TextButton } from '@/components/text-button';
-import { TextField } from '@/components/text-field';
-import { useColors } from '@/hooks/common/use-colors';
-import type { Bound } from '@/hooks/common/use-schema-form';
 import {
   MAX_SIGNATURE_LENGTH,
   SIGNATURE_BOX,
@@ -16,6 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
+import { Field } from '@/components/field';
+import { Text } from '@/components/text';
+import { TextButton } from '@/components/text-button';
+import { TextField } from '@/components/text-field';
+import { useColors } from '@/hooks/common/use-colors';
+import type { Bound } from '@/hooks/common/use-schema-form';
 
 const { width, height } = SIGNATURE_BOX;
 

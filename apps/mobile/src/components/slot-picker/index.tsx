@@ -1,3 +1,9 @@
+import { formatDate, formatTime, matchesDeviceZone } from '@fullchair/domain';
+import type { Availability, LocalDate, ZonedTime } from '@fullchair/domain';
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
 import { Chip } from '@/components/chips';
 import { DayCell } from '@/components/day-cell';
 import { EmptyState } from '@/components/empty-state';
@@ -7,13 +13,7 @@ import { loadMore } from '@/components/paged-list';
 import { Section } from '@/components/section';
 import { Hint } from '@/components/text';
 import type { PagedQuery } from '@/hooks/services/api/use-api-pages';
-import { PARTS_OF_DAY, partOfDay } from '@/lib/when';
-import { formatDate, formatTime, matchesDeviceZone } from '@fullchair/domain';
-import type { Availability, LocalDate, ZonedTime } from '@fullchair/domain';
-import { useEffect, useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { partOfDay, PARTS_OF_DAY } from '@/lib/when';
 
 type Day = Availability['days'][number];
 

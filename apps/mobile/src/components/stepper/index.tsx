@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { FieldProps } from '@/components/field';
 import { IconButton } from '@/components/icon-button';
 import { NumberField } from '@/components/number-field';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 interface MinutesStepperProps extends FieldProps, Bound<number> {
   range: { min: number; max: number; step: number };

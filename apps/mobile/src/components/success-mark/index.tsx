@@ -1,8 +1,8 @@
-import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
 
 export function SuccessMark({ title, detail }: { title: string; detail: string }): ReactNode {
   return (

@@ -1,15 +1,15 @@
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { createContext } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
 import { Count } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { dotted } from '@/lib/when';
-import { useIsFocused } from 'expo-router';
-import { createContext } from 'react';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import { Tabs } from 'expo-router/js-tabs';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 
 export const TAB_BAR_ROOM = 104;
 export const InTabs = createContext(false);

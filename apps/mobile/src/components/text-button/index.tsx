@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import type { ReactNode } from 'react';
 
 export function TextButton({
   label,

@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import { Field, fieldBox } from '@/components/field';
 import type { FieldProps } from '@/components/field';
 import { Text } from '@/components/text';
 import { useColors } from '@/hooks/common/use-colors';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
-import type { TextInputProps } from 'react-native';
 
 export interface TextFieldProps
   extends FieldProps, Bound<string>, Omit<TextInputProps, 'value' | 'onChange'> {

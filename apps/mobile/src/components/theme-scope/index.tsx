@@ -1,7 +1,7 @@
-import { useColors } from '@/hooks/common/use-colors';
+import { vars } from 'nativewind';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { vars } from 'nativewind';
+import { useColors } from '@/hooks/common/use-colors';
 
 /** Gives the colour classes inside it their values. A modal needs its own, being outside the root. */
 export function ThemeScope({

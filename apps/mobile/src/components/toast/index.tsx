@@ -1,11 +1,11 @@
-import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FlashMessage from 'react-native-flash-message';
 import type { MessageComponentProps } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
 
 function Toast({ message: { message, type } }: MessageComponentProps): ReactNode {
   const isFailure = type === 'danger';

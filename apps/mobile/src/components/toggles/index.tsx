@@ -1,9 +1,9 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 interface ToggleProps extends Bound<boolean> {
   label: string;

@@ -1,7 +1,7 @@
-import { spaceKeyFor } from './space-key';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { PressableProps } from 'react-native';
+import { spaceKeyFor } from './space-key';
 
 export interface TouchableProps extends PressableProps {
   /** Needed unless the text inside says what it does. */

@@ -1,13 +1,13 @@
-import { Chips, optionsFrom } from '@/components/chips';
-import { Field } from '@/components/field';
-import { DateField, TimeField } from '@/components/moment-field';
-import type { Bound } from '@/hooks/common/use-schema-form';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { fields, formatClock, formatDate, timeOf } from '@fullchair/domain';
 import type { LocalDate } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Chips, optionsFrom } from '@/components/chips';
+import { Field } from '@/components/field';
+import { DateField, TimeField } from '@/components/moment-field';
+import type { Bound } from '@/hooks/common/use-schema-form';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
 
 export interface When {
   date: LocalDate;

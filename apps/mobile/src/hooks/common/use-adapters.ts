@@ -1,5 +1,5 @@
-import type { Adapters } from '@/interfaces/adapters';
 import { createContext, use } from 'react';
+import type { Adapters } from '@/interfaces/adapters';
 
 export const AdaptersContext = createContext<Adapters | null>(null);
 

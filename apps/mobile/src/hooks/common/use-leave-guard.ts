@@ -1,8 +1,8 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
 import { goBack } from '@/lib/navigation';
 import { askToDiscard } from '@/store/question';
-import { useNavigation } from 'expo-router';
-import { useRef } from 'react';
-import { usePreventRemove } from 'expo-router/react-navigation';
 
 /** Asks before unsaved typing is lost. What it returns leaves without asking, after a save. */
 export function useLeaveGuard(

@@ -1,10 +1,10 @@
-import type { PhotoSource } from '@/lib/pick-photo';
-import { Platform } from 'react-native';
 import {
   PermissionStatus,
   useCameraPermissions,
   useMediaLibraryPermissions,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import type { PhotoSource } from '@/lib/pick-photo';
 
 /** Where a photo may come from. A source that the person has denied is left out. */
 export function usePhotoSources(): PhotoSource[] {

@@ -1,8 +1,8 @@
 import { Refusal } from '@fullchair/domain';
-import { useTranslation } from 'react-i18next';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { get, useForm, useWatch } from 'react-hook-form';
 import type { DefaultValues, FieldError, FieldValues, Path, PathValue } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 export interface Bound<Value> {

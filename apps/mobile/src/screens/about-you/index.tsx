@@ -1,3 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { Field } from '@/components/field';
 import { Body, Footer, Screen } from '@/components/screen';
@@ -8,11 +13,6 @@ import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { endSession } from '@/hooks/services/api/use-api';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { aboutYouForm } from '@/validations/profile';
-import { useQueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import clientArt from '@assets/people/role-client.webp';
 import proArt from '@assets/people/role-pro.webp';
 

@@ -1,6 +1,9 @@
-import { Collection, OtherActions } from './_components/action-rows';
-import { AppointmentForms } from './_components/paperwork';
-import { Timeline } from './_components/timeline';
+import { appLinks, hasPolicyFee, isOpen, SECOND, totalOf } from '@fullchair/domain';
+import type { Appointment, AppointmentSummary } from '@fullchair/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { BookingMoney, OpenBill } from '@/components/booking-money';
 import { StatusBadges } from '@/components/booking-status';
@@ -20,12 +23,9 @@ import { useBusiness } from '@/hooks/services/business/use-business';
 import { useKeptAppointment } from '@/hooks/services/offline/use-offline-copy';
 import { notifyFailure } from '@/lib/notify';
 import { bookingWhen } from '@/lib/when';
-import { SECOND, appLinks, hasPolicyFee, isOpen, totalOf } from '@fullchair/domain';
-import type { Appointment, AppointmentSummary } from '@fullchair/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Collection, OtherActions } from './_components/action-rows';
+import { AppointmentForms } from './_components/paperwork';
+import { Timeline } from './_components/timeline';
 
 function Heading({ appointment }: { appointment: AppointmentSummary }): ReactNode {
   const { t } = useTranslation();

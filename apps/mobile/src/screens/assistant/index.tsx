@@ -1,14 +1,14 @@
-import { SuggestionCard } from './_components/suggestion-card';
+import { ASSISTANT_AFTER_BOOKINGS } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { Body, Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { ASSISTANT_AFTER_BOOKINGS } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { SuggestionCard } from './_components/suggestion-card';
 
 export function AssistantScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,8 @@
+import { appLinks } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Portrait } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Loaded } from '@/components/loaded';
@@ -5,11 +10,6 @@ import { Body, Screen } from '@/components/screen';
 import { ShareableLink } from '@/components/shareable-link';
 import { Text } from '@/components/text';
 import { useBusiness } from '@/hooks/services/business/use-business';
-import { appLinks } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export function BookingLinkScreen(): ReactNode {
   const { t } = useTranslation();

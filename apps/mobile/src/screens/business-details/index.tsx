@@ -1,3 +1,9 @@
+import { businessDetails, taxRatePct } from '@fullchair/domain';
+import type { Business } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { Portrait } from '@/components/avatar';
 import { BusinessFields } from '@/components/business-fields';
@@ -10,12 +16,6 @@ import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useBusiness } from '@/hooks/services/business/use-business';
 import { pickPhoto } from '@/lib/pick-photo';
-import { businessDetails, taxRatePct } from '@fullchair/domain';
-import type { Business } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function BusinessPhoto({ business }: { business: Business }): ReactNode {
   const { t } = useTranslation();

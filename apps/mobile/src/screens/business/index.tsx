@@ -1,3 +1,8 @@
+import { appLinks, PLAN_NAMES } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Portrait } from '@/components/avatar';
 import { RowCard } from '@/components/card';
 import type { IconName } from '@/components/icon';
@@ -7,11 +12,6 @@ import { Body, Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness } from '@/hooks/services/business/use-business';
 import { dotted } from '@/lib/when';
-import { PLAN_NAMES, appLinks } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 type Entry = [title: string, icon: IconName, path: string, detail?: string];
 

@@ -1,8 +1,22 @@
-import { BlockSheet, draftOf } from './_components/block-sheet';
-import type { BlockDraft } from './_components/block-sheet';
-import { MonthSheet } from './_components/month-sheet';
-import { TimeGrid } from './_components/time-grid';
-import type { Gap } from './_components/time-grid';
+import {
+  addDays,
+  clockTime,
+  dateOf,
+  datesFrom,
+  formatClock,
+  formatDate,
+  matchesDeviceZone,
+  MINUTE,
+  startOfWeek,
+} from '@fullchair/domain';
+import type { LocalDate, ZonedTime } from '@fullchair/domain';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { optionsFrom } from '@/components/chips';
 import { DayCell } from '@/components/day-cell';
 import { EmptyState } from '@/components/empty-state';
@@ -20,25 +34,11 @@ import {
 } from '@/hooks/services/business/use-business';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
 import { dotted } from '@/lib/when';
-import {
-  MINUTE,
-  addDays,
-  clockTime,
-  dateOf,
-  datesFrom,
-  formatClock,
-  formatDate,
-  matchesDeviceZone,
-  startOfWeek,
-} from '@fullchair/domain';
-import type { LocalDate, ZonedTime } from '@fullchair/domain';
-import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { BlockSheet, draftOf } from './_components/block-sheet';
+import type { BlockDraft } from './_components/block-sheet';
+import { MonthSheet } from './_components/month-sheet';
+import { TimeGrid } from './_components/time-grid';
+import type { Gap } from './_components/time-grid';
 
 const SWIPE_DISTANCE = 60;
 

@@ -1,3 +1,6 @@
+import type { SavedCard } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { cardName } from '@/components/breakdown';
 import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -11,9 +14,6 @@ import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notifyFailure } from '@/lib/notify';
 import { dotted } from '@/lib/when';
 import { ask } from '@/store/question';
-import type { SavedCard } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function CardsScreen(): ReactNode {
   const { t } = useTranslation();

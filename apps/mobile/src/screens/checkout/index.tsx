@@ -1,3 +1,10 @@
+import { answerProblems, appLinks, formatMoney, MINUTE } from '@fullchair/domain';
+import type { Answers, Deal, Offer, OnlineMethod } from '@fullchair/domain';
+import { hashKey } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { t } from 'i18next';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/action-button';
 import { AmountList, unlessZero } from '@/components/amounts';
 import { BookingCard } from '@/components/booking-card';
@@ -13,13 +20,6 @@ import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { usePayPage } from '@/hooks/services/visits/use-pay-page';
 import { isRefusal } from '@/lib/notify';
 import { SURFACE } from '@/lib/provider-page';
-import { MINUTE, answerProblems, appLinks, formatMoney } from '@fullchair/domain';
-import type { Answers, Deal, Offer, OnlineMethod } from '@fullchair/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import { t } from 'i18next';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { hashKey } from '@tanstack/react-query';
 
 function labelFor({ depositCents, needsCard }: Deal): string {
   if (depositCents > 0) return t('checkout.payAndBook', { amount: formatMoney(depositCents) });

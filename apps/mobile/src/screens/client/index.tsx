@@ -1,20 +1,3 @@
-import { ClientMenu } from './_components/client-menu';
-import { Bookings, Forms, Spend, useClientBookings } from './_components/history';
-import { Notes } from './_components/notes';
-import { Overview } from './_components/overview';
-import { Rhythm } from './_components/rhythm';
-import { ActionButton } from '@/components/action-button';
-import { Chips, optionsFrom } from '@/components/chips';
-import { Loaded, itemOf } from '@/components/loaded';
-import { Notice } from '@/components/notice';
-import { Body, Footer, Screen } from '@/components/screen';
-import { Hint } from '@/components/text';
-import { TextButton } from '@/components/text-button';
-import { useOnline } from '@/hooks/common/use-online';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
-import type { KeptClient } from '@/hooks/services/offline/use-offline-copy';
-import { openUrl } from '@/lib/other-apps';
 import {
   addDays,
   appLinks,
@@ -30,6 +13,23 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionButton } from '@/components/action-button';
+import { Chips, optionsFrom } from '@/components/chips';
+import { itemOf, Loaded } from '@/components/loaded';
+import { Notice } from '@/components/notice';
+import { Body, Footer, Screen } from '@/components/screen';
+import { Hint } from '@/components/text';
+import { TextButton } from '@/components/text-button';
+import { useOnline } from '@/hooks/common/use-online';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
+import type { KeptClient } from '@/hooks/services/offline/use-offline-copy';
+import { openUrl } from '@/lib/other-apps';
+import { ClientMenu } from './_components/client-menu';
+import { Bookings, Forms, Spend, useClientBookings } from './_components/history';
+import { Notes } from './_components/notes';
+import { Overview } from './_components/overview';
+import { Rhythm } from './_components/rhythm';
 
 const PANES = { bookings: Bookings, notes: Notes, forms: Forms, spend: Spend };
 

@@ -1,5 +1,10 @@
-import { KeptList } from './_components/kept-list';
-import { LiveList } from './_components/live-list';
+import { CLIENT_SORTS } from '@fullchair/domain';
+import type { ClientSort } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { optionsFrom } from '@/components/chips';
 import { ClientSheet } from '@/components/client-sheet';
 import { IconButton } from '@/components/icon-button';
@@ -12,13 +17,8 @@ import { useOnline } from '@/hooks/common/use-online';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notifyFailure } from '@/lib/notify';
 import { saveCsv } from '@/lib/sharing';
-import { CLIENT_SORTS } from '@fullchair/domain';
-import type { ClientSort } from '@fullchair/domain';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { KeptList } from './_components/kept-list';
+import { LiveList } from './_components/live-list';
 
 export function ClientsScreen(): ReactNode {
   const { t } = useTranslation();

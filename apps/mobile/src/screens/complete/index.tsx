@@ -1,17 +1,17 @@
-import { BillStep } from './_components/bill-step';
-import type { Bill } from './_components/bill-step';
-import { Outcome } from './_components/outcome';
-import { TipStep } from './_components/tip-screen';
-import { Loaded } from '@/components/loaded';
-import { Screen } from '@/components/screen';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { goBack } from '@/lib/navigation';
 import { appLinks } from '@fullchair/domain';
 import type { Appointment } from '@fullchair/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { goBack } from '@/lib/navigation';
+import { BillStep } from './_components/bill-step';
+import type { Bill } from './_components/bill-step';
+import { Outcome } from './_components/outcome';
+import { TipStep } from './_components/tip-screen';
 
 function Charging({ appointment }: { appointment: Appointment }): ReactNode {
   const [bill, setBill] = useState<Bill>({

@@ -1,3 +1,9 @@
+import { formatMoney, formatPrice } from '@fullchair/domain';
+import type { Output, Term } from '@fullchair/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/action-button';
 import { Loaded } from '@/components/loaded';
 import { PolicyTerms } from '@/components/policy-terms';
@@ -8,12 +14,6 @@ import { endSession } from '@/hooks/services/api/use-api';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notify } from '@/lib/notify';
-import { formatMoney, formatPrice } from '@fullchair/domain';
-import type { Output, Term } from '@fullchair/domain';
-import { useQueryClient } from '@tanstack/react-query';
-import { t } from 'i18next';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
 
 function consequences({ visits, business }: Output<'previewDeletion'>): Term[] {
   const lines: (Term | false | null)[] = [

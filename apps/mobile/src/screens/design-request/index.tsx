@@ -1,18 +1,18 @@
-import { DeclineSheet, QuoteSheet } from './_components/answer-sheets';
-import { ActionButton } from '@/components/action-button';
-import { Button } from '@/components/button';
-import { RowCard } from '@/components/card';
-import { DesignSummary } from '@/components/design-summary';
-import { Loaded, both, itemOf } from '@/components/loaded';
-import { ActionRow, Row } from '@/components/row';
-import { Body, Footer, Screen } from '@/components/screen';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { useServices } from '@/hooks/services/business/use-business';
 import { appLinks, found } from '@fullchair/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/action-button';
+import { Button } from '@/components/button';
+import { RowCard } from '@/components/card';
+import { DesignSummary } from '@/components/design-summary';
+import { both, itemOf, Loaded } from '@/components/loaded';
+import { ActionRow, Row } from '@/components/row';
+import { Body, Footer, Screen } from '@/components/screen';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { useServices } from '@/hooks/services/business/use-business';
+import { DeclineSheet, QuoteSheet } from './_components/answer-sheets';
 
 export function DesignRequestScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
+import { appLinks } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { DesignRow } from '@/components/design-summary';
 import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
 import { List } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { appLinks } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function DesignRequestsScreen(): ReactNode {
   const { t } = useTranslation();

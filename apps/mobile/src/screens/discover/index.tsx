@@ -1,5 +1,7 @@
-import { CitySheet, ServedCities, pickCity } from './_components/city-chooser';
-import { Results } from './_components/results';
+import { DAY, SECOND } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CitySearch } from '@/components/city-search';
 import { Skeleton } from '@/components/loaded';
 import { Body, Eyebrow, Screen } from '@/components/screen';
@@ -7,10 +9,8 @@ import { Hint } from '@/components/text';
 import { useElapsed } from '@/hooks/common/use-elapsed';
 import { useOwnPlace } from '@/hooks/services/places/use-own-place';
 import { useProgress } from '@/store/progress';
-import { DAY, SECOND } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { CitySheet, pickCity, ServedCities } from './_components/city-chooser';
+import { Results } from './_components/results';
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,7 @@
+import type { ClientSummary } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/avatar';
 import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
@@ -6,10 +10,6 @@ import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { goBack } from '@/lib/navigation';
-import type { ClientSummary } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function DuplicatesScreen(): ReactNode {
   const { t } = useTranslation();

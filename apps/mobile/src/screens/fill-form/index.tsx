@@ -1,3 +1,10 @@
+import { appLinks } from '@fullchair/domain';
+import type { Answers, BookingDetail, FilledForm } from '@fullchair/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { FormQuestions } from '@/components/form-questions';
 import { Loaded } from '@/components/loaded';
@@ -7,13 +14,6 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { goBack } from '@/lib/navigation';
-import { appLinks } from '@fullchair/domain';
-import type { Answers, BookingDetail, FilledForm } from '@fullchair/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface FillProps {
   booking: UseQueryResult<BookingDetail>;

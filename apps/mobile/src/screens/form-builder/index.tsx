@@ -1,8 +1,14 @@
-import { QuestionList } from './_components/question-list';
+import { formInput, starterForm } from '@fullchair/domain';
+import type { Answers, FormContent, Output } from '@fullchair/domain';
+import { randomUUID } from 'expo-crypto';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
 import { FormQuestions } from '@/components/form-questions';
-import { Loaded, both } from '@/components/loaded';
+import { both, Loaded } from '@/components/loaded';
 import { RemoveButton } from '@/components/remove-button';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
@@ -12,13 +18,7 @@ import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness } from '@/hooks/services/business/use-business';
-import { formInput, starterForm } from '@fullchair/domain';
-import type { Answers, FormContent, Output } from '@fullchair/domain';
-import { randomUUID } from 'expo-crypto';
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { QuestionList } from './_components/question-list';
 
 function Builder({
   initial,

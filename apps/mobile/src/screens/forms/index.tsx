@@ -1,16 +1,16 @@
+import type { Output, Service } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
-import { Loaded, both } from '@/components/loaded';
+import { both, Loaded } from '@/components/loaded';
 import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useServices } from '@/hooks/services/business/use-business';
 import { dotted } from '@/lib/when';
-import type { Output, Service } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function FormsScreen(): ReactNode {
   const { t } = useTranslation();

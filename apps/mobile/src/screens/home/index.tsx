@@ -1,12 +1,11 @@
-import { LooseEnds, Today } from './_components/agenda';
-import { AssistantCard, SetupBanners } from './_components/banners';
-import { NailDesk } from './_components/nail-desk';
-import { PrepNotes } from './_components/prep-notes';
-import { TakingsCard } from './_components/takings-card';
-import { TattooDesk } from './_components/tattoo-desk';
-import { WalkInQueue } from './_components/walk-in-queue';
+import { firstName, formatDate } from '@fullchair/domain';
+import type { Business, Home, Trade } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Portrait } from '@/components/avatar';
-import { Loaded, both } from '@/components/loaded';
+import { both, Loaded } from '@/components/loaded';
 import { PasskeyOffer } from '@/components/passkey-offer';
 import { Body, Screen } from '@/components/screen';
 import { Hint } from '@/components/text';
@@ -14,12 +13,13 @@ import { Touchable } from '@/components/touchable';
 import { useMe } from '@/hooks/services/account/use-me';
 import { useBusiness, useBusinessNow, useHome } from '@/hooks/services/business/use-business';
 import { partOfDay } from '@/lib/when';
-import { firstName, formatDate } from '@fullchair/domain';
-import type { Business, Home, Trade } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { LooseEnds, Today } from './_components/agenda';
+import { AssistantCard, SetupBanners } from './_components/banners';
+import { NailDesk } from './_components/nail-desk';
+import { PrepNotes } from './_components/prep-notes';
+import { TakingsCard } from './_components/takings-card';
+import { TattooDesk } from './_components/tattoo-desk';
+import { WalkInQueue } from './_components/walk-in-queue';
 
 const TRADE_DESKS: Partial<Record<Trade, () => ReactNode>> = {
   barber: WalkInQueue,

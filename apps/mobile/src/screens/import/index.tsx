@@ -1,5 +1,9 @@
-import { Preview } from './_components/preview';
-import { ImportProgress } from './_components/progress';
+import { IMPORT_LIMITS } from '@fullchair/domain';
+import type { ImportPreview } from '@fullchair/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -7,12 +11,8 @@ import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { pickClientList } from '@/lib/pick-file';
-import { IMPORT_LIMITS } from '@fullchair/domain';
-import type { ImportPreview } from '@fullchair/domain';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Preview } from './_components/preview';
+import { ImportProgress } from './_components/progress';
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();

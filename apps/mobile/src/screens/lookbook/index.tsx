@@ -1,3 +1,8 @@
+import type { LookbookItem } from '@fullchair/domain';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
@@ -12,11 +17,6 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { pickPhoto } from '@/lib/pick-photo';
 import type { PhotoSource } from '@/lib/pick-photo';
-import type { LookbookItem } from '@fullchair/domain';
-import { Image } from 'expo-image';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 function ItemSheet({
   item: { id, photo, caption: saved },

@@ -1,9 +1,14 @@
+import { formatPrice } from '@fullchair/domain';
+import type { ClientSummary } from '@fullchair/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Avatar } from '@/components/avatar';
 import { RowCard } from '@/components/card';
 import { ClientMarkBadges } from '@/components/client-marks';
 import { contactLine, visitCounts } from '@/components/client-row';
-import { Loaded, both } from '@/components/loaded';
+import { both, Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
@@ -14,11 +19,6 @@ import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { goBack } from '@/lib/navigation';
 import { reasonFor } from '@/lib/notify';
 import { dotted } from '@/lib/when';
-import { formatPrice } from '@fullchair/domain';
-import type { ClientSummary } from '@fullchair/domain';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 function RecordLine({ client }: { client: ClientSummary }): ReactNode {
   const detail = dotted(

@@ -1,3 +1,8 @@
+import { appLinks, formatDateTime } from '@fullchair/domain';
+import type { Figure, MoneyLine } from '@fullchair/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { PagedList } from '@/components/paged-list';
 import { Row, RowAmount } from '@/components/row';
@@ -5,11 +10,6 @@ import { Screen } from '@/components/screen';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import { goBack } from '@/lib/navigation';
 import { dotted } from '@/lib/when';
-import { appLinks, formatDateTime } from '@fullchair/domain';
-import type { Figure, MoneyLine } from '@fullchair/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 function Line({
   line: { kind, at, cents, bookingId, clientName, serviceName },

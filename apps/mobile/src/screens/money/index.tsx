@@ -1,6 +1,10 @@
-import { FigureList, openFigure } from './_components/figure-list';
-import { barsOf, periodTitle } from './_components/labels';
-import { StatementSheet } from './_components/statement-sheet';
+import { addDays, appLinks, formatMoney, PERIODS, PLAN_NAMES } from '@fullchair/domain';
+import type { LocalDate, Money, Period } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BarChart } from '@/components/bar-chart';
 import { optionsFrom } from '@/components/chips';
 import { IconButton } from '@/components/icon-button';
@@ -14,13 +18,9 @@ import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import { Touchable } from '@/components/touchable';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { PERIODS, PLAN_NAMES, addDays, appLinks, formatMoney } from '@fullchair/domain';
-import type { LocalDate, Money, Period } from '@fullchair/domain';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FigureList, openFigure } from './_components/figure-list';
+import { barsOf, periodTitle } from './_components/labels';
+import { StatementSheet } from './_components/statement-sheet';
 
 function IconSavings({ savings }: { savings: NonNullable<Money['iconSavings']> }): ReactNode {
   const { t } = useTranslation();

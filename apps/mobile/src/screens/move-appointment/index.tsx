@@ -1,20 +1,20 @@
-import { ActionButton } from '@/components/action-button';
-import { Loaded } from '@/components/loaded';
-import { Notice } from '@/components/notice';
-import { Body, Footer, Screen } from '@/components/screen';
-import { Hint } from '@/components/text';
-import { WhenFields, formatWhen } from '@/components/when-fields';
-import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { goBack } from '@/lib/navigation';
-import { notify } from '@/lib/notify';
-import { bookingWhen, dotted } from '@/lib/when';
 import { appLinks, dateOf, firstName, timeOf } from '@fullchair/domain';
 import type { Appointment } from '@fullchair/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/action-button';
+import { Loaded } from '@/components/loaded';
+import { Notice } from '@/components/notice';
+import { Body, Footer, Screen } from '@/components/screen';
+import { Hint } from '@/components/text';
+import { formatWhen, WhenFields } from '@/components/when-fields';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { goBack } from '@/lib/navigation';
+import { notify } from '@/lib/notify';
+import { bookingWhen, dotted } from '@/lib/when';
 
 function Move({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();

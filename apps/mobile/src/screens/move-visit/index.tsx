@@ -1,21 +1,21 @@
-import { ActionButton } from '@/components/action-button';
-import { BookingCard } from '@/components/booking-card';
-import { Loaded } from '@/components/loaded';
-import { BookingPolicy } from '@/components/policy-terms';
-import { Body, Footer, Screen } from '@/components/screen';
-import { Sheet } from '@/components/sheet';
-import { SlotPicker, byNextDate } from '@/components/slot-picker';
-import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { useApiPages } from '@/hooks/services/api/use-api-pages';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { goBack } from '@/lib/navigation';
-import { notify } from '@/lib/notify';
 import { appLinks, formatDateTime } from '@fullchair/domain';
 import type { Visit, ZonedTime } from '@fullchair/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/action-button';
+import { BookingCard } from '@/components/booking-card';
+import { Loaded } from '@/components/loaded';
+import { BookingPolicy } from '@/components/policy-terms';
+import { Body, Footer, Screen } from '@/components/screen';
+import { Sheet } from '@/components/sheet';
+import { byNextDate, SlotPicker } from '@/components/slot-picker';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useApiPages } from '@/hooks/services/api/use-api-pages';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { goBack } from '@/lib/navigation';
+import { notify } from '@/lib/notify';
 
 function ConfirmMove({
   visit,

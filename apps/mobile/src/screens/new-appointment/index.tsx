@@ -1,17 +1,3 @@
-import { PickClientSheet } from './_components/client-sheet';
-import type { Who } from './_components/client-sheet';
-import { ActionButton } from '@/components/action-button';
-import { EmptyState } from '@/components/empty-state';
-import { Loaded, both } from '@/components/loaded';
-import { Body, Footer, Screen } from '@/components/screen';
-import { PickerField, SelectField } from '@/components/select-field';
-import { SwitchRow } from '@/components/toggles';
-import { WhenFields, formatWhen } from '@/components/when-fields';
-import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
-import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { useBusiness, useHome, useServices } from '@/hooks/services/business/use-business';
-import { dotted } from '@/lib/when';
 import { appLinks, dateOf, depositFor, formatDuration, formatPrice } from '@fullchair/domain';
 import type { Business, LocalDate, Service } from '@fullchair/domain';
 import { randomUUID } from 'expo-crypto';
@@ -19,6 +5,20 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/action-button';
+import { EmptyState } from '@/components/empty-state';
+import { both, Loaded } from '@/components/loaded';
+import { Body, Footer, Screen } from '@/components/screen';
+import { PickerField, SelectField } from '@/components/select-field';
+import { SwitchRow } from '@/components/toggles';
+import { formatWhen, WhenFields } from '@/components/when-fields';
+import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { useBusiness, useHome, useServices } from '@/hooks/services/business/use-business';
+import { dotted } from '@/lib/when';
+import { PickClientSheet } from './_components/client-sheet';
+import type { Who } from './_components/client-sheet';
 
 type Preset = { date?: string; time?: string; clientId?: string; serviceId?: string };
 

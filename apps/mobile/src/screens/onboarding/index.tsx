@@ -1,12 +1,12 @@
-import { BusinessSteps } from './_components/business-steps';
-import { PayoutsStep, PlanStep, ServiceStep } from './_components/setup-steps';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
 import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { useMe } from '@/hooks/services/account/use-me';
 import { useBusiness } from '@/hooks/services/business/use-business';
 import { useProgress } from '@/store/progress';
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { BusinessSteps } from './_components/business-steps';
+import { PayoutsStep, PlanStep, ServiceStep } from './_components/setup-steps';
 
 const LATER_STEPS = { payouts: PayoutsStep, plan: PlanStep, service: ServiceStep };
 

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -11,8 +13,6 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notifyFailure } from '@/lib/notify';
 import { dotted } from '@/lib/when';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const onDeviceDate = (time: string): string =>
   new Date(time).toLocaleDateString('en-US', { dateStyle: 'medium' });

@@ -1,6 +1,10 @@
+import { formatDate } from '@fullchair/domain';
+import type { Business } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Loaded } from '@/components/loaded';
-import { List, MorePages, loadMore } from '@/components/paged-list';
+import { List, loadMore, MorePages } from '@/components/paged-list';
 import { PayoutStatus } from '@/components/payout-status';
 import { Row, RowAmount } from '@/components/row';
 import { Footer, Screen } from '@/components/screen';
@@ -9,10 +13,6 @@ import { useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useBusiness } from '@/hooks/services/business/use-business';
 import { usePayoutSetup } from '@/hooks/services/business/use-provider-trips';
 import { SURFACE } from '@/lib/provider-page';
-import { formatDate } from '@fullchair/domain';
-import type { Business } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 function History({ business }: { business: Business }): ReactNode {
   const { t } = useTranslation();

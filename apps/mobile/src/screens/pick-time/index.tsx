@@ -1,20 +1,20 @@
-import { ActionButton } from '@/components/action-button';
-import { Notice } from '@/components/notice';
-import { Body, Footer, Screen } from '@/components/screen';
-import { SelectField } from '@/components/select-field';
-import { serviceFacts } from '@/components/service-choice';
-import { SlotPicker, byNextDate } from '@/components/slot-picker';
-import { useApiPages } from '@/hooks/services/api/use-api-pages';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { goBack } from '@/lib/navigation';
-import { dotted } from '@/lib/when';
-import { REFUSALS, appLinks, formatDateTime, formatPrice } from '@fullchair/domain';
+import { appLinks, formatDateTime, formatPrice, REFUSALS } from '@fullchair/domain';
 import type { ZonedTime } from '@fullchair/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionButton } from '@/components/action-button';
+import { Notice } from '@/components/notice';
+import { Body, Footer, Screen } from '@/components/screen';
+import { SelectField } from '@/components/select-field';
+import { serviceFacts } from '@/components/service-choice';
+import { byNextDate, SlotPicker } from '@/components/slot-picker';
+import { useApiPages } from '@/hooks/services/api/use-api-pages';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { goBack } from '@/lib/navigation';
+import { dotted } from '@/lib/when';
 
 export function PickTimeScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,8 @@
-import { Billing, UnpaidNotice } from './_components/billing';
-import { Comparison } from './_components/comparison';
+import { formatDate, formatMoney, PLAN_NAMES, PLAN_RATES } from '@fullchair/domain';
+import type { Plan, PlanOverview } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
@@ -9,11 +12,8 @@ import { Hint, Text } from '@/components/text';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useChoosePlan } from '@/hooks/services/business/use-choose-plan';
 import { ask } from '@/store/question';
-import { PLAN_NAMES, PLAN_RATES, formatDate, formatMoney } from '@fullchair/domain';
-import type { Plan, PlanOverview } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Billing, UnpaidNotice } from './_components/billing';
+import { Comparison } from './_components/comparison';
 
 function Plans({ overview }: { overview: PlanOverview }): ReactNode {
   const { t } = useTranslation();

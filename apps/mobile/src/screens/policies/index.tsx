@@ -1,9 +1,13 @@
-import { PolicyPreview, UnsecuredServices } from './_components/policy-preview';
+import { formatHours, policy } from '@fullchair/domain';
+import type { Policy, Service } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { RowCard } from '@/components/card';
 import { Chip } from '@/components/chips';
 import { Field } from '@/components/field';
-import { Loaded, both } from '@/components/loaded';
+import { both, Loaded } from '@/components/loaded';
 import { NumberField } from '@/components/number-field';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
@@ -17,11 +21,7 @@ import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useServices } from '@/hooks/services/business/use-business';
 import { toggled } from '@/lib/lists';
 import { notify } from '@/lib/notify';
-import { formatHours, policy } from '@fullchair/domain';
-import type { Policy, Service } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PolicyPreview, UnsecuredServices } from './_components/policy-preview';
 
 const USUAL_LEADS = [168, 72, 48, 24, 4, 2, 1];
 

@@ -1,3 +1,10 @@
+import { appLinks, formatPrice } from '@fullchair/domain';
+import type { ProviderProfile } from '@fullchair/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { Portrait } from '@/components/avatar';
 import { Button } from '@/components/button';
@@ -14,13 +21,6 @@ import { Hint, Text } from '@/components/text';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { openMap } from '@/lib/other-apps';
 import { dotted } from '@/lib/when';
-import { appLinks, formatPrice } from '@fullchair/domain';
-import type { ProviderProfile } from '@fullchair/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function Profile({ provider }: { provider: ProviderProfile }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,9 @@
+import { appLinks, designBrief, MAX_DESIGN_PHOTOS } from '@fullchair/domain';
+import { Image } from 'expo-image';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { RowCard } from '@/components/card';
 import { Field } from '@/components/field';
@@ -12,12 +18,6 @@ import { usePhotoSources } from '@/hooks/common/use-photo-sources';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { pickPhoto } from '@/lib/pick-photo';
-import { MAX_DESIGN_PHOTOS, appLinks, designBrief } from '@fullchair/domain';
-import { Image } from 'expo-image';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function SendDesignScreen(): ReactNode {
   const { t } = useTranslation();

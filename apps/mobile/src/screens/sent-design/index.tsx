@@ -1,14 +1,14 @@
-import { ActionButton } from '@/components/action-button';
-import { Button } from '@/components/button';
-import { DesignSummary } from '@/components/design-summary';
-import { Loaded, itemOf } from '@/components/loaded';
-import { Notice } from '@/components/notice';
-import { Body, Footer, Screen } from '@/components/screen';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { appLinks, found } from '@fullchair/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/action-button';
+import { Button } from '@/components/button';
+import { DesignSummary } from '@/components/design-summary';
+import { itemOf, Loaded } from '@/components/loaded';
+import { Notice } from '@/components/notice';
+import { Body, Footer, Screen } from '@/components/screen';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
 
 export function SentDesignScreen(): ReactNode {
   const { t } = useTranslation();

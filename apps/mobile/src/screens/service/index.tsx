@@ -1,18 +1,18 @@
-import { ActionButton } from '@/components/action-button';
-import { Loaded, both } from '@/components/loaded';
-import { RemoveButton } from '@/components/remove-button';
-import { Body, Footer, Screen } from '@/components/screen';
-import { ServiceFields, blankService } from '@/components/service-fields';
-import { SwitchRow } from '@/components/toggles';
-import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
-import { useSchemaForm } from '@/hooks/common/use-schema-form';
-import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { useBusiness, useServices } from '@/hooks/services/business/use-business';
 import { serviceInput } from '@fullchair/domain';
 import type { Business, Service } from '@fullchair/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/action-button';
+import { both, Loaded } from '@/components/loaded';
+import { RemoveButton } from '@/components/remove-button';
+import { Body, Footer, Screen } from '@/components/screen';
+import { blankService, ServiceFields } from '@/components/service-fields';
+import { SwitchRow } from '@/components/toggles';
+import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
+import { useSchemaForm } from '@/hooks/common/use-schema-form';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useBusiness, useServices } from '@/hooks/services/business/use-business';
 
 function Editor({
   service,

@@ -1,3 +1,7 @@
+import { depositFor } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -6,10 +10,6 @@ import { Row, RowAmount } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { serviceFacts } from '@/components/service-choice';
 import { useServices } from '@/hooks/services/business/use-business';
-import { depositFor } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function ServicesScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,9 @@
-import { NameSheet } from './_components/name-sheet';
-import { Preferences } from './_components/preferences';
+import type { User } from '@fullchair/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/avatar';
 import { RowCard } from '@/components/card';
 import { Loaded } from '@/components/loaded';
@@ -11,12 +15,8 @@ import { useSwitchRole } from '@/hooks/services/account/use-switch-role';
 import { endSession, useCall } from '@/hooks/services/api/use-api';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notifyFailure } from '@/lib/notify';
-import type { User } from '@fullchair/domain';
-import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { NameSheet } from './_components/name-sheet';
+import { Preferences } from './_components/preferences';
 
 function Account({ me }: { me: User }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
+import { router } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { ThemeScope } from '@/components/theme-scope';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { ErrorBoundaryProps } from 'expo-router';
 
 export function NotFound(): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,11 @@
+import type { User } from '@fullchair/domain';
+import { useIsRestoring } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import type { ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
 import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { QuestionHost } from '@/components/sheet/question-host';
@@ -9,14 +17,6 @@ import { useMeQuery } from '@/hooks/services/account/use-me';
 import { useReminderMirror } from '@/hooks/services/account/use-reminder-mirror';
 import { useOfflineSync } from '@/hooks/services/offline/use-offline-copy';
 import { useSession } from '@/store/session';
-import type { User } from '@fullchair/domain';
-import { useIsRestoring } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import type { ReactNode } from 'react';
-import { View, useColorScheme } from 'react-native';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { hide as hideSplash } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 
 function Guards({ me }: { me: User | undefined }): ReactNode {
   const isMember = Boolean(me?.displayName);

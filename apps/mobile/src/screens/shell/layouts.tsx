@@ -1,9 +1,9 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TabLayout } from '@/components/tab-layout';
 import type { Tab } from '@/components/tab-layout';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Stack } from 'expo-router';
 
 export function PlainStack(): ReactNode {
   return <Stack screenOptions={{ headerShown: false }} />;

@@ -1,11 +1,11 @@
+import { appLinks } from '@fullchair/domain';
+import type { User } from '@fullchair/domain';
+import { getLinkingURL } from 'expo-linking';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useMe } from '@/hooks/services/account/use-me';
 import { pathOf } from '@/lib/navigation';
 import { useProgress } from '@/store/progress';
-import { appLinks } from '@fullchair/domain';
-import type { User } from '@fullchair/domain';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { getLinkingURL } from 'expo-linking';
 
 /** The screen that the app was opened at, kept until its owner has signed in. */
 const openedAt = { path: pathOf(getLinkingURL() ?? ''), isWaiting: false };

@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Body, Screen } from '@/components/screen';
 import { SignInForm } from '@/components/sign-in-form';
 import { Text } from '@/components/text';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();

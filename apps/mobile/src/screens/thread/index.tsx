@@ -1,5 +1,11 @@
-import { Composer } from './_components/composer';
-import { MessageHistory } from './_components/history';
+import { appLinks, formatDateTime } from '@fullchair/domain';
+import type { BookingSummary, Thread, ThreadAddress } from '@fullchair/domain';
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { bookingNote } from '@/components/booking-status';
 import { IconButton } from '@/components/icon-button';
 import { Loaded } from '@/components/loaded';
@@ -13,14 +19,8 @@ import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useOutbox } from '@/hooks/services/messages/use-outbox';
 import { reasonFor } from '@/lib/notify';
 import { dotted } from '@/lib/when';
-import { appLinks, formatDateTime } from '@fullchair/domain';
-import type { BookingSummary, Thread, ThreadAddress } from '@fullchair/domain';
-import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Composer } from './_components/composer';
+import { MessageHistory } from './_components/history';
 
 function Pinned({ booking, as }: { booking: BookingSummary; as: ThreadAddress['as'] }): ReactNode {
   const link = { pro: appLinks.appointment, client: appLinks.visit, link: null }[as];

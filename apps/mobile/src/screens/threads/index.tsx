@@ -1,3 +1,9 @@
+import { appLinks, dateOf, formatTime } from '@fullchair/domain';
+import type { Role, ThreadSummary } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Avatar, Portrait } from '@/components/avatar';
 import { Count } from '@/components/badge';
 import { EmptyState } from '@/components/empty-state';
@@ -8,12 +14,6 @@ import { Touchable } from '@/components/touchable';
 import { useMe } from '@/hooks/services/account/use-me';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import { dayName } from '@/lib/when';
-import { appLinks, dateOf, formatTime } from '@fullchair/domain';
-import type { Role, ThreadSummary } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function ThreadRow({
   role,

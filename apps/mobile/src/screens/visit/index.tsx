@@ -1,7 +1,9 @@
-import { Headline } from './_components/headline';
-import { NextStep } from './_components/next-step';
-import type { VisitProps } from './_components/props';
-import { VisitActions } from './_components/visit-actions';
+import { appLinks, isOpen, MINUTE, SECOND } from '@fullchair/domain';
+import type { FormResponse, OnlineMethod, Visit } from '@fullchair/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BookingCard } from '@/components/booking-card';
 import { BookingMoney } from '@/components/booking-money';
 import { EmptyState } from '@/components/empty-state';
@@ -12,12 +14,10 @@ import { BookingPolicy } from '@/components/policy-terms';
 import { Body, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { MINUTE, SECOND, appLinks, isOpen } from '@fullchair/domain';
-import type { FormResponse, OnlineMethod, Visit } from '@fullchair/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Headline } from './_components/headline';
+import { NextStep } from './_components/next-step';
+import type { VisitProps } from './_components/props';
+import { VisitActions } from './_components/visit-actions';
 
 function Released({ visit: { provider, serviceId } }: { visit: Visit }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,10 @@
+import { appLinks } from '@fullchair/domain';
+import type { DesignRequest, VisitSummary } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Portrait } from '@/components/avatar';
 import { StatusBadges } from '@/components/booking-status';
 import { RowCard } from '@/components/card';
@@ -12,13 +19,6 @@ import { Touchable } from '@/components/touchable';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { bookingWhen } from '@/lib/when';
-import { appLinks } from '@fullchair/domain';
-import type { DesignRequest, VisitSummary } from '@fullchair/domain';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function VisitTile({ visit }: { visit: VisitSummary }): ReactNode {
   const { provider } = visit;

@@ -1,14 +1,14 @@
-import { PortraitWall } from './_components/portrait-wall';
-import { Button } from '@/components/button';
-import { Text } from '@/components/text';
-import { useAdapters } from '@/hooks/common/use-adapters';
-import { usePasskeySignIn } from '@/hooks/services/account/use-passkeys';
 import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StatusBar } from 'expo-status-bar';
+import { Button } from '@/components/button';
+import { Text } from '@/components/text';
+import { useAdapters } from '@/hooks/common/use-adapters';
+import { usePasskeySignIn } from '@/hooks/services/account/use-passkeys';
+import { PortraitWall } from './_components/portrait-wall';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import type { PaymentCollection } from '@paypal/paypal-server-sdk';
 import { RefundStatus } from '@paypal/paypal-server-sdk';
+import type { PaymentCollection } from '@paypal/paypal-server-sdk';
 import { z } from 'zod';
 import type { Dispute } from '../../interfaces/payments';
 import type { PayPalApi } from './api';

@@ -2,6 +2,7 @@ import { ASSISTANT_AFTER_BOOKINGS, localDate } from '@fullchair/domain';
 import { and, eq, gte, inArray, ne } from 'drizzle-orm';
 import { businesses } from '../../db/tables/businesses';
 import type { BusinessRow } from '../../db/tables/businesses';
+import { clients } from '../../db/tables/clients';
 import { suggestions } from '../../db/tables/suggestions';
 import type { Context } from '../../platform/context';
 import { enqueueAll } from '../../platform/jobs';
@@ -12,7 +13,6 @@ import type { Finding } from './findings';
 import { findForecast } from './forecast';
 import { findNudges } from './nudges';
 import { findLowPrices } from './pricing';
-import { clients } from '../../db/tables/clients';
 
 const MOST_OF_A_TYPE = 12;
 

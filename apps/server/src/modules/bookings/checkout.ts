@@ -8,6 +8,7 @@ import { bookings } from '../../db/tables/bookings';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { UserContext } from '../../platform/handlers';
 import { requireName } from '../accounts/profile';
+import { recordAnswers } from '../forms/responses';
 import { requireOffered } from './availability';
 import { insertBooking, takeTime } from './door';
 import { loadFile } from './file';
@@ -17,7 +18,6 @@ import { bookableDeal, loadListing, needsPayment, seekerOf } from './offer';
 import type { Listing } from './offer';
 import { accepting, payUrlFor, startPaying } from './paying';
 import type { StartedPayment } from './paying';
-import { recordAnswers } from '../forms/responses';
 
 interface Order {
   listing: Listing;

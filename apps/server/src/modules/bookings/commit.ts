@@ -15,8 +15,10 @@ import { bookings } from '../../db/tables/bookings';
 import type { BookingRow } from '../../db/tables/bookings';
 import { businesses } from '../../db/tables/businesses';
 import type { PaymentRow } from '../../db/tables/payments';
+import { walkIns } from '../../db/tables/trades';
 import type { Context } from '../../platform/context';
 import { dequeue, enqueue } from '../../platform/jobs';
+import { reviewSoon } from '../businesses/review-soon';
 import { recountClients } from '../clients/recount';
 import { postEntries } from '../ledger/entries';
 import { intendToClose, savePayment } from '../payments/intents';
@@ -25,8 +27,6 @@ import { withPayments } from './file';
 import type { StoredFile } from './file';
 import { recordEvents } from './history';
 import { rescheduleReminders } from './reminder-schedule';
-import { walkIns } from '../../db/tables/trades';
-import { reviewSoon } from '../businesses/review-soon';
 
 export interface Change {
   changes?: Partial<BookingRow>;

@@ -6,10 +6,10 @@ import type { BookingRow } from '../../db/tables/bookings';
 import type { BusinessRow, ServiceRow } from '../../db/tables/businesses';
 import type { Context } from '../../platform/context';
 import { withBusinessLock } from '../businesses/lock';
-import type { StoredFile } from './file';
-import { releaseLapsedHolds } from './holds';
 import { attachForms, templatesFor } from '../forms/responses';
 import { withForms } from './file';
+import type { StoredFile } from './file';
+import { releaseLapsedHolds } from './holds';
 
 export interface Length {
   durationMin: number;

@@ -1,3 +1,4 @@
+import { needsPaperwork } from '@fullchair/domain';
 import type { BookingFile } from '@fullchair/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
@@ -12,14 +13,13 @@ import { savedCards } from '../../db/tables/cards';
 import type { CardRow } from '../../db/tables/cards';
 import { clients } from '../../db/tables/clients';
 import type { ClientRow } from '../../db/tables/clients';
+import type { ResponseRow } from '../../db/tables/forms';
 import { payments } from '../../db/tables/payments';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
-import { postedFor } from '../ledger/entries';
-import { needsPaperwork } from '@fullchair/domain';
-import type { ResponseRow } from '../../db/tables/forms';
 import { responsesOf } from '../forms/responses';
+import { postedFor } from '../ledger/entries';
 
 export interface StoredFile extends BookingFile {
   booking: BookingRow;

@@ -18,11 +18,11 @@ import { clients } from '../../db/tables/clients';
 import type { ClientRow } from '../../db/tables/clients';
 import type { PublicContext } from '../../platform/handlers';
 import { toProvider } from '../businesses/business';
+import { templatesFor } from '../forms/responses';
 import { methodsFor } from '../payments/providers';
 import { availabilityFor } from './availability';
 import type { Seeker } from './availability';
 import { feePolicyOf, timesFrom } from './door';
-import { templatesFor } from '../forms/responses';
 
 /** A service, as one viewer meets it. */
 export interface Listing {

@@ -14,8 +14,8 @@ import type { BookingRow } from '../../db/tables/bookings';
 import { refunds } from '../../db/tables/payments';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
-import type { StoredFile } from './file';
 import { toFormResponse } from '../forms/responses';
+import type { StoredFile } from './file';
 
 export function toBookingSummary(
   booking: BookingRow,

@@ -5,11 +5,11 @@ import type { SQL } from 'drizzle-orm';
 import { only } from '../../db/rows';
 import { services } from '../../db/tables/businesses';
 import type { ServiceRow } from '../../db/tables/businesses';
+import { formTemplates } from '../../db/tables/forms';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { saveBusiness } from './business';
 import { withBusinessLock } from './lock';
-import { formTemplates } from '../../db/tables/forms';
 import { reviewSoon } from './review-soon';
 
 function onMenu(businessId: string, id?: string): SQL | undefined {

@@ -1,5 +1,4 @@
 import {
-  addDays,
   datesFrom,
   DAY,
   isOpen,
@@ -9,11 +8,9 @@ import {
   minutesOf,
   openHours,
   overlaps,
-  startOfWeek,
   subtractIntervals,
   timeOf,
   zonedTime,
-  zoneName,
 } from '@fullchair/domain';
 import type {
   CalendarDay,
@@ -32,7 +29,6 @@ import { findAppointments, toAppointmentSummary } from '../appointments/read';
 import type { AppointmentRow } from '../appointments/read';
 import { intervalOf } from '../bookings/busy';
 import { activeServicesOf } from '../businesses/services';
-import { todayOf } from '../clients/summary';
 import { blocksDuring, toBlock } from './blocks';
 
 const SHORTEST_GAP = 15 * MINUTE;

@@ -6,10 +6,10 @@ import type { Context } from '../../platform/context';
 import type { JobPayloads } from '../../platform/jobs';
 import { withBusinessLock } from '../businesses/lock';
 import { linkAccounts } from '../clients/linking';
+import { clientsChanged } from '../clients/records';
 import { recountClients } from '../clients/recount';
 import { matchPeople } from './match';
 import type { Draft } from './match';
-import { clientsChanged } from '../clients/records';
 
 const BATCH_SIZE = 1000;
 

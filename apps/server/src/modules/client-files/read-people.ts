@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { fields as rules, fold, MAX_NOTE_LENGTH } from '@fullchair/domain';
+import { fold, MAX_NOTE_LENGTH, fields as rules } from '@fullchair/domain';
 import type {
   ClientHistory,
   DateOrder,

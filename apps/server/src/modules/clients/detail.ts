@@ -3,7 +3,6 @@ import type { ClientDetail, LocalDate, Request } from '@fullchair/domain';
 import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
 import { only, total } from '../../db/rows';
 import { bookings } from '../../db/tables/bookings';
-import { clientNotes } from '../../db/tables/clients';
 import type { ClientRow } from '../../db/tables/clients';
 import { ledgerEntries as entries } from '../../db/tables/ledger';
 import type { Context } from '../../platform/context';

@@ -13,8 +13,8 @@ import type { SQL } from 'drizzle-orm';
 import { at } from '../../db/columns';
 import { clients } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
-import { toClientSummary, todayOf } from './summary';
 import { notesOf } from './notes';
+import { toClientSummary, todayOf } from './summary';
 
 const PAGE_SIZE = 50;
 const BOOK_PAGE_SIZE = 500;

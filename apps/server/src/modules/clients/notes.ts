@@ -1,12 +1,11 @@
 import { MAX_NOTES, Refusal, zonedTime } from '@fullchair/domain';
 import type { Note, Request } from '@fullchair/domain';
 import { and, desc, eq, sql } from 'drizzle-orm';
+import { uuids } from '../../db/columns';
 import { only } from '../../db/rows';
 import { clientNotes } from '../../db/tables/clients';
-import type { NoteRow } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
 import { changeClients, ownClient } from './records';
-import { uuids } from '../../db/columns';
 
 /** Pinned first, then newest. */
 export async function notesOf(

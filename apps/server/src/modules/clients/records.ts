@@ -1,15 +1,15 @@
 import type { ClientInput, Output, Request } from '@fullchair/domain';
 import { and, eq } from 'drizzle-orm';
 import { only } from '../../db/rows';
+import type { BusinessRow } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { ClientRow } from '../../db/tables/clients';
+import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { withBusinessLock } from '../businesses/lock';
+import { reviewSoon } from '../businesses/review-soon';
 import { contactOf } from './contact';
 import { linkAccounts } from './linking';
-import type { BusinessRow } from '../../db/tables/businesses';
-import type { Context } from '../../platform/context';
-import { reviewSoon } from '../businesses/review-soon';
 
 /** The only way to a record by its id, so no pro reaches another's. */
 export function ownClient(ctx: ProContext, id: string): Promise<ClientRow> {

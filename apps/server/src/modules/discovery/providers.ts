@@ -9,9 +9,9 @@ import type { PublicContext } from '../../platform/handlers';
 import { dealFor, needsPayment, viewersRecord, whyNotOnline } from '../bookings/offer';
 import type { Listing } from '../bookings/offer';
 import { isAtSlug, toProvider } from '../businesses/business';
+import { lookbookOf } from '../lookbook/lookbook';
 import { nearestBusinesses } from './nearby';
 import { nextStarts } from './next-starts';
-import { lookbookOf } from '../lookbook/lookbook';
 
 const PAGE_SIZE = 20;
 

@@ -7,10 +7,10 @@ import type { TransferRow } from '../../db/tables/ledger';
 import type { Context } from '../../platform/context';
 import { enqueueAll } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
+import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { syncPayoutAccount } from '../payments/payout-account';
 import { payableBalance, postEntries } from './entries';
-import { loadBusiness } from '../businesses/business';
 
 export function unsentTransfers(ctx: Context, businessId: string): Promise<TransferRow[]> {
   return ctx.db

@@ -1,3 +1,4 @@
+import type { BusinessRow } from '../../db/tables/businesses';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { PaymentState } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
@@ -5,7 +6,6 @@ import { withBusinessLock } from '../businesses/lock';
 import { askProvider } from './ask-provider';
 import { followUp, loadPayment, savePayment } from './intents';
 import { advance } from './progress';
-import type { BusinessRow } from '../../db/tables/businesses';
 
 /** What a payment is for, loaded under the business's lock. */
 export interface Debt {

@@ -1,6 +1,7 @@
 import { amountDue, clientActions, localDate, toPage } from '@fullchair/domain';
 import type { Output, Request, Visit } from '@fullchair/domain';
 import { and, asc, desc, eq, gt, inArray, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { at } from '../../db/columns';
 import { bookings } from '../../db/tables/bookings';
@@ -11,7 +12,6 @@ import { calendarUrl, isLink, visitFile } from '../bookings/links';
 import { toBookingDetail, toBookingSummary } from '../bookings/views';
 import { toProvider } from '../businesses/business';
 import { methodsFor } from '../payments/providers';
-import type { SQL } from 'drizzle-orm';
 
 const PAGE_SIZE = 25;
 

@@ -1,8 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useAdapters } from '@/hooks/common/use-adapters';
 import { refetchTopics } from '@/lib/query-client';
 import { useSession } from '@/store/session';
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 export function useLiveUpdates(): void {
   const { backend } = useAdapters();

@@ -1,8 +1,8 @@
+import type { User } from '@fullchair/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
 import { useSession } from '@/store/session';
-import type { User } from '@fullchair/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
 
 export function useMeQuery(): UseQueryResult<User> {
   const isSignedIn = useSession(({ token }) => token !== null);

@@ -1,11 +1,11 @@
-import { useStartSession } from './use-start-session';
+import { useMutation } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/hooks/common/use-adapters';
 import { useCall } from '@/hooks/services/api/use-api';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notify, notifyFailure } from '@/lib/notify';
-import { useMutation } from '@tanstack/react-query';
-import type { UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { useStartSession } from './use-start-session';
 
 export function usePasskeySignIn(): UseMutationResult<void, Error, void> {
   const { passkeys } = useAdapters();

@@ -1,13 +1,13 @@
-import { useMe } from './use-me';
-import { useAdapters } from '@/hooks/common/use-adapters';
-import { useCall } from '@/hooks/services/api/use-api';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { useSession } from '@/store/session';
 import { appLinks } from '@fullchair/domain';
 import type { Reminder } from '@fullchair/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/hooks/common/use-adapters';
+import { useCall } from '@/hooks/services/api/use-api';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { useSession } from '@/store/session';
+import { useMe } from './use-me';
 
 /** Keeps the device's notifications equal to the server's reminders, and tells the server which it holds. */
 export function useReminderMirror(): void {

@@ -1,8 +1,8 @@
-import { refetchTopics } from '@/lib/query-client';
-import { useSession } from '@/store/session';
 import { TOPICS } from '@fullchair/domain';
 import type { Session } from '@fullchair/domain';
 import { useQueryClient } from '@tanstack/react-query';
+import { refetchTopics } from '@/lib/query-client';
+import { useSession } from '@/store/session';
 
 export function useStartSession(by: 'code' | 'passkey'): (session: Session) => void {
   const queryClient = useQueryClient();

@@ -1,8 +1,8 @@
-import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { notifyFailure } from '@/lib/notify';
 import type { Role } from '@fullchair/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { notifyFailure } from '@/lib/notify';
 
 export function useSwitchRole(): (activeRole: Role) => void {
   const queryClient = useQueryClient();

@@ -1,12 +1,12 @@
-import { useCall } from './use-api';
-import { isRefusal } from '@/lib/notify';
-import { refetchTopics } from '@/lib/query-client';
-import { ask } from '@/store/question';
-import { TOPICS, contract } from '@fullchair/domain';
+import { contract, TOPICS } from '@fullchair/domain';
 import type { Input, Output, RouteName } from '@fullchair/domain';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/lib/notify';
+import { refetchTopics } from '@/lib/query-client';
+import { ask } from '@/store/question';
+import { useCall } from './use-api';
 
 interface Reactions<Name extends RouteName> {
   onSuccess?(output: Output<Name>): unknown;

@@ -1,7 +1,7 @@
-import { useCall } from './use-api';
 import type { Input, Output, Page, RouteName } from '@fullchair/domain';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useCall } from './use-api';
 
 export type PagedQuery<Data> = UseInfiniteQueryResult<InfiniteData<Data>>;
 

@@ -1,7 +1,7 @@
-import { useCall } from './use-api';
 import type { Input, Output, RouteName } from '@fullchair/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { UseQueryResult, UseQueryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import { useCall } from './use-api';
 
 type Options<Name extends RouteName> = Omit<UseQueryOptions<Output<Name>>, 'queryKey' | 'queryFn'>;
 

@@ -1,12 +1,12 @@
+import type { Input, Output, RouteName } from '@fullchair/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useAdapters } from '@/hooks/common/use-adapters';
 import { isRefusal } from '@/lib/notify';
 import { OFFLINE_CACHE } from '@/lib/offline-cache';
 import { NO_PROGRESS, useProgress } from '@/store/progress';
 import { useSession } from '@/store/session';
-import type { Input, Output, RouteName } from '@fullchair/domain';
-import { useQueryClient } from '@tanstack/react-query';
-import type { QueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 /** Forgets the person and everything cached for them. The layouts' guards then show Welcome. */
 export function endSession(queryClient: QueryClient): void {

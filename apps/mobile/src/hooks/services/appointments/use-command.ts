@@ -1,10 +1,10 @@
-import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import type { Command, Quote } from '@fullchair/domain';
 import { keepPreviousData } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
 
 export interface QuotedCommand {
   /** The latest quote, which may be for the command before while this one's is on its way. */

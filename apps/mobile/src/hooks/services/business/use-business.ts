@@ -1,9 +1,9 @@
-import { useElapsed } from '@/hooks/common/use-elapsed';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { KEPT_OFFLINE } from '@/lib/offline-cache';
 import { MINUTE, SECOND, tickedOn } from '@fullchair/domain';
 import type { Business, Home, Service, ZonedTime } from '@fullchair/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useElapsed } from '@/hooks/common/use-elapsed';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { KEPT_OFFLINE } from '@/lib/offline-cache';
 
 export function useBusiness(): UseQueryResult<Business> {
   return useApiQuery('getBusiness', {}, KEPT_OFFLINE);

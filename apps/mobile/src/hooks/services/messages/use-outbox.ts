@@ -1,8 +1,8 @@
+import type { ThreadAddress } from '@fullchair/domain';
+import { useState } from 'react';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useProgress } from '@/store/progress';
 import type { Unsent } from '@/store/progress';
-import type { ThreadAddress } from '@fullchair/domain';
-import { useState } from 'react';
 
 export interface Outbox {
   waiting: (Unsent & { error: Error | null | undefined; isSending: boolean })[];

@@ -1,12 +1,12 @@
+import { addDays, dateOf, MINUTE, SECOND, startOfWeek } from '@fullchair/domain';
+import type { AppointmentSummary, CalendarDay, Output } from '@fullchair/domain';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useCall } from '@/hooks/services/api/use-api';
 import type { Call } from '@/hooks/services/api/use-api';
 import { useBusiness, useBusinessNow, useServices } from '@/hooks/services/business/use-business';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
-import { MINUTE, SECOND, addDays, dateOf, startOfWeek } from '@fullchair/domain';
-import type { AppointmentSummary, CalendarDay, Output } from '@fullchair/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useQueryClient, skipToken, useQuery } from '@tanstack/react-query';
 
 export type KeptClient = Output<'listClientsWithNotes'>['items'][number];
 

@@ -1,10 +1,10 @@
+import { MINUTE } from '@fullchair/domain';
+import { useQuery } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useCall } from '@/hooks/services/api/use-api';
 import { locate } from '@/lib/locate';
 import type { Place } from '@/store/progress';
-import { MINUTE } from '@fullchair/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-import { useQuery } from '@tanstack/react-query';
 
 /** The device's position under its city's name, or null if location is denied. */
 export function useOwnPlace(isWanted: boolean): UseQueryResult<Place | null> {

@@ -1,3 +1,14 @@
+import { appLinks, formatMoney, isOpen } from '@fullchair/domain';
+import type { ActionState, Appointment } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '@/components/card';
+import type { IconName } from '@/components/icon';
+import { ActionRow } from '@/components/row';
+import { Section } from '@/components/section';
+import { Problem } from '@/components/text';
 import type { SheetFor } from './command-sheet';
 import {
   AcceptanceSheet,
@@ -8,17 +19,6 @@ import {
   RefundSheet,
 } from './money-sheets';
 import { CancelSheet, NoShowSheet, ReduceFeeSheet, UndoNoShowSheet } from './policy-sheets';
-import { RowCard } from '@/components/card';
-import type { IconName } from '@/components/icon';
-import { ActionRow } from '@/components/row';
-import { Section } from '@/components/section';
-import { Problem } from '@/components/text';
-import { appLinks, formatMoney, isOpen } from '@fullchair/domain';
-import type { ActionState, Appointment } from '@fullchair/domain';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface Choice {
   title: string;

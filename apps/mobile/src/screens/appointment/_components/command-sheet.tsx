@@ -1,3 +1,7 @@
+import { formatMoney, totalOf } from '@fullchair/domain';
+import type { Amounts, Appointment, Command, Quote } from '@fullchair/domain';
+import { t } from 'i18next';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ActionButton } from '@/components/action-button';
 import { AmountList, unlessZero } from '@/components/amounts';
 import { amountLines, feeLines } from '@/components/breakdown';
@@ -6,10 +10,6 @@ import { Card } from '@/components/card';
 import { Sheet } from '@/components/sheet';
 import { useCommand } from '@/hooks/services/appointments/use-command';
 import { reasonFor } from '@/lib/notify';
-import { formatMoney, totalOf } from '@fullchair/domain';
-import type { Amounts, Appointment, Command, Quote } from '@fullchair/domain';
-import { t } from 'i18next';
-import type { PropsWithChildren, ReactNode } from 'react';
 
 export interface SheetFor {
   appointment: Appointment;

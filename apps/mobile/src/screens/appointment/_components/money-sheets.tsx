@@ -1,5 +1,8 @@
-import { CommandSheet } from './command-sheet';
-import type { SheetFor } from './command-sheet';
+import { formatMoney } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { MoneyField } from '@/components/number-field';
@@ -7,11 +10,8 @@ import { ShareableLink } from '@/components/shareable-link';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { shareText } from '@/lib/sharing';
-import { formatMoney } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { CommandSheet } from './command-sheet';
+import type { SheetFor } from './command-sheet';
 
 export function RefundSheet(props: SheetFor): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,8 @@
+import { appLinks, formatDateTime, isOpen } from '@fullchair/domain';
+import type { Appointment, FormResponse } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
 import { FormList } from '@/components/form-answers';
 import { Row } from '@/components/row';
@@ -5,11 +10,6 @@ import { Section } from '@/components/section';
 import { SwitchRow } from '@/components/toggles';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notifyFailure } from '@/lib/notify';
-import { appLinks, formatDateTime, isOpen } from '@fullchair/domain';
-import type { Appointment, FormResponse } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function AppointmentForms({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();

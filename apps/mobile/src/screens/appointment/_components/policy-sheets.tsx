@@ -1,20 +1,20 @@
-import { CommandSheet } from './command-sheet';
-import type { SheetFor } from './command-sheet';
-import { Chips, optionsFrom } from '@/components/chips';
-import type { Option } from '@/components/chips';
-import { MoneyField } from '@/components/number-field';
-import { TextField } from '@/components/text-field';
 import {
-  NO_SHOW_MARK_COUNT,
   firstName,
   formatDate,
   formatPrice,
+  NO_SHOW_MARK_COUNT,
   percentOf,
 } from '@fullchair/domain';
 import type { Role } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chips, optionsFrom } from '@/components/chips';
+import type { Option } from '@/components/chips';
+import { MoneyField } from '@/components/number-field';
+import { TextField } from '@/components/text-field';
+import { CommandSheet } from './command-sheet';
+import type { SheetFor } from './command-sheet';
 
 const FEE_CHOICES = ['full', 'reduce', 'waive'] as const;
 

@@ -1,11 +1,11 @@
-import { Section } from '@/components/section';
-import { Hint, Text } from '@/components/text';
-import { dotted } from '@/lib/when';
 import { firstName, formatDateTime, formatMoney } from '@fullchair/domain';
 import type { Appointment } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Section } from '@/components/section';
+import { Hint, Text } from '@/components/text';
+import { dotted } from '@/lib/when';
 
 export function Timeline({
   appointment: { history, clientName },

@@ -1,3 +1,9 @@
+import { formatDate, MAX_MESSAGE_LENGTH } from '@fullchair/domain';
+import type { Suggestion } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { BarChart } from '@/components/bar-chart';
 import { Button } from '@/components/button';
@@ -8,12 +14,6 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notify, notifyFailure } from '@/lib/notify';
 import { composeText } from '@/lib/other-apps';
 import { useDraft } from '@/store/progress';
-import { MAX_MESSAGE_LENGTH, formatDate } from '@fullchair/domain';
-import type { Suggestion } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function Draft({
   suggestion: { id, draftText, channel, phone },

@@ -1,15 +1,15 @@
-import { ActionButton } from '@/components/action-button';
-import { DateField, TimeField } from '@/components/moment-field';
-import { Sheet } from '@/components/sheet';
-import { TextField } from '@/components/text-field';
-import { SwitchRow } from '@/components/toggles';
-import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { addDays, dateOf, timeOf } from '@fullchair/domain';
 import type { Block, Input } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionButton } from '@/components/action-button';
+import { DateField, TimeField } from '@/components/moment-field';
+import { Sheet } from '@/components/sheet';
+import { TextField } from '@/components/text-field';
+import { SwitchRow } from '@/components/toggles';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 
 export type BlockDraft = Omit<Input<'saveBlock'>, 'confirmed'> & { isSaved: boolean };
 

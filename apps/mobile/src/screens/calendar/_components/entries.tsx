@@ -1,10 +1,3 @@
-import { TINTS } from '@/components/badge';
-import { bookingNote, statusOf } from '@/components/booking-status';
-import { MarkIcon, marksOf } from '@/components/client-marks';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { useColors } from '@/hooks/common/use-colors';
-import { dotted } from '@/lib/when';
 import {
   appLinks,
   clockTime,
@@ -24,6 +17,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
+import { TINTS } from '@/components/badge';
+import { bookingNote, statusOf } from '@/components/booking-status';
+import { MarkIcon, marksOf } from '@/components/client-marks';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useColors } from '@/hooks/common/use-colors';
+import { dotted } from '@/lib/when';
 
 interface EntryProps {
   /** A week's column has room only for a name. */

@@ -1,15 +1,15 @@
-import { Button } from '@/components/button';
-import { Pager } from '@/components/pager';
-import { Sheet } from '@/components/sheet';
-import { Hint, Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import type { Bound } from '@/hooks/common/use-schema-form';
 import { addMonths, datesFrom, formatDate, periodAround, startOfWeek } from '@fullchair/domain';
 import type { LocalDate } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Pager } from '@/components/pager';
+import { Sheet } from '@/components/sheet';
+import { Hint, Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import type { Bound } from '@/hooks/common/use-schema-form';
 
 export function MonthSheet({
   value,

@@ -1,11 +1,8 @@
-import { AppointmentEntry, BlockEntry, GapEntry } from './entries';
-import { HOUR_HEIGHT, inLanes, visibleSpan } from './grid-layout';
-import { Text } from '@/components/text';
 import {
-  MINUTES_PER_DAY,
   clockTime,
   dateOf,
   formatClock,
+  MINUTES_PER_DAY,
   minutesOf,
   subtractIntervals,
   timeOf,
@@ -14,6 +11,9 @@ import type { Block, CalendarDay, DaySpan, LocalDate, ZonedTime } from '@fullcha
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ViewStyle } from 'react-native';
+import { Text } from '@/components/text';
+import { AppointmentEntry, BlockEntry, GapEntry } from './entries';
+import { HOUR_HEIGHT, inLanes, visibleSpan } from './grid-layout';
 
 export interface Gap extends DaySpan {
   date: LocalDate;

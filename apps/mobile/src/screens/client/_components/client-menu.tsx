@@ -1,3 +1,9 @@
+import type { ClientDetail, ClientSummary } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ClientMatches } from '@/components/client-matches';
 import { ClientSheet } from '@/components/client-sheet';
 import { MenuButton } from '@/components/menu';
@@ -7,12 +13,6 @@ import { Sheet } from '@/components/sheet';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notifyFailure } from '@/lib/notify';
 import { ask } from '@/store/question';
-import type { ClientDetail, ClientSummary } from '@fullchair/domain';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function MergeWithSheet({ id, onClose }: { id: string; onClose(): void }): ReactNode {
   const { t } = useTranslation();

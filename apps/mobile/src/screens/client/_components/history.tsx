@@ -1,3 +1,9 @@
+import { appLinks, dateOf, formatPrice, isOpen, totalOf } from '@fullchair/domain';
+import type { ClientBooking, ClientDetail, LocalDate, Page } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AmountList, unlessZero } from '@/components/amounts';
 import { bookingNote } from '@/components/booking-status';
 import { EmptyState } from '@/components/empty-state';
@@ -10,12 +16,6 @@ import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import type { PagedQuery } from '@/hooks/services/api/use-api-pages';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { dayAndTime, dayName } from '@/lib/when';
-import { appLinks, dateOf, formatPrice, isOpen, totalOf } from '@fullchair/domain';
-import type { ClientBooking, ClientDetail, LocalDate, Page } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function BookingRow({ booking, today }: { booking: ClientBooking; today: LocalDate }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,9 @@
+import type { Note } from '@fullchair/domain';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { NoteCard } from '@/components/note-card';
 import { RemoveButton } from '@/components/remove-button';
@@ -9,12 +15,6 @@ import { Touchable } from '@/components/touchable';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import type { KeptClient } from '@/hooks/services/offline/use-offline-copy';
 import { useDraft } from '@/store/progress';
-import type { Note } from '@fullchair/domain';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function NoteSheet({
   clientId: id,

@@ -1,3 +1,15 @@
+import {
+  formatDate,
+  formatPrice,
+  NO_SHOW_MARK_COUNT,
+  REGULAR_VISITS,
+  REGULAR_WITHIN_DAYS,
+} from '@fullchair/domain';
+import type { ClientSummary, LocalDate } from '@fullchair/domain';
+import { t } from 'i18next';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { MarkBadge, marksOf } from '@/components/client-marks';
@@ -5,18 +17,6 @@ import type { Mark } from '@/components/client-marks';
 import { Sheet } from '@/components/sheet';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import {
-  NO_SHOW_MARK_COUNT,
-  REGULAR_VISITS,
-  REGULAR_WITHIN_DAYS,
-  formatDate,
-  formatPrice,
-} from '@fullchair/domain';
-import type { ClientSummary, LocalDate } from '@fullchair/domain';
-import { t } from 'i18next';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 function whyMarked(mark: Mark, { completedCount, noShowCount, lastVisit }: ClientSummary): string {
   return {

@@ -1,10 +1,10 @@
-import { Card } from '@/components/card';
-import { Hint, Text } from '@/components/text';
 import { daysBetween, formatDate, formatInterval } from '@fullchair/domain';
 import type { ClientDetail } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Card } from '@/components/card';
+import { Hint, Text } from '@/components/text';
 
 /** Recent visits as dots on a line, spaced by their dates, with a ring where the next is due. */
 export function Rhythm({

@@ -1,12 +1,12 @@
+import { fold, searchTerms } from '@fullchair/domain';
+import type { ClientSummary } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ClientRow } from '@/components/client-row';
 import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
 import { List } from '@/components/paged-list';
 import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
-import { fold, searchTerms } from '@fullchair/domain';
-import type { ClientSummary } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function KeptList({ search }: { search: string }): ReactNode {
   const { t } = useTranslation();

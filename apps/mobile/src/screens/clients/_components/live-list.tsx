@@ -1,3 +1,10 @@
+import { CLIENT_FILTERS, formatPrice } from '@fullchair/domain';
+import type { ClientFilter, ClientSort, ClientSummary, LocalDate } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { t } from 'i18next';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Chips, optionsFrom } from '@/components/chips';
 import { ClientRow, visitCounts } from '@/components/client-row';
 import { EmptyState } from '@/components/empty-state';
@@ -6,13 +13,6 @@ import { PagedList } from '@/components/paged-list';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { dayName, dotted } from '@/lib/when';
-import { CLIENT_FILTERS, formatPrice } from '@fullchair/domain';
-import type { ClientFilter, ClientSort, ClientSummary, LocalDate } from '@fullchair/domain';
-import { router } from 'expo-router';
-import { t } from 'i18next';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 function detailOf(
   client: ClientSummary,

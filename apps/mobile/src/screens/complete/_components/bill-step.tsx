@@ -1,3 +1,8 @@
+import { COLLECTION_WAYS, formatMoney } from '@fullchair/domain';
+import type { Appointment, CollectionWay } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { AmountList, unlessZero } from '@/components/amounts';
 import { cardName } from '@/components/breakdown';
@@ -10,11 +15,6 @@ import { Section } from '@/components/section';
 import type { Bound } from '@/hooks/common/use-schema-form';
 import { useCommand } from '@/hooks/services/appointments/use-command';
 import { reasonFor } from '@/lib/notify';
-import { COLLECTION_WAYS, formatMoney } from '@fullchair/domain';
-import type { Appointment, CollectionWay } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export interface Bill {
   priceCents: number;

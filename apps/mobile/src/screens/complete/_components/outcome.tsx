@@ -1,3 +1,9 @@
+import { appLinks, formatMoney } from '@fullchair/domain';
+import type { Appointment } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BreakdownCard } from '@/components/breakdown';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -8,12 +14,6 @@ import { SuccessMark } from '@/components/success-mark';
 import { Text } from '@/components/text';
 import { goBack, pathOf } from '@/lib/navigation';
 import { dotted } from '@/lib/when';
-import { appLinks, formatMoney } from '@fullchair/domain';
-import type { Appointment } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function Result({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();

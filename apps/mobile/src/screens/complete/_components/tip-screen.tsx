@@ -1,14 +1,14 @@
+import { formatMoney } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { MoneyField } from '@/components/number-field';
 import { Body, Footer } from '@/components/screen';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { tipOptions } from '@/lib/tips';
-import { formatMoney } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 /** Shows nothing but the tip, so the phone can be handed to the client. */
 export function TipStep({

@@ -1,3 +1,9 @@
+import { designQuote, DURATION_MINUTES } from '@fullchair/domain';
+import type { DesignRequest, Service } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { MoneyField } from '@/components/number-field';
 import { SelectField } from '@/components/select-field';
@@ -6,12 +12,6 @@ import { MinutesStepper } from '@/components/stepper';
 import { TextField } from '@/components/text-field';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { DURATION_MINUTES, designQuote } from '@fullchair/domain';
-import type { DesignRequest, Service } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 interface AnswerProps {
   design: DesignRequest;

@@ -1,3 +1,7 @@
+import { distanceKm, formatMiles } from '@fullchair/domain';
+import type { Point } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
 import { CitySearch } from '@/components/city-search';
 import { Row } from '@/components/row';
@@ -7,10 +11,6 @@ import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { dotted } from '@/lib/when';
 import { useProgress } from '@/store/progress';
 import type { Place } from '@/store/progress';
-import { distanceKm, formatMiles } from '@fullchair/domain';
-import type { Point } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Cities that have pros, nearest first if we know where the person is. */
 export function ServedCities({

@@ -1,13 +1,13 @@
-import { Portrait } from '@/components/avatar';
-import { Hint, Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { dayAndTime, dayName, dotted } from '@/lib/when';
 import { appLinks, dateOf, formatMiles, formatPrice, formatTime } from '@fullchair/domain';
 import type { ProviderCard } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Portrait } from '@/components/avatar';
+import { Hint, Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { dayAndTime, dayName, dotted } from '@/lib/when';
 
 export function ProviderTile({ provider }: { provider: ProviderCard }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,9 @@
-import { ServedCities, pickCity } from './city-chooser';
-import { ProviderTile } from './provider-tile';
+import { matchesDeviceZone, TRADES } from '@fullchair/domain';
+import type { Trade } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chips, optionsFrom } from '@/components/chips';
 import { EmptyState } from '@/components/empty-state';
 import { PagedList } from '@/components/paged-list';
@@ -9,12 +13,8 @@ import { Hint } from '@/components/text';
 import { useDebounced } from '@/hooks/common/use-debounced';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import type { Place } from '@/store/progress';
-import { TRADES, matchesDeviceZone } from '@fullchair/domain';
-import type { Trade } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { pickCity, ServedCities } from './city-chooser';
+import { ProviderTile } from './provider-tile';
 
 export function Results({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();

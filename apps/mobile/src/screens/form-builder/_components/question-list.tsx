@@ -1,12 +1,3 @@
-import { QuestionSheet } from './question-sheet';
-import { RowCard } from '@/components/card';
-import { IconButton } from '@/components/icon-button';
-import { Row } from '@/components/row';
-import { Section } from '@/components/section';
-import { Problem } from '@/components/text';
-import { TextButton } from '@/components/text-button';
-import type { Bound } from '@/hooks/common/use-schema-form';
-import { dotted } from '@/lib/when';
 import { MAX_FORM_FIELDS } from '@fullchair/domain';
 import type { FormField } from '@fullchair/domain';
 import { randomUUID } from 'expo-crypto';
@@ -15,6 +6,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
+import { RowCard } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { Problem } from '@/components/text';
+import { TextButton } from '@/components/text-button';
+import type { Bound } from '@/hooks/common/use-schema-form';
+import { dotted } from '@/lib/when';
+import { QuestionSheet } from './question-sheet';
 
 export function QuestionList({ value: questions, onChange, error }: Bound<FormField[]>): ReactNode {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
+import { FIELD_TYPES, formField } from '@fullchair/domain';
+import type { FormField } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ChipField, optionsFrom } from '@/components/chips';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
 import { SwitchRow } from '@/components/toggles';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
-import { FIELD_TYPES, formField } from '@fullchair/domain';
-import type { FormField } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface QuestionSheetProps {
   initial: FormField;

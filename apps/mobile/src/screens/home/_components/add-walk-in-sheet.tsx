@@ -1,3 +1,8 @@
+import { found } from '@fullchair/domain';
+import type { ClientSummary } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { ChipField } from '@/components/chips';
 import { ClientMatches } from '@/components/client-matches';
@@ -7,11 +12,6 @@ import { TextField } from '@/components/text-field';
 import { Checkbox } from '@/components/toggles';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useServices } from '@/hooks/services/business/use-business';
-import { found } from '@fullchair/domain';
-import type { ClientSummary } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function AddWalkInSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
-import { AppointmentRow } from '@/components/appointment-row';
-import { Notice } from '@/components/notice';
-import { Section } from '@/components/section';
-import { TextButton } from '@/components/text-button';
 import { isOpen } from '@fullchair/domain';
 import type { Home } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppointmentRow } from '@/components/appointment-row';
+import { Notice } from '@/components/notice';
+import { Section } from '@/components/section';
+import { TextButton } from '@/components/text-button';
 
 export function Today({ home: { appointments } }: { home: Home }): ReactNode {
   const { t } = useTranslation();

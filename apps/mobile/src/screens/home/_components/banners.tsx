@@ -1,11 +1,11 @@
-import { Notice } from '@/components/notice';
-import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { useServices } from '@/hooks/services/business/use-business';
-import { PLAN_NAMES, appLinks } from '@fullchair/domain';
+import { appLinks, PLAN_NAMES } from '@fullchair/domain';
 import type { Business } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/notice';
+import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { useServices } from '@/hooks/services/business/use-business';
 
 export function SetupBanners({ business }: { business: Business }): ReactNode {
   const { t } = useTranslation();

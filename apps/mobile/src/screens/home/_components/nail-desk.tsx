@@ -1,3 +1,9 @@
+import { formatMoney, isOpen, percentOf } from '@fullchair/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { MoneyField, NumberField } from '@/components/number-field';
@@ -8,12 +14,6 @@ import { TextButton } from '@/components/text-button';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useHome, useServices } from '@/hooks/services/business/use-business';
 import { tipOptions } from '@/lib/tips';
-import { formatMoney, isOpen, percentOf } from '@fullchair/domain';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 function TipEstimator({ usualPriceCents }: { usualPriceCents: number }): ReactNode {
   const { t } = useTranslation();

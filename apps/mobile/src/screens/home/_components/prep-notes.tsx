@@ -1,3 +1,7 @@
+import { MINUTE } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppointmentRow } from '@/components/appointment-row';
 import { Card } from '@/components/card';
 import { FormAnswers } from '@/components/form-answers';
@@ -7,10 +11,6 @@ import { Section } from '@/components/section';
 import { Hint } from '@/components/text';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
-import { MINUTE } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export function PrepNotes(): ReactNode {
   const { t } = useTranslation();

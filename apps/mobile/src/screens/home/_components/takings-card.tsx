@@ -1,12 +1,12 @@
-import { Hint, Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { dotted } from '@/lib/when';
 import { formatMoney, formatPrice, isOpen } from '@fullchair/domain';
 import type { Home } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Hint, Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { dotted } from '@/lib/when';
 
 export function TakingsCard({
   home: { takings, tipCents, appointments },

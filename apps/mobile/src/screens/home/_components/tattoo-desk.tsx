@@ -1,3 +1,7 @@
+import { appLinks } from '@fullchair/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppointmentRow } from '@/components/appointment-row';
 import { RowCard } from '@/components/card';
 import { DesignRow } from '@/components/design-summary';
@@ -8,10 +12,6 @@ import { TextButton } from '@/components/text-button';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
 import { dotted } from '@/lib/when';
-import { appLinks } from '@fullchair/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function TattooDesk(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,12 @@
-import { AddWalkInSheet } from './add-walk-in-sheet';
+import { formatDuration, MINUTE } from '@fullchair/domain';
+import type { WalkIn } from '@fullchair/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -14,15 +22,7 @@ import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notifyFailure } from '@/lib/notify';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
 import { dotted } from '@/lib/when';
-import { MINUTE, formatDuration } from '@fullchair/domain';
-import type { WalkIn } from '@fullchair/domain';
-import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
+import { AddWalkInSheet } from './add-walk-in-sheet';
 
 function WaitingRow({
   walkIn,

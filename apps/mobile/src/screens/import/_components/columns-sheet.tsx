@@ -1,12 +1,12 @@
-import { Button } from '@/components/button';
-import { optionsFrom } from '@/components/chips';
-import { SelectField } from '@/components/select-field';
-import { Sheet } from '@/components/sheet';
 import { IMPORT_FIELDS } from '@fullchair/domain';
 import type { ImportField, ImportPreview } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { optionsFrom } from '@/components/chips';
+import { SelectField } from '@/components/select-field';
+import { Sheet } from '@/components/sheet';
 
 type Fields = (ImportField | null)[];
 

@@ -1,4 +1,9 @@
-import { ColumnsSheet } from './columns-sheet';
+import { DATE_ORDERS, formatDate, IMPORT_GROUPS } from '@fullchair/domain';
+import type { ImportPreview, ImportRequest } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { RowCard } from '@/components/card';
 import { ChipField, Chips, optionsFrom } from '@/components/chips';
@@ -8,12 +13,7 @@ import { Footer } from '@/components/screen';
 import { Hint } from '@/components/text';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { dotted } from '@/lib/when';
-import { DATE_ORDERS, IMPORT_GROUPS, formatDate } from '@fullchair/domain';
-import type { ImportPreview, ImportRequest } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ColumnsSheet } from './columns-sheet';
 
 interface PreviewProps {
   fileName: string;

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
@@ -6,8 +8,6 @@ import { Body, Footer } from '@/components/screen';
 import { SuccessMark } from '@/components/success-mark';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { goBack } from '@/lib/navigation';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function ImportProgress({ id, onRetry }: { id: string; onRetry(): void }): ReactNode {
   const { t } = useTranslation();

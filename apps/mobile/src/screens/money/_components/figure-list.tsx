@@ -1,12 +1,12 @@
-import { RowCard } from '@/components/card';
-import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import { formatMoney } from '@fullchair/domain';
 import type { Figure, Money } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RowCard } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 
 interface FigureListProps {
   money: Money;

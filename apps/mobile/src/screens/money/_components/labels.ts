@@ -1,7 +1,7 @@
-import type { Bar } from '@/components/bar-chart';
 import { formatClock, formatDate } from '@fullchair/domain';
 import type { Money, Period } from '@fullchair/domain';
 import { t } from 'i18next';
+import type { Bar } from '@/components/bar-chart';
 
 export function periodTitle(period: Period, { from, to, today }: Money): string {
   return {

@@ -1,13 +1,13 @@
-import { ActionButton } from '@/components/action-button';
-import { DateField } from '@/components/moment-field';
-import { Sheet } from '@/components/sheet';
-import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { saveCsv } from '@/lib/sharing';
 import type { DateRange } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionButton } from '@/components/action-button';
+import { DateField } from '@/components/moment-field';
+import { Sheet } from '@/components/sheet';
+import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { saveCsv } from '@/lib/sharing';
 
 export function StatementSheet({
   initial,

@@ -1,3 +1,9 @@
+import { clientInput } from '@fullchair/domain';
+import type { ClientInput, ClientSummary } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { ClientFields } from '@/components/client-fields';
 import { ClientMatches } from '@/components/client-matches';
@@ -5,12 +11,6 @@ import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
 import { TextButton } from '@/components/text-button';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
-import { clientInput } from '@fullchair/domain';
-import type { ClientInput, ClientSummary } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export type Who = ClientSummary | ClientInput;
 

@@ -1,4 +1,9 @@
-import { Step, goToStep } from './step';
+import { businessDetails, TIMEZONES, TRADES } from '@fullchair/domain';
+import type { Trade } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { BusinessFields } from '@/components/business-fields';
 import type { BusinessDetails } from '@/components/business-fields';
@@ -8,12 +13,7 @@ import { Touchable } from '@/components/touchable';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useSwitchRole } from '@/hooks/services/account/use-switch-role';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { TIMEZONES, TRADES, businessDetails } from '@fullchair/domain';
-import type { Trade } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { goToStep, Step } from './step';
 
 const NO_DETAILS: BusinessDetails = {
   name: '',

@@ -1,9 +1,13 @@
-import { Step, goToStep } from './step';
+import { formatMoney, PLAN_NAMES, PLAN_RATES, serviceInput } from '@fullchair/domain';
+import type { Business, Plan } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
 import { PayoutStatus } from '@/components/payout-status';
 import { PlanCards } from '@/components/plan-cards';
-import { ServiceFields, blankService } from '@/components/service-fields';
+import { blankService, ServiceFields } from '@/components/service-fields';
 import { Hint } from '@/components/text';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
@@ -12,11 +16,7 @@ import { useChoosePlan } from '@/hooks/services/business/use-choose-plan';
 import { usePayoutSetup } from '@/hooks/services/business/use-provider-trips';
 import { breakEvenAdvice } from '@/lib/plan-advice';
 import { SURFACE } from '@/lib/provider-page';
-import { PLAN_NAMES, PLAN_RATES, formatMoney, serviceInput } from '@fullchair/domain';
-import type { Business, Plan } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { goToStep, Step } from './step';
 
 export function PayoutsStep({ business }: { business: Business }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ProgressBar } from '@/components/progress-bar';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useProgress } from '@/store/progress';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 const STEPS = ['trade', 'details', 'payouts', 'plan', 'service'] as const;
 

@@ -1,3 +1,7 @@
+import { formatDate, formatMoney, PLAN_NAMES } from '@fullchair/domain';
+import type { Invoice, PlanOverview } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { cardName } from '@/components/breakdown';
 import { RowCard } from '@/components/card';
@@ -7,10 +11,6 @@ import { Section } from '@/components/section';
 import { usePayForPlan } from '@/hooks/services/business/use-provider-trips';
 import { notifyFailure } from '@/lib/notify';
 import { SURFACE } from '@/lib/provider-page';
-import { PLAN_NAMES, formatDate, formatMoney } from '@fullchair/domain';
-import type { Invoice, PlanOverview } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const FROM_PLAN = { surface: SURFACE, returnTo: 'plan' } as const;
 

@@ -1,13 +1,9 @@
-import { MoneyField } from '@/components/number-field';
-import { Section } from '@/components/section';
-import { Hint, Text } from '@/components/text';
-import { breakEvenAdvice } from '@/lib/plan-advice';
 import {
-  PLANS,
-  PLAN_NAMES,
   formatMoney,
   formatPrice,
   monthlyCost,
+  PLAN_NAMES,
+  PLANS,
   plansByCost,
 } from '@fullchair/domain';
 import type { Plan, PlanOverview } from '@fullchair/domain';
@@ -15,6 +11,10 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MoneyField } from '@/components/number-field';
+import { Section } from '@/components/section';
+import { Hint, Text } from '@/components/text';
+import { breakEvenAdvice } from '@/lib/plan-advice';
 
 export function Comparison({
   overview: { plan: current, last30Days },

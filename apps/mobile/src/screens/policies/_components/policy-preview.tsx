@@ -1,14 +1,14 @@
+import { depositFor, feePolicy, policyTerms, unsecuredFeeCents } from '@fullchair/domain';
+import type { Policy, Service } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Chips } from '@/components/chips';
 import { Notice } from '@/components/notice';
 import { PolicyTerms } from '@/components/policy-terms';
 import { Section } from '@/components/section';
-import { depositFor, feePolicy, policyTerms, unsecuredFeeCents } from '@fullchair/domain';
-import type { Policy, Service } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** The very words that a client will read, for one of the pro's own services. */
 export function PolicyPreview({

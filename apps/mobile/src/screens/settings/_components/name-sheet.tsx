@@ -1,12 +1,12 @@
+import type { User } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { nameForm } from '@/validations/profile';
-import type { User } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function NameSheet({
   me: { displayName },

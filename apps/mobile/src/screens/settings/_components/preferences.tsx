@@ -1,12 +1,12 @@
+import type { User } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
 import { Section } from '@/components/section';
 import { Hint } from '@/components/text';
 import { SwitchRow } from '@/components/toggles';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notifyFailure } from '@/lib/notify';
-import type { User } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function Preferences({ me }: { me: User }): ReactNode {
   const { t } = useTranslation();

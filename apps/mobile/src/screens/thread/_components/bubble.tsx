@@ -1,10 +1,10 @@
-import { Text } from '@/components/text';
-import { pathOf } from '@/lib/navigation';
-import { openUrl } from '@/lib/other-apps';
 import type { Message } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Text } from '@/components/text';
+import { pathOf } from '@/lib/navigation';
+import { openUrl } from '@/lib/other-apps';
 
 const URL_PATTERN = /(https?:\/\/[^\s]*[^\s.,!?)])/;
 

@@ -1,3 +1,8 @@
+import { MAX_MESSAGE_LENGTH } from '@fullchair/domain';
+import type { Thread } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Footer } from '@/components/screen';
 import { Hint } from '@/components/text';
@@ -5,11 +10,6 @@ import { BareInput, FOCUS_RING } from '@/components/text-field';
 import { useOnline } from '@/hooks/common/use-online';
 import { composeText } from '@/lib/other-apps';
 import { useDraft } from '@/store/progress';
-import { MAX_MESSAGE_LENGTH } from '@fullchair/domain';
-import type { Thread } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 export function Composer({
   draftKey,

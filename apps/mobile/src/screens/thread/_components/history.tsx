@@ -1,7 +1,13 @@
-import { Bubble } from './bubble';
+import { SECOND } from '@fullchair/domain';
+import type { Message, Thread, ThreadAddress } from '@fullchair/domain';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
-import { MorePages, loadMore } from '@/components/paged-list';
+import { loadMore, MorePages } from '@/components/paged-list';
 import { Body } from '@/components/screen';
 import { Problem, Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
@@ -10,13 +16,7 @@ import { useApiPages } from '@/hooks/services/api/use-api-pages';
 import type { Outbox } from '@/hooks/services/messages/use-outbox';
 import { reasonFor } from '@/lib/notify';
 import { dayAndTime, dotted } from '@/lib/when';
-import { SECOND } from '@fullchair/domain';
-import type { Message, Thread, ThreadAddress } from '@fullchair/domain';
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { Bubble } from './bubble';
 
 function Unconfirmed({ outbox, delivered }: { outbox: Outbox; delivered: Message[] }): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,6 @@
-import type { VisitProps } from './props';
+import { formatMoney } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { AmountList } from '@/components/amounts';
 import { amountLines } from '@/components/breakdown';
@@ -9,9 +11,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { formatMoney } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { VisitProps } from './props';
 
 export function CancelVisitSheet({
   visit,

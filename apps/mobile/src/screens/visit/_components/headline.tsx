@@ -1,11 +1,11 @@
+import { clockTime, SECOND } from '@fullchair/domain';
+import type { Visit } from '@fullchair/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StatusBadges } from '@/components/booking-status';
 import { Notice } from '@/components/notice';
 import { SuccessMark } from '@/components/success-mark';
 import { useElapsed } from '@/hooks/common/use-elapsed';
-import { SECOND, clockTime } from '@fullchair/domain';
-import type { Visit } from '@fullchair/domain';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 function HoldCountdown({
   secondsLeft,

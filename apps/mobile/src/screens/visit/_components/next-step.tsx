@@ -1,4 +1,8 @@
-import type { VisitProps } from './props';
+import { formatMoney, isOpen } from '@fullchair/domain';
+import type { OnlineMethod } from '@fullchair/domain';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { AcceptTerms } from '@/components/paying';
 import { Footer } from '@/components/screen';
@@ -6,11 +10,7 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { usePayPage } from '@/hooks/services/visits/use-pay-page';
 import { notify } from '@/lib/notify';
 import { SURFACE } from '@/lib/provider-page';
-import { formatMoney, isOpen } from '@fullchair/domain';
-import type { OnlineMethod } from '@fullchair/domain';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { VisitProps } from './props';
 
 /** The footer, when the booking is waiting for the client to pay or to accept its policy. */
 export function NextStep({

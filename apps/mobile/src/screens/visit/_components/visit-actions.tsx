@@ -1,13 +1,13 @@
-import { CancelVisitSheet } from './cancel-sheet';
-import type { VisitProps } from './props';
-import { RowCard } from '@/components/card';
-import { ActionRow, Row } from '@/components/row';
-import { openMap, openUrl } from '@/lib/other-apps';
 import { appLinks, formatPrice, isOpen } from '@fullchair/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RowCard } from '@/components/card';
+import { ActionRow, Row } from '@/components/row';
+import { openMap, openUrl } from '@/lib/other-apps';
+import { CancelVisitSheet } from './cancel-sheet';
+import type { VisitProps } from './props';
 
 export function VisitActions({ visit, visitRef }: VisitProps): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
-import { useColors } from '@/hooks/common/use-colors';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useColors } from '@/hooks/common/use-colors';
 import one from '@assets/people/welcome-1.webp';
 import two from '@assets/people/welcome-2.webp';
 import three from '@assets/people/welcome-3.webp';
@@ -11,7 +12,6 @@ import six from '@assets/people/welcome-6.webp';
 import seven from '@assets/people/welcome-7.webp';
 import eight from '@assets/people/welcome-8.webp';
 import nine from '@assets/people/welcome-9.webp';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 const COLUMNS = [
   [one, two, three],

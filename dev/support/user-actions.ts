@@ -15,33 +15,36 @@ import type { Server } from '@fullchair/server/server';
 import type { LightMyRequestResponse } from 'fastify';
 import type { Approval, FakeGateway } from '../../test/fake-gateway';
 
-// What people do in the app, as the calls that it makes. The demo and the tests both act through these.
+// The API call sequences behind user actions, shared by the demo seed, the tests and the benchmarks.
 
-interface Person {
+interface ApiUser {
   api: Api;
 }
 
-interface Venue {
+interface PaymentEnvironment {
   server: Server;
   gateway: FakeGateway;
 }
 
-const SIGNATURE =
+const SIGNATURE_PATH =
   'M70 170L110 60L135 165L175 75L190 170L235 120L250 165L290 115L310 165L360 125L420 150L520 110';
 
-/** The last part of a URL: a pay page's ref, or a link's token. */
-export function refOf(url: string | null): string {
+/** Returns the payment ref of a gateway URL, or the token of a booking link. */
+export function getLastPathSegment(url: string | null): string {
   return found(url?.split('/').at(-1));
 }
 
-export function filledIn({ version, fields }: FormTemplate, text = 'None'): FilledForm {
-  const answer = (field: FormField): string =>
-    field.type === 'signature' ? SIGNATURE : (optionsOf(field)[1] ?? text);
-  return { version, answers: Object.fromEntries(fields.map((field) => [field.id, answer(field)])) };
+export function fillForm({ version, fields }: FormTemplate, text = 'None'): FilledForm {
+  const getAnswer = (field: FormField): string =>
+    field.type === 'signature' ? SIGNATURE_PATH : (optionsOf(field)[1] ?? text);
+  return {
+    version,
+    answers: Object.fromEntries(fields.map((field) => [field.id, getAnswer(field)])),
+  };
 }
 
 export async function checkOut(
-  { api }: Person,
+  { api }: ApiUser,
   serviceId: string,
   start: string,
   method: OnlineMethod = 'card',
@@ -54,29 +57,29 @@ export async function checkOut(
     method,
     accepted: true,
     surface: 'web',
-    intake: intake ? filledIn(intake) : undefined,
+    intake: intake ? fillForm(intake) : undefined,
   });
 }
 
-export function comeBackFrom(
-  { server, gateway }: Venue,
+export function followReturnUrl(
+  { server, gateway }: PaymentEnvironment,
   payUrl: string | null,
 ): Promise<LightMyRequestResponse> {
-  return server.app.inject(found(gateway.records.payments[refOf(payUrl)]?.returnUrl));
+  return server.app.inject(found(gateway.records.payments[getLastPathSegment(payUrl)]?.returnUrl));
 }
 
-/** Approves on the provider's page and follows its redirect, as a payer would. */
-export function approve(
-  venue: Venue,
+/** Approves the payment at `payUrl` in the fake gateway, then requests its return URL. */
+export function approvePayment(
+  venue: PaymentEnvironment,
   payUrl: string | null,
   approval?: Approval,
 ): Promise<LightMyRequestResponse> {
-  venue.gateway.approve(refOf(payUrl), approval);
-  return comeBackFrom(venue, payUrl);
+  venue.gateway.approve(getLastPathSegment(payUrl), approval);
+  return followReturnUrl(venue, payUrl);
 }
 
-/** Says yes to whatever warning comes back. */
-export async function despiteWarning<Result>(
+/** Retries `call` with the message of a `needs_confirmation` error as `confirmed`. */
+export async function confirmWarning<Result>(
   call: (confirmed: string) => Promise<Result>,
 ): Promise<Result> {
   try {
@@ -87,20 +90,20 @@ export async function despiteWarning<Result>(
   }
 }
 
-/** Quotes a command and confirms it, as the pro's sheets do. */
-export async function run(
-  { api }: Person,
+/** Quotes `command`, then runs it with the quoted amounts. */
+export async function runQuotedCommand(
+  { api }: ApiUser,
   id: string,
   command: Command,
   reason?: string,
 ): Promise<Appointment> {
   const { amounts: shown } = await api.quoteCommand({ id, command });
   const requestId = randomUUID();
-  return despiteWarning((confirmed) =>
+  return confirmWarning((confirmed) =>
     api.runCommand({ id, command, shown, reason, confirmed, requestId }),
   );
 }
 
-export async function cancelAsClient({ api }: Person, ref: string): Promise<Visit> {
+export async function cancelAsClient({ api }: ApiUser, ref: string): Promise<Visit> {
   return api.cancelVisit({ ref, shown: (await api.quoteVisitCancel({ ref })).amounts });
 }

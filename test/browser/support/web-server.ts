@@ -1,0 +1,26 @@
+import { fileURLToPath } from 'node:url';
+import { findFreePort } from '../../../dev/support/ports';
+import { serveGatewayPages } from '../../fake-gateway/pages';
+import { createWorld } from '../../support/world';
+
+const WEB_ROOT = fileURLToPath(new URL('../../../apps/mobile/dist', import.meta.url));
+
+/** Starts the real server on a new database, serving the production web build. */
+export async function startWebServer() {
+  const world = await createWorld({ port: await findFreePort(), webRoot: WEB_ROOT });
+  const origin = world.parts.settings.PUBLIC_URL;
+  serveGatewayPages(world.server.app, world.gateway, origin);
+  await world.server.listen();
+  return { ...world, origin };
+}
+
+export type WebServer = Awaited<ReturnType<typeof startWebServer>>;
+
+/** Returns the Playwright `storageState` of a browser that is signed in with `token`. */
+export function buildStorageState(origin: string, token: string | undefined) {
+  const session = JSON.stringify({ state: { token: token ?? null }, version: 0 });
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name: 'session', value: session }] }],
+  };
+}
