@@ -40,15 +40,13 @@ const OTHER_CLIENTS = CLIENT_NAMES.slice(18);
 // The day offset of each regular's latest booking. The oldest make that client due or lapsed.
 const BARBER_LATEST_OFFSETS = [0, 0, 1, 0, 0, 2, 0, 0, 1, 1, 1, 2, -1, -2, -3, -20, -18, -41];
 const OTHER_LATEST_OFFSETS = [0, 0, 2, 1, -24];
-const OCCASIONAL_OFFSETS = [-6, -6, -5, -5, -5, -4, -3, -3, -2, -1, -1, 1, 2, 2, 3, 3, 4, 5];
+
+// The day offsets of one-time clients' bookings.
+const OTHER_OCCASIONAL_OFFSETS = [-5, -4, -2, -1, 1];
+const BARBER_OCCASIONAL_OFFSETS = [-6, -6, -5, -5, -5, -4, -3, -3, -2, -1, -1, 1, 2, 2, 3, 3, 4, 5];
 
 const EXTRA_SPECS: Partial<Record<Trade, BookingSpec[]>> = {
   barber: [
-    ...OCCASIONAL_OFFSETS.map((dayOffset, index) => ({
-      clientName: getCyclicItem(OTHER_CLIENTS, index),
-      dayOffset,
-      serviceIndex: index,
-    })),
     { clientName: 'Owen Pratt', dayOffset: -11, outcome: 'no_show' },
     { clientName: 'Owen Pratt', dayOffset: -46, outcome: 'no_show' },
     { clientName: 'Hana Novak', dayOffset: -12, outcome: 'no_show_card_declined' },
@@ -78,6 +76,15 @@ function buildRecurringSpecs({ pro }: SeededBusiness, businessIndex: number): Bo
   return specs;
 }
 
+function buildOccasionalSpecs({ pro }: SeededBusiness, businessIndex: number): BookingSpec[] {
+  const dayOffsets = pro.trade === 'barber' ? BARBER_OCCASIONAL_OFFSETS : OTHER_OCCASIONAL_OFFSETS;
+  return dayOffsets.map((dayOffset, index) => ({
+    clientName: getCyclicItem(OTHER_CLIENTS, pro.regularCount + index + 2 * businessIndex),
+    dayOffset,
+    serviceIndex: index,
+  }));
+}
+
 /** Returns the free on-the-hour starts of the first day from `date` that has any. */
 function findFreeStarts(service: Service, date: LocalDate, busy: Interval[]): number[] {
   const { timezone } = DEMO_CITY;
@@ -105,6 +112,7 @@ export function planBookings(
   if (business.pro.regularCount === 0) return [];
   const specs = [
     ...buildRecurringSpecs(business, businessIndex),
+    ...buildOccasionalSpecs(business, businessIndex),
     ...(EXTRA_SPECS[business.pro.trade] ?? []),
   ];
   const today = localDate(now, DEMO_CITY.timezone);

@@ -1,12 +1,16 @@
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import type { Page } from '@playwright/test';
-import { DEMO_CITY } from '../../dev/demo/fixtures';
 import { newBusiness, newClient } from '../support/people';
 import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from './support/chromium';
-import { listDemoScreens, openDemoScreen, seedDemoAtFixedTime } from './support/demo-screens';
+import {
+  getDemoContextOptions,
+  listDemoScreens,
+  openDemoScreen,
+  seedDemoAtFixedTime,
+} from './support/demo-screens';
 import type { DemoScreen } from './support/demo-screens';
-import { buildStorageState, startWebServer } from './support/web-server';
+import { startWebServer } from './support/web-server';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const CONCURRENCY = 4;
@@ -94,12 +98,7 @@ async function captureScreen(variantName: string, screen: DemoScreen) {
   const page = await browser.newPage({
     viewport,
     colorScheme,
-    baseURL: server.origin,
-    storageState: buildStorageState(server.origin, screen.token),
-    timezoneId: DEMO_CITY.timezone,
-    geolocation: { latitude: DEMO_CITY.lat, longitude: DEMO_CITY.lng },
-    permissions: ['geolocation'],
-    reducedMotion: 'reduce',
+    ...getDemoContextOptions(server.origin, screen),
   });
   const path = `${OUTPUT_DIRECTORY}/${variantName}/${screen.name}.png`;
   const reportError = (error: Error) => {

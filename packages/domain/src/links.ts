@@ -1,4 +1,4 @@
-import identity from '../identity.json';
+import identity from '../identity.json' with { type: 'json' };
 
 // In JSON so that the app's build config, which can't load TypeScript, reads the same values.
 export const { scheme: APP_SCHEME, appId: APP_ID, linkedPaths: LINKED_PATHS } = identity;

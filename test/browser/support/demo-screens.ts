@@ -1,10 +1,11 @@
 import { appLinks } from '@fullchair/domain';
-import type { Page } from '@playwright/test';
+import type { BrowserContextOptions, Page } from '@playwright/test';
 import { setClockTime } from '../../../dev/clock';
 import { seedDemo } from '../../../dev/demo';
-import { getDemoEmail } from '../../../dev/demo/fixtures';
+import { DEMO_CITY, getDemoEmail } from '../../../dev/demo/fixtures';
 import { newClient, uniqueEmail } from '../../support/people';
 import type { World } from '../../support/world';
+import { buildStorageState } from './web-server';
 
 export interface DemoScreen {
   name: string;
@@ -163,4 +164,15 @@ export async function openDemoScreen(page: Page, { path, presses }: DemoScreen) 
   for (const name of presses) {
     await page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first().click();
   }
+}
+
+export function getDemoContextOptions(origin: string, screen: DemoScreen): BrowserContextOptions {
+  return {
+    baseURL: origin,
+    storageState: buildStorageState(origin, screen.token),
+    timezoneId: DEMO_CITY.timezone,
+    geolocation: { latitude: DEMO_CITY.lat, longitude: DEMO_CITY.lng },
+    permissions: ['geolocation'],
+    reducedMotion: 'reduce',
+  };
 }

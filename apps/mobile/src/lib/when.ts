@@ -24,8 +24,10 @@ export function dayAndTime(time: ZonedTime, today: LocalDate): string {
   return `${dayName(dateOf(time), today)}, ${formatTime(time)}`;
 }
 
+export const SEPARATOR = ' · ';
+
 export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(SEPARATOR);
 }
 
 /** A booking's time, with the business's zone named if this device is in another. */

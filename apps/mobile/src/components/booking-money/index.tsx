@@ -32,7 +32,8 @@ export function OpenBill({
     <AmountList
       lines={[
         [serviceName, servicePriceCents],
-        unlessZero(t(`names.deposit.${depositStatus}`), paidCents + owedCents),
+        unlessZero(t('names.deposit.paid'), -paidCents),
+        unlessZero(t('names.deposit.none'), owedCents),
       ]}
       total={[t('booking.balance'), Math.max(0, servicePriceCents - paidCents)]}
     />

@@ -19,7 +19,7 @@ export function EmptyState({ glyph, title, detail, action, children }: EmptyStat
       <View className="mb-2 size-20 items-center justify-center rounded-b-card rounded-t-[40px] bg-brandTint">
         <Glyph name={glyph} size={38} />
       </View>
-      <Text variant="heading" className="text-center">
+      <Text variant="heading" role="heading" aria-level={2} className="text-center">
         {title}
       </Text>
       {detail ? (

@@ -1,7 +1,9 @@
 import { use } from 'react';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
+import type { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon';
@@ -74,16 +76,24 @@ export function useBottomRoom(): number {
   return useSafeAreaInsets().bottom + (use(InTabs) ? TAB_BAR_ROOM : 24);
 }
 
-export function Body({ children }: PropsWithChildren): ReactNode {
+interface BodyProps extends PropsWithChildren, Pick<ScrollViewProps, 'onLayout'> {
+  ref?: Ref<ScrollView>;
+  /** Replaces `ScrollView`, for content with a nested reorderable list. */
+  container?: typeof ScrollViewContainer;
+}
+
+export function Body({ container, children, ...scrollProps }: BodyProps): ReactNode {
   const paddingBottom = useBottomRoom();
+  const Container = container ?? ScrollView;
   return (
-    <ScrollView
+    <Container
+      {...scrollProps}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
     >
       <View className="grow gap-5 px-6 pt-1">{children}</View>
-    </ScrollView>
+    </Container>
   );
 }
 

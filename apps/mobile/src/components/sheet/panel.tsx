@@ -1,6 +1,7 @@
+import { useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +17,18 @@ export interface SheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
+// UIKit ignores a modal that is presented while the previous one is still being dismissed.
+const IOS_PRESENTATION_DELAY_MS = 60;
+
+function useIsPresentable(): boolean {
+  const [isPresentable, setPresentable] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setPresentable(true), IOS_PRESENTATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isPresentable;
+}
+
 export function SheetPanel({
   title,
   detail,
@@ -29,7 +42,7 @@ export function SheetPanel({
   const timing = useReducedMotion() ? 1 : 220;
   return (
     <Modal
-      isVisible
+      isVisible={useIsPresentable()}
       aria-label={title}
       statusBarTranslucent
       backdropOpacity={0.45}

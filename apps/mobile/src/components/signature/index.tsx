@@ -8,7 +8,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { Field } from '@/components/field';
 import { Text } from '@/components/text';
@@ -39,39 +39,47 @@ export function Signature({ label, value }: { label: string; value: string }): R
   );
 }
 
-function Pad({ label, value, onChange, error }: Bound<string> & { label: string }): ReactNode {
+function SignaturePad({
+  label,
+  value,
+  onChange,
+  error,
+}: Bound<string> & { label: string }): ReactNode {
   const [scale, setScale] = useState(1);
   // The stroke stays here until the finger lifts, so that the form isn't redrawn at every point.
   const [stroke, setStroke] = useState({ path: '', isDone: false });
-  const point = ({ x, y }: { x: number; y: number }): string =>
+  const formatPoint = ({ x, y }: { x: number; y: number }): string =>
     [Math.min(x * scale, width), Math.min(y * scale, height)]
       .map((at) => Math.max(0, Math.round(at)))
       .join(' ');
 
-  const keep = useEffectEvent(
+  const commitPath = useEffectEvent(
     (path: string) => path.length <= MAX_SIGNATURE_LENGTH && onChange(path),
   );
-  useEffect(() => void (stroke.isDone && keep(stroke.path)), [stroke]);
+  useEffect(() => void (stroke.isDone && commitPath(stroke.path)), [stroke]);
 
-  const pen = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin((touch) => setStroke({ path: `${value}M${point(touch)}`, isDone: false }))
+    .onBegin((touch) => setStroke({ path: `${value}M${formatPoint(touch)}`, isDone: false }))
     .onUpdate((touch) =>
-      setStroke(({ path }) => ({ path: `${path}L${point(touch)}`, isDone: false })),
+      setStroke(({ path }) => ({ path: `${path}L${formatPoint(touch)}`, isDone: false })),
     )
     .onFinalize(() => setStroke(({ path }) => ({ path, isDone: true })));
 
+  // On Android, a gesture inside a modal needs its own root view.
   return (
-    <GestureDetector gesture={pen}>
-      <View
-        collapsable={false}
-        onLayout={({ nativeEvent }) => setScale(width / nativeEvent.layout.width)}
-        className={`rounded-control border border-dashed ${error ? 'border-bad' : 'border-field'}`}
-      >
-        <Signature label={label} value={stroke.isDone ? value : stroke.path || value} />
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView style={{ flexGrow: 0 }}>
+      <GestureDetector gesture={panGesture}>
+        <View
+          collapsable={false}
+          onLayout={({ nativeEvent }) => setScale(width / nativeEvent.layout.width)}
+          className={`rounded-control border border-dashed ${error ? 'border-bad' : 'border-field'}`}
+        >
+          <Signature label={label} value={stroke.isDone ? value : stroke.path || value} />
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 
@@ -83,7 +91,7 @@ export function SignatureField(field: Bound<string> & { label: string }): ReactN
     <View>
       {typed === null ? (
         <Field {...field}>
-          <Pad {...field} />
+          <SignaturePad {...field} />
         </Field>
       ) : (
         <TextField

@@ -47,7 +47,7 @@ export function TextField({
           aria-label={label}
           onChangeText={onChange}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={input.multiline ? 'min-h-28' : ''}
+          className={input.multiline ? 'min-h-28 web:[field-sizing:content]' : ''}
           {...input}
         />
         {suffix ? <Text tone="muted">{suffix}</Text> : null}

@@ -23,7 +23,7 @@ import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
 import { MenuButton, MenuSheet } from '@/components/menu';
 import type { MenuItem } from '@/components/menu';
-import { Body, Eyebrow, Screen } from '@/components/screen';
+import { Eyebrow, Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import {
@@ -42,7 +42,22 @@ import type { Gap } from './_components/time-grid';
 
 const SWIPE_DISTANCE = 60;
 
-function Planner({ now }: { now: ZonedTime }): ReactNode {
+function NoServices(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      glyph="services"
+      title={t('services.addFirst')}
+      detail={t('calendar.hoursComeFrom')}
+      action={{
+        label: t('services.add'),
+        onPress: () => router.push('/services/new'),
+      }}
+    />
+  );
+}
+
+function CalendarContent({ now }: { now: ZonedTime }): ReactNode {
   const { t } = useTranslation();
   const today = dateOf(now);
   const [date = today, setDate] = useState<LocalDate>();
@@ -70,7 +85,7 @@ function Planner({ now }: { now: ZonedTime }): ReactNode {
         setDate(addDays(date, -Math.sign(translationX) * (isWeek ? 7 : 1))),
     );
 
-  function waysToFill(free: Gap): MenuItem[] {
+  function getGapMenuItems(free: Gap): MenuItem[] {
     const [startTime, endTime] = [clockTime(free.startMin), clockTime(free.endMin)];
     return [
       {
@@ -116,7 +131,7 @@ function Planner({ now }: { now: ZonedTime }): ReactNode {
       <MenuButton
         icon="add"
         title={t('common.add')}
-        items={waysToFill({ date, startMin: 12 * 60, endMin: 13 * 60 })}
+        items={getGapMenuItems({ date, startMin: 12 * 60, endMin: 13 * 60 })}
       />
     </View>
   );
@@ -150,25 +165,13 @@ function Planner({ now }: { now: ZonedTime }): ReactNode {
           </View>
           <Loaded query={week}>
             {(days) => (
-              <Body>
-                {hasNoServices && (
-                  <EmptyState
-                    glyph="services"
-                    title={t('services.addFirst')}
-                    detail={t('calendar.hoursComeFrom')}
-                    action={{
-                      label: t('services.add'),
-                      onPress: () => router.push('/services/new'),
-                    }}
-                  />
-                )}
-                <TimeGrid
-                  days={days.filter((day) => isWeek || day.date === date)}
-                  now={now}
-                  onGap={setGap}
-                  onBlock={(picked) => setBlock(draftOf(picked))}
-                />
-              </Body>
+              <TimeGrid
+                header={hasNoServices && <NoServices />}
+                days={days.filter((day) => isWeek || day.date === date)}
+                now={now}
+                onGap={setGap}
+                onBlock={(picked) => setBlock(draftOf(picked))}
+              />
             )}
           </Loaded>
         </View>
@@ -184,7 +187,7 @@ function Planner({ now }: { now: ZonedTime }): ReactNode {
       {gap && (
         <MenuSheet
           title={`${formatDate(gap.date)}, ${formatClock(clockTime(gap.startMin))}`}
-          items={waysToFill(gap)}
+          items={getGapMenuItems(gap)}
           onClose={() => setGap(undefined)}
         />
       )}
@@ -197,7 +200,7 @@ export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const [home, now] = [useHome(), useBusinessNow()];
   return now ? (
-    <Planner now={now} />
+    <CalendarContent now={now} />
   ) : (
     <Screen title={t('calendar.title')}>
       <Loaded query={home}>{() => null}</Loaded>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { Portrait } from '@/components/avatar';
 import { both, Loaded } from '@/components/loaded';
 import { PasskeyOffer } from '@/components/passkey-offer';
@@ -21,23 +22,23 @@ import { TakingsCard } from './_components/takings-card';
 import { TattooDesk } from './_components/tattoo-desk';
 import { WalkInQueue } from './_components/walk-in-queue';
 
-const TRADE_DESKS: Partial<Record<Trade, () => ReactNode>> = {
+const TRADE_MODULES: Partial<Record<Trade, () => ReactNode>> = {
   barber: WalkInQueue,
   nail_tech: NailDesk,
   hairstylist: PrepNotes,
   tattoo_artist: TattooDesk,
 };
 
-function Day({ home, business }: { home: Home; business: Business }): ReactNode {
-  const Desk = TRADE_DESKS[business.trade];
+function HomeContent({ home, business }: { home: Home; business: Business }): ReactNode {
+  const TradeModule = TRADE_MODULES[business.trade];
   return (
-    <Body>
+    <Body container={business.trade === 'barber' ? ScrollViewContainer : undefined}>
       <View className="gap-2.5">
         <SetupBanners business={business} />
-        {(!Desk || business.trade === 'barber') && <TakingsCard home={home} />}
+        {(!TradeModule || business.trade === 'barber') && <TakingsCard home={home} />}
         <AssistantCard />
       </View>
-      {Desk && <Desk />}
+      {TradeModule && <TradeModule />}
       <Today home={home} />
       <LooseEnds home={home} />
       <PasskeyOffer />
@@ -62,7 +63,7 @@ export function HomeScreen(): ReactNode {
       }
     >
       <Loaded query={both(home, business)}>
-        {([today, details]) => <Day home={today} business={details} />}
+        {([today, details]) => <HomeContent home={today} business={details} />}
       </Loaded>
     </Screen>
   );

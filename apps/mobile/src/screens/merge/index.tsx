@@ -1,4 +1,4 @@
-import { formatPrice } from '@fullchair/domain';
+import { formatPhone, formatPrice } from '@fullchair/domain';
 import type { ClientSummary } from '@fullchair/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/action-button';
 import { Avatar } from '@/components/avatar';
 import { RowCard } from '@/components/card';
 import { ClientMarkBadges } from '@/components/client-marks';
-import { contactLine, visitCounts } from '@/components/client-row';
+import { visitCounts } from '@/components/client-row';
 import { both, Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
@@ -21,15 +21,15 @@ import { reasonFor } from '@/lib/notify';
 import { dotted } from '@/lib/when';
 
 function RecordLine({ client }: { client: ClientSummary }): ReactNode {
-  const detail = dotted(
-    visitCounts(client),
-    formatPrice(client.totalSpendCents),
-    contactLine(client),
-  );
+  const lines = [
+    dotted(visitCounts(client), formatPrice(client.totalSpendCents)),
+    client.phone && formatPhone(client.phone),
+    client.email,
+  ];
   return (
     <Row
       title={client.name}
-      detail={detail}
+      detail={lines.filter(Boolean).join('\n')}
       leading={<Avatar name={client.name} />}
       trailing={<ClientMarkBadges client={client} />}
     />

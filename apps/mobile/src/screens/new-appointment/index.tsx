@@ -1,4 +1,11 @@
-import { appLinks, dateOf, depositFor, formatDuration, formatPrice } from '@fullchair/domain';
+import {
+  appLinks,
+  dateOf,
+  depositFor,
+  formatDuration,
+  formatPrice,
+  timeOf,
+} from '@fullchair/domain';
 import type { Business, LocalDate, Service } from '@fullchair/domain';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -12,6 +19,7 @@ import { Body, Footer, Screen } from '@/components/screen';
 import { PickerField, SelectField } from '@/components/select-field';
 import { SwitchRow } from '@/components/toggles';
 import { formatWhen, WhenFields } from '@/components/when-fields';
+import type { When } from '@/components/when-fields';
 import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
@@ -21,6 +29,14 @@ import { PickClientSheet } from './_components/client-sheet';
 import type { Who } from './_components/client-sheet';
 
 type Preset = { date?: string; time?: string; clientId?: string; serviceId?: string };
+
+/** Returns `date` and `time` if both are given, else the first free start from `date`. */
+function useDefaultWhen(serviceId: string, date: LocalDate, time: string | undefined): When {
+  const { data } = useApiQuery('getFreeTimes', time ? null : { serviceId, from: date, days: 7 });
+  const [firstStart] = data?.days.flatMap(({ starts }) => starts) ?? [];
+  if (firstStart) return { date: dateOf(firstStart), time: timeOf(firstStart) };
+  return { date, time: time ?? '12:00' };
+}
 
 function ManualBooking({
   services,
@@ -41,9 +57,11 @@ function ManualBooking({
   const [who = presetClient, setWho] = useState<Who>();
   const [isPicking, setPicking] = useState(false);
   const [serviceId, setServiceId] = useState(preset.serviceId);
-  const [when, setWhen] = useState({ date: preset.date ?? today, time: preset.time ?? '12:00' });
+  const [pickedWhen, setWhen] = useState<When>();
   const [askDeposit, setAskDeposit] = useState(false);
   const service = services.find(({ id }) => id === serviceId) ?? services[0];
+  const defaultWhen = useDefaultWhen(service.id, preset.date ?? today, preset.time);
+  const when = pickedWhen ?? defaultWhen;
   const mustPrepay =
     useApiQuery('getPolicy', {}).data?.prepayAfterNoShows && who && 'id' in who && who.isNoShow;
   const depositCents = mustPrepay ? service.priceCents : depositFor(service);

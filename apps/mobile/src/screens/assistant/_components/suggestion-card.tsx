@@ -38,7 +38,7 @@ function Draft({
     <>
       <TextField
         multiline
-        numberOfLines={5}
+
         label={t('assistant.draft')}
         maxLength={MAX_MESSAGE_LENGTH}
         value={text}

@@ -8,9 +8,10 @@ import {
   timeOf,
 } from '@fullchair/domain';
 import type { Block, CalendarDay, DaySpan, LocalDate, ZonedTime } from '@fullchair/domain';
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ViewStyle } from 'react-native';
+import type { ScrollView, ViewStyle } from 'react-native';
 import { Text } from '@/components/text';
 import { AppointmentEntry, BlockEntry, GapEntry } from './entries';
 import { HOUR_HEIGHT, inLanes, visibleSpan } from './grid-layout';
@@ -24,21 +25,25 @@ interface TimeGridProps {
   now: ZonedTime;
   onGap(gap: Gap): void;
   onBlock(block: Block): void;
+  /** Scrolls with the grid. */
+  header?: ReactNode;
 }
+
+const VISIBLE_PAST_MINUTES = 180;
 
 interface ColumnProps extends Omit<TimeGridProps, 'days'> {
   day: CalendarDay;
   isNarrow: boolean;
-  yOf(minute: number): number;
+  getOffsetY(minute: number): number;
 }
 
-function DayColumn({ day, now, isNarrow, yOf, onGap, onBlock }: ColumnProps): ReactNode {
+function DayColumn({ day, now, isNarrow, getOffsetY, onGap, onBlock }: ColumnProps): ReactNode {
   const { date } = day;
   const at = ({ startMin, endMin }: DaySpan): ViewStyle => ({
     position: 'absolute',
     width: '100%',
-    top: yOf(startMin),
-    height: yOf(endMin) - yOf(startMin),
+    top: getOffsetY(startMin),
+    height: getOffsetY(endMin) - getOffsetY(startMin),
     padding: isNarrow ? 1 : 1.5,
   });
   const closed = subtractIntervals(
@@ -69,6 +74,14 @@ function DayColumn({ day, now, isNarrow, yOf, onGap, onBlock }: ColumnProps): Re
           <BlockEntry block={block} isNarrow={isNarrow} onPress={() => onBlock(block)} />
         </View>
       ))}
+      {date === dateOf(now) && (
+        <View
+          className="absolute -right-1 left-0 h-0.5 justify-center bg-accent"
+          style={{ top: getOffsetY(minutesOf(timeOf(now))), pointerEvents: 'none' }}
+        >
+          <View className="-ml-2 size-2.5 rounded-full bg-accent" />
+        </View>
+      )}
       {inLanes(day.appointments).map(({ item, lane, lanes }) => (
         <View
           key={item.id}
@@ -80,52 +93,57 @@ function DayColumn({ day, now, isNarrow, yOf, onGap, onBlock }: ColumnProps): Re
           <AppointmentEntry appointment={item} isNarrow={isNarrow} />
           <View
             className="mx-[6%] rounded-b-md bg-hairline"
-            style={{ height: yOf(item.bufferEndMin) - yOf(item.endMin) }}
+            style={{ height: getOffsetY(item.bufferEndMin) - getOffsetY(item.endMin) }}
           />
         </View>
       ))}
-      {date === dateOf(now) && (
-        <View
-          className="absolute inset-x-0 h-0.5 justify-center bg-accent"
-          style={{ top: yOf(minutesOf(timeOf(now))), pointerEvents: 'none' }}
-        >
-          <View className="-ml-1 size-2 rounded-full bg-accent" />
-        </View>
-      )}
     </View>
   );
 }
 
-export function TimeGrid({ days, ...column }: TimeGridProps): ReactNode {
+export function TimeGrid({ days, header, ...column }: TimeGridProps): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
   const isNarrow = days.length > 1;
   const hourHeight = HOUR_HEIGHT[isNarrow ? 'week' : 'day'];
   const { startMin, endMin } = visibleSpan(days);
-  const yOf = (minute: number): number =>
+  const getOffsetY = (minute: number): number =>
     ((Math.min(endMin, Math.max(startMin, minute)) - startMin) / 60) * hourHeight;
   const hours = Array.from(
     { length: (endMin - startMin) / 60 + 1 },
     (_, index) => startMin + 60 * index,
   );
+
+  function scrollToCurrentTime(): void {
+    if (header || hasScrolled.current) return;
+    hasScrolled.current = true;
+    const y = getOffsetY(minutesOf(timeOf(column.now)) - VISIBLE_PAST_MINUTES);
+    scrollView.current?.scrollTo({ y, animated: false });
+  }
+
   return (
-    <View className="mt-2" style={{ height: yOf(endMin) }}>
-      {hours.map((minute) => (
-        <View
-          key={minute}
-          aria-hidden
-          className="absolute inset-x-0 h-4 flex-row items-center"
-          style={{ top: yOf(minute) - 8 }}
-        >
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.1} className="w-11">
-            {formatClock(clockTime(minute)).replace(':00', '')}
-          </Text>
-          <View className="h-px flex-1 bg-hairline" />
-        </View>
-      ))}
-      <View className="ml-11 flex-1 flex-row">
-        {days.map((day) => (
-          <DayColumn key={day.date} {...{ ...column, day, isNarrow, yOf }} />
+    <Body ref={scrollView} onLayout={scrollToCurrentTime}>
+      {header}
+      <View className="mt-2" style={{ height: getOffsetY(endMin) }}>
+        {hours.map((minute) => (
+          <View
+            key={minute}
+            aria-hidden
+            className="absolute inset-x-0 h-4 flex-row items-center"
+            style={{ top: getOffsetY(minute) - 8 }}
+          >
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.1} className="w-11">
+              {formatClock(clockTime(minute)).replace(':00', '')}
+            </Text>
+            <View className="h-px flex-1 bg-hairline" />
+          </View>
         ))}
+        <View className="ml-11 flex-1 flex-row">
+          {days.map((day) => (
+            <DayColumn key={day.date} {...{ ...column, day, isNarrow, getOffsetY }} />
+          ))}
+        </View>
       </View>
-    </View>
+    </Body>
   );
 }

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Portrait } from '@/components/avatar';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { dayAndTime, dayName, dotted } from '@/lib/when';
+import { dayAndTime, dayName, dotted, SEPARATOR } from '@/lib/when';
 
 export function ProviderTile({ provider }: { provider: ProviderCard }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function ProviderTile({ provider }: { provider: ProviderCard }): ReactNod
           </Text>
           <Hint>{dotted(t(`names.trade.${trade}`), formatMiles(provider.distanceKm))}</Hint>
           <Text variant="small">
-            {dotted(service.name, ' ')}
+            {service.name + SEPARATOR}
             <Text variant="label">{formatPrice(service.priceCents)}</Text>
           </Text>
         </View>

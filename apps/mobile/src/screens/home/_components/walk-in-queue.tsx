@@ -6,7 +6,11 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
+import {
+  NestedReorderableList,
+  reorderItems,
+  useReorderableDrag,
+} from 'react-native-reorderable-list';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -130,7 +134,7 @@ export function WalkInQueue(): ReactNode {
               />
             ))}
             {waiting.length > 0 && (
-              <ReorderableList
+              <NestedReorderableList
                 data={waiting}
                 scrollEnabled={false}
                 keyExtractor={({ id }) => id}

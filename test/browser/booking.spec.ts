@@ -1,0 +1,118 @@
+import { appLinks } from '@fullchair/domain';
+import { at, everyDay, newClient, newPro } from '../support/people';
+import { expect, test } from './support/fixtures';
+import { LOCATED_IN_NEW_YORK, submitCheckout, submitEmailCode } from './support/flows';
+
+test('a client gets from Discover to the payment page in 3 taps, and is booked on approval', async ({
+  world,
+  openApp,
+}) => {
+  await newPro(world);
+  const app = await openApp(await newClient(world), '/', LOCATED_IN_NEW_YORK);
+  await app.press('Book Gloss Studio, Today, 1:00 PM');
+  await app.toggle('I accept this policy');
+  await app.press('Pay $20.00 and book');
+  await app.chooseAtGateway('Approve');
+
+  await app.expectText("You're booked");
+  await app.press('Back');
+  await expect(app.getButton(/^Gel set/)).toContainText('Booked');
+});
+
+test('a guest on a booking link signs in at checkout and keeps the chosen time', async ({
+  world,
+  openApp,
+}) => {
+  const { business } = await newPro(world);
+  const app = await openApp(null, business.bookingUrl);
+  await app.press(/^Book Gel set/);
+  await app.selectOption(/^Thursday, January 28/);
+  await app.selectOption('9:15 AM');
+  await app.press(/^Continue with/);
+  await submitCheckout(app);
+  await submitEmailCode(app, world, 'rina@example.com');
+  await app.fill('Your name', 'Rina Kato');
+  await app.press('Continue');
+  await app.chooseAtGateway('Approve');
+
+  await app.expectText("You're booked");
+  await app.expectText('Thu, Jan 28 · 9:15 – 10:15 AM');
+});
+
+test('a declined card keeps the hold and can be retried with PayPal', async ({
+  world,
+  openApp,
+}) => {
+  const { service } = await newPro(world);
+  const app = await openApp(await newClient(world), appLinks.checkout(service.id, at('10:00')));
+  await submitCheckout(app);
+  await app.chooseAtGateway('Decline');
+  await app.expectText('The payment was declined');
+  await app.expectText('Held for you');
+
+  await app.selectOption('PayPal');
+  await app.toggle('I accept this policy');
+  await app.press('Pay $20.00');
+  await app.chooseAtGateway('Approve');
+  await app.expectText("You're booked");
+});
+
+test('acceptance 2: 120 minutes plus a 15-minute buffer in 9:00–13:00 offers starts up to 10:45', async ({
+  world,
+  openApp,
+}) => {
+  const service = { durationMin: 120, bufferMin: 15, schedule: everyDay('09:00', '13:00') };
+  const { business } = await newPro(world, { service });
+  const app = await openApp(await newClient(world), business.bookingUrl);
+  await app.press(/^Book Gel set/);
+
+  const expectedStarts = ['9:00', '9:15', '9:30', '9:45', '10:00', '10:15', '10:30', '10:45'];
+  await expect(app.page.getByRole('radio', { name: /[AP]M$/ })).toHaveText(
+    expectedStarts.map((time) => `${time} AM`),
+  );
+});
+
+test('acceptance 3: the second checkout for a slot fails with "That time was just taken"', async ({
+  world,
+  openApp,
+}) => {
+  const { service } = await newPro(world);
+  const checkoutPath = appLinks.checkout(service.id, at('10:00'));
+  const firstApp = await openApp(await newClient(world), checkoutPath);
+  const secondApp = await openApp(await newClient(world), checkoutPath);
+  await secondApp.expectText('Deposit today');
+  await submitCheckout(firstApp);
+  await firstApp.chooseAtGateway('Approve');
+
+  await submitCheckout(secondApp);
+  await expect(secondApp.page.getByRole('heading', { name: 'Pick a time' })).toBeVisible();
+  await secondApp.expectText('That time was just taken');
+});
+
+test('acceptance 11: with location denied, Discover shows the city search field', async ({
+  world,
+  openApp,
+}) => {
+  await newPro(world);
+  const app = await openApp(await newClient(world), '/discover', { permissions: [] });
+  await app.fill('Search by city', 'hoboken');
+  await app.press('Hoboken, NJ');
+
+  await app.expectText('Gloss Studio');
+});
+
+test('a location with no pros lists the nearest cities that have some', async ({
+  world,
+  openApp,
+}) => {
+  await newPro(world);
+  const geolocation = { latitude: 41.88, longitude: -87.63 };
+  const app = await openApp(await newClient(world), '/discover', {
+    geolocation,
+    permissions: ['geolocation'],
+  });
+  await app.expectText('No pros here yet');
+  await app.press(/^New York City, NY/);
+
+  await app.expectText('Gloss Studio');
+});

@@ -1,0 +1,35 @@
+import { book, startsOn } from '../support/bookings';
+import { at, newClient, newPro } from '../support/people';
+import { expect, test } from './support/fixtures';
+
+const TODAY = '2027-01-26';
+
+test('a new booking appears in an open calendar', async ({ world, openApp }) => {
+  const pro = await newPro(world);
+  const app = await openApp(pro, '/calendar');
+  await app.expectText('8 hr free');
+  await book(world, await newClient(world), pro, { start: at('14:00', TODAY) });
+
+  await app.expectText('Rina Kato');
+});
+
+test('blocking a gap removes its online slots', async ({ world, openApp }) => {
+  const pro = await newPro(world);
+  const app = await openApp(pro, '/calendar');
+  await app.press(/^Free at 3:00 PM/);
+  await app.press('Block time');
+  await app.fill('Reason (only you see it)', 'Dentist');
+  await app.press('Block this time');
+
+  await expect(app.getButton('Dentist · 3:00 – 4:00 PM')).toBeVisible();
+  expect(await startsOn(pro, pro.service.id, TODAY)).not.toContain('15:00');
+});
+
+test('swiping left shows the next day', async ({ world, openApp }) => {
+  const app = await openApp(await newPro(world), '/calendar');
+  await app.expectText('8 hr free');
+  await app.drag({ x: 330, y: 600 }, { x: -200, y: 0 });
+
+  await expect(app.page.getByRole('radio', { name: 'Wednesday, January 27' })).toBeChecked();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+});
