@@ -1,5 +1,6 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 /** Each server module may import only those before it. */
@@ -59,7 +60,7 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 const DEVELOPMENT = 'The product never asks whether it is in development.';
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/.test-bundles/', 'test-results/']),
   expo,
   {
     files: ['**/*.{ts,tsx}'],
@@ -147,7 +148,11 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   { files: ['apps/mobile/src/**/*.tsx'], rules: { 'react/jsx-no-literals': 'error' } },
-  // Playwright's fixtures call a function named `use`, which is no React hook.
-  { files: ['test/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture must destructure its first parameter, and its `use` is not a React hook.
+  {
+    files: ['test/browser/**'],
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
 );

@@ -32,6 +32,7 @@ export default defineConfig({
           ...slow,
         },
       },
+      { test: { name: 'stress', include: ['test/stress/*.test.ts'] } },
       { test: { name: 'providers', include: ['test/providers/**/*.test.ts'], ...slow } },
     ],
   },

@@ -22,12 +22,13 @@ export async function startInbox(onEmail: (email: ReceivedEmail) => void): Promi
     closeTimeout: 100,
     onData(stream, { envelope }, callback) {
       const to = envelope.rcptTo.map(({ address }) => address).join();
-      simpleParser(stream).then(({ subject = '', html }) => {
-        onEmail({ to, subject, html: html || '' });
-        callback();
-      }, callback);
+      simpleParser(stream)
+        .then(({ subject = '', html }) => onEmail({ to, subject, html: html || '' }))
+        .then(() => callback(), callback);
     },
   });
+  // A client that is killed mid-message resets its connection, which is emitted as an error.
+  smtpServer.on('error', () => undefined);
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import type { PlannedNotification } from '@/interfaces/push';
 import { Root } from '@/root';
 import { devicePasskeys } from '@/services/device-passkeys';
-import { httpBackend } from '@/services/http-backend';
+import { createHttpBackend } from '@/services/http-backend';
 import { createRecordingPush } from './recording-push';
 
 function logNotifications(notifications: PlannedNotification[]): void {
@@ -13,7 +13,7 @@ function logNotifications(notifications: PlannedNotification[]): void {
 }
 
 const adapters = {
-  backend: httpBackend(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
+  backend: createHttpBackend(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
   push: createRecordingPush(logNotifications),
   passkeys: devicePasskeys,
 };

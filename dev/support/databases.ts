@@ -10,13 +10,16 @@ export function siblingDatabase(name: string): string {
   return Object.assign(new URL(DATABASE_URL), { pathname: name }).href;
 }
 
-async function administer(url: string, statement: (name: string) => string): Promise<void> {
+function getQuotedName(url: string): string {
+  return escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+}
+
+/** Runs `statement` in the `postgres` database of the server at `url`. */
+async function runAdminStatement(url: string, statement: string): Promise<void> {
   const client = new Client(Object.assign(new URL(url), { pathname: 'postgres' }).href);
   await client.connect();
   try {
-    await client.query(
-      statement(escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)))),
-    );
+    await client.query(statement);
   } finally {
     await client.end();
   }
@@ -31,9 +34,9 @@ export async function ensureDatabase(url: string): Promise<void> {
       () => client.end(),
       (error: NodeJS.ErrnoException) => {
         if (error.code !== UNKNOWN_DATABASE) throw error;
-        return administer(
+        return runAdminStatement(
           url,
-          (name) => `create database ${name} template template0 encoding 'UTF8'`,
+          `create database ${getQuotedName(url)} template template0 encoding 'UTF8'`,
         );
       },
     );
@@ -47,5 +50,13 @@ export async function ensureDatabase(url: string): Promise<void> {
 }
 
 export function dropDatabase(url: string): Promise<void> {
-  return administer(url, (name) => `drop database if exists ${name} with (force)`);
+  return runAdminStatement(url, `drop database if exists ${getQuotedName(url)} with (force)`);
+}
+
+export function copyDatabase(sourceUrl: string, targetUrl: string): Promise<void> {
+  const [source, target] = [getQuotedName(sourceUrl), getQuotedName(targetUrl)];
+  return runAdminStatement(
+    targetUrl,
+    `create database ${target} template ${source} strategy file_copy`,
+  );
 }

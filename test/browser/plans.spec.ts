@@ -9,7 +9,10 @@ test('each plan change applies from its period start: Foundation, Icon, Momentum
   openApp,
 }) => {
   const pro = await newPro(world);
+  // As in onboarding. Only a business's first choice starts immediately.
+  await pro.api.choosePlan({ plan: 'foundation' });
   const client = await newClient(world);
+  await world.query("update sessions set expires_at = '2028-01-01'");
   const app = await openApp(pro, '/plan');
 
   async function completeBookingOn(date: string) {

@@ -16,7 +16,12 @@ export function Providers({
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <AdaptersContext value={adapters}>
-        <PersistQueryClientProvider client={queryClient} persistOptions={OFFLINE_CACHE}>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={OFFLINE_CACHE}
+          // Live updates were missed while the app was closed, so all restored data is stale.
+          onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}
+        >
           {children}
         </PersistQueryClientProvider>
       </AdaptersContext>

@@ -5,7 +5,7 @@ import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { Adapters } from '@/interfaces/adapters';
 import { Providers } from './providers';
@@ -19,10 +19,21 @@ const routes = require.context('./app');
 
 void preventAutoHideAsync();
 
-/** The whole app. Each entry point hands in its own adapters. */
-export function Root({ adapters }: { adapters: Adapters }): ReactNode {
+/** Separate from `Root` because re-rendering `ExpoRoot` remounts every screen. */
+function FontLoader({ children }: PropsWithChildren): ReactNode {
   const [hasFonts, fontError] = useFonts(FONTS);
-  // A browser swaps fonts in as they arrive, so only a phone has to wait for them.
+  // A browser swaps fonts in as they load, so only native platforms wait.
   const isReady = hasFonts || fontError !== null || Platform.OS === 'web';
-  return <Providers adapters={adapters}>{isReady && <ExpoRoot context={routes} />}</Providers>;
+  return isReady && children;
+}
+
+/** The root component. Each entry point passes its own `adapters`. */
+export function Root({ adapters }: { adapters: Adapters }): ReactNode {
+  return (
+    <Providers adapters={adapters}>
+      <FontLoader>
+        <ExpoRoot context={routes} />
+      </FontLoader>
+    </Providers>
+  );
 }

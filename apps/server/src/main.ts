@@ -1,6 +1,4 @@
-import { describeError } from './platform/log';
-import { SettingsError } from './platform/settings';
-import { productionParts } from './production';
+import { exitOnStartupError, productionParts } from './production';
 import { createServer } from './server';
 
 try {
@@ -11,11 +9,5 @@ try {
     process.once(signal, () => void server.close().then(() => process.exit(0)));
   }
 } catch (error) {
-  const { message, code } = describeError(error);
-  console.error(
-    error instanceof SettingsError
-      ? error.message
-      : `Fullchair could not start: ${message || code}`,
-  );
-  process.exit(1);
+  exitOnStartupError(error);
 }

@@ -4,7 +4,8 @@ import { createSmtpMail } from './adapters/smtp';
 import { createStripe } from './adapters/stripe';
 import type { PaymentProvider } from './interfaces/payments';
 import { storedPlans } from './modules/plans/stored-plans';
-import { commaSeparated, readSettings, serverSettings } from './platform/settings';
+import { describeError } from './platform/log';
+import { commaSeparated, readSettings, serverSettings, SettingsError } from './platform/settings';
 import type { ServerParts } from './server';
 
 const productionSettings = serverSettings.extend({
@@ -46,4 +47,14 @@ export function productionParts(env: NodeJS.ProcessEnv): ServerParts {
     plans: storedPlans,
     webRoot: `${import.meta.dirname}/../../mobile/dist`,
   };
+}
+
+export function exitOnStartupError(error: unknown): never {
+  const { message, code } = describeError(error);
+  console.error(
+    error instanceof SettingsError
+      ? error.message
+      : `Fullchair could not start: ${message || code}`,
+  );
+  process.exit(1);
 }

@@ -1,8 +1,9 @@
+import type { Logger as QueryLogger } from 'drizzle-orm';
 import type { Runner } from 'graphile-worker';
-import { databaseOn, openPool } from './db/connect';
+import { createDb, openPool } from './db/connect';
 import { migrate } from './db/migrate';
 import { buildApp } from './http/app';
-import { admitSignedIn, createSockets, liveOver } from './http/live';
+import { authenticateSockets, createSockets, liveOver } from './http/live';
 import type { Mail } from './interfaces/mail';
 import type { Payments } from './interfaces/payments';
 import type { Plans } from './interfaces/plans';
@@ -26,6 +27,8 @@ export interface ServerParts {
   /** The app's web build, if this server is to serve it. */
   webRoot?: string;
   log?: Logger;
+  /** Receives every query that a request runs. */
+  queryLogger?: QueryLogger;
 }
 
 export interface Server {
@@ -41,7 +44,7 @@ export interface Server {
 export async function createServer(parts: ServerParts): Promise<Server> {
   const { settings, mail, payments, webRoot, log = createLog(settings.LOG_LEVEL) } = parts;
   const onError = (err: Error): void => log.warn({ err }, 'database connection lost');
-  // Jobs have connections of their own, so that a flood of them can't starve requests.
+  // Jobs use a separate pool, so that a job backlog cannot starve requests of connections.
   const [apiPool, jobPool] = [
     openPool(settings.DATABASE_URL, 12, onError),
     openPool(settings.DATABASE_URL, 8, onError),
@@ -51,7 +54,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const sockets = createSockets(apiPool, log);
   const plans = parts.plans(() => ctx);
   const ctx: Context = {
-    db: databaseOn(apiPool),
+    db: createDb(apiPool, parts.queryLogger),
     settings,
     mail,
     payments,
@@ -60,9 +63,9 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     live: liveOver(sockets),
     now: () => Date.now(),
   };
-  const jobCtx = { ...ctx, db: databaseOn(jobPool) };
+  const jobCtx = { ...ctx, db: createDb(jobPool) };
   const app = await buildApp(ctx, webRoot);
-  admitSignedIn(sockets.attach(app.server), ctx);
+  authenticateSockets(sockets.attach(app.server), ctx);
   app.addHook('preClose', async () => void sockets.engine.close());
 
   let worker: Runner | undefined;

@@ -19,7 +19,7 @@ function explain(error: unknown): never {
   throw new NoAnswer(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
 }
 
-export function httpBackend(serverUrl: string): Backend {
+export function createHttpBackend(serverUrl: string): Backend {
   const http = axios.create({ baseURL: serverUrl, transitional: { clarifyTimeoutError: true } });
   // Online means that our server answers. By default iOS would ask Google.
   NetInfo.configure({
@@ -44,11 +44,15 @@ export function httpBackend(serverUrl: string): Backend {
         auth: { token },
         forceNew: true,
       });
-      const catchUp = (): void => onChange(TOPICS);
+      const invalidateAllTopics = (): void => onChange(TOPICS);
       socket.on('changed', (topic: Topic) => onChange([topic]));
-      socket.io.on('reconnect', catchUp);
-      // The server hangs up on a session that has ended, and the next call finds that out.
-      socket.on('disconnect', (reason) => reason === 'io server disconnect' && catchUp());
+      // Updates published before the socket connected were not received.
+      socket.on('connect', invalidateAllTopics);
+      // The server disconnects an ended session. The refetch then receives a 401 and signs out.
+      socket.on(
+        'disconnect',
+        (reason) => reason === 'io server disconnect' && invalidateAllTopics(),
+      );
       return () => void socket.close();
     },
   };

@@ -1,3 +1,4 @@
+import type { Logger } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -18,6 +19,6 @@ export function openPool(
   return pool;
 }
 
-export function databaseOn(pool: Pool): Db {
-  return drizzle(pool, { casing: 'snake_case' });
+export function createDb(pool: Pool, logger?: Logger): Db {
+  return drizzle(pool, { casing: 'snake_case', logger });
 }

@@ -17,6 +17,7 @@ import { webhookPages } from '../modules/payments/webhooks';
 import { photoPages } from '../modules/photos/pages';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/pages';
+import { createRequestLimiter } from '../platform/rate-limit';
 import { appUrl } from '../platform/settings';
 import { paymentReturnPage } from '../workflows/apply-payment';
 import { serveContract } from './contract-routes';
@@ -24,6 +25,7 @@ import { answerError } from './errors';
 import { serveWebApp } from './web-app';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
 
 const PAGES = [
   associationPages,
@@ -36,10 +38,13 @@ const PAGES = [
 
 export async function buildApp(ctx: Context, webRoot?: string): Promise<App> {
   const { settings } = ctx;
+  const limitRequest = createRequestLimiter(ctx);
   const app: App = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: answerError,
   }).withTypeProvider();
   app
     .setValidatorCompiler(validatorCompiler)
@@ -72,7 +77,7 @@ export async function buildApp(ctx: Context, webRoot?: string): Promise<App> {
       },
       transform: jsonSchemaTransform,
     });
-    serveContract(api, ctx);
+    serveContract(api, ctx, limitRequest);
     api.get(`${API_PREFIX}/openapi.json`, { schema: { hide: true } }, async () => api.swagger());
   });
 
@@ -83,7 +88,10 @@ export async function buildApp(ctx: Context, webRoot?: string): Promise<App> {
       () => reply.status(503).send({}),
     ),
   );
-  for (const serve of PAGES) serve(app, ctx);
+  await app.register(async (pages: App) => {
+    pages.addHook('onRequest', (request) => limitRequest(request.ip));
+    for (const servePages of PAGES) servePages(pages, ctx);
+  });
   await serveWebApp(app, webRoot);
   return app;
 }

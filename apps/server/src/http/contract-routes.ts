@@ -6,15 +6,18 @@ import { findCaller } from '../modules/accounts/sessions';
 import type { Context } from '../platform/context';
 import type { Caller } from '../platform/handlers';
 import type { App } from '../platform/pages';
+import type { RequestLimiter } from '../platform/rate-limit';
 import { routeHandlers } from '../route-handlers';
 
-async function identify(
+async function authorizeRequest(
   ctx: Context,
   { access }: Route,
   request: FastifyRequest,
+  limitRequest: RequestLimiter,
 ): Promise<Caller | undefined> {
   const token = request.headers.authorization?.replace(/^Bearer /i, '');
   const caller = token ? await findCaller(ctx, token) : undefined;
+  await limitRequest(caller?.user.id ?? request.ip);
   if (access !== 'public' && !caller) throw new Refusal('signed_out');
   if (access === 'pro' && !caller?.business) throw new Refusal('business_required');
   return caller;
@@ -53,7 +56,7 @@ function schemaOf(name: string, route: Route): FastifySchema {
   };
 }
 
-export function serveContract(app: App, ctx: Context): void {
+export function serveContract(app: App, ctx: Context, limitRequest: RequestLimiter): void {
   const callers = new WeakMap<FastifyRequest, Caller | undefined>();
 
   for (const [name, route] of Object.entries<Route>(contract)) {
@@ -66,8 +69,9 @@ export function serveContract(app: App, ctx: Context): void {
       url: API_PREFIX + route.path,
       schema: schemaOf(name, route),
       bodyLimit: route.bodyLimitBytes,
-      // Access comes first, so that a stranger's body is never read.
-      onRequest: async (request) => void callers.set(request, await identify(ctx, route, request)),
+      // onRequest runs before body parsing, so an unauthorized upload is never read.
+      onRequest: async (request) =>
+        void callers.set(request, await authorizeRequest(ctx, route, request, limitRequest)),
       handler: async (request, reply) => {
         const input = route.method === 'GET' ? request.query : request.body;
         const merged = { ...(route.input && (input as object)), ...(request.params as object) };

@@ -1,10 +1,14 @@
+import { MINUTE } from '@fullchair/domain';
 import type { Topic } from '@fullchair/domain';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
+import type { Socket } from 'socket.io';
 import { findCaller } from '../modules/accounts/sessions';
 import type { Context, Live } from '../platform/context';
 import type { Logger } from '../platform/log';
+import { consumeRateLimit } from '../platform/rate-limit';
+import type { RateLimit } from '../platform/rate-limit';
 
 export type Sockets = Server<object, { changed: (topic: Topic) => void }>;
 
@@ -31,13 +35,22 @@ export function liveOver(sockets: Sockets): Live {
   };
 }
 
-export function admitSignedIn(sockets: Sockets, ctx: Context): void {
+const CONNECTIONS_PER_USER: RateLimit = { name: 'sockets', max: 120, windowMs: MINUTE };
+
+/** Joins the socket to its user's and session's rooms. Returns false for an invalid token. */
+async function joinUserRooms(ctx: Context, socket: Socket): Promise<boolean> {
+  const caller = await findCaller(ctx, String(socket.handshake.auth.token));
+  if (!caller) return false;
+  await consumeRateLimit(ctx, CONNECTIONS_PER_USER, caller.user.id);
+  await socket.join([caller.user.id, caller.sessionId]);
+  return true;
+}
+
+export function authenticateSockets(sockets: Sockets, ctx: Context): void {
   sockets.use((socket, next) => {
-    findCaller(ctx, String(socket.handshake.auth.token)).then(
-      async (caller) => {
-        if (caller) await socket.join([caller.user.id, caller.sessionId]);
-        next(caller ? undefined : new Error('signed_out'));
-      },
+    joinUserRooms(ctx, socket).then(
+      (isAuthenticated) => next(isAuthenticated ? undefined : new Error('signed_out')),
+      // Closing the transport makes the client reconnect, which a middleware error does not.
       () => socket.conn.close(),
     );
   });

@@ -1,18 +1,24 @@
 import { MINUTE, Refusal, SECOND } from '@fullchair/domain';
 import { lt, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { at } from '../db/columns';
 import { only } from '../db/rows';
 import { rateLimits } from '../db/tables/accounts';
 import type { Context } from './context';
 import { digest } from './signing';
 
-export interface Limit {
+export interface RateLimit {
   name: string;
   max: number;
   windowMs: number;
 }
 
-export function tooManyRequests(waitMs: number): Refusal {
+/** Applies to each signed-in user, and otherwise to each IP address. */
+export const REQUEST_LIMIT: RateLimit = { name: 'requests', max: 1200, windowMs: MINUTE };
+const REQUEST_LEASE_SIZE = 40;
+const MAX_CACHED_LEASES = 50_000;
+
+function createRateLimitError(waitMs: number): Refusal {
   const wait =
     waitMs > MINUTE
       ? `${Math.ceil(waitMs / MINUTE)} minutes`
@@ -20,29 +26,77 @@ export function tooManyRequests(waitMs: number): Refusal {
   return new Refusal('too_many_requests', `Too many tries. Please wait ${wait}.`);
 }
 
-/** Counts one use in PostgreSQL, so that the limit holds across server processes. */
-export async function spend(ctx: Context, limit: Limit, who: string): Promise<void> {
+/** The counter is in PostgreSQL so that a limit holds across server processes. */
+function incrementCounter(
+  ctx: Context,
+  limit: RateLimit,
+  subject: string,
+  amount: number,
+): Promise<{ count: number; resetsAt: number }> {
   const now = ctx.now();
-  const isOver = sql`${rateLimits.resetsAt} <= ${at(now)}`;
-  const { count, resetsAt } = await ctx.db
+  const key = digest(ctx.settings, 'limit', `${limit.name}:${subject}`);
+  const isExpired = sql`${rateLimits.resetsAt} <= ${at(now)}`;
+  return ctx.db
     .insert(rateLimits)
-    .values({
-      key: digest(ctx.settings, 'limit', `${limit.name}:${who}`),
-      count: 1,
-      resetsAt: now + limit.windowMs,
-    })
+    .values({ key, count: amount, resetsAt: now + limit.windowMs })
     .onConflictDoUpdate({
       target: rateLimits.key,
       set: {
-        count: sql`case when ${isOver} then 1 else ${rateLimits.count} + 1 end`,
-        resetsAt: sql`case when ${isOver} then excluded.resets_at else ${rateLimits.resetsAt} end`,
+        count: sql`excluded.count + case when ${isExpired} then 0 else ${rateLimits.count} end`,
+        resetsAt: sql`case when ${isExpired} then excluded.resets_at else ${rateLimits.resetsAt} end`,
       },
     })
     .returning()
     .then(only);
-  if (count > limit.max) throw tooManyRequests(resetsAt - now);
 }
 
-export async function dropSpentLimits(ctx: Context): Promise<void> {
+/** Counts one use by `subject`, and throws `too_many_requests` above `limit.max`. */
+export async function consumeRateLimit(
+  ctx: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const { count, resetsAt } = await incrementCounter(ctx, limit, subject, 1);
+  if (count > limit.max) throw createRateLimitError(resetsAt - ctx.now());
+}
+
+export type RequestLimiter = (subject: string) => Promise<void>;
+
+interface Lease {
+  isGranted: boolean;
+  remainingCount: number;
+  resetsAt: number;
+}
+
+/** Enforces `REQUEST_LIMIT`. A process leases requests in batches, so most cost no query. */
+export function createRequestLimiter(ctx: Context): RequestLimiter {
+  const leases = new LRUCache<string, Lease>({
+    max: MAX_CACHED_LEASES,
+    async fetchMethod(subject) {
+      const { count, resetsAt } = await incrementCounter(
+        ctx,
+        REQUEST_LIMIT,
+        subject,
+        REQUEST_LEASE_SIZE,
+      );
+      return {
+        isGranted: count <= REQUEST_LIMIT.max,
+        remainingCount: REQUEST_LEASE_SIZE,
+        resetsAt,
+      };
+    },
+  });
+
+  return async (subject) => {
+    let lease = await leases.forceFetch(subject);
+    while (lease.remainingCount === 0 || lease.resetsAt <= ctx.now()) {
+      lease = await leases.forceFetch(subject, { forceRefresh: true });
+    }
+    if (!lease.isGranted) throw createRateLimitError(lease.resetsAt - ctx.now());
+    lease.remainingCount--;
+  };
+}
+
+export async function deleteExpiredRateLimits(ctx: Context): Promise<void> {
   await ctx.db.delete(rateLimits).where(lt(rateLimits.resetsAt, ctx.now()));
 }

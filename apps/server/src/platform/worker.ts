@@ -1,11 +1,16 @@
+import { MINUTE, SECOND } from '@fullchair/domain';
+import { sql } from 'drizzle-orm';
 import { Logger, run, runOnce } from 'graphile-worker';
 import type { Runner, RunnerOptions, Task } from 'graphile-worker';
 import type { Pool } from 'pg';
+import { at } from '../db/columns';
 import type { Context } from './context';
 import type { JobHandlers } from './jobs';
 import { describeError } from './log';
 
 const CONCURRENCY = 6;
+const JOB_LOCK_TIMEOUT_MS = 5 * MINUTE;
+const UNLOCK_INTERVAL_MS = 10 * SECOND;
 
 // At 10:30 UTC the day has just begun across the US. `fill` makes up a run that downtime missed.
 const CRONTAB = '30 10 * * * daily ?fill=23h&jobKey=daily';
@@ -34,13 +39,30 @@ function runnerOptions(ctx: Context, pgPool: Pool, handlers: JobHandlers): Runne
   };
 }
 
-export function startWorker(ctx: Context, pool: Pool, handlers: JobHandlers): Promise<Runner> {
-  return run({
+/** Releases the jobs of crashed workers, which graphile-worker would keep locked for four hours. */
+export async function unlockStaleJobs(ctx: Context): Promise<void> {
+  await ctx.db.execute(sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs where locked_at < ${at(ctx.now() - JOB_LOCK_TIMEOUT_MS)}
+    having count(*) > 0`);
+}
+
+export async function startWorker(
+  ctx: Context,
+  pool: Pool,
+  handlers: JobHandlers,
+): Promise<Runner> {
+  const runner = await run({
     ...runnerOptions(ctx, pool, handlers),
     concurrency: CONCURRENCY,
     pollInterval: 1000,
     crontab: CRONTAB,
   });
+  const unlockTimer = setInterval(() => {
+    unlockStaleJobs(ctx).catch((err: unknown) => ctx.log.error({ err }, 'unlockStaleJobs failed'));
+  }, UNLOCK_INTERVAL_MS);
+  runner.events.once('stop', () => clearInterval(unlockTimer));
+  return runner;
 }
 
 /** Runs every job that is due, and any that those queue, then returns. */

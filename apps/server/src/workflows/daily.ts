@@ -5,7 +5,7 @@ import { queueReviews } from '../modules/assistant/review';
 import { queueTransfers } from '../modules/ledger/transfers';
 import { dropSpentLinkCards } from '../modules/visits/cards';
 import type { Context } from '../platform/context';
-import { dropSpentLimits } from '../platform/rate-limit';
+import { deleteExpiredRateLimits } from '../platform/rate-limit';
 
 const CHORES = [
   queueTransfers,
@@ -14,7 +14,7 @@ const CHORES = [
   dropSpentLinkCards,
   dropExpiredSessions,
   dropExpiredCodes,
-  dropSpentLimits,
+  deleteExpiredRateLimits,
 ];
 
 export async function daily(ctx: Context): Promise<void> {

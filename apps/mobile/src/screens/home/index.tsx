@@ -37,11 +37,13 @@ function HomeContent({ home, business }: { home: Home; business: Business }): Re
         <SetupBanners business={business} />
         {(!TradeModule || business.trade === 'barber') && <TakingsCard home={home} />}
         <AssistantCard />
+        <View className="mt-1.5 gap-5">
+          {TradeModule && <TradeModule />}
+          <Today home={home} />
+          <LooseEnds home={home} />
+          <PasskeyOffer />
+        </View>
       </View>
-      {TradeModule && <TradeModule />}
-      <Today home={home} />
-      <LooseEnds home={home} />
-      <PasskeyOffer />
     </Body>
   );
 }

@@ -8,8 +8,8 @@ import type { UserRow } from '../../db/tables/accounts';
 import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
 import { renderLetter } from '../../platform/letter';
-import { spend } from '../../platform/rate-limit';
-import type { Limit } from '../../platform/rate-limit';
+import { consumeRateLimit } from '../../platform/rate-limit';
+import type { RateLimit } from '../../platform/rate-limit';
 import { digest } from '../../platform/signing';
 import { startSession } from './sessions';
 
@@ -17,8 +17,8 @@ const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const RESEND_SECONDS = 30;
 
-const CODES_PER_IP: Limit = { name: 'codes by address', max: 60, windowMs: HOUR };
-const CODES_PER_EMAIL: Limit[] = [
+const CODES_PER_IP: RateLimit = { name: 'codes by address', max: 60, windowMs: HOUR };
+const CODES_PER_EMAIL: RateLimit[] = [
   { name: 'resend', max: 1, windowMs: RESEND_SECONDS * SECOND },
   { name: 'hourly codes', max: 6, windowMs: HOUR },
   { name: 'daily codes', max: 20, windowMs: DAY },
@@ -45,8 +45,8 @@ export async function requestCode(
   ctx: PublicContext,
   { email }: Request<'requestCode'>,
 ): Promise<Output<'requestCode'>> {
-  await spend(ctx, CODES_PER_IP, ctx.ip);
-  for (const limit of CODES_PER_EMAIL) await spend(ctx, limit, email);
+  await consumeRateLimit(ctx, CODES_PER_IP, ctx.ip);
+  for (const limit of CODES_PER_EMAIL) await consumeRateLimit(ctx, limit, email);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const fresh = {

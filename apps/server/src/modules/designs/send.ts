@@ -4,15 +4,15 @@ import { only } from '../../db/rows';
 import { designRequests } from '../../db/tables/trades';
 import type { UserContext } from '../../platform/handlers';
 import { enqueue } from '../../platform/jobs';
-import { spend } from '../../platform/rate-limit';
-import type { Limit } from '../../platform/rate-limit';
+import { consumeRateLimit } from '../../platform/rate-limit';
+import type { RateLimit } from '../../platform/rate-limit';
 import { requireName } from '../accounts/profile';
 import { businessBySlug } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { ensureRecordOfAccount } from '../clients/linking';
 import { resizePhoto, storePhoto } from '../photos/store';
 
-const REQUESTS_PER_USER: Limit = { name: 'design requests', max: 10, windowMs: DAY };
+const REQUESTS_PER_USER: RateLimit = { name: 'design requests', max: 10, windowMs: DAY };
 
 export async function sendDesignRequest(
   ctx: UserContext,
@@ -20,7 +20,7 @@ export async function sendDesignRequest(
 ): Promise<Output<'sendDesignRequest'>> {
   requireName(ctx.user);
   const { id: businessId } = await businessBySlug(ctx, slug);
-  await spend(ctx, REQUESTS_PER_USER, ctx.user.id);
+  await consumeRateLimit(ctx, REQUESTS_PER_USER, ctx.user.id);
   const photos = await Promise.all(images.map(resizePhoto));
 
   return withBusinessLock(ctx, businessId, async (tx, business) => {

@@ -6,8 +6,8 @@ import { messages } from '../../db/tables/messages';
 import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
 import { enqueue } from '../../platform/jobs';
-import { spend } from '../../platform/rate-limit';
-import type { Limit } from '../../platform/rate-limit';
+import { consumeRateLimit } from '../../platform/rate-limit';
+import type { RateLimit } from '../../platform/rate-limit';
 import { requireName } from '../accounts/profile';
 import { withBusinessLock } from '../businesses/lock';
 import { ensureRecordOfAccount } from '../clients/linking';
@@ -17,7 +17,7 @@ import type { Conversation } from './conversation';
 import { isUnreadBy, pinnedBooking } from './read';
 
 const UNREAD_EMAIL_AFTER = 10 * MINUTE;
-const MESSAGES_PER_SENDER: Limit = { name: 'messages', max: 200, windowMs: HOUR };
+const MESSAGES_PER_SENDER: RateLimit = { name: 'messages', max: 200, windowMs: HOUR };
 
 type Draft = Pick<typeof messages.$inferInsert, 'id' | 'text' | 'bookingId' | 'aiDrafted'>;
 
@@ -58,7 +58,7 @@ export async function sendMessage(
   { id, text, bookingId, ...address }: Request<'sendMessage'>,
 ): Promise<void> {
   const { business, client: known } = await conversationAt(ctx, address);
-  await spend(ctx, MESSAGES_PER_SENDER, found(ctx.user ?? known).id);
+  await consumeRateLimit(ctx, MESSAGES_PER_SENDER, found(ctx.user ?? known).id);
   await withBusinessLock(ctx, business.id, async (tx) => {
     if (!known) {
       requireName(found(tx.user));

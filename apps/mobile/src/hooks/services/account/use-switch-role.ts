@@ -1,17 +1,17 @@
 import type { Role } from '@fullchair/domain';
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useEffect } from 'react';
 import { notifyFailure } from '@/lib/notify';
+import { useApiMutation } from '../api/use-api-mutation';
+import { useMe } from './use-me';
 
 export function useSwitchRole(): (activeRole: Role) => void {
-  const queryClient = useQueryClient();
-  const save = useApiMutation('updateMe', {
-    onSuccess(me) {
-      queryClient.setQueryData(['getMe', {}], me);
-      router.replace('/');
-    },
-    onError: notifyFailure,
-  });
-  return (activeRole) => save.mutate({ activeRole });
+  const mutation = useApiMutation('updateMe', { onError: notifyFailure });
+  const renderedRole = useMe()?.activeRole;
+  // The route guards must have rendered with the new role before the redirect reads them.
+  const hasSwitched = mutation.isSuccess && mutation.variables.activeRole === renderedRole;
+  useEffect(() => {
+    if (hasSwitched) router.replace('/');
+  }, [hasSwitched]);
+  return (activeRole) => mutation.mutate({ activeRole });
 }

@@ -12,6 +12,7 @@ import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ScrollView, ViewStyle } from 'react-native';
+import { Body } from '@/components/screen';
 import { Text } from '@/components/text';
 import { AppointmentEntry, BlockEntry, GapEntry } from './entries';
 import { HOUR_HEIGHT, inLanes, visibleSpan } from './grid-layout';

@@ -114,26 +114,26 @@ export function WalkInQueue(): ReactNode {
       <Loaded isInline query={query}>
         {(everyone) => (
           <RowCard>
-            {everyone.length === 0 && (
-              <Row title={t('home.nobodyWaiting')} detail={t('home.addWhenTheyArrive')} />
-            )}
-            {seated.map(({ id, name, serviceName, bookingId }) => (
-              <Row
-                key={id}
-                icon="cut-outline"
-                title={name}
-                detail={dotted(serviceName, t('home.inChair'))}
-                trailing={
-                  <Button
-                    isSmall
-                    look="outline"
-                    label={t('common.done')}
-                    onPress={() => router.push(`/appointment/${bookingId}/complete`)}
-                  />
-                }
-              />
-            ))}
-            {waiting.length > 0 && (
+            <View>
+              {everyone.length === 0 && (
+                <Row title={t('home.nobodyWaiting')} detail={t('home.addWhenTheyArrive')} />
+              )}
+              {seated.map(({ id, name, serviceName, bookingId }) => (
+                <Row
+                  key={id}
+                  icon="cut-outline"
+                  title={name}
+                  detail={dotted(serviceName, t('home.inChair'))}
+                  trailing={
+                    <Button
+                      isSmall
+                      look="outline"
+                      label={t('common.done')}
+                      onPress={() => router.push(`/appointment/${bookingId}/complete`)}
+                    />
+                  }
+                />
+              ))}
               <NestedReorderableList
                 data={waiting}
                 scrollEnabled={false}
@@ -148,7 +148,7 @@ export function WalkInQueue(): ReactNode {
                   />
                 )}
               />
-            )}
+            </View>
           </RowCard>
         )}
       </Loaded>

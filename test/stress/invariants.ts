@@ -1,0 +1,97 @@
+import { sumOf } from '@fullchair/domain';
+import type { World } from '../support/world';
+import type { AcknowledgedBooking } from './operations';
+
+const PENDING_ROWS_SQL = `
+  select 'payment ' || id || ' is ' || stage as violation from payments where stage <> 'settled'
+  union all select 'refund ' || id || ' is ' || status from refunds where status <> 'succeeded'
+  union all select 'transfer ' || id || ' is unsent' from transfers where provider_ref is null
+  union all select 'booking ' || id || ' is still held' from bookings where held_until is not null
+  union all select 'job ' || key || ' is locked or failing: ' || coalesce(last_error, '')
+    from graphile_worker.jobs where attempts > 0 and key is not null`;
+
+const OVERLAPS_SQL = `
+  select 'bookings ' || a.id || ' and ' || b.id || ' overlap' as violation
+  from bookings a join bookings b
+    on a.business_id = b.business_id and a.id < b.id and a.start < b.busy_until and b.start < a.busy_until
+  where a.status in ('booked', 'checked_in') and b.status in ('booked', 'checked_in')`;
+
+const BOOKING_TOTALS_SQL = `
+  select id, status in ('booked', 'checked_in') as "isOpen", deposit_cents as "depositCents",
+    billed_cents + tip_cents + tax_cents as "billCents",
+    array(select id from payments where booking_id = bookings.id) as "paymentIds",
+    (select coalesce(sum(takings_cents - cash_cents), 0)::int from ledger_entries
+     where booking_id = bookings.id) as "ledgerCents"
+  from bookings`;
+
+const LEDGER_TOTALS_SQL = `
+  select coalesce(sum(payable_cents + processing_fee_cents + platform_fee_cents + commission_cents
+      + subscription_cents), 0)::int as "ledgerCents",
+    (select coalesce(sum(amount_cents - refunded_cents), 0)::int
+     from payments join bookings on bookings.id = booking_id
+     where paid_at is not null and bookings.status in ('booked', 'checked_in')) as "heldCents"
+  from ledger_entries`;
+
+async function queryViolations(world: World, query: string): Promise<string[]> {
+  return (await world.query(query)).map(({ violation }) => violation);
+}
+
+export function findPendingRows(world: World) {
+  return queryViolations(world, PENDING_ROWS_SQL);
+}
+
+export function findOverlaps(world: World) {
+  return queryViolations(world, OVERLAPS_SQL);
+}
+
+async function findLostBookings(world: World, acknowledged: AcknowledgedBooking[]) {
+  const rows = await world.query('select id, confirmed_at from bookings');
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return acknowledged
+    .filter(
+      ({ id, isConfirmed }) => !rowsById.has(id) || (isConfirmed && !rowsById.get(id).confirmed_at),
+    )
+    .map(({ id }) => `acknowledged booking ${id} is missing or unconfirmed`);
+}
+
+/** A double charge or a double refund makes a booking's gateway total differ from its ledger total. */
+async function findBookingMismatches({ query, gateway }: World) {
+  const violations: string[] = [];
+  for (const { id, isOpen, depositCents, billCents, paymentIds, ledgerCents } of await query(
+    BOOKING_TOTALS_SQL,
+  )) {
+    const refs = paymentIds
+      .map((paymentId) => `pay_${paymentId}`)
+      .filter((ref) => ref in gateway.records.payments);
+    const gatewayCents = sumOf(refs, (ref: string) => gateway.keptCents(ref));
+    const maxCents = isOpen ? depositCents : billCents;
+    if (gatewayCents > maxCents)
+      violations.push(`booking ${id}: charged ${gatewayCents} cents, limit ${maxCents}`);
+    if (!isOpen && gatewayCents !== ledgerCents)
+      violations.push(`booking ${id}: gateway ${gatewayCents} cents, ledger ${ledgerCents}`);
+  }
+  return violations;
+}
+
+/** The platform's gateway balance must equal held deposits, payable balances, fees and subscriptions. */
+async function findBalanceMismatch({ query, gateway }: World) {
+  const { payments, transfers } = gateway.records;
+  const collectedCents = sumOf(Object.keys(payments), (ref) => gateway.keptCents(ref));
+  const gatewayCents =
+    collectedCents - sumOf(Object.values(transfers), ({ amountCents }) => amountCents);
+  const [{ ledgerCents, heldCents }] = await query(LEDGER_TOTALS_SQL);
+  const expectedCents = ledgerCents + heldCents;
+  return gatewayCents === expectedCents
+    ? []
+    : [`platform balance: gateway ${gatewayCents} cents, ledger ${expectedCents}`];
+}
+
+export async function findViolations(world: World, acknowledged: AcknowledgedBooking[]) {
+  return [
+    ...(await findOverlaps(world)),
+    ...(await findLostBookings(world, acknowledged)),
+    ...(await findPendingRows(world)),
+    ...(await findBookingMismatches(world)),
+    ...(await findBalanceMismatch(world)),
+  ];
+}
