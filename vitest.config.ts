@@ -3,10 +3,12 @@ import { defineConfig } from 'vitest/config';
 // Nothing may depend on the zone that a process happens to run in.
 const ZONES = ['UTC', 'America/Los_Angeles', 'Asia/Kathmandu', 'Pacific/Kiritimati'];
 
-const slow = { testTimeout: 120_000, hookTimeout: 120_000 };
+const TIMEOUTS = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    // Each test server opens up to 22 of PostgreSQL's default 100 connections.
+    maxWorkers: 3,
     projects: [
       ...ZONES.map((TZ) => ({
         test: {
@@ -21,7 +23,7 @@ export default defineConfig({
           name: `server in ${TZ}`,
           include: ['test/server/{slots,holds}.test.ts'],
           env: { TZ },
-          ...slow,
+          ...TIMEOUTS,
         },
       })),
       {
@@ -29,11 +31,20 @@ export default defineConfig({
           name: 'server',
           include: ['test/server/**/*.test.ts'],
           env: { TZ: 'UTC' },
-          ...slow,
+          ...TIMEOUTS,
         },
       },
-      { test: { name: 'stress', include: ['test/stress/*.test.ts'] } },
-      { test: { name: 'providers', include: ['test/providers/**/*.test.ts'], ...slow } },
+      // Each of these files runs three servers, so they run last and one at a time.
+      {
+        test: {
+          name: 'processes',
+          include: ['test/stress/*.test.ts'],
+          maxWorkers: 1,
+          sequence: { groupOrder: 1 },
+          ...TIMEOUTS,
+        },
+      },
+      { test: { name: 'providers', include: ['test/providers/**/*.test.ts'], ...TIMEOUTS } },
     ],
   },
 });

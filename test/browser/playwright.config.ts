@@ -4,7 +4,7 @@ import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from './support/chromium';
 export default defineConfig({
   outputDir: '../../test-results',
   fullyParallel: true,
-  workers: '75%',
+  workers: 3,
   retries: 0,
   reporter: 'list',
   timeout: 120_000,

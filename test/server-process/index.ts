@@ -61,7 +61,7 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
   const bundlePath = await bundleChild();
   const child = fork(bundlePath, {
     execArgv: [],
-    stdio: ['ignore', openSync(logPath, 'a'), 'inherit', 'ipc'],
+    stdio: ['ignore', openSync(logPath, 'w'), 'inherit', 'ipc'],
   });
   const rpc = createBirpc<ChildFunctions, ParentFunctions>(
     { callGateway },

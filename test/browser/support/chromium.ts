@@ -6,3 +6,12 @@ export const LAUNCH_OPTIONS = {
   executablePath:
     process.env.CHROMIUM_PATH || execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
 };
+
+/** Returns the Playwright `storageState` of a browser that is signed in with `token`. */
+export function buildStorageState(origin: string, token: string | undefined) {
+  const session = JSON.stringify({ state: { token: token ?? null }, version: 0 });
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name: 'session', value: session }] }],
+  };
+}

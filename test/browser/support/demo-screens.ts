@@ -5,7 +5,7 @@ import { seedDemo } from '../../../dev/demo';
 import { DEMO_CITY, getDemoEmail } from '../../../dev/demo/fixtures';
 import { newClient, uniqueEmail } from '../../support/people';
 import type { World } from '../../support/world';
-import { buildStorageState } from './web-server';
+import { buildStorageState } from './chromium';
 
 export interface DemoScreen {
   name: string;

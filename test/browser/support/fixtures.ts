@@ -2,7 +2,8 @@ import { test as base, expect } from '@playwright/test';
 import type { BrowserContextOptions } from '@playwright/test';
 import { THE_WEEK_BEFORE } from '../../support/people';
 import { AppPage } from './app-page';
-import { buildStorageState, startWebServer } from './web-server';
+import { buildStorageState } from './chromium';
+import { startWebServer } from './web-server';
 import type { WebServer } from './web-server';
 
 interface TestFixtures {

@@ -15,12 +15,3 @@ export async function startWebServer() {
 }
 
 export type WebServer = Awaited<ReturnType<typeof startWebServer>>;
-
-/** Returns the Playwright `storageState` of a browser that is signed in with `token`. */
-export function buildStorageState(origin: string, token: string | undefined) {
-  const session = JSON.stringify({ state: { token: token ?? null }, version: 0 });
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage: [{ name: 'session', value: session }] }],
-  };
-}

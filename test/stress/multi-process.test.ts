@@ -7,12 +7,12 @@ import { getClockOffset, setClockTime } from '../../dev/clock';
 import { startInbox } from '../../dev/inbox';
 import type { SmtpInbox } from '../../dev/inbox';
 import { createHttpApi } from '../../dev/support/http-api';
+import { world } from '../server/world';
 import { invokeGateway, startServerProcess } from '../server-process';
 import type { ServerProcess } from '../server-process';
-import { findOverlaps } from '../stress/invariants';
 import { booked, checkOut, getLastPathSegment } from '../support/bookings';
 import { at, newClient, newPro, THE_WEEK_BEFORE } from '../support/people';
-import { world } from './world';
+import { findOverlaps } from './invariants';
 
 const CLIENT_COUNT = 200;
 const DEPOSIT_CENTS = 20_00;

@@ -1,0 +1,41 @@
+import { appLinks } from '@fullchair/domain';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { SAMPLE_ID, START } from '../memory-api/sample-records';
+import { expectText, pressControl, renderApp } from './support/render-app';
+
+test('a timed-out query shows a retry that loads the screen', async () => {
+  const { backend } = renderApp('client', '/cards');
+  backend.failures.listCards = 'timeout';
+  await expectText('The server took too long. Please try again.');
+
+  delete backend.failures.listCards;
+  await pressControl('button', 'Try again');
+  await expectText('Visa 4242');
+});
+
+test('a timed-out save keeps the typed values', async () => {
+  const { backend } = renderApp('pro', '/policies');
+  backend.failures.updatePolicy = 'timeout';
+  fireEvent.changeText(await screen.findByLabelText('Late-cancel fee'), '75');
+  await pressControl('button', 'Save policy');
+
+  await expectText('The server took too long. Please try again.');
+  expect(screen.getByLabelText('Late-cancel fee')).toHaveDisplayValue('75');
+});
+
+test('a 401 returns to Welcome', async () => {
+  const { backend } = renderApp('client', '/bookings');
+  backend.failures.listVisits = 'unauthorized';
+
+  await expectText('Continue with email');
+});
+
+test('a checkout conflict returns to the slot picker with the reason', async () => {
+  const { backend } = renderApp('client', appLinks.checkout(SAMPLE_ID, START));
+  backend.failures.checkout = 'conflict';
+  await pressControl('checkbox', /I accept/);
+  await pressControl('button', 'Pay $20.00 and book');
+
+  await expectText('Pick a time');
+  await expectText('That time was just taken');
+});
