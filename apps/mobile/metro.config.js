@@ -1,8 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-// NativeWind's own rem is 14, which would give phones tighter spacing than the web.
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './src/global.css',
-  inlineRem: 16,
-});
+module.exports = require('./create-metro-config')(__dirname);

@@ -1,7 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: require.resolve('@fullchair/mobile/src/global.css'),
-  inlineRem: 16,
-});
+module.exports = require('@fullchair/mobile/create-metro-config')(__dirname);

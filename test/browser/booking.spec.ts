@@ -116,3 +116,10 @@ test('a location with no pros lists the nearest cities that have some', async ({
 
   await app.expectText('Gloss Studio');
 });
+
+test('a booking link shows its prices before the app has loaded', async ({ world, openApp }) => {
+  const { business } = await newPro(world, { service: { name: '<b>Gel</b> $& set' } });
+  const app = await openApp(null, business.bookingUrl, { javaScriptEnabled: false });
+
+  await expect(app.page.getByRole('article')).toHaveText(/<b>Gel<\/b> \$& set\s*1 hr\s*\$60/);
+});

@@ -51,9 +51,9 @@ test('two processes that start together on an empty database both become ready',
   for (const { origin } of servers) expect((await fetch(`${origin}/ready`)).status).toBe(200);
 });
 
-test('a booking link is served the compressed web app', async () => {
+test('a page URL is served the compressed web app', async () => {
   const { origin } = await startProductionServer();
-  const response = await fetch(`${origin}/p/gloss-studio`, {
+  const response = await fetch(`${origin}/discover`, {
     headers: { accept: 'text/html', 'accept-encoding': 'br' },
   });
 

@@ -92,6 +92,6 @@ export async function buildApp(ctx: Context, webRoot?: string): Promise<App> {
     pages.addHook('onRequest', (request) => limitRequest(request.ip));
     for (const servePages of PAGES) servePages(pages, ctx);
   });
-  await serveWebApp(app, webRoot);
+  await serveWebApp(app, ctx, webRoot, limitRequest);
   return app;
 }

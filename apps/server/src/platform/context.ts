@@ -32,7 +32,7 @@ export async function inTransaction<Ctx extends Context, Result>(
 ): Promise<Result> {
   const updates: Parameters<Live['publish']>[] = [];
   const live: Live = { ...ctx.live, publish: (...update) => updates.push(update) };
-  const result = await ctx.db.transaction((db) => work({ ...ctx, db, live }));
+  const result = await ctx.db.runTransaction((db) => work({ ...ctx, db, live }));
   for (const update of updates) ctx.live.publish(...update);
   return result;
 }

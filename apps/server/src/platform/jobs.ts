@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { defineQuery } from '../db/prepared';
 import type { Context } from './context';
 
 type Nothing = Record<string, never>;
@@ -47,6 +48,16 @@ function jobKey<Name extends JobName>(name: Name, payload: JobPayloads[Name]): s
   return [name, ...Object.values(payload)].join(':');
 }
 
+const addJobs = defineQuery((db) =>
+  db
+    .select({
+      count: sql`count(graphile_worker.add_job(${sql.placeholder('name')}, payload, run_at => run_at, job_key => key))`,
+    })
+    .from(
+      sql`json_to_recordset(${sql.placeholder('jobs')}) as job(payload json, run_at timestamptz, key text)`,
+    ),
+);
+
 /**
  * Queues jobs in the caller's transaction, so they exist exactly when what they follow from does.
  * A waiting job with the same name and payload is replaced.
@@ -62,9 +73,7 @@ export async function enqueueAll<Name extends JobName>(
     run_at: new Date(runAt),
     key: jobKey(name, payload),
   }));
-  await ctx.db.execute(sql`
-    select count(graphile_worker.add_job(${name}, payload, run_at => run_at, job_key => key))
-    from json_to_recordset(${JSON.stringify(rows)}) as job(payload json, run_at timestamptz, key text)`);
+  await addJobs(ctx.db).execute({ name, jobs: JSON.stringify(rows) });
 }
 
 export function enqueue<Name extends JobName>(

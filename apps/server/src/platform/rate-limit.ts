@@ -1,7 +1,7 @@
 import { MINUTE, Refusal, SECOND } from '@fullchair/domain';
-import { lt, sql } from 'drizzle-orm';
+import { lt, lte, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { at } from '../db/columns';
+import { bindInstant, defineQuery } from '../db/prepared';
 import { only } from '../db/rows';
 import { rateLimits } from '../db/tables/accounts';
 import type { Context } from './context';
@@ -26,6 +26,25 @@ function createRateLimitError(waitMs: number): Refusal {
   return new Refusal('too_many_requests', `Too many tries. Please wait ${wait}.`);
 }
 
+const upsertCounter = defineQuery((db) => {
+  const isExpired = lte(rateLimits.resetsAt, bindInstant('now'));
+  return db
+    .insert(rateLimits)
+    .values({
+      key: sql.placeholder('key'),
+      count: sql.placeholder('amount'),
+      resetsAt: sql.placeholder('resetsAt'),
+    })
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        count: sql`excluded.count + case when ${isExpired} then 0 else ${rateLimits.count} end`,
+        resetsAt: sql`case when ${isExpired} then excluded.resets_at else ${rateLimits.resetsAt} end`,
+      },
+    })
+    .returning();
+});
+
 /** The counter is in PostgreSQL so that a limit holds across server processes. */
 function incrementCounter(
   ctx: Context,
@@ -35,18 +54,8 @@ function incrementCounter(
 ): Promise<{ count: number; resetsAt: number }> {
   const now = ctx.now();
   const key = digest(ctx.settings, 'limit', `${limit.name}:${subject}`);
-  const isExpired = sql`${rateLimits.resetsAt} <= ${at(now)}`;
-  return ctx.db
-    .insert(rateLimits)
-    .values({ key, count: amount, resetsAt: now + limit.windowMs })
-    .onConflictDoUpdate({
-      target: rateLimits.key,
-      set: {
-        count: sql`excluded.count + case when ${isExpired} then 0 else ${rateLimits.count} end`,
-        resetsAt: sql`case when ${isExpired} then excluded.resets_at else ${rateLimits.resetsAt} end`,
-      },
-    })
-    .returning()
+  return upsertCounter(ctx.db)
+    .execute({ key, amount, now, resetsAt: now + limit.windowMs })
     .then(only);
 }
 

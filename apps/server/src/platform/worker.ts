@@ -61,7 +61,16 @@ export async function startWorker(
   const unlockTimer = setInterval(() => {
     unlockStaleJobs(ctx).catch((err: unknown) => ctx.log.error({ err }, 'unlockStaleJobs failed'));
   }, UNLOCK_INTERVAL_MS);
-  runner.events.once('stop', () => clearInterval(unlockTimer));
+
+  // graphile-worker does not await the query that records a job's result, so a lost connection
+  // there is an unhandled rejection. That job stays locked until `unlockStaleJobs` releases it.
+  const logRejection = (err: unknown): void => ctx.log.error({ err }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
+
+  runner.events.once('stop', () => {
+    clearInterval(unlockTimer);
+    process.off('unhandledRejection', logRejection);
+  });
   return runner;
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MINUTE, startOfWeek } from './dates';
 import { formatClock, formatInZone, formatTimeRange } from './format';
-import { dateOf, instantOf, timeOf, TIMEZONES, zonedTime } from './zones';
+import { dateOf, instantOf, listZonedTimesOn, timeOf, TIMEZONES, zonedTime } from './zones';
 
 test('a zoned time is the same instant, on the clock that Intl shows', () => {
   const minutes = fc.integer({ min: Date.UTC(2026, 0) / MINUTE, max: Date.UTC(2030, 0) / MINUTE });
@@ -49,3 +49,19 @@ test('weeks run from Monday to Sunday', () => {
     '2027-01-11',
   ]);
 });
+
+test.each(['2027-02-02', '2027-03-14', '2027-11-07'])(
+  'listZonedTimesOn equals zonedTime for every quarter hour of %s',
+  (date) => {
+    const instants = Array.from(
+      { length: 3 * 96 },
+      (_, index) => Date.parse(date) + (index - 96) * 15 * MINUTE,
+    );
+    for (const timezone of TIMEZONES) {
+      const expected = instants
+        .map((instant) => zonedTime(instant, timezone))
+        .filter((time) => time.startsWith(date));
+      expect(listZonedTimesOn(date, instants, timezone)).toEqual(expected);
+    }
+  },
+);

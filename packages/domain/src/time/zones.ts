@@ -1,4 +1,4 @@
-import { clockTime, DAY, MINUTE, minutesOf } from './dates';
+import { clockTime, DAY, MINUTE, MINUTES_PER_DAY, minutesOf } from './dates';
 import type { LocalDate } from './dates';
 
 /** An instant written with the business's offset: "2027-02-02T10:00:00-05:00". */
@@ -127,4 +127,23 @@ export function listedZoneLike(timezone: string, now: number): Timezone {
   const agrees = (listed: Timezone): boolean =>
     seasons.every((instant) => offsetAt(instant, listed) === offsetAt(instant, timezone));
   return TIMEZONES.find((listed) => listed === timezone) ?? TIMEZONES.find(agrees) ?? TIMEZONES[0];
+}
+
+const CLOCK_TIMES = Array.from({ length: MINUTES_PER_DAY }, (_, minutes) => clockTime(minutes));
+
+/** Returns the `zonedTime` of each of `instants` that falls on `date`. They must be whole minutes. */
+export function listZonedTimesOn(
+  date: LocalDate,
+  instants: number[],
+  timezone: string,
+): ZonedTime[] {
+  const [start, end] = [startOfDay(date, timezone), instantOf(date, '24:00', timezone)];
+  const instantsOnDate = instants.filter((instant) => instant >= start && instant < end);
+  if (end - start !== DAY) return instantsOnDate.map((instant) => zonedTime(instant, timezone));
+
+  // The offset is constant all day, so no Date is needed for each instant.
+  const suffix = zonedTime(start, timezone).slice(16);
+  return instantsOnDate.map(
+    (instant) => `${date}T${CLOCK_TIMES[(instant - start) / MINUTE]}${suffix}`,
+  );
 }

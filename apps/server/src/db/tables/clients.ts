@@ -48,7 +48,7 @@ export const clients = pgTable(
     dueOn: date(),
   },
   (table) => [
-    index().on(table.businessId, table.nameKey),
+    index().on(table.businessId, table.nameKey, table.id),
     index().on(table.email),
     uniqueIndex().on(table.userId, table.businessId),
   ],

@@ -32,7 +32,28 @@ export const ledgerEntries = pgTable(
     takingsCents: integer().notNull(),
     payableCents: integer().notNull(),
   },
-  (table) => [index().on(table.businessId, table.date), index().on(table.bookingId)],
+  (table) => [
+    // Covers every column that reports sum, so they are index-only scans.
+    index('ledger_entries_report').on(
+      table.businessId,
+      table.date,
+      table.id,
+      table.kind,
+      table.plan,
+      table.serviceCents,
+      table.tipCents,
+      table.taxCents,
+      table.cashCents,
+      table.disputedCents,
+      table.processingFeeCents,
+      table.platformFeeCents,
+      table.commissionCents,
+      table.subscriptionCents,
+      table.takingsCents,
+      table.payableCents,
+    ),
+    index().on(table.bookingId),
+  ],
 );
 
 export const transfers = pgTable(

@@ -27,6 +27,7 @@ export const messages = pgTable(
   },
   (table) => [
     index().on(table.clientId, table.position),
+    index().on(table.businessId, table.clientId, table.position),
     index('messages_unread')
       .on(table.businessId, table.sender)
       .where(sql`not is_read`),

@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY, Refusal } from '@fullchair/domain';
 import type { Session } from '@fullchair/domain';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { bindInstant, defineQuery } from '../../db/prepared';
 import { first } from '../../db/rows';
 import { sessions, users } from '../../db/tables/accounts';
 import type { UserRow } from '../../db/tables/accounts';
@@ -31,13 +32,23 @@ export async function startSession(ctx: Context, user: UserRow): Promise<Session
   return { token, user: toUser(user, hasBusiness) };
 }
 
-export function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
-  return ctx.db
+const selectCaller = defineQuery((db) =>
+  db
     .select({ sessionId: sessions.id, user: users, business: businesses })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(businesses, eq(businesses.ownerId, users.id))
-    .where(and(eq(sessions.tokenHash, hashOf(token)), gt(sessions.expiresAt, ctx.now())))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, bindInstant('now')),
+      ),
+    ),
+);
+
+export function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
+  return selectCaller(ctx.db)
+    .execute({ tokenHash: hashOf(token), now: ctx.now() })
     .then(first);
 }
 

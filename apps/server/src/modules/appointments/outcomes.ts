@@ -6,7 +6,7 @@ import type { Quoted } from '../bookings/commands';
 import { commitChange } from '../bookings/commit';
 import { reconcileNow } from '../bookings/debt';
 import { takeTime } from '../bookings/door';
-import { ownFile } from '../bookings/file';
+import { loadOwnFile } from '../bookings/file';
 import type { StoredFile } from '../bookings/file';
 import { wasRequested } from '../bookings/history';
 import { withBusinessLock } from '../businesses/lock';
@@ -18,7 +18,7 @@ export async function checkIn(
   { id, confirmed }: Request<'checkIn'>,
 ): Promise<Appointment> {
   await withBusinessLock(ctx, ctx.business.id, async (tx) => {
-    const file = await ownFile(tx, id);
+    const file = await loadOwnFile(tx, id);
     if (file.booking.status === 'checked_in') return;
     requireOpen(proActions(file, tx.now()).checkIn);
     warnIfEarly(file, tx.now(), confirmed);
@@ -45,7 +45,7 @@ export async function quoteCommand(
   { id, command }: Request<'quoteCommand'>,
 ): Promise<Quote> {
   const { plan } = await ctx.plans.getPlan(ctx.business.id);
-  return (await quoteAllowed(ctx, await ownFile(ctx, id), command, plan)).quote;
+  return (await quoteAllowed(ctx, await loadOwnFile(ctx, id), command, plan)).quote;
 }
 
 export async function runCommand(
@@ -55,7 +55,7 @@ export async function runCommand(
   const { plan } = await ctx.plans.getPlan(ctx.business.id);
   const lock = command.action === 'undoNoShow' ? takeTime : withBusinessLock;
   const after = await lock(ctx, ctx.business.id, async (tx) => {
-    const file = await ownFile(tx, id);
+    const file = await loadOwnFile(tx, id);
     if (await wasRequested(tx, id, confirmation.requestId)) return file;
     const quoted = await quoteAllowed(tx, file, command, plan);
     if (command.action === 'complete' && file.booking.status === 'booked')

@@ -6,7 +6,7 @@ import { clients } from '../../db/tables/clients';
 import { formResponses } from '../../db/tables/forms';
 import type { ProContext } from '../../platform/handlers';
 import { answerForm } from '../bookings/answering';
-import { ownFile, paperworkOf } from '../bookings/file';
+import { loadOwnFile, paperworkOf } from '../bookings/file';
 import { withBusinessLock } from '../businesses/lock';
 import { ownClient } from '../clients/records';
 import { toFormResponse } from '../forms/responses';
@@ -19,7 +19,7 @@ export function answerAppointmentForm(
   { id, ...filled }: Request<'answerAppointmentForm'>,
 ): Promise<void> {
   return withBusinessLock(ctx, ctx.business.id, async (tx) =>
-    answerForm(tx, await ownFile(tx, id), filled),
+    answerForm(tx, await loadOwnFile(tx, id), filled),
   );
 }
 
@@ -28,7 +28,7 @@ export function setIdChecked(
   { id, idChecked }: Request<'setIdChecked'>,
 ): Promise<void> {
   return withBusinessLock(ctx, ctx.business.id, async (tx) => {
-    const { booking, forms } = await ownFile(tx, id);
+    const { booking, forms } = await loadOwnFile(tx, id);
     const consent = found(forms.find(({ kind }) => kind === 'consent'));
     if (booking.status !== 'booked') throw new Refusal('action_closed');
     await tx.db

@@ -20,7 +20,7 @@ import { bookings } from '../../db/tables/bookings';
 import type { EventRow } from '../../db/tables/bookings';
 import { clients } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
-import { clientEmailOf, clientNameOf, ownFile } from '../bookings/file';
+import { clientEmailOf, clientNameOf, loadOwnFile } from '../bookings/file';
 import type { StoredFile } from '../bookings/file';
 import { historyOf } from '../bookings/history';
 import { bookingLink } from '../bookings/links';
@@ -91,7 +91,7 @@ export async function getAppointment(
   ctx: ProContext,
   { id }: Request<'getAppointment'>,
 ): Promise<Appointment> {
-  const file = await ownFile(ctx, id);
+  const file = await loadOwnFile(ctx, id);
   const { acceptance, plan } = file.booking;
   const { timezone } = file.business;
   const idCheckedAt = file.forms.find(({ kind }) => kind === 'consent')?.idCheckedAt;

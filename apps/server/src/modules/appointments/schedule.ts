@@ -3,10 +3,10 @@ import type { Appointment, Availability, Request } from '@fullchair/domain';
 import { eq } from 'drizzle-orm';
 import { bookings } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
-import { availabilityFor } from '../bookings/availability';
+import { computeAvailability } from '../bookings/availability';
 import { commitChange } from '../bookings/commit';
 import { insertBooking, lengthOf, takeTime, timesFrom } from '../bookings/door';
-import { ownFile } from '../bookings/file';
+import { loadOwnFile } from '../bookings/file';
 import { confirmBooking } from '../bookings/holds';
 import { dealFor } from '../bookings/offer';
 import { serviceOf } from '../businesses/services';
@@ -24,9 +24,9 @@ export async function getFreeTimes(
   const { business } = ctx;
   const listed = await serviceOf(ctx, business.id, serviceId);
   const service = movingId
-    ? { ...listed, ...lengthOf((await ownFile(ctx, movingId)).booking) }
+    ? { ...listed, ...lengthOf((await loadOwnFile(ctx, movingId)).booking) }
     : listed;
-  return availabilityFor(
+  return computeAvailability(
     ctx,
     {
       business,
@@ -64,7 +64,7 @@ export async function addAppointment(
       source: 'manual',
       depositCents,
     });
-    await confirmBooking(tx, await ownFile(tx, id), 'pro');
+    await confirmBooking(tx, await loadOwnFile(tx, id), 'pro');
   });
   return getAppointment(ctx, { id });
 }
@@ -74,7 +74,7 @@ export async function moveAppointment(
   { id, date, time, confirmed }: Request<'moveAppointment'>,
 ): Promise<Appointment> {
   await takeTime(ctx, ctx.business.id, async (tx, business) => {
-    const file = await ownFile(tx, id);
+    const file = await loadOwnFile(tx, id);
     const { booking } = file;
     const times = timesFrom(instantOf(date, time, business.timezone), lengthOf(booking));
     if (times.start === booking.start) return;

@@ -10,7 +10,7 @@ import {
 } from '@fullchair/domain';
 import type { Schedule } from '@fullchair/domain';
 import type { ProContext } from '../../platform/handlers';
-import { busyTimes } from '../bookings/busy';
+import { listBusyTimes } from '../bookings/busy';
 import { lengthOf } from '../bookings/door';
 import type { Times } from '../bookings/door';
 import type { StoredFile } from '../bookings/file';
@@ -40,7 +40,7 @@ export async function checkProsChoice(
 ): Promise<void> {
   const { id, timezone } = tx.business;
   const wanted = { start: times.start, end: times.busyUntil };
-  const clashes = await busyTimes(tx, [id], wanted, { bookingId: movingId });
+  const clashes = await listBusyTimes(tx, [id], wanted, { bookingId: movingId });
   if (clashes.some(({ isBlock }) => !isBlock))
     throw new Refusal('slot_taken', 'That overlaps another booking or its buffer.');
 

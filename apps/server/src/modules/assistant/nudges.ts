@@ -4,7 +4,6 @@ import {
   gapsWorthFilling,
   isDueSoon,
   isLapsed,
-  localDate,
   MINUTE,
   offeredSlots,
   openHours,
@@ -14,7 +13,7 @@ import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { users } from '../../db/tables/accounts';
 import type { ServiceRow } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
-import { busyTimes, intervalOf } from '../bookings/busy';
+import { intervalOf, listBusyTimes } from '../bookings/busy';
 import { dealFor, whyNotOnline } from '../bookings/offer';
 import { isWorthAsking } from '../clients/list';
 import { channelTo } from '../messages/conversation';
@@ -64,7 +63,7 @@ function fillGaps(
   review: Review,
   gaps: Interval[],
   candidates: Candidate[],
-  freeStarts: FreeStarts,
+  getFreeStarts: FreeStarts,
 ): Finding[] {
   const waiting = new Set(
     candidates.filter(
@@ -75,7 +74,7 @@ function fillGaps(
     const findings: Finding[] = [];
     let from = gap.start;
     for (const candidate of waiting) {
-      const inGap = freeStarts(candidate.service).filter(
+      const inGap = getFreeStarts(candidate.service).filter(
         (start) => start >= gap.start && start < gap.end,
       );
       const start = inGap.find((option) => option >= from) ?? inGap[0];
@@ -97,28 +96,28 @@ export async function findNudges(review: Review): Promise<Finding[]> {
   if (candidates.length === 0) return [];
 
   const span = { timezone: business.timezone, from: addDays(today, 1), days: DAYS_AHEAD };
-  const busy = await busyTimes(review, [business.id], intervalOf(span));
+  const busy = await listBusyTimes(review, [business.id], intervalOf(span));
   const startsByService = new Map(
     services.map((service) => [
       service,
       offeredSlots({ ...service, ...span, busy, now: review.now() }, business.policy),
     ]),
   );
-  const freeStarts: FreeStarts = (service) => (service && startsByService.get(service)) ?? [];
+  const getFreeStarts: FreeStarts = (service) => (service && startsByService.get(service)) ?? [];
   const gaps = gapsWorthFilling(
     services.flatMap(({ schedule }) => openHours(schedule, { ...span, days: 1 })),
     busy,
   );
 
   const lapsed = candidates.filter(({ client }) => isLapsed(client, today));
-  // Someone who has lapsed has a draft already, so the others get first call on the gaps.
+  // A lapsed client already gets a draft, so the other candidates are offered the gaps first.
   const forGaps = [...candidates.filter((candidate) => !lapsed.includes(candidate)), ...lapsed];
+  const tomorrow = intervalOf({ ...span, days: 1 });
   return [
-    ...fillGaps(review, gaps, forGaps, freeStarts),
+    ...fillGaps(review, gaps, forGaps, getFreeStarts),
     ...lapsed.map(({ client, service }) => {
-      const starts = freeStarts(service);
-      const start =
-        starts.find((option) => localDate(option, business.timezone) > span.from) ?? starts[0];
+      const starts = getFreeStarts(service);
+      const start = starts.find((option) => option >= tomorrow.end) ?? starts[0];
       return lapsedFinding(
         review,
         client,

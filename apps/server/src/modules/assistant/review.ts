@@ -1,12 +1,15 @@
 import { ASSISTANT_AFTER_BOOKINGS, localDate } from '@fullchair/domain';
-import { and, eq, gte, inArray, ne } from 'drizzle-orm';
+import type { LocalDate } from '@fullchair/domain';
+import { and, eq, gte, inArray, ne, sql } from 'drizzle-orm';
 import { businesses } from '../../db/tables/businesses';
 import type { BusinessRow } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import { suggestions } from '../../db/tables/suggestions';
+import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { enqueueAll } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
+import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { activeServicesOf } from '../businesses/services';
 import type { Finding } from './findings';
@@ -16,7 +19,7 @@ import { findLowPrices } from './pricing';
 
 const MOST_OF_A_TYPE = 12;
 
-function subjectOf({
+function getDeduplicationKey({
   type,
   cause,
   clientId,
@@ -24,20 +27,26 @@ function subjectOf({
   return `${type} ${cause} ${clientId ?? ''}`;
 }
 
-/** Replaces the new suggestions with what holds now. Those that still hold keep their ids. */
-async function rewriteSuggestions(tx: Context, business: BusinessRow): Promise<void> {
-  const review = {
-    ...tx,
-    business,
-    today: localDate(tx.now(), business.timezone),
-    services: await activeServicesOf(tx, business.id),
-  };
-  const findings = [
+async function collectFindings(
+  ctx: Context,
+  business: BusinessRow,
+  today: LocalDate,
+): Promise<Finding[]> {
+  const review = { ...ctx, business, today, services: await activeServicesOf(ctx, business.id) };
+  return [
     ...(await findNudges(review)),
     ...(await findLowPrices(review)),
     ...(await findForecast(review)),
   ];
+}
 
+/** Replaces the `new` suggestions with `findings`. An unchanged suggestion keeps its id. */
+async function rewriteSuggestions(
+  tx: Context,
+  business: BusinessRow,
+  findings: Finding[],
+  today: LocalDate,
+): Promise<void> {
   const isOwn = eq(suggestions.businessId, business.id);
   const causes = [...new Set(findings.map(({ cause }) => cause))];
   const answered = await tx.db
@@ -49,8 +58,8 @@ async function rewriteSuggestions(tx: Context, business: BusinessRow): Promise<v
     .where(and(isOwn, eq(suggestions.status, 'new')))
     .returning();
 
-  const settled = new Set(answered.map(subjectOf));
-  const open = findings.filter((finding) => !settled.has(subjectOf(finding)));
+  const settled = new Set(answered.map(getDeduplicationKey));
+  const open = findings.filter((finding) => !settled.has(getDeduplicationKey(finding)));
   const shown = open.filter(
     (finding) => open.filter(({ type }) => type === finding.type).indexOf(finding) < MOST_OF_A_TYPE,
   );
@@ -58,13 +67,14 @@ async function rewriteSuggestions(tx: Context, business: BusinessRow): Promise<v
     shown.map((finding) => {
       const same = previous.find(
         (row) =>
-          subjectOf(row) === subjectOf(finding) && row.slotStart === (finding.slotStart ?? null),
+          getDeduplicationKey(row) === getDeduplicationKey(finding) &&
+          row.slotStart === (finding.slotStart ?? null),
       );
       return {
         ...finding,
         id: same?.id,
         businessId: business.id,
-        reviewedOn: review.today,
+        reviewedOn: today,
         createdAt: same?.createdAt ?? tx.now(),
       };
     }),
@@ -72,13 +82,31 @@ async function rewriteSuggestions(tx: Context, business: BusinessRow): Promise<v
   tx.live.publish([business.ownerId], 'assistant');
 }
 
+/** Serializes the reviews of one business. Acquire it before the business lock. */
+export function withReviewLock<Ctx extends Context, Result>(
+  ctx: Ctx,
+  businessId: string,
+  work: (tx: Ctx) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(ctx, async (tx) => {
+    await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${businessId}, 0))`);
+    return work(tx);
+  });
+}
+
+/** Takes the business lock only to write, so that a slow review does not block bookings. */
 export function reviewBusiness(
   ctx: Context,
   { businessId }: JobPayloads['reviewBusiness'],
 ): Promise<void> {
-  return withBusinessLock(ctx, businessId, async (tx, business) => {
-    if (business.completedBookingCount >= ASSISTANT_AFTER_BOOKINGS && !business.closedAt)
-      await rewriteSuggestions(tx, business);
+  return withReviewLock(ctx, businessId, async (tx) => {
+    const business = await loadBusiness(tx, businessId);
+    if (business.completedBookingCount < ASSISTANT_AFTER_BOOKINGS || business.closedAt) return;
+    const today = localDate(tx.now(), business.timezone);
+    const findings = await collectFindings(tx, business, today);
+    await withBusinessLock(tx, businessId, (lockedTx) =>
+      rewriteSuggestions(lockedTx, business, findings, today),
+    );
   });
 }
 

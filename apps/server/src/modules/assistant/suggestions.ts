@@ -20,7 +20,7 @@ import { withBusinessLock } from '../businesses/lock';
 import { todayOf } from '../clients/summary';
 import { channelTo } from '../messages/conversation';
 import { postMessage } from '../messages/send';
-import { reviewBusiness } from './review';
+import { reviewBusiness, withReviewLock } from './review';
 
 function findSuggestions(
   ctx: ProContext,
@@ -63,23 +63,32 @@ export async function getAssistant(ctx: ProContext): Promise<Output<'getAssistan
   };
 }
 
+/** Reviews again, then sends the suggestion if it still exists. Returns whether it has been sent. */
+async function sendIfCurrent(
+  tx: ProContext,
+  { id, text }: Request<'sendSuggestion'>,
+): Promise<boolean> {
+  const { business } = tx;
+  await reviewBusiness(tx, { businessId: business.id });
+  const { suggestion, client } = first(await findSuggestions(tx, eq(suggestions.id, id))) ?? {};
+  if (!suggestion || !client || suggestion.status !== 'new') return suggestion?.status === 'sent';
+
+  await tx.db
+    .update(suggestions)
+    .set({ status: 'sent', draftText: text })
+    .where(eq(suggestions.id, id));
+  if (channelTo(client) !== 'sms')
+    await postMessage(tx, { side: 'pro', business, client }, { id, text, aiDrafted: true });
+  return true;
+}
+
 export async function sendSuggestion(
   ctx: ProContext,
-  { id, text }: Request<'sendSuggestion'>,
+  request: Request<'sendSuggestion'>,
 ): Promise<void> {
-  const isSent = await withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
-    await reviewBusiness(tx, { businessId: business.id });
-    const { suggestion, client } = first(await findSuggestions(tx, eq(suggestions.id, id))) ?? {};
-    if (!suggestion || !client || suggestion.status !== 'new') return suggestion?.status === 'sent';
-
-    await tx.db
-      .update(suggestions)
-      .set({ status: 'sent', draftText: text })
-      .where(eq(suggestions.id, id));
-    if (channelTo(client) !== 'sms')
-      await postMessage(tx, { side: 'pro', business, client }, { id, text, aiDrafted: true });
-    return true;
-  });
+  const isSent = await withReviewLock(ctx, ctx.business.id, (tx) =>
+    withBusinessLock(tx, tx.business.id, (lockedTx) => sendIfCurrent(lockedTx, request)),
+  );
   if (!isSent)
     throw new Refusal(
       'not_found',

@@ -1,19 +1,18 @@
 import {
   addDays,
-  dateOf,
   datesFrom,
   daysBetween,
   lastBookableDate,
+  listZonedTimesOn,
   localDate,
   offeredSlots,
   Refusal,
   windowsOn,
-  zonedTime,
 } from '@fullchair/domain';
 import type { Availability, BookingHorizon, LocalDate, Schedule } from '@fullchair/domain';
 import type { BusinessRow } from '../../db/tables/businesses';
 import type { Context } from '../../platform/context';
-import { busyTimes, intervalOf } from './busy';
+import { intervalOf, listBusyTimes } from './busy';
 import type { Ignored } from './busy';
 import type { Length } from './door';
 
@@ -36,11 +35,11 @@ async function freeStarts(
   const { business, service, horizon, ignored, isBlocked } = seeker;
   if (isBlocked || days === 0) return [];
   const span = { timezone: business.timezone, from, days };
-  const busy = await busyTimes(ctx, [business.id], intervalOf(span), ignored);
+  const busy = await listBusyTimes(ctx, [business.id], intervalOf(span), ignored);
   return offeredSlots({ ...service, ...span, busy, now: ctx.now() }, horizon);
 }
 
-export async function availabilityFor(
+export async function computeAvailability(
   ctx: Context,
   seeker: Seeker,
   asked: { from?: LocalDate; days: number },
@@ -51,17 +50,13 @@ export async function availabilityFor(
   const daysLeft = Math.max(0, daysBetween(from, lastBookableDate(today, seeker.horizon)) + 1);
   const dates = datesFrom(from, Math.min(asked.days, daysLeft));
 
-  const startsByDate = new Map<LocalDate, string[]>(dates.map((date) => [date, []]));
-  for (const instant of await freeStarts(ctx, seeker, from, dates.length)) {
-    const start = zonedTime(instant, timezone);
-    startsByDate.get(dateOf(start))?.push(start);
-  }
+  const starts = await freeStarts(ctx, seeker, from, dates.length);
   return {
     today,
     nextFrom: daysLeft > asked.days ? addDays(from, asked.days) : null,
-    days: [...startsByDate].map(([date, starts]) => ({
+    days: dates.map((date) => ({
       date,
-      starts,
+      starts: listZonedTimesOn(date, starts, timezone),
       hasHours: windowsOn(seeker.service.schedule, date).length > 0,
     })),
   };

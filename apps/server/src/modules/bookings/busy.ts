@@ -1,7 +1,7 @@
-import { addDays, DAY, MINUTE, startOfDay } from '@fullchair/domain';
+import { addDays, MINUTE, startOfDay } from '@fullchair/domain';
 import type { DateSpan, Interval } from '@fullchair/domain';
 import { sql } from 'drizzle-orm';
-import { at, uuids } from '../../db/columns';
+import { bindInstant, defineQuery } from '../../db/prepared';
 import type { Context } from '../../platform/context';
 
 /** A walk-in who is still in the chair needs at least this much longer. */
@@ -20,29 +20,47 @@ export function intervalOf({ from, days, timezone }: DateSpan): Interval {
   return { start: startOfDay(from, timezone), end: startOfDay(addDays(from, days), timezone) };
 }
 
-/** All taken time: open bookings with their buffers, live holds, walk-ins in the chair, and blocks. */
-export async function busyTimes(
+const selectBusyTimes = defineQuery((db) => {
+  const businessIds = sql`${sql.placeholder('businessIds')}::uuid[]`;
+  const busyIntervals = sql`(
+    select business_id, false as is_block, start,
+      case when source = 'walk_in'
+        then greatest(busy_until, ${bindInstant('earliestWalkInEnd')} + (busy_until - bookings.end))
+        else busy_until end as until
+    from bookings
+    where business_id = any(${businessIds}) and status in ('booked', 'checked_in')
+      and start > ${bindInstant('start')} - interval '24 hours'
+      and id is distinct from ${sql.placeholder('ignoredBookingId')}
+      and (held_until is null or held_until > ${bindInstant('now')}
+        and booked_by_id is distinct from ${sql.placeholder('ignoredHolderId')})
+    union all
+    select business_id, true, start, blocks.end from blocks where business_id = any(${businessIds})
+  ) as busy`;
+  return db
+    .select({
+      businessId: sql<string>`business_id`,
+      isBlock: sql<boolean>`is_block`,
+      start: sql<number>`round(date_part('epoch', start) * 1000)`,
+      end: sql<number>`round(date_part('epoch', until) * 1000)`,
+    })
+    .from(busyIntervals)
+    .where(sql`start < ${bindInstant('end')} and until > ${bindInstant('start')}`);
+});
+
+/** Lists the open bookings with their buffers, unexpired holds and blocks that overlap `within`. */
+export function listBusyTimes(
   ctx: Context,
   businessIds: readonly string[],
   within: Interval,
   ignored: Ignored = {},
 ): Promise<BusyTime[]> {
   const now = ctx.now();
-  const { rows } = await ctx.db.execute<BusyTime>(sql`
-    select business_id as "businessId", is_block as "isBlock",
-      round(date_part('epoch', start) * 1000) as start, round(date_part('epoch', until) * 1000) as end
-    from (
-      select business_id, false as is_block, start,
-        case when source = 'walk_in'
-          then greatest(busy_until, ${at(now + WALK_IN_REMAINS)} + (busy_until - bookings.end))
-          else busy_until end as until
-      from bookings
-      where business_id = any(${uuids(businessIds)}) and status in ('booked', 'checked_in')
-        and start > ${at(within.start - DAY)} and id is distinct from ${ignored.bookingId ?? null}
-        and (held_until is null or held_until > ${at(now)} and booked_by_id is distinct from ${ignored.holdsOf ?? null})
-      union all
-      select business_id, true, start, blocks.end from blocks where business_id = any(${uuids(businessIds)})
-    ) as busy
-    where start < ${at(within.end)} and until > ${at(within.start)}`);
-  return rows;
+  return selectBusyTimes(ctx.db).execute({
+    ...within,
+    businessIds,
+    now,
+    earliestWalkInEnd: now + WALK_IN_REMAINS,
+    ignoredBookingId: ignored.bookingId ?? null,
+    ignoredHolderId: ignored.holdsOf ?? null,
+  });
 }

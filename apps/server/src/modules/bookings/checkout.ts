@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { HOLD_MINUTES, isCapturing, MAX_HOLDS, MINUTE, Refusal } from '@fullchair/domain';
 import type { Deal, Output, Request } from '@fullchair/domain';
-import { and, eq, gt, isNull } from 'drizzle-orm';
-import { first } from '../../db/rows';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { bindInstant, defineQuery } from '../../db/prepared';
 import { users } from '../../db/tables/accounts';
 import { bookings } from '../../db/tables/bookings';
 import type { BookingRow } from '../../db/tables/bookings';
@@ -25,47 +25,65 @@ interface Order {
   deal: Deal;
 }
 
-/** Checks that the time can be had. If a double tap has booked it already, returns that booking's id. */
-async function checkOrder(ctx: UserContext, { listing, start }: Order): Promise<string | null> {
-  try {
-    await requireOffered(ctx, seekerOf(ctx, listing), start);
-    return null;
-  } catch (refusal) {
-    const own = await ctx.db
-      .select({ id: bookings.id })
-      .from(bookings)
-      .where(
-        and(
-          eq(bookings.businessId, listing.business.id),
-          eq(bookings.start, start),
-          eq(bookings.serviceId, listing.service.id),
-          eq(bookings.bookedById, ctx.user.id),
-          eq(bookings.status, 'booked'),
-        ),
-      )
-      .then(first);
-    if (!own) throw refusal;
-    return own.id;
-  }
-}
+const selectRepeatedBooking = defineQuery((db) =>
+  db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.businessId, sql.placeholder('businessId')),
+        eq(bookings.start, bindInstant('start')),
+        eq(bookings.serviceId, sql.placeholder('serviceId')),
+        eq(bookings.bookedById, sql.placeholder('userId')),
+        sql`status = 'booked'`,
+      ),
+    ),
+);
 
-async function liveHolds(tx: UserContext): Promise<BookingRow[]> {
-  // Holds with other pros are under other locks, so the account's own row orders them.
-  await tx.db
+const lockUser = defineQuery((db) =>
+  db
     .select({ id: users.id })
     .from(users)
-    .where(eq(users.id, tx.user.id))
-    .for('no key update');
-  return tx.db
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update'),
+);
+
+const selectActiveHolds = defineQuery((db) =>
+  db
     .select()
     .from(bookings)
     .where(
       and(
-        eq(bookings.bookedById, tx.user.id),
+        eq(bookings.bookedById, sql.placeholder('userId')),
         isNull(bookings.confirmedAt),
-        gt(bookings.heldUntil, tx.now()),
+        gt(bookings.heldUntil, bindInstant('now')),
       ),
-    );
+    ),
+);
+
+/** Throws unless `start` is available. For a repeated request, returns the existing booking's id. */
+async function checkOrder(ctx: UserContext, { listing, start }: Order): Promise<string | null> {
+  try {
+    await requireOffered(ctx, seekerOf(ctx, listing), start);
+    return null;
+  } catch (error) {
+    const { businessId, id: serviceId } = listing.service;
+    const [existing] = await selectRepeatedBooking(ctx.db).execute({
+      businessId,
+      serviceId,
+      start,
+      userId: ctx.user.id,
+    });
+    if (!existing) throw error;
+    return existing.id;
+  }
+}
+
+async function lockActiveHolds(tx: UserContext): Promise<BookingRow[]> {
+  const userId = tx.user.id;
+  // Holds at other businesses are under other business locks, so the user's row serializes them.
+  await lockUser(tx.db).execute({ userId });
+  return selectActiveHolds(tx.db).execute({ userId, now: tx.now() });
 }
 
 function isFor(hold: BookingRow, { listing, start, deal }: Order): boolean {
@@ -79,7 +97,7 @@ function isFor(hold: BookingRow, { listing, start, deal }: Order): boolean {
 /** The client's hold on this very order, or else a new booking in place of any other with this pro. */
 async function holdFor(tx: UserContext, order: Order): Promise<StoredFile> {
   const { listing, start, deal } = order;
-  const holds = await liveHolds(tx);
+  const holds = await lockActiveHolds(tx);
   const earlier = holds.find(({ businessId }) => businessId === listing.business.id);
   if (earlier) {
     const file = await loadFile(tx, earlier.id);

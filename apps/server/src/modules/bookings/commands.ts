@@ -19,7 +19,7 @@ import type {
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
 import { intendCardCharge, recordCash } from '../payments/intents';
-import { busyTimes } from './busy';
+import { listBusyTimes } from './busy';
 import { commitChange } from './commit';
 import type { StoredFile } from './file';
 import { chargeFor } from './paying';
@@ -59,7 +59,8 @@ export async function quoteFor(
   const { id, businessId, start, busyUntil } = file.booking;
   const isTimeFree =
     command.action === 'undoNoShow' &&
-    (await busyTimes(ctx, [businessId], { start, end: busyUntil }, { bookingId: id })).length === 0;
+    (await listBusyTimes(ctx, [businessId], { start, end: busyUntil }, { bookingId: id }))
+      .length === 0;
   const decision = decide(file, command, { now: ctx.now(), plan, isTimeFree });
   return { file, command, decision, quote: quoteOf(file, decision, ctx.now()) };
 }

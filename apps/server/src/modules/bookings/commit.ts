@@ -11,7 +11,6 @@ import {
 } from '@fullchair/domain';
 import type { BookingEvent, Settlement } from '@fullchair/domain';
 import { eq, sql } from 'drizzle-orm';
-import { bookings } from '../../db/tables/bookings';
 import type { BookingRow } from '../../db/tables/bookings';
 import { businesses } from '../../db/tables/businesses';
 import type { PaymentRow } from '../../db/tables/payments';
@@ -23,7 +22,7 @@ import { recountClients } from '../clients/recount';
 import { postEntries } from '../ledger/entries';
 import { intendToClose, savePayment } from '../payments/intents';
 import { intendRefund } from '../payments/refunds';
-import { withPayments } from './file';
+import { bookingWriter, withPayments } from './file';
 import type { StoredFile } from './file';
 import { recordEvents } from './history';
 import { rescheduleReminders } from './reminder-schedule';
@@ -122,10 +121,7 @@ export async function commitChange(
   const derived = derivedColumns(before.booking, settlement);
   const after = withBooking(settlement.file, derived);
 
-  await tx.db
-    .update(bookings)
-    .set({ ...changes, ...derived })
-    .where(eq(bookings.id, after.booking.id));
+  await bookingWriter.update(tx.db, after.booking.id, { ...changes, ...derived });
   await storePayments(tx, changed, settlement);
   const about = { bookingId: after.booking.id, plan: after.booking.plan ?? before.booking.plan };
   await postEntries(tx, after.business, about, settlement.entries);

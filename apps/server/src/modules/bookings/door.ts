@@ -1,13 +1,11 @@
 import { MINUTE, NO_POSITION } from '@fullchair/domain';
 import type { FeePolicy } from '@fullchair/domain';
-import { only } from '../../db/rows';
-import { bookings } from '../../db/tables/bookings';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { BusinessRow, ServiceRow } from '../../db/tables/businesses';
 import type { Context } from '../../platform/context';
 import { withBusinessLock } from '../businesses/lock';
 import { attachForms, templatesFor } from '../forms/responses';
-import { withForms } from './file';
+import { bookingWriter, withForms } from './file';
 import type { StoredFile } from './file';
 import { releaseLapsedHolds } from './holds';
 
@@ -58,23 +56,18 @@ export async function insertBooking(
   particulars: Particulars,
 ): Promise<StoredFile> {
   const { business, client, account } = parties;
-  const booking = await tx.db
-    .insert(bookings)
-    .values({
-      businessId: business.id,
-      clientId: client?.id,
-      serviceId: service.id,
-      serviceName: service.name,
-      servicePriceCents: service.priceCents,
-      policy: feePolicyOf(business),
-      reminderLeadHours: business.policy.reminderLeadHours,
-      createdAt: tx.now(),
-      ...timesFrom(particulars.start, service),
-      ...particulars,
-    })
-    .onConflictDoNothing({ target: bookings.id })
-    .returning()
-    .then(only);
+  const booking = await bookingWriter.insert(tx.db, {
+    businessId: business.id,
+    clientId: client?.id,
+    serviceId: service.id,
+    serviceName: service.name,
+    servicePriceCents: service.priceCents,
+    policy: feePolicyOf(business),
+    reminderLeadHours: business.policy.reminderLeadHours,
+    createdAt: tx.now(),
+    ...timesFrom(particulars.start, service),
+    ...particulars,
+  });
   const forms = await attachForms(tx, booking.id, await templatesFor(tx, business, service));
   return {
     business,

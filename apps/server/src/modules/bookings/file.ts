@@ -1,7 +1,7 @@
-import { needsPaperwork } from '@fullchair/domain';
+import { needsPaperwork, Refusal } from '@fullchair/domain';
 import type { BookingFile } from '@fullchair/domain';
-import { and, eq, sql } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { defineQuery, defineRowWriter } from '../../db/prepared';
 import { only } from '../../db/rows';
 import { users } from '../../db/tables/accounts';
 import type { UserRow } from '../../db/tables/accounts';
@@ -18,8 +18,8 @@ import { payments } from '../../db/tables/payments';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
-import { responsesOf } from '../forms/responses';
-import { postedFor } from '../ledger/entries';
+import { listResponses } from '../forms/responses';
+import { sumPostedEntries } from '../ledger/entries';
 
 export interface StoredFile extends BookingFile {
   booking: BookingRow;
@@ -50,8 +50,10 @@ export function withForms(
   return { forms, paperwork: needsPaperwork(trade) ? paperworkOf(consent) : null };
 }
 
-export async function loadFile(ctx: Context, id: string, scope?: SQL): Promise<StoredFile> {
-  const head = await ctx.db
+export const bookingWriter = defineRowWriter(bookings);
+
+const selectBooking = defineQuery((db) =>
+  db
     .select({
       booking: bookings,
       business: businesses,
@@ -64,22 +66,32 @@ export async function loadFile(ctx: Context, id: string, scope?: SQL): Promise<S
     .leftJoin(clients, eq(clients.id, bookings.clientId))
     .leftJoin(users, eq(users.id, sql`coalesce(${bookings.bookedById}, ${clients.userId})`))
     .leftJoin(savedCards, eq(savedCards.id, bookings.savedCardId))
-    .where(and(eq(bookings.id, id), scope))
-    .then(only);
+    .where(eq(bookings.id, sql.placeholder('id'))),
+);
+
+const selectPayments = defineQuery((db) =>
+  db
+    .select()
+    .from(payments)
+    .where(eq(payments.bookingId, sql.placeholder('id')))
+    .orderBy(payments.position),
+);
+
+export async function loadFile(ctx: Context, id: string): Promise<StoredFile> {
+  const row = await selectBooking(ctx.db).execute({ id }).then(only);
   return {
-    ...head,
-    ...withForms(head.business, await responsesOf(ctx, id)),
-    payments: await ctx.db
-      .select()
-      .from(payments)
-      .where(eq(payments.bookingId, id))
-      .orderBy(payments.position),
-    posted: await postedFor(ctx, id),
+    ...row,
+    ...withForms(row.business, await listResponses(ctx, id)),
+    payments: await selectPayments(ctx.db).execute({ id }),
+    posted: await sumPostedEntries(ctx, id),
   };
 }
 
-export function ownFile(ctx: ProContext, id: string): Promise<StoredFile> {
-  return loadFile(ctx, id, eq(bookings.businessId, ctx.business.id));
+/** Throws `not_found` unless the booking belongs to the caller's business. */
+export async function loadOwnFile(ctx: ProContext, id: string): Promise<StoredFile> {
+  const file = await loadFile(ctx, id);
+  if (file.business.id !== ctx.business.id) throw new Refusal('not_found');
+  return file;
 }
 
 export function withPayments(file: StoredFile, written: readonly PaymentRow[]): StoredFile {

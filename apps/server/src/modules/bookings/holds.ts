@@ -1,5 +1,6 @@
 import type { Actor } from '@fullchair/domain';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { bindInstant, defineQuery } from '../../db/prepared';
 import { bookings } from '../../db/tables/bookings';
 import type { Context } from '../../platform/context';
 import { ensureRecordOfAccount } from '../clients/linking';
@@ -37,10 +38,19 @@ export function releaseHold(tx: Context, file: StoredFile, actor: Actor): Promis
   });
 }
 
-export async function releaseLapsedHolds(tx: Context, businessId: string): Promise<void> {
-  const lapsed = await tx.db
+const selectExpiredHolds = defineQuery((db) =>
+  db
     .select({ id: bookings.id })
     .from(bookings)
-    .where(and(eq(bookings.businessId, businessId), lte(bookings.heldUntil, tx.now())));
-  for (const { id } of lapsed) await releaseHold(tx, await loadFile(tx, id), 'system');
+    .where(
+      and(
+        eq(bookings.businessId, sql.placeholder('businessId')),
+        lte(bookings.heldUntil, bindInstant('now')),
+      ),
+    ),
+);
+
+export async function releaseLapsedHolds(tx: Context, businessId: string): Promise<void> {
+  const expiredHolds = await selectExpiredHolds(tx.db).execute({ businessId, now: tx.now() });
+  for (const { id } of expiredHolds) await releaseHold(tx, await loadFile(tx, id), 'system');
 }

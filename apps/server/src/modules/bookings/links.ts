@@ -1,6 +1,4 @@
 import { appLinks, DAY, fields, found, Refusal } from '@fullchair/domain';
-import { eq } from 'drizzle-orm';
-import { users } from '../../db/tables/accounts';
 import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
 import { appUrl } from '../../platform/settings';
@@ -35,9 +33,11 @@ export function isLink(ref: string): boolean {
   return !fields.id.safeParse(ref).success;
 }
 
-/** A booking on its client's side: by its link, or by its id for their account. */
-export function visitFile(ctx: PublicContext, ref: string): Promise<StoredFile> {
+/** Loads a booking for its client. `ref` is a link token, or the id of the caller's own booking. */
+export async function loadVisitFile(ctx: PublicContext, ref: string): Promise<StoredFile> {
   if (isLink(ref)) return fileByToken(ctx, 'booking', ref);
   if (!ctx.user) throw new Refusal('signed_out');
-  return loadFile(ctx, ref, eq(users.id, ctx.user.id));
+  const file = await loadFile(ctx, ref);
+  if (file.account?.id !== ctx.user.id) throw new Refusal('not_found');
+  return file;
 }

@@ -10,7 +10,8 @@ import {
 } from '@fullchair/domain';
 import type { Availability, Deal, Offer, Request } from '@fullchair/domain';
 import { and, eq, or, sql } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
+import type { Placeholder, SQL } from 'drizzle-orm';
+import { defineQuery } from '../../db/prepared';
 import { only } from '../../db/rows';
 import { businesses, services } from '../../db/tables/businesses';
 import type { BusinessRow, ServiceRow } from '../../db/tables/businesses';
@@ -20,7 +21,7 @@ import type { PublicContext } from '../../platform/handlers';
 import { toProvider } from '../businesses/business';
 import { templatesFor } from '../forms/responses';
 import { methodsFor } from '../payments/providers';
-import { availabilityFor } from './availability';
+import { computeAvailability } from './availability';
 import type { Seeker } from './availability';
 import { feePolicyOf, timesFrom } from './door';
 
@@ -31,10 +32,10 @@ export interface Listing {
   client: ClientRow | null;
 }
 
-/** Joins a business to its record of whoever is asking. */
-export function viewersRecord({ user }: PublicContext): SQL | undefined {
-  return user
-    ? and(eq(clients.businessId, businesses.id), eq(clients.userId, user.id))
+/** The join condition from a business to its client record for `userId`. A guest matches none. */
+export function matchClientOfUser(userId: string | Placeholder | undefined): SQL | undefined {
+  return userId
+    ? and(eq(clients.businessId, businesses.id), eq(clients.userId, userId))
     : sql`false`;
 }
 
@@ -49,13 +50,23 @@ const IS_VIEWERS_OPEN_QUOTE = sql`exists (
   select from design_requests
   where client_id = clients.id and quote_id = services.id and ${BOOKING_OF_QUOTE} is null)`;
 
-export function loadListing(ctx: PublicContext, serviceId: string): Promise<Listing> {
-  return ctx.db
+const selectListing = defineQuery((db) =>
+  db
     .select({ service: services, business: businesses, client: clients })
     .from(services)
     .innerJoin(businesses, eq(businesses.id, services.businessId))
-    .leftJoin(clients, viewersRecord(ctx))
-    .where(and(eq(services.id, serviceId), or(services.active, IS_VIEWERS_OPEN_QUOTE)))
+    .leftJoin(clients, matchClientOfUser(sql.placeholder('userId')))
+    .where(
+      and(
+        eq(services.id, sql.placeholder('serviceId')),
+        or(services.active, IS_VIEWERS_OPEN_QUOTE),
+      ),
+    ),
+);
+
+export function loadListing(ctx: PublicContext, serviceId: string): Promise<Listing> {
+  return selectListing(ctx.db)
+    .execute({ serviceId, userId: ctx.user?.id ?? null })
     .then(only);
 }
 
@@ -100,7 +111,7 @@ export async function getAvailability(
   ctx: PublicContext,
   { serviceId, ...span }: Request<'getAvailability'>,
 ): Promise<Availability> {
-  return availabilityFor(ctx, seekerOf(ctx, await loadListing(ctx, serviceId)), span);
+  return computeAvailability(ctx, seekerOf(ctx, await loadListing(ctx, serviceId)), span);
 }
 
 export async function getOffer(ctx: PublicContext, request: Request<'getOffer'>): Promise<Offer> {

@@ -1,13 +1,22 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { defineQuery } from '../../db/prepared';
 import { only } from '../../db/rows';
 import { businesses } from '../../db/tables/businesses';
 import type { BusinessRow } from '../../db/tables/businesses';
 import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 
+const lockBusiness = defineQuery((db) =>
+  db
+    .select()
+    .from(businesses)
+    .where(eq(businesses.id, sql.placeholder('businessId')))
+    .for('no key update'),
+);
+
 /**
- * A transaction in which nothing else changes this business's calendar, clients or money.
- * Never call a provider inside it.
+ * Runs `work` in a transaction that excludes other writes to this business's calendar, clients and
+ * money. `work` must not call a payment provider.
  */
 export function withBusinessLock<Ctx extends Context, Result>(
   ctx: Ctx,
@@ -15,12 +24,7 @@ export function withBusinessLock<Ctx extends Context, Result>(
   work: (tx: Ctx, business: BusinessRow) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(ctx, async (tx) => {
-    const business = await tx.db
-      .select()
-      .from(businesses)
-      .where(eq(businesses.id, businessId))
-      .for('no key update')
-      .then(only);
+    const business = await lockBusiness(tx.db).execute({ businessId }).then(only);
     return work(tx, business);
   });
 }

@@ -34,7 +34,7 @@ export async function exportClients(ctx: ProContext): Promise<CsvFile> {
     .select({ ...getTableColumns(clients), notes })
     .from(clients)
     .where(eq(clients.businessId, ctx.business.id))
-    .orderBy(clients.nameKey, clients.email, clients.phone);
+    .orderBy(clients.nameKey, clients.email, clients.phone, clients.totalSpendCents);
   const lines = rows.map((client) => Object.values(COLUMNS).map((cell) => cell(client)));
   return { fileName: `clients-${todayOf(ctx)}.csv`, csv: toCsv([Object.keys(COLUMNS), ...lines]) };
 }

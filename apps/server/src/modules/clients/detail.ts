@@ -7,7 +7,7 @@ import type { ClientRow } from '../../db/tables/clients';
 import { ledgerEntries as entries } from '../../db/tables/ledger';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
-import { lookalikes } from './duplicates';
+import { findDuplicatePairs } from './duplicates';
 import { notesOf } from './notes';
 import { ownClient } from './records';
 import { toClientSummary, todayOf } from './summary';
@@ -53,7 +53,7 @@ export async function getClient(
   const [spend, visitDates, pairs, notes] = await Promise.all([
     spendOf(ctx, client),
     visitDatesOf(ctx, client),
-    lookalikes(ctx, client.id),
+    findDuplicatePairs(ctx, client.id),
     notesOf(ctx, [id]),
   ]);
   const { timezone } = ctx.business;

@@ -12,7 +12,7 @@ const MOST_PAIRS = 50;
 const MOST_ALIKE = 6;
 
 /** Pairs that share an email, a phone or a name. With `clientId`, only those that it is in. */
-export async function lookalikes(
+export async function findDuplicatePairs(
   ctx: ProContext,
   clientId?: string,
 ): Promise<[ClientSummary, ClientSummary][]> {
@@ -39,7 +39,7 @@ export async function lookalikes(
 }
 
 export function listDuplicates(ctx: ProContext): Promise<Output<'listDuplicates'>> {
-  return lookalikes(ctx);
+  return findDuplicatePairs(ctx);
 }
 
 export function keepApart(ctx: ProContext, { id, otherId }: Request<'keepApart'>): Promise<void> {

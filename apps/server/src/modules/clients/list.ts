@@ -8,7 +8,7 @@ import {
   toPage,
 } from '@fullchair/domain';
 import type { ClientFilter, ClientSort, Note, Output, Request } from '@fullchair/domain';
-import { and, desc, eq, gt, gte, lt, lte, not, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, lte, not, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { at } from '../../db/columns';
 import { clients } from '../../db/tables/clients';
@@ -17,7 +17,7 @@ import { notesOf } from './notes';
 import { toClientSummary, todayOf } from './summary';
 
 const PAGE_SIZE = 50;
-const BOOK_PAGE_SIZE = 500;
+const SYNC_PAGE_SIZE = 250;
 
 const ORDERS: Record<ClientSort, SQL[]> = {
   name: [],
@@ -77,18 +77,24 @@ export async function listClientsWithNotes(
   ctx: ProContext,
   { offset }: Request<'listClientsWithNotes'>,
 ): Promise<Output<'listClientsWithNotes'>> {
-  const rows = await ctx.db
-    .select()
+  // Selecting ids first skips `offset` rows in the index, without reading the table.
+  const pageIds = ctx.db
+    .select({ id: clients.id })
     .from(clients)
     .where(eq(clients.businessId, ctx.business.id))
     .orderBy(clients.nameKey, clients.id)
     .offset(offset)
-    .limit(BOOK_PAGE_SIZE + 1);
+    .limit(SYNC_PAGE_SIZE + 1);
+  const rows = await ctx.db
+    .select()
+    .from(clients)
+    .where(inArray(clients.id, pageIds))
+    .orderBy(clients.nameKey, clients.id);
   const today = todayOf(ctx);
-  const book = new Map(
+  const clientsById = new Map(
     rows.map((row) => [row.id, { ...toClientSummary(row, today), notes: [] as Note[] }]),
   );
-  for (const note of await notesOf(ctx, [...book.keys()]))
-    book.get(note.clientId)?.notes.push(note);
-  return toPage([...book.values()], offset, BOOK_PAGE_SIZE);
+  for (const note of await notesOf(ctx, [...clientsById.keys()]))
+    clientsById.get(note.clientId)?.notes.push(note);
+  return toPage([...clientsById.values()], offset, SYNC_PAGE_SIZE);
 }

@@ -1,7 +1,7 @@
 import { addDays, DAY, localDate, MINUTE, offeredSlots, zonedTime } from '@fullchair/domain';
 import type { ZonedTime } from '@fullchair/domain';
 import type { PublicContext } from '../../platform/handlers';
-import { busyTimes } from '../bookings/busy';
+import { listBusyTimes } from '../bookings/busy';
 import type { Listing } from '../bookings/offer';
 
 const STARTS_ON_A_CARD = 3;
@@ -40,7 +40,7 @@ export async function nextStarts(
     if (waiting.length === 0) break;
     // A day either side covers every business's own midnight.
     const within = { start: now + (skip - 1) * DAY, end: now + (skip + days + 1) * DAY };
-    const allBusy = await busyTimes(
+    const allBusy = await listBusyTimes(
       ctx,
       waiting.map(({ business }) => business.id),
       within,

@@ -6,7 +6,7 @@ import { only } from '../../db/rows';
 import { businesses, services } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { PublicContext } from '../../platform/handlers';
-import { dealFor, needsPayment, viewersRecord, whyNotOnline } from '../bookings/offer';
+import { dealFor, matchClientOfUser, needsPayment, whyNotOnline } from '../bookings/offer';
 import type { Listing } from '../bookings/offer';
 import { isAtSlug, toProvider } from '../businesses/business';
 import { lookbookOf } from '../lookbook/lookbook';
@@ -23,7 +23,7 @@ async function loadMenus(ctx: PublicContext, which: SQL | undefined): Promise<Me
   const rows = await ctx.db
     .select({ business: businesses, client: clients })
     .from(businesses)
-    .leftJoin(clients, viewersRecord(ctx))
+    .leftJoin(clients, matchClientOfUser(ctx.user?.id))
     .where(which);
   const offered = await ctx.db
     .select()
@@ -55,9 +55,11 @@ function toOfferedService(listing: Listing, now: number): OfferedService {
   };
 }
 
-function mentions(term: string): SQL {
-  return sql`(strpos(businesses.name_key || ' ' || businesses.trade, ${term}) > 0 or exists (
-    select from services where business_id = businesses.id and active and strpos(services.name_key, ${term}) > 0))`;
+function matchSearchTerm(term: string): SQL {
+  // With `exists`, the planner may hash the services of every business in place of these few.
+  return sql`(strpos(businesses.name_key || ' ' || businesses.trade, ${term}) > 0 or (
+    select bool_or(strpos(services.name_key, ${term}) > 0) from services
+    where business_id = businesses.id and active))`;
 }
 
 /** The service for a card: the best match for the search, and one that can be booked if there is one. */
@@ -74,7 +76,7 @@ export async function discover(
 ): Promise<Output<'discover'>> {
   const now = ctx.now();
   const terms = searchTerms(search);
-  const matching = and(trade && eq(businesses.trade, trade), ...terms.map(mentions));
+  const matching = and(trade && eq(businesses.trade, trade), ...terms.map(matchSearchTerm));
   const nearest = await nearestBusinesses(ctx, point, matching, offset + PAGE_SIZE + 1);
   const page = toPage(nearest.slice(offset), offset, PAGE_SIZE);
 

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { answerProblems, needsPaperwork, Refusal, zonedTime } from '@fullchair/domain';
 import type { Answers, FilledForm, FormResponse, FormTemplate } from '@fullchair/domain';
-import { desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
+import { defineQuery } from '../../db/prepared';
 import type { BusinessRow, ServiceRow } from '../../db/tables/businesses';
 import { formResponses, formTemplates } from '../../db/tables/forms';
 import type { ResponseRow, TemplateRow } from '../../db/tables/forms';
@@ -34,12 +35,16 @@ export async function attachForms(
     .returning();
 }
 
-export function responsesOf(ctx: Context, bookingId: string): Promise<ResponseRow[]> {
-  return ctx.db
+const selectResponses = defineQuery((db) =>
+  db
     .select()
     .from(formResponses)
-    .where(eq(formResponses.bookingId, bookingId))
-    .orderBy(desc(formResponses.kind));
+    .where(eq(formResponses.bookingId, sql.placeholder('bookingId')))
+    .orderBy(desc(formResponses.kind)),
+);
+
+export function listResponses(ctx: Context, bookingId: string): Promise<ResponseRow[]> {
+  return selectResponses(ctx.db).execute({ bookingId });
 }
 
 /** The answers to these very questions, or a refusal that names each one that is wrong. */

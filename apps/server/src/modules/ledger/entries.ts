@@ -1,7 +1,8 @@
 import { localDate } from '@fullchair/domain';
 import type { LedgerEntry, LocalDate, Plan, Position } from '@fullchair/domain';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import { defineQuery } from '../../db/prepared';
 import { only, total } from '../../db/rows';
 import type { BusinessRow } from '../../db/tables/businesses';
 import { ledgerEntries } from '../../db/tables/ledger';
@@ -37,12 +38,15 @@ export async function postEntries(
     .returning({ id: ledgerEntries.id });
 }
 
-export function postedFor(ctx: Context, bookingId: string): Promise<Position> {
-  return ctx.db
+const selectBookingTotals = defineQuery((db) =>
+  db
     .select(positionTotals)
     .from(ledgerEntries)
-    .where(eq(ledgerEntries.bookingId, bookingId))
-    .then(only);
+    .where(eq(ledgerEntries.bookingId, sql.placeholder('bookingId'))),
+);
+
+export function sumPostedEntries(ctx: Context, bookingId: string): Promise<Position> {
+  return selectBookingTotals(ctx.db).execute({ bookingId }).then(only);
 }
 
 /** What the next transfer would carry. Fees on cash, refunds and disputes can make it negative. */

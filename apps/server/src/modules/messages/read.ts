@@ -103,14 +103,13 @@ export async function listThreads(
   ctx: UserContext,
   { as: side, offset }: Request<'listThreads'>,
 ): Promise<Output<'listThreads'>> {
-  const isMine =
+  const isInOwnThread =
     side === 'pro'
-      ? sql`${clients.businessId} = ${ctx.business?.id ?? null}`
-      : eq(clients.userId, ctx.user.id);
-  const latest = sql`(
-    select last.id from clients, lateral (
-      select id, position from messages where client_id = clients.id order by position desc limit 1) as last
-    where ${isMine} order by last.position desc offset ${offset} limit ${PAGE_SIZE + 1})`;
+      ? sql`business_id = ${ctx.business?.id ?? null}`
+      : sql`client_id in (select id from clients where user_id = ${ctx.user.id})`;
+  const isLatestInThread = sql`(messages.client_id, messages.position) in (
+    select client_id, max(position) from messages where ${isInOwnThread}
+    group by client_id order by 2 desc offset ${offset} limit ${PAGE_SIZE + 1})`;
   const rows = await ctx.db
     .select({
       last: messages,
@@ -121,7 +120,7 @@ export async function listThreads(
     .from(messages)
     .innerJoin(clients, eq(clients.id, messages.clientId))
     .innerJoin(businesses, eq(businesses.id, messages.businessId))
-    .where(inArray(messages.id, latest))
+    .where(isLatestInThread)
     .orderBy(desc(messages.position));
   const threads = rows.map(({ last, unreadCount, ...parties }) => ({
     ...otherSide(ctx, { side, ...parties }),

@@ -1,6 +1,7 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import { first, only } from '../../db/rows';
+import { defineQuery } from '../../db/prepared';
+import { only } from '../../db/rows';
 import { savedCards } from '../../db/tables/cards';
 import type { CardRow } from '../../db/tables/cards';
 import type { CardDetails } from '../../interfaces/payments';
@@ -18,14 +19,17 @@ export function saveCard(tx: Context, card: CardDetails, payerId: string | null)
     .then(only);
 }
 
-export async function customerRefOf(ctx: Context, userId: string): Promise<string | null> {
-  const card = await ctx.db
+const selectLatestCard = defineQuery((db) =>
+  db
     .select({ customerRef: savedCards.customerRef })
     .from(savedCards)
-    .where(eq(savedCards.payerId, userId))
+    .where(eq(savedCards.payerId, sql.placeholder('userId')))
     .orderBy(desc(savedCards.savedAt))
-    .limit(1)
-    .then(first);
+    .limit(1),
+);
+
+export async function findCustomerRef(ctx: Context, userId: string): Promise<string | null> {
+  const [card] = await selectLatestCard(ctx.db).execute({ userId });
   return card?.customerRef ?? null;
 }
 

@@ -1,13 +1,14 @@
 import { Refusal, SECOND } from '@fullchair/domain';
 import type { OnlineMethod, Surface } from '@fullchair/domain';
 import { eq } from 'drizzle-orm';
+import { defineRowWriter } from '../../db/prepared';
 import { only } from '../../db/rows';
 import { payments } from '../../db/tables/payments';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
 import { enqueue } from '../../platform/jobs';
 import { sign } from '../../platform/signing';
-import { customerRefOf } from './cards';
+import { findCustomerRef } from './cards';
 import { nextCheckAt } from './progress';
 import { methodsFor, providerFor, whileWaiting } from './providers';
 
@@ -28,6 +29,8 @@ export interface Payer {
   returnTo?: PaymentRow['returnTo'];
 }
 
+const paymentWriter = defineRowWriter(payments);
+
 export function loadPayment(ctx: Context, id: string): Promise<PaymentRow> {
   return ctx.db.select().from(payments).where(eq(payments.id, id)).then(only);
 }
@@ -37,7 +40,7 @@ export function savePayment(
   id: string,
   changes: Partial<PaymentRow>,
 ): Promise<PaymentRow> {
-  return ctx.db.update(payments).set(changes).where(eq(payments.id, id)).returning().then(only);
+  return paymentWriter.update(ctx.db, id, changes);
 }
 
 export async function followUp(
@@ -53,11 +56,7 @@ function insertPayment(
   tx: Context,
   values: Charge & Partial<PaymentRow> & Pick<PaymentRow, 'method' | 'stage'>,
 ): Promise<PaymentRow> {
-  return tx.db
-    .insert(payments)
-    .values({ ...values, createdAt: tx.now() })
-    .returning()
-    .then(only);
+  return paymentWriter.insert(tx.db, { ...values, createdAt: tx.now() });
 }
 
 export function recordCash(tx: Context, charge: Charge): Promise<PaymentRow> {
@@ -133,7 +132,7 @@ export async function openPayPage(
     key: id,
     amountCents,
     description,
-    customerRef: payerId && method === 'card' ? await customerRefOf(ctx, payerId) : null,
+    customerRef: payerId && method === 'card' ? await findCustomerRef(ctx, payerId) : null,
     returnUrl: `${ctx.settings.PUBLIC_URL}/return/payment/${sign(ctx.settings, 'payment', id)}`,
   };
   const { ref, url } = await whileWaiting(ctx, providerFor(ctx, method).open(request));

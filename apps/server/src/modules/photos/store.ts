@@ -33,14 +33,18 @@ export async function resizePhoto(base64: string): Promise<ResizedPhoto> {
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new Refusal('too_large', `Use a photo of at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
   }
-  const within = (side: number): Promise<Buffer> =>
+  const encodeResized = (side: number): Promise<Buffer> =>
     image
       .clone()
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      .webp()
+      .webp({ effort: 1 })
       .toBuffer()
       .catch(notAnImage);
-  return { full: await within(LONGEST_SIDE.full), thumbnail: await within(LONGEST_SIDE.thumbnail) };
+  const [full, thumbnail] = await Promise.all([
+    encodeResized(LONGEST_SIDE.full),
+    encodeResized(LONGEST_SIDE.thumbnail),
+  ]);
+  return { full, thumbnail };
 }
 
 export async function storePhoto(ctx: Context, photo: typeof photos.$inferInsert): Promise<string> {

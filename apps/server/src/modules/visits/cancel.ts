@@ -6,7 +6,7 @@ import { carryOut, quoteFor } from '../bookings/commands';
 import type { Quoted } from '../bookings/commands';
 import type { StoredFile } from '../bookings/file';
 import { releaseHold } from '../bookings/holds';
-import { visitFile } from '../bookings/links';
+import { loadVisitFile } from '../bookings/links';
 import { withVisitLock } from './lock';
 import { syncVisit } from './pay';
 
@@ -19,7 +19,7 @@ export async function quoteVisitCancel(
   ctx: PublicContext,
   { ref }: Request<'quoteVisitCancel'>,
 ): Promise<Output<'quoteVisitCancel'>> {
-  const file = await visitFile(ctx, ref);
+  const file = await loadVisitFile(ctx, ref);
   const { plan } = await ctx.plans.getPlan(file.business.id);
   const { quote } = await quoteClientCancel(ctx, file, plan);
   return {
@@ -33,7 +33,7 @@ export async function cancelVisit(
   ctx: PublicContext,
   { ref, shown }: Request<'cancelVisit'>,
 ): Promise<Visit> {
-  const { plan } = await ctx.plans.getPlan((await visitFile(ctx, ref)).business.id);
+  const { plan } = await ctx.plans.getPlan((await loadVisitFile(ctx, ref)).business.id);
   await withVisitLock(ctx, ref, async (tx, file) => {
     const { status } = file.booking;
     if (status === 'cancelled' || status === 'late_cancelled') return;

@@ -1,7 +1,7 @@
 import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
 import type { StoredFile } from '../bookings/file';
-import { isLink, visitFile } from '../bookings/links';
+import { isLink, loadVisitFile } from '../bookings/links';
 import { accepting } from '../bookings/paying';
 import { hasCardTerms } from '../bookings/views';
 import { withBusinessLock } from '../businesses/lock';
@@ -13,8 +13,8 @@ export async function withVisitLock<Result>(
   work: (tx: Context, file: StoredFile) => Promise<Result>,
   lock = withBusinessLock,
 ): Promise<Result> {
-  const { business } = await visitFile(ctx, ref);
-  return lock(ctx, business.id, async (tx) => work(tx, await visitFile(tx, ref)));
+  const { business } = await loadVisitFile(ctx, ref);
+  return lock(ctx, business.id, async (tx) => work(tx, await loadVisitFile(tx, ref)));
 }
 
 /** Accepts the policy again, with a saved card only if one was agreed to before. */

@@ -2,12 +2,12 @@ import { clientActions, requireOpen, withBooking } from '@fullchair/domain';
 import type { Availability, BookingTerms, Request, Visit } from '@fullchair/domain';
 import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
-import { availabilityFor, requireOffered } from '../bookings/availability';
+import { computeAvailability, requireOffered } from '../bookings/availability';
 import type { Seeker } from '../bookings/availability';
 import { commitChange } from '../bookings/commit';
 import { lengthOf, takeTime, timesFrom } from '../bookings/door';
 import type { StoredFile } from '../bookings/file';
-import { visitFile } from '../bookings/links';
+import { loadVisitFile } from '../bookings/links';
 import { currentTerms } from '../bookings/views';
 import { serviceOf } from '../businesses/services';
 import { acceptingAsIs, withVisitLock } from './lock';
@@ -28,7 +28,7 @@ export async function getVisitTimes(
   ctx: PublicContext,
   { ref, ...span }: Request<'getVisitTimes'>,
 ): Promise<Availability> {
-  return availabilityFor(ctx, await moverOf(ctx, await visitFile(ctx, ref)), span);
+  return computeAvailability(ctx, await moverOf(ctx, await loadVisitFile(ctx, ref)), span);
 }
 
 export async function previewVisitMove(
@@ -36,7 +36,7 @@ export async function previewVisitMove(
   { ref, start }: Request<'previewVisitMove'>,
 ): Promise<BookingTerms> {
   return currentTerms(
-    withBooking(await visitFile(ctx, ref), { start: Date.parse(start) }),
+    withBooking(await loadVisitFile(ctx, ref), { start: Date.parse(start) }),
     ctx.now(),
   );
 }

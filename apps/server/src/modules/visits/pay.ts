@@ -4,7 +4,7 @@ import type { PublicContext } from '../../platform/handlers';
 import { commitChange } from '../bookings/commit';
 import { reconcileNow } from '../bookings/debt';
 import type { StoredFile } from '../bookings/file';
-import { isLink, visitFile } from '../bookings/links';
+import { isLink, loadVisitFile } from '../bookings/links';
 import { payUrlFor, startPaying } from '../bookings/paying';
 import { acceptingAsIs, withVisitLock } from './lock';
 import { getVisit } from './read';
@@ -34,7 +34,7 @@ export async function payVisit(
 }
 
 export async function syncVisit(ctx: PublicContext, { ref }: Request<'syncVisit'>): Promise<Visit> {
-  await reconcileNow(ctx, await visitFile(ctx, ref));
+  await reconcileNow(ctx, await loadVisitFile(ctx, ref));
   return getVisit(ctx, { ref });
 }
 

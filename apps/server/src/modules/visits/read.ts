@@ -8,7 +8,7 @@ import { bookings } from '../../db/tables/bookings';
 import { businesses } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { PublicContext, UserContext } from '../../platform/handlers';
-import { calendarUrl, isLink, visitFile } from '../bookings/links';
+import { calendarUrl, isLink, loadVisitFile } from '../bookings/links';
 import { toBookingDetail, toBookingSummary } from '../bookings/views';
 import { toProvider } from '../businesses/business';
 import { methodsFor } from '../payments/providers';
@@ -16,7 +16,7 @@ import { methodsFor } from '../payments/providers';
 const PAGE_SIZE = 25;
 
 export async function getVisit(ctx: PublicContext, { ref }: Request<'getVisit'>): Promise<Visit> {
-  const file = await visitFile(ctx, ref);
+  const file = await loadVisitFile(ctx, ref);
   const due = amountDue(file);
   const detail = await toBookingDetail(ctx, file);
   return {

@@ -8,7 +8,7 @@ import { services } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import { walkIns } from '../../db/tables/trades';
 import type { ProContext } from '../../platform/handlers';
-import { busyTimes } from '../bookings/busy';
+import { listBusyTimes } from '../bookings/busy';
 import { withBusinessLock } from '../businesses/lock';
 import { serviceOf } from '../businesses/services';
 import { addClient, ownClient } from '../clients/records';
@@ -39,7 +39,7 @@ export async function getQueue(ctx: ProContext): Promise<WalkIn[]> {
         ),
       )
       .orderBy(walkIns.status, walkIns.position),
-    busyTimes(ctx, [ctx.business.id], { start: now, end: now + DAY }),
+    listBusyTimes(ctx, [ctx.business.id], { start: now, end: now + DAY }),
   ]);
   const waiting = rows.filter(({ walkIn }) => walkIn.status === 'waiting');
   const waits = queueWaits(

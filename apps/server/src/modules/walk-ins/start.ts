@@ -5,7 +5,7 @@ import { only } from '../../db/rows';
 import { walkIns } from '../../db/tables/trades';
 import type { ProContext } from '../../platform/handlers';
 import { warnOnce } from '../appointments/warnings';
-import { busyTimes } from '../bookings/busy';
+import { listBusyTimes } from '../bookings/busy';
 import { commitChange } from '../bookings/commit';
 import { insertBooking, takeTime, timesFrom } from '../bookings/door';
 import { confirmBooking } from '../bookings/holds';
@@ -23,7 +23,7 @@ export function startWalkIn(
     const service = await serviceOf(tx, business.id, walkIn.serviceId);
     const times = timesFrom(Math.floor(tx.now() / MINUTE) * MINUTE, service);
 
-    const clashes = await busyTimes(tx, [business.id], {
+    const clashes = await listBusyTimes(tx, [business.id], {
       start: times.start,
       end: times.busyUntil,
     });
