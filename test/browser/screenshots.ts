@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import type { Page } from '@playwright/test';
+import pMap from 'p-map';
 import { newBusiness, newClient } from '../support/people';
 import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from './support/chromium';
 import {
@@ -95,6 +96,8 @@ async function openWithLargeText(page: Page, screen: DemoScreen) {
 
 async function captureScreen(variantName: string, screen: DemoScreen) {
   const { viewport = PHONE_VIEWPORT, colorScheme, open = openDemoScreen } = VARIANTS[variantName];
+  // Many pages load as the same user, faster than that user's rate limit allows.
+  await server.query('delete from rate_limits');
   const page = await browser.newPage({
     viewport,
     colorScheme,
@@ -116,11 +119,10 @@ async function captureScreen(variantName: string, screen: DemoScreen) {
 
 async function captureVariant(variantName: string, allScreens: DemoScreen[]) {
   const screens = (await VARIANTS[variantName].prepareScreens?.(allScreens)) ?? allScreens;
-  const queue = screens.filter(({ name }) => new RegExp(flags.screens).test(name));
-  const drainQueue = async () => {
-    while (queue.length > 0) await captureScreen(variantName, queue.shift()!);
-  };
-  await Promise.all(Array.from({ length: CONCURRENCY }, drainQueue));
+  const selectedScreens = screens.filter(({ name }) => new RegExp(flags.screens).test(name));
+  await pMap(selectedScreens, (screen) => captureScreen(variantName, screen), {
+    concurrency: CONCURRENCY,
+  });
   console.log(`Wrote ${OUTPUT_DIRECTORY}/${variantName}/`);
 }
 

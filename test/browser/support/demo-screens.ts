@@ -164,6 +164,8 @@ export async function openDemoScreen(page: Page, { path, presses }: DemoScreen) 
   for (const name of presses) {
     await page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first().click();
   }
+  // React Native for Web gives a modal its dialog role after the opening transition.
+  await page.waitForFunction(() => !document.querySelector('[aria-modal]:not([role])'));
 }
 
 export function getDemoContextOptions(origin: string, screen: DemoScreen): BrowserContextOptions {

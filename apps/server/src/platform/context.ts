@@ -1,5 +1,7 @@
 import type { Topic } from '@fullchair/domain';
 import type { Db } from '../db/connect';
+import { writeJobChanges } from '../db/job-queue';
+import type { JobChange } from '../db/job-queue';
 import type { Mail } from '../interfaces/mail';
 import type { Payments } from '../interfaces/payments';
 import type { Plans } from '../interfaces/plans';
@@ -23,16 +25,25 @@ export interface Context {
   live: Live;
   log: Logger;
   now(): number;
+  /** Inside a transaction, the job changes to write just before it commits. */
+  pendingJobs?: JobChange[];
 }
 
-/** Runs `work` in one transaction. Live updates wait for the commit, or apps would refetch too soon. */
-export async function inTransaction<Ctx extends Context, Result>(
+/** Runs `work` in a transaction, or in the current one. Live updates are published after commit. */
+export async function runInTransaction<Ctx extends Context, Result>(
   ctx: Ctx,
   work: (tx: Ctx) => Promise<Result>,
 ): Promise<Result> {
+  if (ctx.pendingJobs) return work(ctx);
+
+  const pendingJobs: JobChange[] = [];
   const updates: Parameters<Live['publish']>[] = [];
   const live: Live = { ...ctx.live, publish: (...update) => updates.push(update) };
-  const result = await ctx.db.runTransaction((db) => work({ ...ctx, db, live }));
+  const result = await ctx.db.runTransaction(async (db) => {
+    const workResult = await work({ ...ctx, db, live, pendingJobs });
+    await writeJobChanges(db, pendingJobs);
+    return workResult;
+  });
   for (const update of updates) ctx.live.publish(...update);
   return result;
 }

@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm';
-import { defineQuery } from '../db/prepared';
+import { writeJobChanges } from '../db/job-queue';
+import type { JobChange } from '../db/job-queue';
 import type { Context } from './context';
 
 type Nothing = Record<string, never>;
@@ -48,32 +48,24 @@ function jobKey<Name extends JobName>(name: Name, payload: JobPayloads[Name]): s
   return [name, ...Object.values(payload)].join(':');
 }
 
-const addJobs = defineQuery((db) =>
-  db
-    .select({
-      count: sql`count(graphile_worker.add_job(${sql.placeholder('name')}, payload, run_at => run_at, job_key => key))`,
-    })
-    .from(
-      sql`json_to_recordset(${sql.placeholder('jobs')}) as job(payload json, run_at timestamptz, key text)`,
-    ),
-);
+async function changeJobs(ctx: Context, changes: JobChange[]): Promise<void> {
+  if (!ctx.pendingJobs) return writeJobChanges(ctx.db, changes);
+  for (const change of changes) ctx.pendingJobs.push(change);
+}
 
-/**
- * Queues jobs in the caller's transaction, so they exist exactly when what they follow from does.
- * A waiting job with the same name and payload is replaced.
- */
-export async function enqueueAll<Name extends JobName>(
+/** Queues `jobs` in the caller's transaction, replacing waiting jobs with the same name and payload. */
+export function enqueueAll<Name extends JobName>(
   ctx: Context,
   name: Name,
   jobs: readonly PlannedJob<Name>[],
 ): Promise<void> {
-  if (jobs.length === 0) return;
-  const rows = jobs.map(({ payload, runAt = ctx.now() }) => ({
-    payload,
-    run_at: new Date(runAt),
+  const changes = jobs.map(({ payload, runAt = ctx.now() }) => ({
     key: jobKey(name, payload),
+    name,
+    payload,
+    runAt: new Date(runAt),
   }));
-  await addJobs(ctx.db).execute({ name, jobs: JSON.stringify(rows) });
+  return changeJobs(ctx, changes);
 }
 
 export function enqueue<Name extends JobName>(
@@ -90,5 +82,5 @@ export async function dequeue<Name extends JobName>(
   name: Name,
   payload: JobPayloads[Name],
 ): Promise<void> {
-  await ctx.db.execute(sql`select 1 from graphile_worker.remove_job(${jobKey(name, payload)})`);
+  await changeJobs(ctx, [{ key: jobKey(name, payload) }]);
 }

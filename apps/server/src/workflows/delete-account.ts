@@ -14,7 +14,7 @@ import { saveBusiness } from '../modules/businesses/business';
 import { withBusinessLock } from '../modules/businesses/lock';
 import { standingFigures } from '../modules/money/standing';
 import { isVisitOf } from '../modules/visits/read';
-import { inTransaction } from '../platform/context';
+import { runInTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
 import type { UserContext } from '../platform/handlers';
 import { enqueue } from '../platform/jobs';
@@ -95,7 +95,7 @@ export async function deleteAccount(
     throw new Refusal('amount_changed');
   await cancelAll(ctx, isComingVisit(ctx), 'client');
 
-  await inTransaction(ctx, async (tx) => {
+  await runInTransaction(ctx, async (tx) => {
     if (business) {
       await saveBusiness(tx, business.id, { isListed: false, closedAt: now });
       await tx.db

@@ -15,7 +15,7 @@ import { saveBusiness } from '../modules/businesses/business';
 import { dropCards } from '../modules/payments/cards';
 import { deletePhotos } from '../modules/photos/store';
 import { isCardOf } from '../modules/visits/cards';
-import { inTransaction } from '../platform/context';
+import { runInTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
 
 // Bookings, payments and ledger entries stay, with nothing that names anyone, so totals don't change.
@@ -106,7 +106,7 @@ export function eraseAccount(
   user: UserRow,
   business: BusinessRow | null,
 ): Promise<void> {
-  return inTransaction(ctx, async (tx) => {
+  return runInTransaction(ctx, async (tx) => {
     await dropCards(tx, isCardOf(user.id));
     await eraseBookings(tx, isBookingOfAccount(user.id));
     await eraseRecords(tx, eq(clients.userId, user.id));

@@ -2,7 +2,7 @@ import { HOUR } from '@fullchair/domain';
 import { eq, sql } from 'drizzle-orm';
 import { at } from '../db/columns';
 import { refunds } from '../db/tables/payments';
-import { inTransaction } from '../platform/context';
+import { runInTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
 import { enqueue } from '../platform/jobs';
 
@@ -47,7 +47,7 @@ export function retryStalledItem(
 ): Promise<void> {
   if (kind === 'payment') return enqueue(ctx, 'applyPayment', { paymentId: id });
   if (kind !== 'refund') return enqueue(ctx, 'transferBalance', { businessId });
-  return inTransaction(ctx, async (tx) => {
+  return runInTransaction(ctx, async (tx) => {
     await tx.db.update(refunds).set({ retryAt: tx.now() }).where(eq(refunds.id, id));
     await enqueue(tx, 'applyRefund', { refundId: id });
   });

@@ -34,7 +34,7 @@ export function Portrait({ of: { photo, trade }, size, isRound }: PortraitProps)
   return (
     <View className="items-center justify-center overflow-hidden bg-brandTint" style={box}>
       {photo ? (
-        <Image alt="" source={photo.thumbnailUrl} style={box} />
+        <Image accessibilityLabel="" source={photo.thumbnailUrl} style={box} />
       ) : (
         <Glyph name={trade ?? 'clients'} size={size / 2} />
       )}

@@ -60,7 +60,7 @@ export type GlyphName = keyof typeof GLYPHS;
 export function Glyph({ name, size }: { name: GlyphName; size: number }): ReactNode {
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={GLYPHS[name]}
       tintColor={useColors().brand}
       style={{ width: size, height: size }}

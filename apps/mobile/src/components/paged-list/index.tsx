@@ -33,6 +33,7 @@ export function List<Item>({
 }: ListProps<Item> & { items: Item[]; onEnd?(): void; footer?: ReactElement | null }): ReactNode {
   return (
     <FlatList
+      tabIndex={0}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}

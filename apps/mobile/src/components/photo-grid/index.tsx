@@ -43,7 +43,7 @@ function Viewer({
           <IconButton label={t('common.close')} icon="close" color="onHero" onPress={onClose} />
         </View>
         <Image
-          alt={caption}
+          accessibilityLabel={caption}
           source={photo?.url}
           placeholder={photo?.thumbnailUrl}
           contentFit="contain"
@@ -92,7 +92,11 @@ export function PhotoGrid<Item extends Picture>({
           className="w-1/3 p-1"
         >
           <View className="overflow-hidden rounded-control bg-panel">
-            <Image alt="" source={item.photo.thumbnailUrl} style={{ aspectRatio: 1 }} />
+            <Image
+              accessibilityLabel=""
+              source={item.photo.thumbnailUrl}
+              style={{ aspectRatio: 1 }}
+            />
           </View>
         </Touchable>
       ))}

@@ -58,7 +58,11 @@ export function AboutYouScreen(): ReactNode {
                   <Text variant="heading">{title}</Text>
                   <Hint>{detail}</Hint>
                 </View>
-                <Image alt="" source={art} style={{ width: 124, height: 124, marginTop: 14 }} />
+                <Image
+                  accessibilityLabel=""
+                  source={art}
+                  style={{ width: 124, height: 124, marginTop: 14 }}
+                />
               </Touchable>
             ))}
           </View>

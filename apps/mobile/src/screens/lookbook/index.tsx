@@ -51,7 +51,7 @@ function ItemSheet({
       onClose={onClose}
     >
       <Image
-        alt={saved}
+        accessibilityLabel={saved}
         source={photo.url}
         placeholder={photo.thumbnailUrl}
         style={{ height: 240, borderRadius: 20 }}

@@ -59,7 +59,7 @@ export function SendDesignScreen(): ReactNode {
                 title={t('lookbook.photoNumber', { number: index + 1 })}
                 leading={
                   <Image
-                    alt=""
+                    accessibilityLabel=""
                     source={`data:image/jpeg;base64,${image}`}
                     style={{ width: 56, height: 56, borderRadius: 12 }}
                   />

@@ -8,7 +8,7 @@ import { commitChange } from '../bookings/commit';
 import { insertBooking, lengthOf, takeTime, timesFrom } from '../bookings/door';
 import { loadOwnFile } from '../bookings/file';
 import { confirmBooking } from '../bookings/holds';
-import { dealFor } from '../bookings/offer';
+import { computeDeal } from '../bookings/offer';
 import { serviceOf } from '../businesses/services';
 import { addClient, ownClient } from '../clients/records';
 import { getAppointment } from './read';
@@ -53,7 +53,7 @@ export async function addAppointment(
       ('id' in request.client ? request.client : await addClient(tx, request.client)).id,
     );
     const depositCents = askDeposit
-      ? dealFor({ service, business, client }, tx.now()).depositCents
+      ? computeDeal({ service, business, client }, tx.now()).depositCents
       : 0;
     if (depositCents > 0 && !business.payoutsEnabled) throw new Refusal('payouts_not_ready');
     await checkProsChoice(tx, { times, schedule: service.schedule, confirmed });

@@ -14,7 +14,7 @@ import { users } from '../../db/tables/accounts';
 import type { ServiceRow } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import { intervalOf, listBusyTimes } from '../bookings/busy';
-import { dealFor, whyNotOnline } from '../bookings/offer';
+import { computeDeal, whyNotOnline } from '../bookings/offer';
 import { isWorthAsking } from '../clients/list';
 import { channelTo } from '../messages/conversation';
 import { gapFinding, lapsedFinding } from './drafts';
@@ -53,7 +53,7 @@ async function dueClients(review: Review): Promise<Candidate[]> {
     const service = services.find(({ id }) => id === lastServiceId);
     const isBookable =
       service &&
-      whyNotOnline(business, dealFor({ service, business, client }, review.now())) === null;
+      whyNotOnline(business, computeDeal({ service, business, client }, review.now())) === null;
     return { client, service: isBookable ? service : undefined };
   });
 }

@@ -5,7 +5,7 @@ import { businesses } from '../../db/tables/businesses';
 import type { BusinessRow } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import { suggestions } from '../../db/tables/suggestions';
-import { inTransaction } from '../../platform/context';
+import { runInTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { enqueueAll } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
@@ -88,7 +88,7 @@ export function withReviewLock<Ctx extends Context, Result>(
   businessId: string,
   work: (tx: Ctx) => Promise<Result>,
 ): Promise<Result> {
-  return inTransaction(ctx, async (tx) => {
+  return runInTransaction(ctx, async (tx) => {
     await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${businessId}, 0))`);
     return work(tx);
   });

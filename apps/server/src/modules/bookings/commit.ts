@@ -17,7 +17,7 @@ import type { PaymentRow } from '../../db/tables/payments';
 import { walkIns } from '../../db/tables/trades';
 import type { Context } from '../../platform/context';
 import { dequeue, enqueue } from '../../platform/jobs';
-import { reviewSoon } from '../businesses/review-soon';
+import { scheduleReview } from '../businesses/schedule-review';
 import { recountClients } from '../clients/recount';
 import { postEntries } from '../ledger/entries';
 import { intendToClose, savePayment } from '../payments/intents';
@@ -82,7 +82,7 @@ async function scheduleFollowUps(
     isOpen(booking) && booking.confirmedAt !== null ? booking.start : null;
   const start = awaitedStart(after);
   if (start !== awaitedStart(before)) {
-    await reviewSoon(tx, business);
+    await scheduleReview(tx, business);
     if (start === null) await dequeue(tx, 'chaseOutcome', { bookingId });
     else await enqueue(tx, 'chaseOutcome', { bookingId }, start + OUTCOME_WARNING_DAYS * DAY);
   }

@@ -80,12 +80,13 @@ export function seekerOf({ user }: PublicContext, { service, business, client }:
   };
 }
 
-export function dealFor({ service, business, client }: Listing, now: number): Deal {
+export function computeDeal({ service, business, client }: Listing, now: number): Deal {
   const { priceCents } = service;
-  const isMarked =
-    client && clientMarks({ ...client, today: localDate(now, business.timezone) }).isNoShow;
   const mustPrepay =
-    isMarked && business.policy.prepayAfterNoShows && priceCents >= SMALLEST_CHARGE_CENTS;
+    business.policy.prepayAfterNoShows &&
+    priceCents >= SMALLEST_CHARGE_CENTS &&
+    client &&
+    clientMarks({ ...client, today: localDate(now, business.timezone) }).isNoShow;
   const depositCents = mustPrepay ? priceCents : depositFor(service);
   const needsCard = depositCents === 0 && priceCents > 0 && business.policy.cardRequired;
   return { priceCents, depositCents, needsCard, policy: feePolicyOf(business) };
@@ -101,7 +102,7 @@ export function whyNotOnline(business: BusinessRow, deal: Deal): string | null {
 }
 
 export function bookableDeal(listing: Listing, now: number): Deal {
-  const deal = dealFor(listing, now);
+  const deal = computeDeal(listing, now);
   const reason = whyNotOnline(listing.business, deal);
   if (reason) throw new Refusal('payouts_not_ready', reason);
   return deal;

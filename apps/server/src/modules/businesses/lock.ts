@@ -3,7 +3,7 @@ import { defineQuery } from '../../db/prepared';
 import { only } from '../../db/rows';
 import { businesses } from '../../db/tables/businesses';
 import type { BusinessRow } from '../../db/tables/businesses';
-import { inTransaction } from '../../platform/context';
+import { runInTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 
 const lockBusiness = defineQuery((db) =>
@@ -23,7 +23,7 @@ export function withBusinessLock<Ctx extends Context, Result>(
   businessId: string,
   work: (tx: Ctx, business: BusinessRow) => Promise<Result>,
 ): Promise<Result> {
-  return inTransaction(ctx, async (tx) => {
+  return runInTransaction(ctx, async (tx) => {
     const business = await lockBusiness(tx.db).execute({ businessId }).then(only);
     return work(tx, business);
   });

@@ -10,7 +10,7 @@ import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { saveBusiness } from './business';
 import { withBusinessLock } from './lock';
-import { reviewSoon } from './review-soon';
+import { scheduleReview } from './schedule-review';
 
 function onMenu(businessId: string, id?: string): SQL | undefined {
   return and(
@@ -72,7 +72,7 @@ function changeMenu(
     if (menu.length > MAX_SERVICES)
       throw new Refusal('conflict', `You can have up to ${MAX_SERVICES} services.`);
     await requireOwnForms(tx, service);
-    await reviewSoon(tx, business);
+    await scheduleReview(tx, business);
     await saveBusiness(tx, business.id, { isListed: menu.some(({ active }) => active) });
     return service;
   });

@@ -16,7 +16,7 @@ import { findAppointments } from '../appointments/read';
 import { warnOnce } from '../appointments/warnings';
 import { takeTime } from '../bookings/door';
 import { clientNameOf } from '../bookings/file';
-import { reviewSoon } from '../businesses/review-soon';
+import { scheduleReview } from '../businesses/schedule-review';
 
 export function toBlock({ id, reason, start, end }: BlockRow, timezone: string): Block {
   return { id, reason, start: zonedTime(start, timezone), end: zonedTime(end, timezone) };
@@ -73,7 +73,7 @@ export function saveBlock(
       })
       .returning()
       .then(only);
-    await reviewSoon(tx, tx.business);
+    await scheduleReview(tx, tx.business);
     tx.live.publish([tx.user.id], 'bookings');
     return toBlock(block, timezone);
   });
@@ -85,6 +85,6 @@ export async function removeBlock(ctx: ProContext, { id }: Request<'removeBlock'
     .where(and(eq(blocks.id, id), eq(blocks.businessId, ctx.business.id)))
     .returning()
     .then(only);
-  await reviewSoon(ctx, ctx.business);
+  await scheduleReview(ctx, ctx.business);
   ctx.live.publish([ctx.user.id], 'bookings');
 }

@@ -1,3 +1,4 @@
+import { dueDate, NO_HISTORY } from '@fullchair/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import { at, uuids } from '../../db/columns';
 import { first } from '../../db/rows';
@@ -13,29 +14,53 @@ import type { Draft } from './match';
 
 const BATCH_SIZE = 1000;
 
-async function writeDrafts(tx: Context, businessId: string, drafts: Draft[]): Promise<void> {
-  const now = at(tx.now());
+/** A new client is inserted with its imported history as its totals, so it needs no recount. */
+async function upsertClients(tx: Context, businessId: string, drafts: Draft[]): Promise<void> {
+  const rows = drafts.map(({ id, name, nameKey, email, phone, isBlocked, imported }) => {
+    const history = imported ?? NO_HISTORY;
+    return {
+      id,
+      name,
+      nameKey,
+      email,
+      phone,
+      isBlocked,
+      imported,
+      dueOn: dueDate(history),
+      ...history,
+    };
+  });
   await tx.db.execute(sql`
-    insert into clients (id, business_id, name, name_key, email, phone, is_blocked, imported, created_at)
-    select id, ${businessId}, name, "nameKey", email, phone, "isBlocked", imported, ${now}
-    from json_to_recordset(${JSON.stringify(drafts)})
-      as draft(id uuid, name text, "nameKey" text, email text, phone text, "isBlocked" boolean, imported jsonb)
-    on conflict (id) do update set
-      email = excluded.email, phone = excluded.phone, is_blocked = excluded.is_blocked, imported = excluded.imported`);
+    insert into clients (business_id, created_at, id, name, name_key, email, phone, is_blocked,
+      imported, completed_count, dated_visit_count, no_show_count, late_cancel_count,
+      total_spend_cents, first_visit, last_visit, due_on)
+    select ${businessId}, ${at(tx.now())}, draft.*
+    from json_to_recordset(${JSON.stringify(rows)}) as draft(
+      id uuid, name text, "nameKey" text, email text, phone text, "isBlocked" boolean,
+      imported jsonb, "completedCount" int, "datedVisitCount" int, "noShowCount" int,
+      "lateCancelCount" int, "totalSpendCents" bigint, "firstVisit" date, "lastVisit" date, "dueOn" date)
+    on conflict (id) do update set email = excluded.email, phone = excluded.phone,
+      is_blocked = excluded.is_blocked, imported = excluded.imported`);
+}
 
-  // Notes show newest first, so each is dated a moment before the one above it.
+async function insertMissingNotes(tx: Context, drafts: Draft[]): Promise<void> {
   const notes = drafts.flatMap(({ id, notes: texts }) =>
-    [...new Set(texts)].map((text, place) => ({ id, text, place })),
+    [...new Set(texts)].map((text, index) => ({ id, text, index })),
   );
+  // Notes are listed newest first, so subtracting `index` keeps the file's order.
   await tx.db.execute(sql`
     insert into client_notes (client_id, text, at)
-    select id, text, ${now} - place * interval '1 millisecond'
-    from json_to_recordset(${JSON.stringify(notes)}) as note(id uuid, text text, place int)
+    select id, text, ${at(tx.now())} - index * interval '1 millisecond'
+    from json_to_recordset(${JSON.stringify(notes)}) as note(id uuid, text text, index int)
     where not exists (select from client_notes where client_id = note.id and client_notes.text = note.text)`);
+}
 
-  const ids = drafts.map(({ id }) => id);
-  await recountClients(tx, ids);
-  await linkAccounts(tx, sql`clients.id = any(${uuids(ids)})`);
+async function writeDrafts(tx: Context, businessId: string, drafts: Draft[]): Promise<void> {
+  await upsertClients(tx, businessId, drafts);
+  await insertMissingNotes(tx, drafts);
+  const existingIds = drafts.filter(({ isNew }) => !isNew).map(({ id }) => id);
+  await recountClients(tx, existingIds);
+  await linkAccounts(tx, sql`clients.id = any(${uuids(drafts.map(({ id }) => id))})`);
 }
 
 /** Writes the whole list in one transaction, and its progress outside it, where the app can see. */

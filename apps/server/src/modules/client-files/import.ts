@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { only } from '../../db/rows';
 import { clientImports } from '../../db/tables/imports';
 import type { ImportedPerson } from '../../db/tables/imports';
-import { inTransaction } from '../../platform/context';
+import { runInTransaction } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { enqueue } from '../../platform/jobs';
 import { todayOf } from '../clients/summary';
@@ -66,7 +66,7 @@ export async function startImport(
       `Say whether “${ambiguousDate.text}” has the month or the day first.`,
     );
   }
-  return inTransaction(ctx, async (tx) => {
+  return runInTransaction(ctx, async (tx) => {
     const values = { businessId: tx.business.id, people, createdAt: tx.now() };
     const { id } = await tx.db
       .insert(clientImports)

@@ -10,6 +10,7 @@ export interface Draft extends Pick<
   'id' | 'name' | 'nameKey' | 'email' | 'phone' | 'isBlocked' | 'imported'
 > {
   notes: string[];
+  isNew: boolean;
 }
 
 export interface Matching {
@@ -51,9 +52,9 @@ export async function matchPeople(
     .orderBy(clients.createdAt, clients.id);
 
   const known = new Map<string, Draft>();
-  const remember = (draft: Draft): void =>
+  const indexDraft = (draft: Draft): void =>
     identities(draft).forEach((key) => known.set(key, known.get(key) ?? draft));
-  for (const row of rows) remember({ ...row, notes: [] });
+  for (const row of rows) indexDraft({ ...row, notes: [], isNew: false });
   const ownIds = new Set<string | null>(rows.map((row) => row.id));
 
   const [added, existing, drafts] = [
@@ -70,11 +71,11 @@ export async function matchPeople(
     const match = identities(person)
       .map((key) => known.get(key))
       .find(Boolean);
-    const draft = match ?? { ...person, id: randomUUID(), imported: null, notes: [] };
+    const draft = match ?? { ...person, id: randomUUID(), imported: null, notes: [], isNew: true };
     (match ? existing : added).push(person);
     fillIn(draft, person);
     // Rows of an export were separate records, however alike, and so stay separate.
-    if (!person.exportedId) remember(draft);
+    if (!person.exportedId) indexDraft(draft);
     drafts.add(draft);
   }
   return { added, existing, drafts: [...drafts] };

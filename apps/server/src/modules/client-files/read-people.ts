@@ -58,13 +58,15 @@ class RowReader {
     this.conventions = conventions;
   }
 
-  all(...wanted: ImportField[]): string[] {
-    const under = (field: ImportField): string[] =>
-      this.cells.filter((_, index) => this.conventions.fields[index] === field);
-    return wanted
-      .flatMap(under)
-      .filter((cell) => cell && !NOTHING.test(cell))
-      .map(plain);
+  readCells(...fields: ImportField[]): string[] {
+    const texts: string[] = [];
+    for (const field of fields) {
+      this.cells.forEach((cell, index) => {
+        const isInField = this.conventions.fields[index] === field;
+        if (isInField && cell && !NOTHING.test(cell)) texts.push(plain(cell));
+      });
+    }
+    return texts;
   }
 
   first<Value>(
@@ -72,7 +74,7 @@ class RowReader {
     read: (text: string) => Value | null,
     fault: string,
   ): Value | null {
-    const texts = this.all(...wanted);
+    const texts = this.readCells(...wanted);
     for (const text of texts) {
       const value = read(text);
       if (value !== null) return value;
@@ -149,9 +151,9 @@ function historyOf(row: RowReader): ClientHistory | null {
 
 function personOf(row: RowReader, line: number): ImportedPerson {
   const [whole = '', given = '', family = ''] = [
-    row.all('name')[0],
-    row.all('firstName')[0],
-    row.all('lastName')[0],
+    row.readCells('name')[0],
+    row.readCells('firstName')[0],
+    row.readCells('lastName')[0],
   ];
   // Beside a last name, a column called "Name" may hold only the first.
   const written =
@@ -172,12 +174,12 @@ function personOf(row: RowReader, line: number): ImportedPerson {
       'is not a phone number',
     ),
     notes: row
-      .all('note')
+      .readCells('note')
       .flatMap((cell) => cell.split(NOTE_DIVIDER))
       .flatMap((note) => note.match(new RegExp(`[^]{1,${MAX_NOTE_LENGTH}}`, 'gu')) ?? []),
-    isBlocked: row.all('blocked').some((cell) => YES.test(cell)),
+    isBlocked: row.readCells('blocked').some((cell) => YES.test(cell)),
     history: historyOf(row),
-    exportedId: row.all('id')[0]?.toLowerCase() ?? null,
+    exportedId: row.readCells('id')[0]?.toLowerCase() ?? null,
   };
 }
 

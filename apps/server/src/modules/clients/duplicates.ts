@@ -6,29 +6,31 @@ import type { ProContext } from '../../platform/handlers';
 import { changeClients, ownClient } from './records';
 import { toClientSummary, todayOf } from './summary';
 
-const MOST_PAIRS = 50;
+const MAX_PAIRS = 50;
+// A value that more records share is a placeholder, such as the salon's own phone number.
+const MAX_GROUP_SIZE = 6;
 
-// More records than this with one email or phone is a salon's placeholder, not a person's.
-const MOST_ALIKE = 6;
-
-/** Pairs that share an email, a phone or a name. With `clientId`, only those that it is in. */
+/** Finds pairs that share an email, a phone or a name. `clientId` limits them to that client's. */
 export async function findDuplicatePairs(
   ctx: ProContext,
   clientId?: string,
 ): Promise<[ClientSummary, ClientSummary][]> {
+  const isInBusiness = sql`business_id = ${ctx.business.id}`;
+  // Counting first keeps `array_agg`, which forces a sort, to the few repeated values.
   const groups = ['email', 'phone', 'name_key'].map(sql.identifier).map(
     (column) => sql`
-      select array_agg(id) as ids from clients
-      where business_id = ${ctx.business.id}
-        and ${column} ${clientId ? sql`= (select ${column} from clients where id = ${clientId})` : sql`is not null`}
-      group by ${column} having count(*) between 2 and ${MOST_ALIKE}`,
+      select array_agg(id) as ids from clients where ${isInBusiness} and ${column} in (
+        select ${column} from clients where ${isInBusiness}
+          and ${clientId ? sql`${column} = (select ${column} from clients where id = ${clientId})` : sql`true`}
+        group by ${column} having count(${column}) between 2 and ${MAX_GROUP_SIZE})
+      group by ${column}`,
   );
   const { rows: pairs } = await ctx.db.execute<{ one: string; other: string }>(sql`
     select distinct one, other
     from (${sql.join(groups, sql` union all `)}) as alike, unnest(ids) as one, unnest(ids) as other
     where one < other and ${clientId ? sql`${clientId} in (one, other)` : sql`true`}
       and not exists (select from distinct_clients where one_id = one and other_id = other)
-    order by one, other limit ${MOST_PAIRS}`);
+    order by one, other limit ${MAX_PAIRS}`);
 
   const rows = await ctx.db
     .select()

@@ -7,7 +7,7 @@ import type { ClientRow } from '../../db/tables/clients';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { withBusinessLock } from '../businesses/lock';
-import { reviewSoon } from '../businesses/review-soon';
+import { scheduleReview } from '../businesses/schedule-review';
 import { contactOf } from './contact';
 import { linkAccounts } from './linking';
 
@@ -22,7 +22,7 @@ export function ownClient(ctx: ProContext, id: string): Promise<ClientRow> {
 
 export async function clientsChanged(tx: Context, business: BusinessRow): Promise<void> {
   tx.live.publish([business.ownerId], 'bookings');
-  await reviewSoon(tx, business);
+  await scheduleReview(tx, business);
 }
 
 export function changeClients<Result>(

@@ -6,7 +6,7 @@ import { only } from '../../db/rows';
 import { businesses, services } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { PublicContext } from '../../platform/handlers';
-import { dealFor, matchClientOfUser, needsPayment, whyNotOnline } from '../bookings/offer';
+import { computeDeal, matchClientOfUser, needsPayment, whyNotOnline } from '../bookings/offer';
 import type { Listing } from '../bookings/offer';
 import { isAtSlug, toProvider } from '../businesses/business';
 import { lookbookOf } from '../lookbook/lookbook';
@@ -47,7 +47,7 @@ async function loadMenus(ctx: PublicContext, which: SQL | undefined): Promise<Me
 }
 
 function toOfferedService(listing: Listing, now: number): OfferedService {
-  const deal = dealFor(listing, now);
+  const deal = computeDeal(listing, now);
   return {
     ...listing.service,
     depositCents: deal.depositCents,
@@ -119,7 +119,7 @@ export async function getProvider(
     description: business.description,
     lookbook: await lookbookOf(ctx, business.id),
     services: listings.map((listing) => {
-      const deal = dealFor(listing, ctx.now());
+      const deal = computeDeal(listing, ctx.now());
       return {
         ...toOfferedService(listing, ctx.now()),
         terms: policyTerms({ ...deal, withCard: needsPayment(deal), when: null }),

@@ -4,7 +4,7 @@ import { and, desc, eq, getTableColumns, isNull, not, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { at } from '../../db/columns';
 import { savedCards } from '../../db/tables/cards';
-import { inTransaction } from '../../platform/context';
+import { runInTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import type { UserContext } from '../../platform/handlers';
 import { dropCards } from '../payments/cards';
@@ -39,7 +39,7 @@ export function listCards(ctx: UserContext): Promise<SavedCard[]> {
 }
 
 export function removeCard(ctx: UserContext, { id }: Request<'removeCard'>): Promise<void> {
-  return inTransaction(ctx, async (tx) => {
+  return runInTransaction(ctx, async (tx) => {
     // Locking the row first makes the check below see a booking that was saving this card.
     await tx.db.select().from(savedCards).where(eq(savedCards.id, id)).for('update');
     const card = found((await listCards(tx)).find((own) => own.id === id));
@@ -50,7 +50,7 @@ export function removeCard(ctx: UserContext, { id }: Request<'removeCard'>): Pro
 
 /** A card that came by link is never offered again, so it goes once nothing can be charged to it. */
 export async function dropSpentLinkCards(ctx: Context): Promise<void> {
-  await inTransaction(ctx, (tx) =>
+  await runInTransaction(ctx, (tx) =>
     dropCards(tx, and(isNull(savedCards.payerId), not(securesBooking(tx.now())))),
   );
 }

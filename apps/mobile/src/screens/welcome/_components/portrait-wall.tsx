@@ -34,7 +34,11 @@ export function PortraitWall(): ReactNode {
           <View key={column} className={`gap-2.5 ${column === 1 ? '-mt-10' : 'mt-4'}`}>
             {portraits.map((portrait, row) => (
               <View key={row} className="overflow-hidden" style={arch}>
-                <Image alt="" source={portrait} style={{ width, aspectRatio: 0.8 }} />
+                <Image
+                  accessibilityLabel=""
+                  source={portrait}
+                  style={{ width, aspectRatio: 0.8 }}
+                />
               </View>
             ))}
           </View>

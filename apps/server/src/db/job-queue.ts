@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from './connect';
+import { defineQuery } from './prepared';
+
+/** Adds or replaces the job with `key`. Without a `name`, it removes that job. */
+export interface JobChange {
+  key: string;
+  name?: string;
+  payload?: object;
+  runAt?: Date;
+}
+
+const applyChanges = defineQuery((db) =>
+  db.select({
+    count: sql`count(case when name is null then graphile_worker.remove_job(key)
+        else graphile_worker.add_job(name, payload, run_at => "runAt", job_key => key) end)`,
+  }).from(sql`json_to_recordset(${sql.placeholder('changes')})
+      as change(key text, name text, payload json, "runAt" timestamptz)`),
+);
+
+/** Applies `changes` in order, in one query. */
+export async function writeJobChanges(db: Db, changes: JobChange[]): Promise<void> {
+  if (changes.length > 0) await applyChanges(db).execute({ changes: JSON.stringify(changes) });
+}
