@@ -47,6 +47,10 @@ const BARBER_OCCASIONAL_OFFSETS = [-6, -6, -5, -5, -5, -4, -3, -3, -2, -1, -1, 1
 
 const EXTRA_SPECS: Partial<Record<Trade, BookingSpec[]>> = {
   barber: [
+    ...['Andre Cole', 'Tom Reyes', 'Kofi Mensah'].flatMap((clientName) => [
+      { clientName, dayOffset: 20 },
+      { clientName, dayOffset: 31 },
+    ]),
     { clientName: 'Owen Pratt', dayOffset: -11, outcome: 'no_show' },
     { clientName: 'Owen Pratt', dayOffset: -46, outcome: 'no_show' },
     { clientName: 'Hana Novak', dayOffset: -12, outcome: 'no_show_card_declined' },

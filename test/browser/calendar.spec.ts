@@ -1,4 +1,4 @@
-import { book, startsOn } from '../support/bookings';
+import { book, booked, startsOn } from '../support/bookings';
 import { at, newClient, newPro } from '../support/people';
 import { expect, test } from './support/fixtures';
 
@@ -31,5 +31,23 @@ test('swiping left shows the next day', async ({ world, openApp }) => {
   await app.drag({ x: 330, y: 600 }, { x: -200, y: 0 });
 
   await expect(app.page.getByRole('radio', { name: 'Wednesday, January 27' })).toBeChecked();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+});
+
+test('a hold with a pending capture shows no countdown', async ({ world, openApp }) => {
+  const { pro } = await booked(world, { start: at('14:00', TODAY), onCapture: 'pending' });
+  const app = await openApp(pro, '/calendar');
+
+  await app.expectText('2:00 PM · Payment pending · Gel set');
+});
+
+test('swiping down on a sheet closes it', async ({ world, openApp }) => {
+  const app = await openApp(await newPro(world), '/calendar');
+  await app.press(/Jump to a date/);
+  const title = app.page.getByRole('dialog').getByRole('heading');
+  await title.click();
+  const { x, y } = (await title.boundingBox())!;
+  await app.drag({ x: x + 20, y: y + 10 }, { x: 0, y: 120 });
+
   await expect(app.page.getByRole('dialog')).toBeHidden();
 });

@@ -98,3 +98,11 @@ test('a manual booking from a calendar gap collects its deposit by emailed link'
   await guestApp.chooseAtGateway('Approve');
   await proApp.expectAmounts({ 'Deposit paid': '−$20.00', Balance: '$40.00' });
 });
+
+test("an open booking's balance includes tax", async ({ world, openApp }) => {
+  const { pro, client, id } = await booked(world);
+  await pro.api.updateBusiness({ taxRatePct: 8.25 });
+  const app = await openApp(client, appLinks.visit(id));
+
+  await app.expectAmounts({ Tax: '$4.95', Balance: '$44.95' });
+});

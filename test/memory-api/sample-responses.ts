@@ -269,7 +269,7 @@ export const SAMPLE_RESPONSES: FixedResponses = {
       },
     ],
   },
-  getSuggestedTime: { serviceId: id, start: START },
+  getSuggestedTime: { slug: BUSINESS.slug, serviceId: id, start: START, isAvailable: true },
   sendSuggestion: {},
   dismissSuggestion: {},
 };

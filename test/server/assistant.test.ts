@@ -181,3 +181,23 @@ test('the forecast matches the example in the manual', async () => {
   );
   expect(title).toBe('About $150 in February');
 });
+
+test("sending a draft withdraws the same client's other draft", async () => {
+  const { pro } = await withRegular(36);
+  const [gap] = await suggested(pro, 'gap');
+  await pro.api.sendSuggestion({ id: gap.id, text: gap.draftText });
+
+  expect(await suggested(pro, 'lapsed')).toEqual([]);
+});
+
+test("a draft's link reports that its time is no longer available", async () => {
+  const { pro } = await withRegular(20);
+  const [gap] = await suggested(pro, 'gap');
+  await pro.api.sendSuggestion({ id: gap.id, text: gap.draftText });
+  const code = getLastPathSegment(gap.draftText);
+  const { start, isAvailable } = await world.guest.getSuggestedTime({ code });
+  expect(isAvailable).toBe(true);
+
+  await bookByHand(pro, start);
+  expect(await world.guest.getSuggestedTime({ code })).toMatchObject({ isAvailable: false });
+});

@@ -267,3 +267,19 @@ describe('a file is refused', () => {
     await expect(pro.api.previewImport({ file: base64(file()) })).rejects.toThrow(reason);
   });
 });
+
+test('a totals row is skipped when the name is not the first column', async () => {
+  const { api } = await newPro(world);
+  const preview = await api.previewImport({ file: base64('Visits,Name\n9,Kim\n9,Total') });
+
+  expect(preview).toMatchObject({ added: [{ name: 'Kim' }], problems: [] });
+});
+
+test('full-width digits are read as numbers', async () => {
+  const { api } = await newPro(world);
+  const preview = await api.previewImport({
+    file: base64('Name,Visits,Total spend\nKim,８,７６５.２５'),
+  });
+
+  expect(preview.added).toMatchObject([{ detail: '8 visits · $765.25' }]);
+});

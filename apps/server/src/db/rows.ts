@@ -14,7 +14,3 @@ export function only<Row>([row]: Row[]): Row {
 export function total(column: SQLWrapper, where: SQLWrapper = sql`true`): SQL<number> {
   return sql`coalesce(sum(${column}) filter (where ${where}), 0)`.mapWith(Number);
 }
-
-export function countWhere(where: SQLWrapper | undefined): SQL<number> {
-  return sql`count(*) filter (where ${where})`.mapWith(Number);
-}

@@ -20,11 +20,15 @@ export interface Letter {
 const SERIF = 'font-family:Fraunces,Georgia,serif;font-weight:600';
 const TERMS_HEADING = 'If plans change';
 
-function factTable(facts: NonNullable<Letter['facts']>): Html {
+function renderFactTable(facts: NonNullable<Letter['facts']>): Html {
   const rows = facts.map(
     ([label, value]) =>
       html`<tr>
-        <td style="padding:6px 16px 6px 0;color:${color.muted};vertical-align:top">${label}</td>
+        <td
+          style="padding:6px 16px 6px 0;color:${color.muted};vertical-align:top;white-space:nowrap"
+        >
+          ${label}
+        </td>
         <td style="padding:6px 0;text-align:right">${value}</td>
       </tr>`,
   );
@@ -81,7 +85,7 @@ function toHtml({
             <h1 style="${SERIF};font-size:28px;line-height:1.2;margin:0 0 12px">${heading}</h1>
             ${paragraphs.map((text) => html`<p style="margin:0 0 10px;white-space:pre-line">${text}</p>`)}
             ${highlight && html`<p style="margin:20px 0;padding:18px;border-radius:20px;background:${color.brandTint};color:${color.brand};font-size:34px;font-weight:700;letter-spacing:8px;text-align:center">${highlight}</p>`}
-            ${facts && factTable(facts)} ${terms && termList(terms)}
+            ${facts && renderFactTable(facts)} ${terms && termList(terms)}
             ${action && html`<a href="${action.url}" style="display:block;margin-top:24px;padding:16px;border-radius:28px;background:${color.brand};color:${color.onBrand};font-size:16px;font-weight:600;text-align:center;text-decoration:none">${action.label}</a>`}
             ${footnote && html`<p style="margin:20px 0 0;color:${color.muted};font-size:13px">${footnote}</p>`}
           </div>

@@ -48,7 +48,7 @@ export const assistantRoutes = {
     access: 'public',
     topics: ['places'],
     params: z.object({ code: line(20) }),
-    output: z.object({ serviceId: id, start: zoned }),
+    output: z.object({ slug: z.string(), serviceId: id, start: zoned, isAvailable: z.boolean() }),
     refusals: ['not_found'],
   },
   sendSuggestion: {

@@ -64,6 +64,8 @@ export const bookingSummary = z.object({
   isConfirmed: z.boolean(),
   /** Null unless it is a hold. */
   holdSecondsLeft: z.number().nullable(),
+  /** True on a hold whose capture is pending, which does not expire with `holdSecondsLeft`. */
+  isCapturePending: z.boolean(),
 });
 
 const moneyMovement = z.object({
@@ -89,8 +91,8 @@ export const bookingDetail = bookingSummary.extend({
   paidCents: cents,
   processingCents: cents,
   writtenOffCents: cents,
-  /** The price less what is paid, while the booking is open. */
-  balanceCents: cents,
+  /** The tax on the booked price, at the business's current rate. */
+  expectedTaxCents: cents,
   /** Why the latest payment failed, if nothing was paid since. */
   paymentFailure: z.enum(['declined', 'authentication_required']).nullable(),
   forms: z.array(formResponse),

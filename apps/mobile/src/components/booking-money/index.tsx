@@ -19,23 +19,27 @@ function depositLabel({
   return isOnItsWay ? t('booking.depositBeingRefunded') : t(`names.deposit.${depositStatus}`);
 }
 
-/** Price, deposit and balance, which a booking's summary is enough for. */
-export function OpenBill({
-  booking,
-  paidCents,
-}: {
+interface OpenBillProps {
   booking: BookingSummary;
   paidCents: number;
-}): ReactNode {
-  const { serviceName, servicePriceCents, depositStatus, owedCents } = booking;
+  taxCents: number;
+}
+
+export function OpenBill({ booking, paidCents, taxCents }: OpenBillProps): ReactNode {
+  const { serviceName, servicePriceCents, owedCents } = booking;
+  const balanceCents = Math.max(0, servicePriceCents + taxCents - paidCents - owedCents);
   return (
     <AmountList
       lines={[
         [serviceName, servicePriceCents],
+        unlessZero(t('booking.tax'), taxCents),
         unlessZero(t('names.deposit.paid'), -paidCents),
-        unlessZero(t('names.deposit.none'), owedCents),
+        unlessZero(t('names.deposit.none'), -owedCents),
       ]}
-      total={[t('booking.balance'), Math.max(0, servicePriceCents - paidCents)]}
+      total={[
+        owedCents > 0 ? t('booking.balanceAfterDeposit') : t('booking.balance'),
+        balanceCents,
+      ]}
     />
   );
 }
@@ -92,7 +96,11 @@ export function BookingMoney({ booking }: { booking: BookingDetail }): ReactNode
       action={isSettled && <Badge label={depositLabel(booking)} tint="muted" />}
     >
       {isOpen(booking) ? (
-        <OpenBill booking={booking} paidCents={booking.paidCents} />
+        <OpenBill
+          booking={booking}
+          paidCents={booking.paidCents}
+          taxCents={booking.expectedTaxCents}
+        />
       ) : (
         <ClosedBill booking={booking} />
       )}

@@ -15,7 +15,8 @@ const STATUS_TINTS: Record<BookingStatus, Tint> = {
   no_show: 'bad',
 };
 
-export function statusOf(booking: BookingSummary): { label: string; tint: Tint } {
+export function getStatusBadge(booking: BookingSummary): { label: string; tint: Tint } {
+  if (booking.isCapturePending) return { label: t('booking.paymentPending'), tint: 'waiting' };
   if (booking.holdSecondsLeft === null)
     return { label: t(`names.status.${booking.status}`), tint: STATUS_TINTS[booking.status] };
   return {
@@ -32,7 +33,7 @@ export function bookingNote(booking: BookingSummary): string | false {
       ? t('booking.depositUnpaid')
       : t('booking.amountOwed', { amount: formatPrice(owedCents) });
   }
-  if (status !== 'booked' || holdSecondsLeft !== null) return statusOf(booking).label;
+  if (status !== 'booked' || holdSecondsLeft !== null) return getStatusBadge(booking).label;
   return depositStatus === 'paid' && t('booking.amountPaid', { amount: formatPrice(depositCents) });
 }
 
@@ -40,7 +41,7 @@ export function StatusBadges({ booking }: { booking: BookingSummary }): ReactNod
   const owing = booking.holdSecondsLeft === null && booking.owedCents > 0 && bookingNote(booking);
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Badge {...statusOf(booking)} />
+      <Badge {...getStatusBadge(booking)} />
       {owing ? <Badge label={owing} tint={isOpen(booking) ? 'waiting' : 'bad'} /> : null}
     </View>
   );

@@ -35,14 +35,17 @@ export function Row({
     <View className="min-h-14 flex-row items-center gap-3 py-2.5">
       {leading}
       {icon && <Icon name={icon} color={isDisabled ? 'muted' : tone === 'ink' ? 'brand' : tone} />}
-      <View className="flex-1">
-        <Text variant="strong" tone={isDisabled ? 'muted' : tone} numberOfLines={2}>
-          {title}
-        </Text>
-        {detail ? <Hint numberOfLines={3}>{detail}</Hint> : null}
+      {/* A wide trailing badge wraps below the text when there is no room beside it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-28">
+          <Text variant="strong" tone={isDisabled ? 'muted' : tone} numberOfLines={2}>
+            {title}
+          </Text>
+          {detail ? <Hint>{detail}</Hint> : null}
+        </View>
+        {trailing ??
+          (onPress && !isDisabled && <Icon name="chevron-forward" size={17} color="muted" />)}
       </View>
-      {trailing ??
-        (onPress && !isDisabled && <Icon name="chevron-forward" size={17} color="muted" />)}
     </View>
   );
   return onPress ? (

@@ -1,7 +1,14 @@
 import { useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  PanResponder,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +24,7 @@ export interface SheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
+const DISMISS_SWIPE_DISTANCE = 40;
 // UIKit ignores a modal that is presented while the previous one is still being dismissed.
 const IOS_PRESENTATION_DELAY_MS = 60;
 
@@ -29,6 +37,29 @@ function useIsPresentable(): boolean {
   return isPresentable;
 }
 
+function SheetHeader({ title, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { panHandlers } = PanResponder.create({
+    onStartShouldSetPanResponder: () => true,
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderRelease(_event, { dy }) {
+      if (dy > DISMISS_SWIPE_DISTANCE) onClose();
+    },
+  });
+  return (
+    <View {...panHandlers} className="web:touch-none web:select-none">
+      {' '}
+      <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />
+      <View className="flex-row items-center gap-2 pl-6 pr-3 pt-2">
+        <Text variant="heading" role="heading" className="flex-1">
+          {title}
+        </Text>
+        <IconButton label={t('common.close')} icon="close" color="muted" onPress={onClose} />
+      </View>
+    </View>
+  );
+}
+
 export function SheetPanel({
   title,
   detail,
@@ -37,7 +68,6 @@ export function SheetPanel({
   overlay,
   children,
 }: SheetProps & { overlay?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const timing = useReducedMotion() ? 1 : 220;
   return (
@@ -56,13 +86,7 @@ export function SheetPanel({
     >
       <KeyboardAvoidingView behavior="padding" style={{ flexShrink: 1, pointerEvents: 'box-none' }}>
         <ThemeScope className="w-full max-w-column shrink self-center rounded-t-[28px] bg-raised">
-          <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />
-          <View className="flex-row items-center gap-2 pl-6 pr-3 pt-2">
-            <Text variant="heading" role="heading" className="flex-1">
-              {title}
-            </Text>
-            <IconButton label={t('common.close')} icon="close" color="muted" onPress={onClose} />
-          </View>
+          <SheetHeader title={title} onClose={onClose} />
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
             <View className="gap-4 px-6 pb-1">
               {detail ? <Text tone="muted">{detail}</Text> : null}

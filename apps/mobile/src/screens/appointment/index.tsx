@@ -1,4 +1,4 @@
-import { appLinks, hasPolicyFee, isOpen, SECOND, totalOf } from '@fullchair/domain';
+import { appLinks, hasPolicyFee, isOpen, percentOf, SECOND, totalOf } from '@fullchair/domain';
 import type { Appointment, AppointmentSummary } from '@fullchair/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -86,15 +86,20 @@ function MainActions({
   );
 }
 
-/** All that the calendar kept of a booking, for when the server is out of reach. */
-function KeptDetails({ appointment }: { appointment: AppointmentSummary }): ReactNode {
-  const { id, depositStatus, depositCents } = appointment;
+/** Renders the summary from the cached calendar, for use while offline. */
+function CachedDetails({ appointment }: { appointment: AppointmentSummary }): ReactNode {
+  const { id, depositStatus, depositCents, servicePriceCents } = appointment;
+  const taxRatePct = useBusiness().data?.taxRatePct ?? 0;
   return (
     <>
       <Body>
         <Heading appointment={appointment} />
         {isOpen(appointment) && (
-          <OpenBill booking={appointment} paidCents={depositStatus === 'paid' ? depositCents : 0} />
+          <OpenBill
+            booking={appointment}
+            paidCents={depositStatus === 'paid' ? depositCents : 0}
+            taxCents={percentOf(servicePriceCents, taxRatePct)}
+          />
         )}
       </Body>
       {isOpen(appointment) && (
@@ -116,7 +121,11 @@ function FullDetails({ appointment }: { appointment: Appointment }): ReactNode {
             tint="waiting"
             icon="hourglass-outline"
             title={t('appointment.held')}
-            detail={t('appointment.heldDetail')}
+            detail={
+              appointment.isCapturePending
+                ? t('appointment.pendingDetail')
+                : t('appointment.heldDetail')
+            }
           />
         )}
         {policyPaused && status === 'booked' && (
@@ -151,7 +160,7 @@ export function AppointmentScreen(): ReactNode {
   return (
     <Screen title={t('appointment.title')}>
       {kept && !isOnline && !query.data ? (
-        <KeptDetails appointment={kept} />
+        <CachedDetails appointment={kept} />
       ) : (
         <Loaded query={query}>{(appointment) => <FullDetails appointment={appointment} />}</Loaded>
       )}

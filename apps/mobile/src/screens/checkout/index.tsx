@@ -81,6 +81,7 @@ function Order({ serviceId, offer }: { serviceId: string; offer: Offer }): React
           lines={[
             [offer.serviceName, deal.priceCents],
             unlessZero(t('booking.tax'), taxCents),
+            taxCents > 0 && [t('checkout.total'), deal.priceCents + taxCents],
             [t('checkout.dueAtVisit'), deal.priceCents + taxCents - deal.depositCents],
           ]}
           total={[

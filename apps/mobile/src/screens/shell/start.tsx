@@ -1,38 +1,47 @@
 import { appLinks } from '@fullchair/domain';
 import type { User } from '@fullchair/domain';
-import { getLinkingURL } from 'expo-linking';
+import { addEventListener, getLinkingURL } from 'expo-linking';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { Platform } from 'react-native';
 import { useMe } from '@/hooks/services/account/use-me';
 import { pathOf } from '@/lib/navigation';
 import { useProgress } from '@/store/progress';
+import { useSession } from '@/store/session';
 
-/** The screen that the app was opened at, kept until its owner has signed in. */
-const openedAt = { path: pathOf(getLinkingURL() ?? ''), isWaiting: false };
+const PROTECTED_PATH = /^\/(appointment|booking|thread|design|plan)/;
 
-const NEEDS_SIGN_IN = /^\/(appointment|booking|thread|design|plan)/;
+/** The last link that opened the app. One that needed sign-in is followed afterwards. */
+const deepLink = { path: pathOf(getLinkingURL() ?? ''), isAwaitingSignIn: false };
 
-function homeOf(me: User | undefined, isOnboarding: boolean): string {
+// On the web, `url` fires for every window message, and a link reloads the page anyway.
+if (Platform.OS !== 'web') {
+  addEventListener('url', ({ url }) => {
+    if (useSession.getState().token === null) deepLink.path = pathOf(url);
+  });
+}
+
+function getHomePath(me: User | undefined, isOnboarding: boolean): string {
   if (!me) return '/welcome';
   if (!me.displayName) return '/about-you';
   if (me.activeRole === 'client') return '/discover';
   return me.hasBusiness && !isOnboarding ? '/home' : appLinks.onboarding();
 }
 
-function destinationOf(me: User | undefined, isOnboarding: boolean): string {
-  const { path, isWaiting } = openedAt;
-  if (!me) openedAt.isWaiting = true;
-  if (!me?.displayName) return homeOf(me, isOnboarding);
-  openedAt.path = '';
-  return isWaiting && NEEDS_SIGN_IN.test(path) ? path : homeOf(me, isOnboarding);
+function resolveDestination(me: User | undefined, isOnboarding: boolean): string {
+  const { path, isAwaitingSignIn } = deepLink;
+  if (!me) deepLink.isAwaitingSignIn = true;
+  if (!me?.displayName) return getHomePath(me, isOnboarding);
+  deepLink.path = '';
+  return isAwaitingSignIn && PROTECTED_PATH.test(path) ? path : getHomePath(me, isOnboarding);
 }
 
-/** Where every guard sends someone who can't be where they are. */
+/** The index route. A failed route guard redirects here. */
 export function Start(): null {
   const me = useMe();
   const isOnboarding = useProgress(({ onboardingStep }) => onboardingStep !== null);
   useFocusEffect(
-    useCallback(() => router.replace(destinationOf(me, isOnboarding)), [me, isOnboarding]),
+    useCallback(() => router.replace(resolveDestination(me, isOnboarding)), [me, isOnboarding]),
   );
   return null;
 }

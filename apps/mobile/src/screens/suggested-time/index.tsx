@@ -5,13 +5,21 @@ import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 
-/** Where the short link in a pro's message lands. */
+/** Resolves the short link in an assistant draft to checkout, or to the slot picker. */
 export function SuggestedTimeScreen(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();
   return (
     <Screen>
       <Loaded query={useApiQuery('getSuggestedTime', { code })}>
-        {({ serviceId, start }) => <Redirect href={appLinks.checkout(serviceId, start)} />}
+        {({ slug, serviceId, start, isAvailable }) => (
+          <Redirect
+            href={
+              isAvailable
+                ? appLinks.checkout(serviceId, start)
+                : `/p/${slug}/times?serviceId=${serviceId}&lost=time_not_offered`
+            }
+          />
+        )}
       </Loaded>
     </Screen>
   );

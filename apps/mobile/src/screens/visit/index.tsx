@@ -13,6 +13,7 @@ import { MethodPicker } from '@/components/paying';
 import { BookingPolicy } from '@/components/policy-terms';
 import { Body, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { useMe } from '@/hooks/services/account/use-me';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { Headline } from './_components/headline';
 import { NextStep } from './_components/next-step';
@@ -64,7 +65,8 @@ function Details({ visit, visitRef, headline }: VisitProps & { headline: ReactNo
 export function VisitScreen(): ReactNode {
   const { t } = useTranslation();
   const { ref, returned } = useLocalSearchParams<{ ref: string; returned?: string }>();
-  // A link has no live updates, so it asks, and often while a payment is under way.
+  const isClient = useMe()?.activeRole === 'client';
+  // A guest receives no live updates, so this polls, more often while a payment is in progress.
   const query = useApiQuery(
     'getVisit',
     { ref },
@@ -76,7 +78,7 @@ export function VisitScreen(): ReactNode {
   return (
     <Screen
       title={t('visit.title')}
-      onBack={returned ? () => router.dismissTo('/bookings') : undefined}
+      onBack={returned && isClient ? () => router.dismissTo('/bookings') : undefined}
     >
       <Loaded query={query}>
         {(visit) =>

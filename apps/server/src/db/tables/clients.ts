@@ -84,4 +84,3 @@ export const distinctClients = pgTable(
 );
 
 export type ClientRow = typeof clients.$inferSelect;
-export type NoteRow = typeof clientNotes.$inferSelect;

@@ -71,5 +71,4 @@ export const designRequests = pgTable(
   (table) => [index().on(table.businessId), index().on(table.clientId)],
 );
 
-export type WalkInRow = typeof walkIns.$inferSelect;
 export type DesignRow = typeof designRequests.$inferSelect;

@@ -56,7 +56,12 @@ function inSentence({ name }: ServiceRow): string {
   return name.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
 }
 
-export function gapFinding(review: Review, gap: Interval, client: ClientRow, slot: Slot): Finding {
+export function buildGapFinding(
+  review: Review,
+  gap: Interval,
+  client: ClientRow,
+  slot: Slot,
+): Finding {
   const [from, to, start] = [gap.start, gap.end, slot.start].map((instant) =>
     zonedTime(instant, review.business.timezone),
   ) as [string, string, string];
@@ -69,7 +74,7 @@ export function gapFinding(review: Review, gap: Interval, client: ClientRow, slo
     ...offering(
       review,
       slot,
-      `Hi ${firstName(client.name)}, I have ${formatTime(start)} free tomorrow (${formatDate(start, 'weekday')}) if you'd like your ${inSentence(slot.service)}. It's yours if you want it:`,
+      `Hi ${firstName(client.name)}, I have ${formatTime(start)} free tomorrow (${formatDate(start, 'weekday')}) if you'd like your ${inSentence(slot.service)}. You can book it here:`,
     ),
   };
 }

@@ -17,18 +17,19 @@ import { intervalOf, listBusyTimes } from '../bookings/busy';
 import { computeDeal, whyNotOnline } from '../bookings/offer';
 import { isWorthAsking } from '../clients/list';
 import { channelTo } from '../messages/conversation';
-import { gapFinding, lapsedFinding } from './drafts';
+import { buildGapFinding, lapsedFinding } from './drafts';
 import type { Candidate } from './drafts';
 import type { Finding, Review } from './findings';
 
 const DAYS_AHEAD = 14;
+const MIN_DAYS_BETWEEN_DRAFTS = 7;
 const MOST_CANDIDATES = 500;
 const MOST_PER_GAP = 3;
 
 type FreeStarts = (service: ServiceRow | undefined) => number[];
 
-/** Clients who are due, latest first, who could be asked and haven't asked not to be. */
-async function dueClients(review: Review): Promise<Candidate[]> {
+/** Lists due clients, most recent visit first, except those opted out or recently sent a draft. */
+async function listDueClients(review: Review): Promise<Candidate[]> {
   const { business, services, today } = review;
   const rows = await review.db
     .select({
@@ -44,6 +45,8 @@ async function dueClients(review: Review): Promise<Candidate[]> {
         eq(clients.businessId, business.id),
         lte(clients.dueOn, addDays(today, DUE_WITHIN_DAYS)),
         isWorthAsking(review.now()),
+        sql`not exists (select from suggestions where client_id = clients.id and status = 'sent'
+          and reviewed_on > ${addDays(today, -MIN_DAYS_BETWEEN_DRAFTS)})`,
         sql`${clients.nudges} and ${users.nudges} is not false`,
       ),
     )
@@ -80,7 +83,7 @@ function fillGaps(
       const start = inGap.find((option) => option >= from) ?? inGap[0];
       if (!candidate.service || start === undefined) continue;
       findings.push(
-        gapFinding(review, gap, candidate.client, { service: candidate.service, start }),
+        buildGapFinding(review, gap, candidate.client, { service: candidate.service, start }),
       );
       waiting.delete(candidate);
       from = start + (candidate.service.durationMin + candidate.service.bufferMin) * MINUTE;
@@ -92,7 +95,7 @@ function fillGaps(
 
 export async function findNudges(review: Review): Promise<Finding[]> {
   const { business, services, today } = review;
-  const candidates = await dueClients(review);
+  const candidates = await listDueClients(review);
   if (candidates.length === 0) return [];
 
   const span = { timezone: business.timezone, from: addDays(today, 1), days: DAYS_AHEAD };

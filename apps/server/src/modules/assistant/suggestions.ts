@@ -1,5 +1,6 @@
 import {
   ASSISTANT_AFTER_BOOKINGS,
+  dateOf,
   found,
   Refusal,
   SUGGESTION_TYPES,
@@ -9,13 +10,13 @@ import type { Output, Request } from '@fullchair/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { first, only } from '../../db/rows';
-import { businesses } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { ClientRow } from '../../db/tables/clients';
 import { suggestions } from '../../db/tables/suggestions';
 import type { SuggestionRow } from '../../db/tables/suggestions';
-import type { Context } from '../../platform/context';
-import type { ProContext } from '../../platform/handlers';
+import type { ProContext, PublicContext } from '../../platform/handlers';
+import { getAvailability } from '../bookings/offer';
+import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { todayOf } from '../clients/summary';
 import { channelTo } from '../messages/conversation';
@@ -112,19 +113,18 @@ export async function dismissSuggestion(
 }
 
 export async function getSuggestedTime(
-  ctx: Context,
+  ctx: PublicContext,
   { code }: Request<'getSuggestedTime'>,
 ): Promise<Output<'getSuggestedTime'>> {
-  const { serviceId, slotStart, timezone } = await ctx.db
-    .select({
-      serviceId: suggestions.serviceId,
-      slotStart: suggestions.slotStart,
-      timezone: businesses.timezone,
-    })
+  const suggestion = await ctx.db
+    .select()
     .from(suggestions)
-    .innerJoin(businesses, eq(businesses.id, suggestions.businessId))
     .where(eq(suggestions.linkCode, code))
     .limit(1)
     .then(only);
-  return { serviceId: found(serviceId), start: zonedTime(found(slotStart), timezone) };
+  const { slug, timezone } = await loadBusiness(ctx, suggestion.businessId);
+  const serviceId = found(suggestion.serviceId);
+  const start = zonedTime(found(suggestion.slotStart), timezone);
+  const { days } = await getAvailability(ctx, { serviceId, from: dateOf(start), days: 1 });
+  return { slug, serviceId, start, isAvailable: days.some(({ starts }) => starts.includes(start)) };
 }

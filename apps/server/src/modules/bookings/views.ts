@@ -5,6 +5,7 @@ import {
   isHold,
   isOpen,
   localDate,
+  percentOf,
   SECOND,
   zonedTime,
 } from '@fullchair/domain';
@@ -44,6 +45,8 @@ export function toBookingSummary(
     start: zonedTime(booking.start, timezone),
     end: zonedTime(booking.end, timezone),
     isConfirmed: booking.confirmedAt !== null,
+    isCapturePending:
+      !hasLapsed && booking.heldUntil !== null && booking.heldUntil !== holdExpiresAt,
     holdSecondsLeft:
       isHold(booking) && !hasLapsed
         ? Math.max(0, Math.floor(((holdExpiresAt ?? now) - now) / SECOND))
@@ -112,7 +115,7 @@ export async function toBookingDetail(ctx: Context, file: StoredFile): Promise<B
     paidCents,
     processingCents,
     writtenOffCents,
-    balanceCents: isOpen(booking) ? Math.max(0, booking.servicePriceCents - paidCents) : 0,
+    expectedTaxCents: percentOf(booking.servicePriceCents, business.taxRatePct),
     paymentFailure: isWaiting ? (payments.at(-1)?.failure ?? null) : null,
     forms: file.forms.map((form) => toFormResponse(form, business.timezone)),
     movements: await movementsOf(ctx, file),

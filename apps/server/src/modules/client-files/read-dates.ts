@@ -14,6 +14,7 @@ function dateFrom(year = '', month = '', day = ''): LocalDate | null {
 export function readDate(cell: string, order: DateOrder): LocalDate | null {
   const text = cell
     .slice(0, 60)
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/(t|\s)\d{1,2}:\d\d.*$/, '');
   if (/^\d{5}(\.\d+)?$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, Math.floor(Number(text)));

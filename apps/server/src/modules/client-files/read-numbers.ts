@@ -10,7 +10,10 @@ export function decimalMarkOf(cells: string[]): DecimalMark | undefined {
 
 /** Reads "$1,240.50", "1.240,50" or "1 240" as a number. Null if it is none, or could be two. */
 export function readNumber(cell: string, columnMark?: DecimalMark): number | null {
-  const text = cell.slice(0, 40).replace(/usd|us\$|[$+\s'’]/gi, '');
+  const text = cell
+    .slice(0, 40)
+    .normalize('NFKC')
+    .replace(/usd|us\$|[$+\s'’]/gi, '');
   const [, lastMark, tail] = /([.,])(\d*)$/.exec(text) ?? [];
   const isOneOfTwo = /^[1-9]\d{0,2}[.,]\d{3}$/.test(text);
   if (isOneOfTwo && lastMark === '.' && !columnMark) return null;

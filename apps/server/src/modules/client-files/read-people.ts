@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { fold, MAX_NOTE_LENGTH, fields as rules } from '@fullchair/domain';
 import type {
   ClientHistory,
@@ -200,12 +200,13 @@ export async function readPeople(
   const reading: Reading = { people: [], problems: [], ambiguousDate: dates.ambiguous };
 
   for (const { line, cells } of rows) {
-    if (line % 500 === 0) await letOthersRun();
+    if (line % 500 === 0) await yieldToEventLoop();
     const row = new RowReader(cells, conventions);
     const person = personOf(row, line);
     const { name, email, phone, exportedId } = person;
     const isAnonymous = !email && !phone && !exportedId;
-    if (isAnonymous && TOTALS.test(cells.find(Boolean)?.slice(0, 60) ?? '')) continue;
+    const rowLabels = name ? [name] : cells;
+    if (isAnonymous && rowLabels.some((label) => TOTALS.test(label.slice(0, 60)))) continue;
 
     if (name) reading.people.push(person);
     const detail = name

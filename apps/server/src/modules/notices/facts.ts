@@ -5,6 +5,7 @@ import {
   formatMoney,
   hasPolicyFee,
   isOpen,
+  percentOf,
 } from '@fullchair/domain';
 import type { Term } from '@fullchair/domain';
 import type { StoredFile } from '../bookings/file';
@@ -12,17 +13,18 @@ import { currentTerms, hasCardTerms } from '../bookings/views';
 
 type Fact = [label: string, value: string];
 
-function moneyFacts(file: StoredFile): Fact[] {
+function listMoneyFacts(file: StoredFile): Fact[] {
   const { booking, business } = file;
   const { paidCents, owedCents, writtenOffCents } = balanceOf(file);
   const bill = billOf(booking);
-  const atVisit = business.taxRatePct > 0 ? 'Due at the visit, before tax' : 'Due at the visit';
+  const taxCents = percentOf(booking.servicePriceCents, business.taxRatePct);
   const amounts: [string, number][] = isOpen(booking)
     ? [
         ['Price', booking.servicePriceCents],
+        ['Tax', taxCents],
         ['Deposit paid', paidCents],
         ['Deposit to pay', owedCents],
-        [atVisit, booking.servicePriceCents - paidCents - owedCents],
+        ['Due at the visit', booking.servicePriceCents + taxCents - paidCents - owedCents],
       ]
     : [
         [hasPolicyFee(booking) ? 'Fee' : 'Price', bill.serviceCents],
@@ -43,7 +45,7 @@ export function bookingFacts(file: StoredFile): Fact[] {
     ['Service', booking.serviceName],
     ['When', formatInZone(booking.start, business.timezone)],
     ['Where', `${business.name}, ${business.address}, ${business.city}`],
-    ...moneyFacts(file),
+    ...listMoneyFacts(file),
   ];
 }
 

@@ -14,6 +14,7 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notify, notifyFailure } from '@/lib/notify';
 import { composeText } from '@/lib/other-apps';
 import { useDraft } from '@/store/progress';
+import { ask } from '@/store/question';
 
 function Draft({
   suggestion: { id, draftText, channel, phone },
@@ -27,13 +28,26 @@ function Draft({
   const textsTo = channel === 'sms' ? phone : null;
   const send = useApiMutation('sendSuggestion', {
     onSuccess() {
-      if (textsTo) composeText(textsTo, text);
-      else notify(t('assistant.sent'));
+      if (!textsTo) notify(t('assistant.sent'));
       setText(null);
     },
     // A refusal withdraws the card, so its reason can't be shown on it.
     onError: notifyFailure,
   });
+
+  async function sendDraft(): Promise<void> {
+    if (textsTo) {
+      composeText(textsTo, text);
+      // The SMS app does not report whether the text was sent.
+      const isSent = await ask({
+        title: t('assistant.textSentTitle'),
+        message: t('assistant.textSentDetail'),
+        yes: t('assistant.textSentYes'),
+      });
+      if (!isSent) return;
+    }
+    send.mutate({ id, text });
+  }
   return (
     <>
       <TextField
@@ -52,7 +66,7 @@ function Draft({
           label={textsTo ? t('messages.openTexts') : t('messages.send')}
           isBusy={send.isPending}
           closedBecause={channel === 'none' && t('assistant.noContact')}
-          onPress={() => send.mutate({ id, text })}
+          onPress={sendDraft}
         />
       </View>
     </>

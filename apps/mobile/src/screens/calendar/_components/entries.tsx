@@ -1,4 +1,5 @@
 import {
+  addDays,
   appLinks,
   clockTime,
   dateOf,
@@ -9,16 +10,17 @@ import {
   formatTime,
   formatTimeRange,
   initials,
+  timeOf,
 } from '@fullchair/domain';
 import type { Block, CalendarDay, DaySpan, LocalDate } from '@fullchair/domain';
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { useId } from 'react';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
 import { TINTS } from '@/components/badge';
-import { bookingNote, statusOf } from '@/components/booking-status';
+import { bookingNote, getStatusBadge } from '@/components/booking-status';
 import { MarkIcon, marksOf } from '@/components/client-marks';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -34,14 +36,13 @@ export function AppointmentEntry({
   appointment,
   isNarrow,
 }: EntryProps & { appointment: CalendarDay['appointments'][number] }): ReactNode {
-  const { t } = useTranslation();
-  const { id, start, end, clientName, client, serviceName, status, holdSecondsLeft, owedCents } =
+  const { id, start, end, clientName, client, serviceName, holdSecondsLeft, owedCents } =
     appointment;
-  const { tint } = statusOf(appointment);
+  const { tint } = getStatusBadge(appointment);
   const isShort = appointment.endMin - appointment.startMin < 30;
   const state =
-    holdSecondsLeft === null
-      ? (status !== 'booked' || owedCents > 0) && bookingNote(appointment)
+    holdSecondsLeft === null || appointment.isCapturePending
+      ? (tint !== 'good' || owedCents > 0) && bookingNote(appointment)
       : t('calendar.held', {
           state: bookingNote(appointment),
           minutes: Math.ceil(holdSecondsLeft / 60),
@@ -81,18 +82,20 @@ export function AppointmentEntry({
   );
 }
 
+function formatBlockTime({ start, end }: Block): string {
+  if (dateOf(start) === dateOf(end)) return formatTimeRange(start, end);
+  if (timeOf(end) !== '00:00') return t('calendar.until', { when: formatDateTime(end) });
+  return t('calendar.through', { date: formatDate(addDays(dateOf(end), -1)) });
+}
+
 export function BlockEntry({
   block,
   isNarrow,
   onPress,
 }: EntryProps & { block: Block; onPress(): void }): ReactNode {
-  const { t } = useTranslation();
   const patternId = useId();
   const name = block.reason || t('calendar.blocked');
-  const when =
-    dateOf(block.start) === dateOf(block.end)
-      ? formatTimeRange(block.start, block.end)
-      : t('calendar.until', { when: formatDateTime(block.end) });
+  const when = formatBlockTime(block);
   return (
     <Touchable
       label={dotted(name, when)}
@@ -135,7 +138,6 @@ export function GapEntry({
   isNarrow,
   onPress,
 }: EntryProps & { date: LocalDate; gap: DaySpan; onPress(startMin: number): void }): ReactNode {
-  const { t } = useTranslation();
   // Each hour of a long gap is its own target, so a tap means the time that it lands on.
   const hours = Array.from({ length: 24 }, (_, hour) => hour * 60).filter(
     (minute) => minute >= startMin + 30 && minute <= endMin - 30,

@@ -35,10 +35,19 @@ const VISIBLE_PAST_MINUTES = 180;
 interface ColumnProps extends Omit<TimeGridProps, 'days'> {
   day: CalendarDay;
   isNarrow: boolean;
+  isNowInRange: boolean;
   getOffsetY(minute: number): number;
 }
 
-function DayColumn({ day, now, isNarrow, getOffsetY, onGap, onBlock }: ColumnProps): ReactNode {
+function DayColumn({
+  day,
+  now,
+  isNarrow,
+  isNowInRange,
+  getOffsetY,
+  onGap,
+  onBlock,
+}: ColumnProps): ReactNode {
   const { date } = day;
   const at = ({ startMin, endMin }: DaySpan): ViewStyle => ({
     position: 'absolute',
@@ -75,7 +84,7 @@ function DayColumn({ day, now, isNarrow, getOffsetY, onGap, onBlock }: ColumnPro
           <BlockEntry block={block} isNarrow={isNarrow} onPress={() => onBlock(block)} />
         </View>
       ))}
-      {date === dateOf(now) && (
+      {isNowInRange && date === dateOf(now) && (
         <View
           className="absolute -right-1 left-0 h-0.5 justify-center bg-accent"
           style={{ top: getOffsetY(minutesOf(timeOf(now))), pointerEvents: 'none' }}
@@ -108,6 +117,8 @@ export function TimeGrid({ days, header, ...column }: TimeGridProps): ReactNode 
   const isNarrow = days.length > 1;
   const hourHeight = HOUR_HEIGHT[isNarrow ? 'week' : 'day'];
   const { startMin, endMin } = visibleSpan(days);
+  const nowMin = minutesOf(timeOf(column.now));
+  const isNowInRange = nowMin >= startMin && nowMin <= endMin;
   const getOffsetY = (minute: number): number =>
     ((Math.min(endMin, Math.max(startMin, minute)) - startMin) / 60) * hourHeight;
   const hours = Array.from(
@@ -118,7 +129,7 @@ export function TimeGrid({ days, header, ...column }: TimeGridProps): ReactNode 
   function scrollToCurrentTime(): void {
     if (header || hasScrolled.current) return;
     hasScrolled.current = true;
-    const y = getOffsetY(minutesOf(timeOf(column.now)) - VISIBLE_PAST_MINUTES);
+    const y = getOffsetY(nowMin - VISIBLE_PAST_MINUTES);
     scrollView.current?.scrollTo({ y, animated: false });
   }
 
@@ -141,7 +152,7 @@ export function TimeGrid({ days, header, ...column }: TimeGridProps): ReactNode 
         ))}
         <View className="ml-11 flex-1 flex-row">
           {days.map((day) => (
-            <DayColumn key={day.date} {...{ ...column, day, isNarrow, getOffsetY }} />
+            <DayColumn key={day.date} {...{ ...column, day, isNarrow, isNowInRange, getOffsetY }} />
           ))}
         </View>
       </View>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
+import { useJoinFirst } from '@/components/join-sheet';
 import { ActionRow, Row } from '@/components/row';
 import { openMap, openUrl } from '@/lib/other-apps';
 import { CancelVisitSheet } from './cancel-sheet';
@@ -13,6 +14,9 @@ export function VisitActions({ visit, visitRef }: VisitProps): ReactNode {
   const { t } = useTranslation();
   const { id, provider, actions, isConfirmed } = visit;
   const [isCancelling, setCancelling] = useState(false);
+  const messaging = useJoinFirst(() =>
+    router.push(`${appLinks.thread('client', provider.slug)}?bookingId=${id}`),
+  );
   const isAhead = isConfirmed && isOpen(visit);
   return (
     <>
@@ -31,15 +35,11 @@ export function VisitActions({ visit, visitRef }: VisitProps): ReactNode {
             onPress={() => openMap(`${provider.address}, ${provider.city}`)}
           />
         )}
-        {visitRef === id && (
-          <ActionRow
-            icon="chatbubble-outline"
-            title={t('messages.message')}
-            onPress={() =>
-              router.push(`${appLinks.thread('client', provider.slug)}?bookingId=${id}`)
-            }
-          />
-        )}
+        <ActionRow
+          icon="chatbubble-outline"
+          title={t('messages.message')}
+          onPress={messaging.start}
+        />
         {!isOpen(visit) && (
           <Row
             icon="repeat"
@@ -70,6 +70,7 @@ export function VisitActions({ visit, visitRef }: VisitProps): ReactNode {
           />
         )}
       </RowCard>
+      {messaging.sheet}
       {isCancelling && (
         <CancelVisitSheet visit={visit} visitRef={visitRef} onClose={() => setCancelling(false)} />
       )}
