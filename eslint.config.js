@@ -74,10 +74,12 @@ export default defineConfig(
           noWarnOnMultipleProjects: true,
         },
       },
+      'import/ignore': ['node_modules'],
+      'import/cache': { lifetime: Infinity },
       'import/internal-regex': '^@(assets)?/',
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-duplicates': 'error',
       // Slow, and tsc checks the same.
       'import/namespace': 'off',

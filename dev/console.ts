@@ -2,7 +2,7 @@ import { DAY, formatInZone, formatMoney, found, HOUR, MINUTE } from '@fullchair/
 import type { Context } from '@fullchair/server/platform/context';
 import { html } from '@fullchair/server/platform/html';
 import type { Html } from '@fullchair/server/platform/html';
-import { enqueue } from '@fullchair/server/platform/jobs';
+import { enqueueJob } from '@fullchair/server/platform/jobs';
 import Fastify from 'fastify';
 import type { FastifyInstance } from 'fastify';
 import type { FakeGateway } from '../test/fake-gateway';
@@ -96,7 +96,7 @@ export function createDevConsole(dependencies: ConsoleDependencies): FastifyInst
   });
 
   app.post('/daily-jobs', async (_request, reply) => {
-    await enqueue(ctx, 'daily', {});
+    await enqueueJob(ctx, 'daily', {});
     return reply.redirect('/', 303);
   });
 
@@ -104,7 +104,7 @@ export function createDevConsole(dependencies: ConsoleDependencies): FastifyInst
     '/payments/:ref/:result',
     async ({ params }, reply) => {
       gateway.settle(params.ref, params.result);
-      await enqueue(ctx, 'applyPayment', {
+      await enqueueJob(ctx, 'applyPayment', {
         paymentId: found(gateway.records.payments[params.ref]).key,
       });
       return reply.redirect('/', 303);

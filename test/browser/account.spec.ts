@@ -17,12 +17,12 @@ test('a registered passkey signs the user in', async ({ world, openApp }) => {
       isUserVerified: true,
     },
   });
-  await app.press('Passkeys');
-  await app.press('Add a passkey');
+  await app.pressButton('Passkeys');
+  await app.pressButton('Add a passkey');
   await app.expectText('Passkey on one device');
-  await app.press('Back');
-  await app.press('Sign out');
-  await app.press('Sign in with a passkey');
+  await app.pressButton('Back');
+  await app.pressButton('Sign out');
+  await app.pressButton('Sign in with a passkey');
 
   await app.selectTab('Settings');
   await app.expectText('Rina Kato');
@@ -30,11 +30,11 @@ test('a registered passkey signs the user in', async ({ world, openApp }) => {
 
 test('a pro switches to the client role and back', async ({ world, openApp }) => {
   const app = await openApp(await newPro(world), '/home');
-  await app.press('Settings');
-  await app.press(/^Switch to booking/);
+  await app.pressButton('Settings');
+  await app.pressButton(/^Switch to booking/);
   await app.expectText('Find your next visit');
   await app.selectTab('Settings');
-  await app.press(/^Switch to offering services/);
+  await app.pressButton(/^Switch to offering services/);
 
   await app.expectText('Tip estimator');
 });
@@ -45,10 +45,10 @@ test('deleting an account shows the refund, cancels the booking and signs out', 
 }) => {
   const { client, id } = await booked(world);
   const app = await openApp(client, '/settings');
-  await app.press('Delete account');
+  await app.pressButton('Delete account');
   await app.expectText('$20 is refunded');
-  await app.toggle('I understand');
-  await app.press('Delete my account');
+  await app.toggleControl('I understand');
+  await app.pressButton('Delete my account');
 
   await expect(app.getButton('Continue with email')).toBeVisible();
   await expect.poll(() => chargedCents(world, id)).toBe(0);
@@ -59,7 +59,7 @@ test('signing out everywhere returns another device to Welcome', async ({ world,
   const otherApp = await openApp(await world.signIn(client.email), '/bookings');
   await otherApp.expectText('Nothing booked yet');
   const app = await openApp(client, '/settings');
-  await app.press('Sign out everywhere');
+  await app.pressButton('Sign out everywhere');
 
   await expect(otherApp.getButton('Continue with email')).toBeVisible();
 });
@@ -68,7 +68,7 @@ test('a link that needs an account opens after sign-in', async ({ world, openApp
   const { pro, id } = await booked(world);
   await expect.poll(() => world.mailbox.to(pro)).toHaveLength(1);
   const app = await openApp(null, appLinks.appointment(id));
-  await app.press('Continue with email');
+  await app.pressButton('Continue with email');
   await submitEmailCode(app, world, pro.email);
 
   await expect(app.getButton('Complete and charge')).toBeVisible();

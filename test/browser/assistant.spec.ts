@@ -28,7 +28,7 @@ test('acceptance 7: the assistant shows "4 of 5", then suggestions after the fif
   await assistantApp.expectText('4 of 5 completed bookings');
 
   const bookingApp = await openApp(pro, `${appLinks.appointment(fifthId)}/complete`);
-  await bookingApp.press('Take $60.00 in cash');
+  await bookingApp.pressButton('Take $60.00 in cash');
   await assistantApp.expectText('Forecast');
 });
 
@@ -38,7 +38,7 @@ test('acceptance 8: Dismiss on a gap suggestion sends nothing and marks it dismi
 }) => {
   const { pro } = await seedCompletedVisits(world, 5);
   const app = await openApp(pro, '/assistant');
-  await app.press('Dismiss');
+  await app.pressButton('Dismiss');
 
   await expect(app.getText('Fill a gap')).toBeHidden();
   expect(await world.query("select status from suggestions where type = 'gap'")).toEqual([
@@ -53,8 +53,8 @@ test('acceptance 8: Send on a gap suggestion creates a message with aiDrafted se
 }) => {
   const { pro } = await seedCompletedVisits(world, 5);
   const app = await openApp(pro, '/assistant');
-  await app.fill('Draft', 'I have 8:00 free tomorrow');
-  await app.press('Send');
+  await app.fillField('Draft', 'I have 8:00 free tomorrow');
+  await app.pressButton('Send');
 
   await app.expectText('Message sent');
   expect(await world.query('select text, ai_drafted from messages')).toEqual([

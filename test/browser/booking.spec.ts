@@ -9,13 +9,13 @@ test('a client gets from Discover to the payment page in 3 taps, and is booked o
 }) => {
   await newPro(world);
   const app = await openApp(await newClient(world), '/', LOCATED_IN_NEW_YORK);
-  await app.press('Book Gloss Studio, Today, 1:00 PM');
-  await app.toggle('I accept this policy');
-  await app.press('Pay $20.00 and book');
+  await app.pressButton('Book Gloss Studio, Today, 1:00 PM');
+  await app.toggleControl('I accept this policy');
+  await app.pressButton('Pay $20.00 and book');
   await app.chooseAtGateway('Approve');
 
   await app.expectText("You're booked");
-  await app.press('Back');
+  await app.pressButton('Back');
   await expect(app.getButton(/^Gel set/)).toContainText('Booked');
 });
 
@@ -25,14 +25,14 @@ test('a guest on a booking link signs in at checkout and keeps the chosen time',
 }) => {
   const { business } = await newPro(world);
   const app = await openApp(null, business.bookingUrl);
-  await app.press(/^Book Gel set/);
+  await app.pressButton(/^Book Gel set/);
   await app.selectOption(/^Thursday, January 28/);
   await app.selectOption('9:15 AM');
-  await app.press(/^Continue with/);
+  await app.pressButton(/^Continue with/);
   await submitCheckout(app);
   await submitEmailCode(app, world, 'rina@example.com');
-  await app.fill('Your name', 'Rina Kato');
-  await app.press('Continue');
+  await app.fillField('Your name', 'Rina Kato');
+  await app.pressButton('Continue');
   await app.chooseAtGateway('Approve');
 
   await app.expectText("You're booked");
@@ -51,8 +51,8 @@ test('a declined card keeps the hold and can be retried with PayPal', async ({
   await app.expectText('Held for you');
 
   await app.selectOption('PayPal');
-  await app.toggle('I accept this policy');
-  await app.press('Pay $20.00');
+  await app.toggleControl('I accept this policy');
+  await app.pressButton('Pay $20.00');
   await app.chooseAtGateway('Approve');
   await app.expectText("You're booked");
 });
@@ -64,7 +64,7 @@ test('acceptance 2: 120 minutes plus a 15-minute buffer in 9:00–13:00 offers s
   const service = { durationMin: 120, bufferMin: 15, schedule: everyDay('09:00', '13:00') };
   const { business } = await newPro(world, { service });
   const app = await openApp(await newClient(world), business.bookingUrl);
-  await app.press(/^Book Gel set/);
+  await app.pressButton(/^Book Gel set/);
 
   const expectedStarts = ['9:00', '9:15', '9:30', '9:45', '10:00', '10:15', '10:30', '10:45'];
   await expect(app.page.getByRole('radio', { name: /[AP]M$/ })).toHaveText(
@@ -95,8 +95,8 @@ test('acceptance 11: with location denied, Discover shows the city search field'
 }) => {
   await newPro(world);
   const app = await openApp(await newClient(world), '/discover', { permissions: [] });
-  await app.fill('Search by city', 'hoboken');
-  await app.press('Hoboken, NJ');
+  await app.fillField('Search by city', 'hoboken');
+  await app.pressButton('Hoboken, NJ');
 
   await app.expectText('Gloss Studio');
 });
@@ -112,7 +112,7 @@ test('a location with no pros lists the nearest cities that have some', async ({
     permissions: ['geolocation'],
   });
   await app.expectText('No pros here yet');
-  await app.press(/^New York City, NY/);
+  await app.pressButton(/^New York City, NY/);
 
   await app.expectText('Gloss Studio');
 });

@@ -35,11 +35,11 @@ for (const { title, plan, expectedAmounts } of FEE_CASES) {
       });
       world.setClock(at('11:00'));
       const app = await openApp(pro, appLinks.appointment(id));
-      await app.press('Complete and charge');
-      await app.press('Hand over for a tip');
-      await app.fill('Another amount', '10');
-      await app.press('Tip $10.00');
-      await app.press(`Charge $${70 - depositDollars}.00`);
+      await app.pressButton('Complete and charge');
+      await app.pressButton('Hand over for a tip');
+      await app.fillField('Another amount', '10');
+      await app.pressButton('Tip $10.00');
+      await app.pressButton(`Charge $${70 - depositDollars}.00`);
 
       await app.expectAmounts({ Tip: '$10.00', 'Processing, 1.5%': '−$0.90', ...expectedAmounts });
       expect(await chargedCents(world, id)).toBe(70_00);
@@ -52,11 +52,11 @@ test("a balance paid by link updates the pro's screen live", async ({ world, ope
   world.setClock(at('11:00'));
   const proApp = await openApp(pro, `${appLinks.appointment(id)}/complete`);
   await proApp.selectOption('Link or QR');
-  await proApp.press('Ask for $40.00 by link');
+  await proApp.pressButton('Ask for $40.00 by link');
   await proApp.expectText('Scan to pay $40.00');
 
   const guestApp = await openApp(null, (await pro.api.getAppointment({ id })).payLink);
-  await guestApp.press('Pay $40.00');
+  await guestApp.pressButton('Pay $40.00');
   await guestApp.chooseAtGateway('Approve');
   await proApp.expectText('All paid');
 });
@@ -66,9 +66,9 @@ test('a pro refunds part of a completed booking', async ({ world, openApp }) => 
   world.setClock(at('11:00'));
   await complete(pro, id, { collect: 'saved_card' });
   const app = await openApp(pro, appLinks.appointment(id));
-  await app.press('Refund');
-  await app.fill('Of the service', '15');
-  await app.press('Confirm and refund $15.00');
+  await app.pressButton('Refund');
+  await app.fillField('Of the service', '15');
+  await app.pressButton('Confirm and refund $15.00');
 
   await app.expectAmounts({ 'Paid in all': '$45.00' });
   await expect.poll(() => chargedCents(world, id)).toBe(45_00);
@@ -79,22 +79,22 @@ test('a manual booking from a calendar gap collects its deposit by emailed link'
   openApp,
 }) => {
   const proApp = await openApp(await newPro(world), '/calendar');
-  await proApp.press(/^Free at 3:00 PM/);
-  await proApp.press('Add a booking');
-  await proApp.press('Client');
-  await proApp.press('New client');
-  await proApp.fill('Name', 'Owen Pratt');
-  await proApp.fill('Email (optional)', 'owen@example.com');
-  await proApp.press('Use this client');
-  await proApp.toggle('Ask for the $20 deposit');
-  await proApp.press('Book Tue, Jan 26, 3:00 PM');
+  await proApp.pressButton(/^Free at 3:00 PM/);
+  await proApp.pressButton('Add a booking');
+  await proApp.pressButton('Client');
+  await proApp.pressButton('New client');
+  await proApp.fillField('Name', 'Owen Pratt');
+  await proApp.fillField('Email (optional)', 'owen@example.com');
+  await proApp.pressButton('Use this client');
+  await proApp.toggleControl('Ask for the $20 deposit');
+  await proApp.pressButton('Book Tue, Jan 26, 3:00 PM');
   await proApp.expectText('Deposit unpaid');
 
   const listEmails = () => world.mailbox.to({ email: 'owen@example.com' });
   await expect.poll(listEmails).toHaveLength(1);
   const guestApp = await openApp(null, /http\S+/.exec(listEmails()[0].text)![0]);
-  await guestApp.toggle('I accept this policy');
-  await guestApp.press('Pay $20.00');
+  await guestApp.toggleControl('I accept this policy');
+  await guestApp.pressButton('Pay $20.00');
   await guestApp.chooseAtGateway('Approve');
   await proApp.expectAmounts({ 'Deposit paid': '−$20.00', Balance: '$40.00' });
 });

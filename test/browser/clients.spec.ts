@@ -13,7 +13,7 @@ test('an import previews its problems, then lists the clients with their marks',
   openApp,
 }) => {
   const app = await openApp(await newPro(world), '/clients');
-  await app.press('Import a list');
+  await app.pressButton('Import a list');
   await app.uploadFile('Choose a file', {
     name: 'clients.csv',
     mimeType: 'text/csv',
@@ -21,9 +21,9 @@ test('an import previews its problems, then lists the clients with their marks',
   });
   await app.selectOption('Problems 1');
   await app.expectText('is not a phone number');
-  await app.press('Import 2 clients');
+  await app.pressButton('Import 2 clients');
   await app.expectText('2 clients added');
-  await app.press('See my clients');
+  await app.pressButton('See my clients');
 
   await expect(app.getButton(/^Zoë Marín/)).toContainText('Regular');
   await expect(app.getButton(/^Owen Pratt/)).toContainText('No-show');
@@ -34,7 +34,7 @@ test('search ignores case and accents', async ({ world, openApp }) => {
   await importFile(world, pro, CLIENT_CSV);
   const app = await openApp(pro, '/clients');
   await app.expectText('Owen Pratt');
-  await app.fill('Name, phone or email', 'ZOE marin');
+  await app.fillField('Name, phone or email', 'ZOE marin');
 
   await expect(app.getText('Owen Pratt')).toBeHidden();
   await app.expectText('Zoë Marín');
@@ -44,23 +44,23 @@ test("Book again opens at the client's usual interval", async ({ world, openApp 
   const pro = await newPro(world);
   await importFile(world, pro, CLIENT_CSV);
   const app = await openApp(pro, '/clients');
-  await app.press(/^Zoë Marín/);
+  await app.pressButton(/^Zoë Marín/);
   await app.expectText('Comes every 4 weeks');
-  await app.press('Book again');
+  await app.pressButton('Book again');
 
   await expect(app.getField('Date')).toHaveValue('2027-02-16');
 });
 
 test('a saved note appears on the client record', async ({ world, openApp }) => {
   const app = await openApp(await newPro(world), '/clients');
-  await app.press('New client');
-  await app.fill('Name', 'Kim');
-  await app.press('Save');
+  await app.pressButton('New client');
+  await app.fillField('Name', 'Kim');
+  await app.pressButton('Save');
   await app.selectOption('Notes');
-  await app.press('Add a note');
-  await app.fill('Note', '6N + 6G, 20 vol');
-  await app.toggle('Keep as a color formula');
-  await app.press('Save note');
+  await app.pressButton('Add a note');
+  await app.fillField('Note', '6N + 6G, 20 vol');
+  await app.toggleControl('Keep as a color formula');
+  await app.pressButton('Save note');
 
   await expect(app.getButton(/^Color formula/)).toContainText('6N + 6G, 20 vol');
 });
@@ -70,9 +70,9 @@ test('merging a suggested duplicate leaves one record', async ({ world, openApp 
   await pro.api.addClient({ name: 'Marcus Bell', phone: '5125550101', email: '' });
   await pro.api.addClient({ name: 'Marc Bell', phone: '5125550101', email: '' });
   const app = await openApp(pro, '/clients');
-  await app.press('1 possible duplicate');
-  await app.press(/Same phone/);
-  await app.press('Merge into one');
+  await app.pressButton('1 possible duplicate');
+  await app.pressButton(/Same phone/);
+  await app.pressButton('Merge into one');
 
   await app.expectText('Your list is tidy');
   expect((await pro.api.listClients({})).items).toHaveLength(1);

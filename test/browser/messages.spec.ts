@@ -6,14 +6,14 @@ test('a pro and a client exchange messages live', async ({ world, openApp }) => 
   const { pro, client, id } = await booked(world);
   const clientApp = await openApp(client, '/bookings');
   const proApp = await openApp(pro, appLinks.appointment(id));
-  await proApp.press('Message');
-  await proApp.fill('Message', 'Parking is behind the shop');
-  await proApp.press('Send');
+  await proApp.pressButton('Message');
+  await proApp.fillField('Message', 'Parking is behind the shop');
+  await proApp.pressButton('Send');
 
   await clientApp.selectTab('Messages · 1 unread');
-  await clientApp.press(/Parking is behind the shop/);
-  await clientApp.fill('Message', '<b>Thanks</b>');
-  await clientApp.press('Send');
+  await clientApp.pressButton(/Parking is behind the shop/);
+  await clientApp.fillField('Message', '<b>Thanks</b>');
+  await clientApp.pressButton('Send');
   await proApp.expectText('<b>Thanks</b>');
 });
 
@@ -24,9 +24,9 @@ test('a failed message can be retried and is stored once', async ({ world, openA
   await app.page.route('**/messages', (route) => route.fulfill({ status: 500, json: {} }), {
     times: 1,
   });
-  await app.fill('Message', 'Running late');
-  await app.press('Send');
-  await app.press('Try again');
+  await app.fillField('Message', 'Running late');
+  await app.pressButton('Send');
+  await app.pressButton('Try again');
 
   await app.expectText('Today, 12:00 PM');
   expect(await world.query('select text from messages')).toEqual([{ text: 'Running late' }]);

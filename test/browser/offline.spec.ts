@@ -23,7 +23,7 @@ test('acceptance 12: offline, the cached calendar is visible and Complete and ch
   await waitForOfflineSync(app);
   await app.page.context().setOffline(true);
   await app.selectTab('Calendar');
-  await app.press(/^Rina Kato · /);
+  await app.pressButton(/^Rina Kato · /);
 
   await expect(app.getButton('Complete and charge')).toBeDisabled();
   await app.expectText("You're offline");
@@ -48,8 +48,8 @@ test('client notes stay readable after a restart with the server unreachable', a
   await app.page.reload();
   await app.expectText('Last synced');
   await app.selectTab('Clients');
-  await app.fill('Name, phone or email', 'rina');
-  await app.press(/^Rina Kato/);
+  await app.fillField('Name, phone or email', 'rina');
+  await app.pressButton(/^Rina Kato/);
 
   await app.expectText('Short almond');
 });
@@ -58,7 +58,7 @@ test('signing out clears the offline cache', async ({ world, openApp }) => {
   const { pro } = await booked(world, TODAY_AT_TWO);
   const app = await openApp(pro, '/account');
   await waitForOfflineSync(app);
-  await app.press('Sign out');
+  await app.pressButton('Sign out');
 
   await expect(app.getButton('Continue with email')).toBeVisible();
   await expect.poll(() => readLocalStorage(app)).not.toMatch(/Rina|Gloss/);

@@ -5,31 +5,31 @@ import { LOCATED_IN_NEW_YORK, submitEmailCode } from './support/flows';
 
 async function submitBusinessDetails(app: AppPage) {
   await app.selectOption('Barber');
-  await app.press('Continue');
-  await app.fill('Business name', 'Eastside Fades');
-  await app.fill('Street address', '1109 E 6th St');
-  await app.press('City');
-  await app.fill('Search by city', 'austin');
-  await app.press('Austin, TX');
-  await app.press('Continue');
+  await app.pressButton('Continue');
+  await app.fillField('Business name', 'Eastside Fades');
+  await app.fillField('Street address', '1109 E 6th St');
+  await app.pressButton('City');
+  await app.fillField('Search by city', 'austin');
+  await app.pressButton('Austin, TX');
+  await app.pressButton('Continue');
 }
 
 test('a new pro signs up, connects payouts and publishes a service', async ({ world, openApp }) => {
   const app = await openApp(null, '/');
-  await app.press('Continue with email');
+  await app.pressButton('Continue with email');
   await submitEmailCode(app, world, 'dex@example.com');
-  await app.fill('Your name', 'Dex Carter');
+  await app.fillField('Your name', 'Dex Carter');
   await app.selectOption(/^I offer services/);
-  await app.press('Continue');
+  await app.pressButton('Continue');
   await submitBusinessDetails(app);
-  await app.press('Connect my bank');
+  await app.pressButton('Connect my bank');
   await app.chooseAtGateway('Finish setup');
-  await app.press('Continue');
-  await app.press('Continue on Foundation');
-  await app.fill('Service name', 'Skin fade');
-  await app.fill('Price', '40');
-  await app.fill('Deposit amount', '10');
-  await app.press('Publish and finish');
+  await app.pressButton('Continue');
+  await app.pressButton('Continue on Foundation');
+  await app.fillField('Service name', 'Skin fade');
+  await app.fillField('Price', '40');
+  await app.fillField('Deposit amount', '10');
+  await app.pressButton('Publish and finish');
 
   await app.expectText('Walk-in queue');
   expect(await world.guest.getProvider({ slug: 'eastside-fades' })).toMatchObject({
@@ -44,14 +44,14 @@ test('a client who switches role is onboarded and can start on Icon', async ({
 }) => {
   const client = await newClient(world);
   const app = await openApp(client, '/settings');
-  await app.press(/^Switch to offering services/);
+  await app.pressButton(/^Switch to offering services/);
   await submitBusinessDetails(app);
-  await app.press('Do this later');
+  await app.pressButton('Do this later');
   await app.selectOption(/^Icon/);
-  await app.press('Start Icon for $89.99');
+  await app.pressButton('Start Icon for $89.99');
   await app.chooseAtGateway('Approve');
-  await app.press('Continue on Icon');
-  await app.press('Do this later');
+  await app.pressButton('Continue on Icon');
+  await app.pressButton('Do this later');
 
   await app.expectText('Finish setting up payouts');
   expect(await client.api.getPlanOverview({})).toMatchObject({ plan: 'icon' });
@@ -74,20 +74,20 @@ test('acceptance 1: a pro with no services sees "Add your first service" and is 
 
 test('the service list shows an edit after it is saved', async ({ world, openApp }) => {
   const app = await openApp(await newPro(world), '/services');
-  await app.press(/^Gel set/);
-  await app.fill('Price', '72.50');
-  await app.press('Save service');
+  await app.pressButton(/^Gel set/);
+  await app.fillField('Price', '72.50');
+  await app.pressButton('Save service');
 
   await expect(app.getButton(/^Gel set/)).toContainText('$72.50');
 });
 
 test('the service editor asks before discarding unsaved input', async ({ world, openApp }) => {
   const app = await openApp(await newPro(world), '/services');
-  await app.press('Add a service');
-  await app.fill('Service name', 'Pedicure');
-  await app.press('Back');
+  await app.pressButton('Add a service');
+  await app.fillField('Service name', 'Pedicure');
+  await app.pressButton('Back');
   await app.expectText('Discard your changes?');
-  await app.press('Not now');
+  await app.pressButton('Not now');
 
   await expect(app.getField('Service name')).toHaveValue('Pedicure');
 });

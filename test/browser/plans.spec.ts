@@ -23,7 +23,7 @@ test('each plan change applies from its period start: Foundation, Icon, Momentum
   }
 
   await app.selectOption(/^Icon/);
-  await app.press('Switch to Icon on Feb 26');
+  await app.pressButton('Switch to Icon on Feb 26');
   await app.chooseAtGateway('Approve');
   await app.expectText('You move to Icon on Feb 26');
   const lastOnFoundation = await completeBookingOn('2027-02-25');
@@ -31,14 +31,14 @@ test('each plan change applies from its period start: Foundation, Icon, Momentum
 
   await app.expectText("You're on Icon");
   await app.selectOption(/^Momentum/);
-  await app.press('Switch to Momentum on Mar 26');
+  await app.pressButton('Switch to Momentum on Mar 26');
   await app.expectText('You move to Momentum on Mar 26');
   const lastOnIcon = await completeBookingOn('2027-03-25');
   const firstOnMomentum = await completeBookingOn('2027-03-26');
 
   await app.expectText("You're on Momentum");
-  await app.press('Cancel plan');
-  await app.press('Yes, cancel it');
+  await app.pressButton('Cancel plan');
+  await app.pressButton('Yes, cancel it');
   await app.expectText('You move to Foundation on Apr 26');
   const firstAfterCancelling = await completeBookingOn('2027-04-26');
 
@@ -62,8 +62,8 @@ test('a Money figure opens its entries, and an entry opens its booking', async (
   const { pro, id } = await booked(world);
   await complete(pro, id, { tipCents: 10_00 });
   const app = await openApp(pro, '/money');
-  await app.press('Tips $10.00');
-  await app.press(/^Rina Kato/);
+  await app.pressButton('Tips $10.00');
+  await app.pressButton(/^Rina Kato/);
 
   await expect(app.page).toHaveURL(appLinks.appointment(id));
 });
@@ -73,9 +73,9 @@ test('the statement downloads as CSV', async ({ world, openApp }) => {
   await complete(pro, id, { tipCents: 10_00 });
   const app = await openApp(pro, '/money');
   await app.expectText('Takings');
-  await app.press('Statement');
+  await app.pressButton('Statement');
   const download = app.page.waitForEvent('download');
-  await app.press('Download CSV');
+  await app.pressButton('Download CSV');
 
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv).toContain('Sale,Rina Kato,Gel set,60,10');

@@ -7,10 +7,10 @@ test('acceptance 6: cancelling 48 hours ahead refunds the deposit', async ({ wor
   const { client, id } = await booked(world);
   world.setClock(at('10:00', '2027-01-31'));
   const app = await openApp(client, '/bookings');
-  await app.press(/^Gel set/);
-  await app.press('Cancel booking');
+  await app.pressButton(/^Gel set/);
+  await app.pressButton('Cancel booking');
   await app.expectAmounts({ Refunded: '$20.00' });
-  await app.press('Cancel for free');
+  await app.pressButton('Cancel for free');
 
   await app.expectText('Deposit refunded');
   expect(await chargedCents(world, id)).toBe(0);
@@ -23,12 +23,12 @@ test('acceptance 6: cancelling 3 hours ahead sets late_cancelled and keeps the f
   const { client, id } = await booked(world);
   world.setClock(at('07:00'));
   const app = await openApp(client, appLinks.visit(id));
-  await app.press(/^Cancel booking/);
+  await app.pressButton(/^Cancel booking/);
   await app.expectAmounts({
     'Kept from what was paid': '$20.00',
     'Charged to Visa 4242': '$10.00',
   });
-  await app.press('Cancel for $30.00');
+  await app.pressButton('Cancel for $30.00');
 
   await app.expectText('Cancelled late');
   await app.expectText('Deposit kept');
@@ -41,10 +41,10 @@ test('a cancellation is quoted again if the window closes while its sheet is ope
 }) => {
   const { client, id } = await booked(world);
   const app = await openApp(client, appLinks.visit(id));
-  await app.press('Cancel booking');
+  await app.pressButton('Cancel booking');
   await app.expectAmounts({ Refunded: '$20.00' });
   world.setClock(at('10:01', '2027-02-01'));
-  await app.press('Cancel for free');
+  await app.pressButton('Cancel for free');
 
   await expect(app.getButton('Cancel for $30.00')).toBeVisible();
   expect(await client.api.getVisit({ ref: id })).toMatchObject({ status: 'booked' });
@@ -65,8 +65,8 @@ test('a no-show keeps the deposit and charges the rest to the saved card', async
   const { pro, id } = await booked(world);
   world.setClock(at('10:15'));
   const app = await openApp(pro, appLinks.appointment(id));
-  await app.press('Mark no-show');
-  await app.press('Mark no-show and charge $40.00');
+  await app.pressButton('Mark no-show');
+  await app.pressButton('Mark no-show and charge $40.00');
 
   await app.expectAmounts({ 'Fee collected': '$60.00', 'You receive': '$53.10' });
   expect(await chargedCents(world, id)).toBe(60_00);
@@ -76,13 +76,13 @@ test('a declined no-show fee is owed until it is paid by link', async ({ world, 
   const { pro, id } = await booked(world, { later: 'failed' });
   world.setClock(at('10:15'));
   const proApp = await openApp(pro, appLinks.appointment(id));
-  await proApp.press('Mark no-show');
-  await proApp.press('Mark no-show and charge $40.00');
+  await proApp.pressButton('Mark no-show');
+  await proApp.pressButton('Mark no-show and charge $40.00');
   await proApp.expectAmounts({ 'Still owed': '$40.00' });
 
-  await proApp.press('Send the pay link');
+  await proApp.pressButton('Send the pay link');
   const guestApp = await openApp(null, await proApp.getText(/^http/).innerText());
-  await guestApp.press('Pay $40.00');
+  await guestApp.pressButton('Pay $40.00');
   await guestApp.chooseAtGateway('Approve');
   await proApp.expectAmounts({ 'Paid in all': '$60.00' });
 });
@@ -92,8 +92,8 @@ test('waiving a collected no-show fee refunds it', async ({ world, openApp }) =>
   world.setClock(at('10:15'));
   await runQuotedCommand(pro, id, { action: 'markNoShow' });
   const app = await openApp(pro, appLinks.appointment(id));
-  await app.press('Waive or reduce the fee');
-  await app.press('Waive and refund $60.00');
+  await app.pressButton('Waive or reduce the fee');
+  await app.pressButton('Waive and refund $60.00');
 
   await app.expectAmounts({ 'Paid in all': '$0.00' });
   await expect.poll(() => chargedCents(world, id)).toBe(0);
@@ -104,8 +104,8 @@ test('undoing a no-show restores the booking with its deposit', async ({ world, 
   world.setClock(at('10:15'));
   await runQuotedCommand(pro, id, { action: 'markNoShow' });
   const app = await openApp(pro, appLinks.appointment(id));
-  await app.press('Undo no-show');
-  await app.press('Undo and refund $40.00');
+  await app.pressButton('Undo no-show');
+  await app.pressButton('Undo and refund $40.00');
 
   await expect(app.getButton('Check in')).toBeEnabled();
   await expect.poll(() => chargedCents(world, id)).toBe(20_00);
@@ -114,11 +114,11 @@ test('undoing a no-show restores the booking with its deposit', async ({ world, 
 test('a client moves a booking with its deposit', async ({ world, openApp }) => {
   const { client, id } = await booked(world);
   const app = await openApp(client, appLinks.visit(id));
-  await app.press('Move booking');
+  await app.pressButton('Move booking');
   await app.selectOption(/^Friday, January 29/);
   await app.selectOption('2:00 PM');
-  await app.press(/^Move to/);
-  await app.press('Accept and move');
+  await app.pressButton(/^Move to/);
+  await app.pressButton('Accept and move');
 
   await app.expectText('Fri, Jan 29 · 2:00 – 3:00 PM');
   await app.expectAmounts({ 'Deposit paid': '−$20.00' });
@@ -128,13 +128,13 @@ test('a move by the pro asks the client to accept the new time', async ({ world,
   const { pro, client, id } = await booked(world);
   const clientApp = await openApp(client, appLinks.visit(id));
   const proApp = await openApp(pro, appLinks.appointment(id));
-  await proApp.press('Move booking');
-  await proApp.fill('Time', '15:00');
-  await proApp.press('Move to Tue, Feb 2, 3:00 PM');
+  await proApp.pressButton('Move booking');
+  await proApp.fillField('Time', '15:00');
+  await proApp.pressButton('Move to Tue, Feb 2, 3:00 PM');
   await proApp.expectText("The new time isn't accepted yet");
 
-  await clientApp.toggle('I accept this policy');
-  await clientApp.press('Accept this time');
+  await clientApp.toggleControl('I accept this policy');
+  await clientApp.pressButton('Accept this time');
   await expect(proApp.getText("The new time isn't accepted yet")).toBeHidden();
 });
 
@@ -144,9 +144,9 @@ test('the policy preview follows the fields, and saving stores them', async ({
 }) => {
   const pro = await newPro(world);
   const app = await openApp(pro, '/policies');
-  await app.fill('Late-cancel fee', '75');
+  await app.fillField('Late-cancel fee', '75');
   await app.expectText('After that, $45');
-  await app.press('Save policy');
+  await app.pressButton('Save policy');
 
   await app.expectText('Saved for new bookings');
   expect(await pro.api.getPolicy({})).toMatchObject({ lateCancelFeePct: 75 });

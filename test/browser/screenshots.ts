@@ -72,7 +72,8 @@ async function openWithPendingRequests(page: Page, { path }: DemoScreen) {
 
 async function openWithFailedRequests(page: Page, { path }: DemoScreen) {
   await page.route(SCREEN_DATA_URL, (route) => route.fulfill({ status: 500, json: {} }));
-  await page.goto(path, { waitUntil: 'networkidle' });
+  await page.goto(path);
+  await page.locator('#root').getByRole('heading').first().waitFor();
 }
 
 async function openThenDisconnect(page: Page, screen: DemoScreen) {

@@ -25,9 +25,9 @@ async function buildPhotoFile() {
 }
 
 async function addWalkIn(app: AppPage, name: string) {
-  await app.press('Add');
-  await app.fill('Name', name);
-  await app.press('Add to the queue');
+  await app.pressButton('Add');
+  await app.fillField('Name', name);
+  await app.pressButton('Add to the queue');
   await expect(app.page.getByRole('dialog')).toBeHidden();
 }
 
@@ -57,7 +57,7 @@ test('dragging a walk-in reorders the queue', async ({ world, openApp }) => {
   await seedQueue(pro, ['Theo', 'Sam']);
   const app = await openApp(pro, '/home');
   const handle = (await app.page.getByTestId('drag Theo').boundingBox())!;
-  await app.drag({ x: handle.x + 20, y: handle.y + 20 }, { x: 0, y: 70 });
+  await app.dragPointer({ x: handle.x + 20, y: handle.y + 20 }, { x: 0, y: 70 });
 
   await expect.poll(() => pro.api.getQueue({})).toMatchObject([{ name: 'Sam' }, { name: 'Theo' }]);
 });
@@ -66,8 +66,8 @@ test("a walk-in's menu reorders the queue without dragging", async ({ world, ope
   const pro = await newPro(world, BARBER);
   await seedQueue(pro, ['Theo', 'Sam']);
   const app = await openApp(pro, '/home');
-  await app.press(/^Sam/);
-  await app.press('Move up');
+  await app.pressButton(/^Sam/);
+  await app.pressButton('Move up');
 
   await expect(getQueueRows(app)).toHaveText([/^Sam/, /^Theo/]);
 });
@@ -78,20 +78,20 @@ test("a barber's takings add two cash walk-ins and a card booking", async ({ wor
   const app = await openApp(pro, '/home');
   for (const name of ['Theo', 'Sam']) {
     await addWalkIn(app, name);
-    await app.press('Start');
-    await app.press('Done');
-    await app.press('Take $40.00 in cash');
+    await app.pressButton('Start');
+    await app.pressButton('Done');
+    await app.pressButton('Take $40.00 in cash');
     await app.expectText('All paid');
-    await app.press('Done');
+    await app.pressButton('Done');
   }
-  await app.press(/Rina Kato/);
-  await app.press('Check in');
+  await app.pressButton(/Rina Kato/);
+  await app.pressButton('Check in');
   await app.expectText('Checked in');
-  await app.press('Complete and charge');
-  await app.fill('Tip', '8');
-  await app.press('Charge $38.00');
-  await app.press('Done');
-  await app.press('Back');
+  await app.pressButton('Complete and charge');
+  await app.fillField('Tip', '8');
+  await app.pressButton('Charge $38.00');
+  await app.pressButton('Done');
+  await app.pressButton('Back');
 
   await expect(app.getButton(/^Today's takings/)).toContainText(
     '$128.003 done · $8 in tips · 0 to go',
@@ -112,40 +112,43 @@ test('acceptance 10: Check in is disabled, with a reason, on a tattoo with no si
 test('a tattoo goes from design request to check-in', async ({ world, openApp }) => {
   const pro = await newPro(world, TATTOO_ARTIST);
   const clientApp = await openApp(await newClient(world), pro.business.bookingUrl);
-  await clientApp.press(/^Have your own idea/);
-  await clientApp.fill('Your idea', 'A luna moth');
-  await clientApp.fill('Where it will go', 'Forearm');
-  await clientApp.fill('Longest side', '12');
+  await clientApp.pressButton(/^Have your own idea/);
+  await clientApp.fillField('Your idea', 'A luna moth');
+  await clientApp.fillField('Where it will go', 'Forearm');
+  await clientApp.fillField('Longest side', '12');
   await clientApp.uploadFile('Add a photo', await buildPhotoFile());
   await clientApp.expectText('Photo 1');
-  await clientApp.press('Send for a quote');
+  await clientApp.pressButton('Send for a quote');
   await clientApp.expectText('Sent to the artist');
 
   const proApp = await openApp(pro, '/home');
-  await proApp.press(/Forearm/);
-  await proApp.press('Quote a price');
-  await proApp.fill('Price', '300');
-  await proApp.fill('Deposit', '80');
-  await proApp.press('Send quote');
+  await proApp.pressButton(/Forearm/);
+  await proApp.pressButton('Quote a price');
+  await proApp.fillField('Price', '300');
+  await proApp.fillField('Deposit', '80');
+  await proApp.pressButton('Send quote');
 
-  await clientApp.press('Pick a time');
+  await clientApp.pressButton('Pick a time');
   await clientApp.selectOption('2:00 PM');
-  await clientApp.press(/^Continue with/);
+  await clientApp.pressButton(/^Continue with/);
   await submitCheckout(clientApp);
   await clientApp.chooseAtGateway('Approve');
-  await clientApp.press(/^Tattoo consent/);
+  await clientApp.pressButton(/^Tattoo consent/);
   const signatureBox = (await clientApp.page
     .getByRole('img', { name: 'Your signature' })
     .boundingBox())!;
   for (const option of await clientApp.page.getByRole('radio', { name: 'No' }).all())
     await option.click();
-  await clientApp.drag({ x: signatureBox.x + 30, y: signatureBox.y + 30 }, { x: 200, y: 60 });
-  await clientApp.press('Sign and send');
+  await clientApp.dragPointer(
+    { x: signatureBox.x + 30, y: signatureBox.y + 30 },
+    { x: 200, y: 60 },
+  );
+  await clientApp.pressButton('Sign and send');
   await clientApp.expectText('Signed Jan 26, 2027');
 
-  await proApp.press('Open the booking');
-  await proApp.toggle('ID checked');
-  await proApp.press('Check in');
+  await proApp.pressButton('Open the booking');
+  await proApp.toggleControl('ID checked');
+  await proApp.pressButton('Check in');
   await proApp.expectText('Checked in');
 });
 
@@ -155,34 +158,34 @@ test('a form built by the pro is asked at checkout, and its answer shows on the 
 }) => {
   const pro = await newPro(world, { service: { depositValue: 0 } });
   const proApp = await openApp(pro, '/forms');
-  await proApp.press('New intake form');
-  await proApp.fill('Form name', 'Nail check');
-  await proApp.press('Add');
-  await proApp.fill('Question', 'Favorite color?');
-  await proApp.toggle('Required');
-  await proApp.press('Done');
-  await proApp.press('Save form');
+  await proApp.pressButton('New intake form');
+  await proApp.fillField('Form name', 'Nail check');
+  await proApp.pressButton('Add');
+  await proApp.fillField('Question', 'Favorite color?');
+  await proApp.toggleControl('Required');
+  await proApp.pressButton('Done');
+  await proApp.pressButton('Save form');
   await proApp.expectText('Not in use');
   await proApp.page.goto(`/services/${pro.service.id}`);
-  await proApp.press(/^Intake form/);
-  await proApp.press('Nail check');
-  await proApp.press('Save service');
+  await proApp.pressButton(/^Intake form/);
+  await proApp.pressButton('Nail check');
+  await proApp.pressButton('Save service');
   await expect(proApp.page).toHaveURL('/services');
 
   const clientApp = await openApp(
     await newClient(world),
     appLinks.checkout(pro.service.id, at('15:00', '2027-01-26')),
   );
-  await clientApp.fill('Favorite color?', 'Sage green');
+  await clientApp.fillField('Favorite color?', 'Sage green');
   for (const group of await clientApp.page.getByRole('radiogroup').all())
     await group.getByRole('radio').first().click();
-  await clientApp.toggle('I accept this policy');
-  await clientApp.press('Confirm booking');
+  await clientApp.toggleControl('I accept this policy');
+  await clientApp.pressButton('Confirm booking');
   await clientApp.expectText("You're booked");
 
   await proApp.page.goto('/home');
-  await proApp.press(/Rina Kato/);
-  await proApp.press(/^Nail check/);
+  await proApp.pressButton(/Rina Kato/);
+  await proApp.pressButton(/^Nail check/);
   await proApp.expectText('Sage green');
 });
 
@@ -190,9 +193,9 @@ test('an uploaded lookbook photo appears on the public profile', async ({ world,
   const pro = await newPro(world);
   const proApp = await openApp(pro, '/lookbook');
   await proApp.uploadFile('Add a photo', await buildPhotoFile());
-  await proApp.press('Photo 1');
-  await proApp.fill('Caption', 'Sage swirls');
-  await proApp.press('Save');
+  await proApp.pressButton('Photo 1');
+  await proApp.fillField('Caption', 'Sage swirls');
+  await proApp.pressButton('Save');
   await expect(proApp.getButton('Sage swirls')).toBeVisible();
 
   const guestApp = await openApp(null, pro.business.bookingUrl);

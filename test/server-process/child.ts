@@ -23,7 +23,7 @@ function createRemoteProvider<Name extends keyof Payments>(provider: Name): Paym
   return Object.fromEntries(methods);
 }
 
-async function start({ env, clockOffsetMs, webRoot }: StartOptions): Promise<string> {
+async function startServer({ env, clockOffsetMs, webRoot }: StartOptions): Promise<string> {
   if (clockOffsetMs !== 0) setClockOffset(clockOffsetMs);
   const settings = serverSettings.parse(env);
   server = await createServer({
@@ -43,7 +43,7 @@ async function start({ env, clockOffsetMs, webRoot }: StartOptions): Promise<str
 
 const parent = createBirpc<ParentFunctions, ChildFunctions>(
   {
-    start,
+    startServer,
     startWorker: () => found(server).startWorker(),
     setClockOffset,
     getStats: () => ({ rssBytes: process.memoryUsage.rss(), queryCount }),

@@ -82,7 +82,9 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
     MAIL_FROM: 'bookings@fullchair.test',
     TRUSTED_PROXIES: '127.0.0.1',
   };
-  const origin = await rpc.start({ env, clockOffsetMs, webRoot }).finally(() => rm(bundlePath));
+  const origin = await rpc
+    .startServer({ env, clockOffsetMs, webRoot })
+    .finally(() => rm(bundlePath));
 
   return {
     origin,

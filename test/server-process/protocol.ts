@@ -25,7 +25,7 @@ export interface StartOptions {
 /** Functions of the server process that its parent calls over IPC. */
 export interface ChildFunctions {
   /** Resolves with the server's origin once it listens. */
-  start(options: StartOptions): Promise<string>;
+  startServer(options: StartOptions): Promise<string>;
   startWorker(): Promise<void>;
   setClockOffset(offsetMs: number): void;
   getStats(): ProcessStats;

@@ -91,6 +91,8 @@ test('a draft names a real time, is sent only by Send and only once, and its lin
   expect(await client.api.getSuggestedTime({ code: getLastPathSegment(gap!.draftText) })).toEqual({
     serviceId: pro.service.id,
     start: at('14:00', TOMORROW),
+    slug: pro.business.slug,
+    isAvailable: true,
   });
 });
 

@@ -51,7 +51,7 @@ test('a paid deposit confirms the booking, and only then does anyone hear of it'
     isConfirmed: true,
     depositStatus: 'paid',
     paidCents: 20_00,
-    balanceCents: 40_00,
+    owedCents: 0,
     card: { last4: '4242' },
   });
   expect(world.mailbox.to(client).map(({ subject }) => subject)).toEqual([

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@fullchair/domain';
 import { transferBalance } from '@fullchair/server/modules/ledger/transfers';
 import { unlockStaleJobs } from '@fullchair/server/platform/worker';
-import { listStalledItems, retryStalledItem } from '@fullchair/server/workflows/stalled-money';
+import { listStalledItems, retryStalledItem } from '@fullchair/server/workflows/stalled-items';
 import { expect, test } from 'vitest';
 import {
   booked,

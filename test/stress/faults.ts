@@ -61,11 +61,11 @@ export class FaultInjector {
   sendWebhook(origin: string, event: WebhookEvent) {
     if (this.shouldInject('droppedWebhook')) return;
     const { headers, rawBody: body } = this.world.gateway.webhook(event);
-    const deliver = () =>
+    const deliverWebhook = () =>
       fetch(`${origin}/webhooks/stripe`, { method: 'POST', headers, body }).catch(() => undefined);
     const deliveryCount = this.shouldInject('repeatedWebhook') ? 2 : 1;
     for (let index = 0; index < deliveryCount; index++)
-      setTimeout(deliver, this.random.nextInt(MAX_WEBHOOK_DELAY_MS));
+      setTimeout(deliverWebhook, this.random.nextInt(MAX_WEBHOOK_DELAY_MS));
   }
 
   async killProcess(cluster: Cluster) {

@@ -1,6 +1,6 @@
 import { dateOf, HOUR, PLANS, timeOf, zonedTime } from '@fullchair/domain';
 import type { Command } from '@fullchair/domain';
-import { enqueue } from '@fullchair/server/platform/jobs';
+import { enqueueJob } from '@fullchair/server/platform/jobs';
 import { createHttpApi } from '../../dev/support/http-api';
 import type { Random } from '../../dev/support/random';
 import {
@@ -153,7 +153,7 @@ function advanceClock({ cluster, random }: StressContext) {
 }
 
 function enqueueTransfer({ world, random, pros }: StressContext) {
-  return enqueue(world.server.ctx, 'transferBalance', {
+  return enqueueJob(world.server.ctx, 'transferBalance', {
     businessId: random.pickItem(pros).business.id,
   });
 }

@@ -1,7 +1,7 @@
 import type { Context } from './platform/context';
 import { exitOnStartupError, productionParts } from './production';
 import { createServer } from './server';
-import { listStalledItems, retryStalledItem } from './workflows/stalled-money';
+import { listStalledItems, retryStalledItem } from './workflows/stalled-items';
 
 const USAGE = 'Usage: npm run operator list | npm run operator retry <id>';
 

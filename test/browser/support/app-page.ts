@@ -26,7 +26,7 @@ export class AppPage {
       .and(this.page.locator('input:visible, textarea:visible'));
   }
 
-  press(name: Name) {
+  pressButton(name: Name) {
     return this.getButton(name).click();
   }
 
@@ -38,14 +38,14 @@ export class AppPage {
     return this.page.getByRole('tab', { name }).click();
   }
 
-  toggle(name: Name) {
+  toggleControl(name: Name) {
     return this.page
       .getByRole('checkbox', { name })
       .or(this.page.getByRole('switch', { name }))
       .click();
   }
 
-  fill(label: string, value: string) {
+  fillField(label: string, value: string) {
     return this.getField(label).fill(value);
   }
 
@@ -56,11 +56,11 @@ export class AppPage {
 
   async uploadFile(buttonName: string, file: { name: string; mimeType: string; buffer: Buffer }) {
     const fileChooser = this.page.waitForEvent('filechooser');
-    await this.press(buttonName);
+    await this.pressButton(buttonName);
     await (await fileChooser).setFiles(file);
   }
 
-  async drag(from: { x: number; y: number }, offset: { x: number; y: number }) {
+  async dragPointer(from: { x: number; y: number }, offset: { x: number; y: number }) {
     await this.page.mouse.move(from.x, from.y);
     await this.page.mouse.down();
     await this.page.mouse.move(from.x + offset.x, from.y + offset.y, { steps: 25 });

@@ -159,7 +159,7 @@ export async function listDemoScreens(world: World): Promise<DemoScreen[]> {
 
 export async function openDemoScreen(page: Page, { path, presses }: DemoScreen) {
   await page.goto(path);
-  await page.getByRole('heading').first().waitFor();
+  await page.locator('#root').getByRole('heading').first().waitFor();
   await page.waitForFunction(() => !document.querySelector('[aria-label=Loading]'));
   for (const name of presses) {
     await page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first().click();

@@ -8,14 +8,14 @@ export const LOCATED_IN_NEW_YORK = {
 };
 
 export async function submitEmailCode(app: AppPage, world: World, email: string) {
-  await app.fill('Email', email);
-  await app.press('Email me a code');
+  await app.fillField('Email', email);
+  await app.pressButton('Email me a code');
   await app.expectText('We sent a code');
   const code = world.mailbox.to({ email }).at(-1)!.subject.slice(0, 6);
-  await app.fill('6-digit code', code);
+  await app.fillField('6-digit code', code);
 }
 
 export async function submitCheckout(app: AppPage) {
-  await app.toggle('I accept this policy');
-  await app.press(/^Pay .* and book$/);
+  await app.toggleControl('I accept this policy');
+  await app.pressButton(/^Pay .* and book$/);
 }

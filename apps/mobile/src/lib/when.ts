@@ -26,7 +26,7 @@ export function dayAndTime(time: ZonedTime, today: LocalDate): string {
 
 export const SEPARATOR = ' · ';
 
-export function dotted(...parts: (string | false | null | undefined)[]): string {
+export function joinWithDots(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(SEPARATOR);
 }
 
@@ -35,7 +35,7 @@ export function bookingWhen(
   { start, end }: { start: ZonedTime; end: ZonedTime },
   zone: string,
 ): string {
-  return dotted(
+  return joinWithDots(
     formatDate(start),
     formatTimeRange(start, end) + (matchesDeviceZone(start) ? '' : ` ${zone}`),
   );

@@ -54,7 +54,7 @@ async function changeJobs(ctx: Context, changes: JobChange[]): Promise<void> {
 }
 
 /** Queues `jobs` in the caller's transaction, replacing waiting jobs with the same name and payload. */
-export function enqueueAll<Name extends JobName>(
+export function enqueueJobs<Name extends JobName>(
   ctx: Context,
   name: Name,
   jobs: readonly PlannedJob<Name>[],
@@ -68,16 +68,16 @@ export function enqueueAll<Name extends JobName>(
   return changeJobs(ctx, changes);
 }
 
-export function enqueue<Name extends JobName>(
+export function enqueueJob<Name extends JobName>(
   ctx: Context,
   name: Name,
   payload: JobPayloads[Name],
   runAt?: number,
 ): Promise<void> {
-  return enqueueAll(ctx, name, [{ payload, runAt }]);
+  return enqueueJobs(ctx, name, [{ payload, runAt }]);
 }
 
-export async function dequeue<Name extends JobName>(
+export async function dequeueJob<Name extends JobName>(
   ctx: Context,
   name: Name,
   payload: JobPayloads[Name],

@@ -9,7 +9,7 @@ import { payments, refunds } from '../db/tables/payments';
 import { transferBalance } from '../modules/ledger/transfers';
 import { isCardOf, securesBooking } from '../modules/visits/cards';
 import type { Context } from '../platform/context';
-import { enqueue } from '../platform/jobs';
+import { enqueueJob } from '../platform/jobs';
 import type { JobPayloads } from '../platform/jobs';
 import { cancelAll } from './delete-account';
 import { eraseAccount, isBookingOfAccount } from './erase-account';
@@ -64,8 +64,8 @@ export async function closeAccount(
     await transferBalance(ctx, { businessId: business.id });
   }
   const earliest = (user.deletedAt ?? 0) + SHORTEST_WAIT;
-  if (ctx.now() < earliest) return enqueue(ctx, 'closeAccount', { userId }, earliest);
+  if (ctx.now() < earliest) return enqueueJob(ctx, 'closeAccount', { userId }, earliest);
   if (await hasMoneyInMotion(ctx, userId, business?.id))
-    return enqueue(ctx, 'closeAccount', { userId }, ctx.now() + HOUR);
+    return enqueueJob(ctx, 'closeAccount', { userId }, ctx.now() + HOUR);
   await eraseAccount(ctx, user, business);
 }

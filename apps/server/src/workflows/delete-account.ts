@@ -17,7 +17,7 @@ import { isVisitOf } from '../modules/visits/read';
 import { runInTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
 import type { UserContext } from '../platform/handlers';
-import { enqueue } from '../platform/jobs';
+import { enqueueJob } from '../platform/jobs';
 
 export function openBookings(
   ctx: Context,
@@ -110,7 +110,7 @@ export async function deleteAccount(
     await tx.db.update(users).set({ deletedAt: now }).where(eq(users.id, user.id));
     await tx.db.delete(sessions).where(eq(sessions.userId, user.id));
     await tx.db.delete(passkeys).where(eq(passkeys.userId, user.id));
-    await enqueue(tx, 'closeAccount', { userId: user.id });
+    await enqueueJob(tx, 'closeAccount', { userId: user.id });
   });
   ctx.live.disconnect(user.id);
 }

@@ -7,7 +7,7 @@ import { bookingNote } from '@/components/booking-status';
 import { ClientMarkBadges } from '@/components/client-marks';
 import { Row } from '@/components/row';
 import { Hint, Text } from '@/components/text';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 interface AppointmentRowProps {
   appointment: AppointmentSummary;
@@ -39,7 +39,7 @@ export function AppointmentRow({
   return (
     <Row
       title={clientName}
-      detail={dotted(serviceName, note)}
+      detail={joinWithDots(serviceName, note)}
       leading={when}
       trailing={<ClientMarkBadges client={client} />}
       onPress={() => router.push(appLinks.appointment(id))}

@@ -6,7 +6,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useColors } from '@/hooks/common/use-colors';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export interface Bar {
   name: string;
@@ -26,7 +26,7 @@ export function BarChart({ bars, caption }: { bars: Bar[]; caption: string }): R
   const [width, setWidth] = useState(0);
   const [pickedName, setPicked] = useState<string>();
   const totalIn = ({ cents, likelyCents = 0 }: Bar): number => cents + likelyCents;
-  const describe = (bar: Bar): string => dotted(bar.name, formatMoney(totalIn(bar)));
+  const describe = (bar: Bar): string => joinWithDots(bar.name, formatMoney(totalIn(bar)));
   const picked = bars.find(({ name }) => name === pickedName);
   const most = Math.max(1, ...bars.map(totalIn));
   const step = width / bars.length;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Portrait } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { Hint, Text } from '@/components/text';
-import { bookingWhen, dotted } from '@/lib/when';
+import { bookingWhen, joinWithDots } from '@/lib/when';
 
 interface BookingCardProps {
   provider: Provider;
@@ -18,7 +18,7 @@ export function BookingCard({ provider, booking }: BookingCardProps): ReactNode 
       <View className="flex-1 gap-0.5">
         <Text variant="subheading">{booking.serviceName}</Text>
         <Text variant="small">{bookingWhen(booking, provider.zoneName)}</Text>
-        <Hint>{dotted(provider.name, provider.address)}</Hint>
+        <Hint>{joinWithDots(provider.name, provider.address)}</Hint>
       </View>
     </Card>
   );

@@ -7,7 +7,7 @@ import { Badge } from '@/components/badge';
 import { RowCard } from '@/components/card';
 import { Row, RowAmount } from '@/components/row';
 import { Section } from '@/components/section';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 function depositLabel({
   depositStatus,
@@ -75,7 +75,7 @@ function MovementRow({
   return (
     <Row
       title={t(`names.movement.${kind}`)}
-      detail={dotted(t(`names.method.${method}`), formatDate(at, 'short'))}
+      detail={joinWithDots(t(`names.method.${method}`), formatDate(at, 'short'))}
       trailing={
         <RowAmount
           cents={isRefund ? -amountCents : amountCents}

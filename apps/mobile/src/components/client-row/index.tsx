@@ -6,17 +6,17 @@ import type { ReactNode } from 'react';
 import { Avatar } from '@/components/avatar';
 import { ClientMarkBadges } from '@/components/client-marks';
 import { Row } from '@/components/row';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export function visitCounts({ completedCount, noShowCount }: ClientSummary): string {
-  return dotted(
+  return joinWithDots(
     completedCount === 0 ? t('clients.noVisits') : t('clients.visits', { count: completedCount }),
     noShowCount > 0 && t('clients.noShows', { count: noShowCount }),
   );
 }
 
 export function contactLine({ phone, email }: ClientSummary): string {
-  return dotted(phone && formatPhone(phone), email);
+  return joinWithDots(phone && formatPhone(phone), email);
 }
 
 export function ClientRow({

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/text';
 import type { Tone } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 interface DayCellProps {
   date: LocalDate;
@@ -28,7 +28,7 @@ export function DayCell({
   return (
     <Touchable
       role="radio"
-      label={dotted(formatDate(date, 'long'), note)}
+      label={joinWithDots(formatDate(date, 'long'), note)}
       aria-checked={isSelected}
       onPress={onPress}
       className={`min-h-14 items-center rounded-control py-2 ${isSelected ? 'bg-brand' : ''} ${className}`}

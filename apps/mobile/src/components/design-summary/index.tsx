@@ -11,7 +11,7 @@ import { PhotoGrid } from '@/components/photo-grid';
 import { Row } from '@/components/row';
 import { serviceFacts } from '@/components/service-choice';
 import { Hint, Text } from '@/components/text';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 const TINTS_BY_STATUS = {
   new: 'accent',
@@ -38,7 +38,7 @@ export function DesignRow({
   return (
     <Row
       title={name}
-      detail={dotted(design.placement, t('designs.size', { size: design.sizeCm }))}
+      detail={joinWithDots(design.placement, t('designs.size', { size: design.sizeCm }))}
       leading={
         <Portrait of={{ photo: design.photos[0] ?? null, trade: 'tattoo_artist' }} size={44} />
       }
@@ -64,7 +64,7 @@ export function DesignSummary({
         <DesignBadge status={design.status} />
         <Text variant="title">{name}</Text>
         <Hint>
-          {dotted(
+          {joinWithDots(
             design.placement,
             t('designs.size', { size: design.sizeCm }),
             formatDate(design.sentAt, 'short'),
@@ -79,7 +79,7 @@ export function DesignSummary({
         <Card isFilled>
           {quote && (
             <Text variant="heading">
-              {dotted(formatPrice(quote.priceCents), serviceFacts(quote))}
+              {joinWithDots(formatPrice(quote.priceCents), serviceFacts(quote))}
             </Text>
           )}
           {reply ? <Text>{reply}</Text> : null}

@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useColors } from '@/hooks/common/use-colors';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export interface MomentPickerProps extends Bound<string> {
   label: string;
@@ -43,7 +43,7 @@ export function MomentPicker({
   return (
     <>
       <Touchable
-        label={dotted(label, text)}
+        label={joinWithDots(label, text)}
         onPress={() =>
           Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true)
         }

@@ -5,7 +5,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useOnline } from '@/hooks/common/use-online';
 import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +25,10 @@ export function OfflineBanner(): ReactNode {
     >
       <Icon name="cloud-offline-outline" size={15} color="waiting" />
       <Text variant="tag" tone="waiting" className="shrink">
-        {dotted(t('common.noConnection'), dataUpdatedAt > 0 && t('common.lastSynced', { time }))}
+        {joinWithDots(
+          t('common.noConnection'),
+          dataUpdatedAt > 0 && t('common.lastSynced', { time }),
+        )}
       </Text>
     </View>
   );

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { ThemeScope } from '@/components/theme-scope';
 import { Touchable } from '@/components/touchable';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 interface Picture {
   photo: Photo;
@@ -58,7 +58,7 @@ function Viewer({
             onPress={() => step(-1)}
           />
           <Text tone="onHero" className="flex-1 text-center">
-            {dotted(caption, `${index + 1}/${pictures.length}`)}
+            {joinWithDots(caption, `${index + 1}/${pictures.length}`)}
           </Text>
           <IconButton
             label={t('common.next')}

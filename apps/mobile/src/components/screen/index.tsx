@@ -13,7 +13,7 @@ import { InTabs, TAB_BAR_ROOM } from '@/components/tab-layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { goBack } from '@/lib/navigation';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 interface ScreenProps extends PropsWithChildren {
   title?: string;
@@ -123,7 +123,7 @@ export function Eyebrow({
 }): ReactNode {
   return (
     <Touchable
-      label={dotted(label, hint)}
+      label={joinWithDots(label, hint)}
       onPress={onPress}
       className="z-10 -mb-2 -mt-3 min-h-11 flex-row items-center gap-1 self-start"
     >

@@ -10,7 +10,7 @@ import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 /** A field that opens something to pick from. */
 export function PickerField({
@@ -22,7 +22,7 @@ export function PickerField({
   return (
     <Field {...field}>
       <Touchable
-        label={dotted(field.label, text)}
+        label={joinWithDots(field.label, text)}
         onPress={onPress}
         className={`flex-row items-center gap-2 py-2 ${fieldBox(field.error)}`}
       >

@@ -6,13 +6,13 @@ import { View } from 'react-native';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export function serviceFacts({
   durationMin,
   depositCents,
 }: Pick<OfferedService, 'durationMin' | 'depositCents'>): string {
-  return dotted(
+  return joinWithDots(
     formatDuration(durationMin),
     depositCents > 0 && t('services.depositOf', { amount: formatPrice(depositCents) }),
   );

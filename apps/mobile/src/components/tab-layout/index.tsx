@@ -9,7 +9,7 @@ import { Count } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export const TAB_BAR_ROOM = 104;
 export const InTabs = createContext(false);
@@ -41,7 +41,7 @@ function TabBar({
           <Touchable
             key={name}
             role="tab"
-            label={dotted(label, Boolean(unread) && t('messages.unread', { count: unread }))}
+            label={joinWithDots(label, Boolean(unread) && t('messages.unread', { count: unread }))}
             aria-selected={isActive}
             onPress={() => navigation.navigate(name)}
             className="h-16 flex-auto items-center justify-center gap-0.5"

@@ -20,7 +20,7 @@ export function BareInput({ className = '', ...props }: TextInputProps): ReactNo
     <TextInput
       placeholderTextColor={useColors().muted}
       maxFontSizeMultiplier={2}
-      className={`min-w-0 flex-1 py-3 font-sans text-control text-ink web:outline-none ${className}`}
+      className={`min-w-0 flex-1 py-3 font-sans text-control text-ink web:outline-none web:placeholder:text-muted ${className}`}
       {...props}
     />
   );

@@ -11,7 +11,7 @@ import { Row } from '@/components/row';
 import { Body, Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness } from '@/hooks/services/business/use-business';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 type Entry = [title: string, icon: IconName, path: string, detail?: string];
 
@@ -51,7 +51,7 @@ export function BusinessScreen(): ReactNode {
               <RowCard>
                 <Row
                   title={business.name}
-                  detail={dotted(t(`names.trade.${business.trade}`), business.address)}
+                  detail={joinWithDots(t(`names.trade.${business.trade}`), business.address)}
                   leading={<Portrait of={business} size={56} />}
                   onPress={() => router.push('/business-details')}
                 />

@@ -33,7 +33,7 @@ import {
   useServices,
 } from '@/hooks/services/business/use-business';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 import { BlockSheet, draftOf } from './_components/block-sheet';
 import type { BlockDraft } from './_components/block-sheet';
 import { MonthSheet } from './_components/month-sheet';
@@ -111,7 +111,7 @@ function CalendarContent({ now }: { now: ZonedTime }): ReactNode {
   }
   const eyebrow = (
     <Eyebrow
-      label={dotted(
+      label={joinWithDots(
         formatDate(date, 'year'),
         zone && !matchesDeviceZone(now) && t('booking.inZone', { zone }),
       )}

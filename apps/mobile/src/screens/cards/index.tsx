@@ -12,7 +12,7 @@ import { Hint } from '@/components/text';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notifyFailure } from '@/lib/notify';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 import { ask } from '@/store/question';
 
 export function CardsScreen(): ReactNode {
@@ -42,7 +42,7 @@ export function CardsScreen(): ReactNode {
                   key={card.id}
                   icon="card-outline"
                   title={cardName(card)}
-                  detail={dotted(
+                  detail={joinWithDots(
                     t('settings.expires', card),
                     card.neededFor && t(`names.cardNeededFor.${card.neededFor}`),
                   )}

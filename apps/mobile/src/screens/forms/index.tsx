@@ -10,7 +10,7 @@ import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useServices } from '@/hooks/services/business/use-business';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export function FormsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function FormsScreen(): ReactNode {
                   key={form.id}
                   icon="document-text-outline"
                   title={form.name}
-                  detail={dotted(t(`names.formKind.${form.kind}`), usedBy(form, services))}
+                  detail={joinWithDots(t(`names.formKind.${form.kind}`), usedBy(form, services))}
                   onPress={() => router.push(`/forms/${form.id}`)}
                 />
               ))}

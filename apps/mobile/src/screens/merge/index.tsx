@@ -18,11 +18,11 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { goBack } from '@/lib/navigation';
 import { reasonFor } from '@/lib/notify';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 function RecordLine({ client }: { client: ClientSummary }): ReactNode {
   const lines = [
-    dotted(visitCounts(client), formatPrice(client.totalSpendCents)),
+    joinWithDots(visitCounts(client), formatPrice(client.totalSpendCents)),
     client.phone && formatPhone(client.phone),
     client.email,
   ];

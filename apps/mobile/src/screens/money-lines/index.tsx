@@ -9,7 +9,7 @@ import { Row, RowAmount } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import { goBack } from '@/lib/navigation';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 function Line({
   line: { kind, at, cents, bookingId, clientName, serviceName },
@@ -21,7 +21,7 @@ function Line({
   return (
     <Row
       title={clientName ?? kindName}
-      detail={dotted(serviceName, formatDateTime(at))}
+      detail={joinWithDots(serviceName, formatDateTime(at))}
       trailing={<RowAmount cents={cents} note={clientName !== null && kindName} />}
       onPress={bookingId ? () => router.push(appLinks.appointment(bookingId)) : undefined}
     />

@@ -14,7 +14,7 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { goBack } from '@/lib/navigation';
 import { notify } from '@/lib/notify';
-import { bookingWhen, dotted } from '@/lib/when';
+import { bookingWhen, joinWithDots } from '@/lib/when';
 
 function Move({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ function Move({ appointment }: { appointment: Appointment }): ReactNode {
         <Notice
           tint="muted"
           icon="calendar-outline"
-          title={dotted(clientName, appointment.serviceName)}
+          title={joinWithDots(clientName, appointment.serviceName)}
           detail={bookingWhen(appointment, appointment.zoneName)}
         />
         <WhenFields serviceId={serviceId} movingId={id} value={when} onChange={setWhen} />

@@ -24,7 +24,7 @@ import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness, useHome, useServices } from '@/hooks/services/business/use-business';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 import { PickClientSheet } from './_components/client-sheet';
 import type { Who } from './_components/client-sheet';
 
@@ -82,7 +82,7 @@ function ManualBooking({
           label={t('booking.service')}
           options={services.map(({ id, name, durationMin, priceCents }) => ({
             value: id,
-            label: dotted(name, formatDuration(durationMin), formatPrice(priceCents)),
+            label: joinWithDots(name, formatDuration(durationMin), formatPrice(priceCents)),
           }))}
           value={service.id}
           onChange={setServiceId}

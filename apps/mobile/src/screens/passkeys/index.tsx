@@ -12,7 +12,7 @@ import { useAddPasskey } from '@/hooks/services/account/use-passkeys';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notifyFailure } from '@/lib/notify';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 const onDeviceDate = (time: string): string =>
   new Date(time).toLocaleDateString('en-US', { dateStyle: 'medium' });
@@ -33,7 +33,7 @@ export function PasskeysScreen(): ReactNode {
                   key={id}
                   icon="key-outline"
                   title={isSynced ? t('settings.syncedPasskey') : t('settings.devicePasskey')}
-                  detail={dotted(
+                  detail={joinWithDots(
                     t('settings.added', { date: onDeviceDate(createdAt) }),
                     usedAt && t('settings.lastUsed', { date: onDeviceDate(usedAt) }),
                   )}

@@ -14,7 +14,7 @@ import { byNextDate, SlotPicker } from '@/components/slot-picker';
 import { useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { goBack } from '@/lib/navigation';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export function PickTimeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function PickTimeScreen(): ReactNode {
     .filter(({ closedBecause }) => !closedBecause)
     .map((service) => ({
       value: service.id,
-      label: dotted(service.name, formatPrice(service.priceCents)),
+      label: joinWithDots(service.name, formatPrice(service.priceCents)),
       detail: serviceFacts(service),
     }));
 

@@ -20,7 +20,7 @@ import { ServiceChoice } from '@/components/service-choice';
 import { Hint, Text } from '@/components/text';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { openMap } from '@/lib/other-apps';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 function Profile({ provider }: { provider: ProviderProfile }): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ function Profile({ provider }: { provider: ProviderProfile }): ReactNode {
             <Text variant="title" role="heading">
               {provider.name}
             </Text>
-            <Hint>{dotted(t(`names.trade.${provider.trade}`), address)}</Hint>
+            <Hint>{joinWithDots(t(`names.trade.${provider.trade}`), address)}</Hint>
           </View>
         </View>
         {provider.description ? <Text>{provider.description}</Text> : null}
@@ -94,7 +94,7 @@ function Profile({ provider }: { provider: ProviderProfile }): ReactNode {
       {chosen && (
         <Footer>
           <ActionButton
-            label={dotted(
+            label={joinWithDots(
               t('discover.book', { service: chosen.name }),
               formatPrice(chosen.priceCents),
             )}

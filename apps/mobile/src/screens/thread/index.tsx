@@ -18,7 +18,7 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useOutbox } from '@/hooks/services/messages/use-outbox';
 import { reasonFor } from '@/lib/notify';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 import { Composer } from './_components/composer';
 import { MessageHistory } from './_components/history';
 
@@ -30,7 +30,7 @@ function Pinned({ booking, as }: { booking: BookingSummary; as: ThreadAddress['a
         tint="brand"
         icon="calendar-outline"
         title={booking.serviceName}
-        detail={dotted(formatDateTime(booking.start), bookingNote(booking))}
+        detail={joinWithDots(formatDateTime(booking.start), bookingNote(booking))}
         onPress={link ? () => router.navigate(link(booking.id)) : undefined}
       />
     </View>

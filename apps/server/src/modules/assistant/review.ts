@@ -7,7 +7,7 @@ import { clients } from '../../db/tables/clients';
 import { suggestions } from '../../db/tables/suggestions';
 import { runInTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
-import { enqueueAll } from '../../platform/jobs';
+import { enqueueJobs } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
 import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
@@ -115,7 +115,7 @@ export async function queueReviews(ctx: Context): Promise<void> {
     .select({ businessId: businesses.id })
     .from(businesses)
     .where(gte(businesses.completedBookingCount, ASSISTANT_AFTER_BOOKINGS));
-  await enqueueAll(
+  await enqueueJobs(
     ctx,
     'reviewBusiness',
     active.map((payload) => ({ payload })),

@@ -18,6 +18,7 @@ import type { ProContext, PublicContext } from '../../platform/handlers';
 import { getAvailability } from '../bookings/offer';
 import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
+import { scheduleReview } from '../businesses/schedule-review';
 import { todayOf } from '../clients/summary';
 import { channelTo } from '../messages/conversation';
 import { postMessage } from '../messages/send';
@@ -80,6 +81,7 @@ async function sendIfCurrent(
     .where(eq(suggestions.id, id));
   if (channelTo(client) !== 'sms')
     await postMessage(tx, { side: 'pro', business, client }, { id, text, aiDrafted: true });
+  await scheduleReview(tx, business);
   return true;
 }
 

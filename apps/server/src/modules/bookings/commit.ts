@@ -16,7 +16,7 @@ import { businesses } from '../../db/tables/businesses';
 import type { PaymentRow } from '../../db/tables/payments';
 import { walkIns } from '../../db/tables/trades';
 import type { Context } from '../../platform/context';
-import { dequeue, enqueue } from '../../platform/jobs';
+import { dequeueJob, enqueueJob } from '../../platform/jobs';
 import { scheduleReview } from '../businesses/schedule-review';
 import { recountClients } from '../clients/recount';
 import { postEntries } from '../ledger/entries';
@@ -76,15 +76,15 @@ async function scheduleFollowUps(
 ): Promise<void> {
   const bookingId = after.id;
   if (after.heldUntil !== null && after.heldUntil !== before.heldUntil) {
-    await enqueue(tx, 'endHold', { bookingId }, after.heldUntil);
+    await enqueueJob(tx, 'endHold', { bookingId }, after.heldUntil);
   }
   const awaitedStart = (booking: BookingRow): number | null =>
     isOpen(booking) && booking.confirmedAt !== null ? booking.start : null;
   const start = awaitedStart(after);
   if (start !== awaitedStart(before)) {
     await scheduleReview(tx, business);
-    if (start === null) await dequeue(tx, 'chaseOutcome', { bookingId });
-    else await enqueue(tx, 'chaseOutcome', { bookingId }, start + OUTCOME_WARNING_DAYS * DAY);
+    if (start === null) await dequeueJob(tx, 'chaseOutcome', { bookingId });
+    else await enqueueJob(tx, 'chaseOutcome', { bookingId }, start + OUTCOME_WARNING_DAYS * DAY);
   }
   await rescheduleReminders(tx, before, after);
 }

@@ -7,7 +7,7 @@ import {
   OUTCOME_WARNING_DAYS,
 } from '@fullchair/domain';
 import type { Context } from '../../platform/context';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
 import { withBusinessLock } from '../businesses/lock';
 import { commitChange } from './commit';
@@ -58,7 +58,7 @@ export async function chaseOutcome(
       });
       return;
     }
-    await enqueue(tx, 'chaseOutcome', { bookingId }, deadline);
+    await enqueueJob(tx, 'chaseOutcome', { bookingId }, deadline);
     if (warnedAt === outcomeWarnedAt) return;
     await commitChange(tx, file, {
       changes: { outcomeWarnedAt: now },

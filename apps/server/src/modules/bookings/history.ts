@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { bookingEvents } from '../../db/tables/bookings';
 import type { EventRow } from '../../db/tables/bookings';
 import type { Context } from '../../platform/context';
-import { enqueueAll } from '../../platform/jobs';
+import { enqueueJobs } from '../../platform/jobs';
 import { clientEmailOf } from './file';
 import type { StoredFile } from './file';
 
@@ -66,7 +66,7 @@ export async function recordEvents(
       .filter((to) => to === 'pro' || clientEmailOf(file))
       .map((to) => ({ payload: { eventId: event.id, to, start, end, sequence } })),
   );
-  await enqueueAll(tx, 'sendNotice', notices);
+  await enqueueJobs(tx, 'sendNotice', notices);
 }
 
 export async function wasRequested(

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { reminders } from '../../db/tables/bookings';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { Context } from '../../platform/context';
-import { dequeue, enqueueAll } from '../../platform/jobs';
+import { dequeueJob, enqueueJobs } from '../../platform/jobs';
 
 /** The start that the client should be reminded of, if any. */
 function remindedStart({ status, confirmedAt, start }: BookingRow): number | null {
@@ -23,7 +23,7 @@ export async function rescheduleReminders(
     .delete(reminders)
     .where(eq(reminders.bookingId, after.id))
     .returning();
-  for (const { id } of dropped) await dequeue(tx, 'sendReminder', { reminderId: id });
+  for (const { id } of dropped) await dequeueJob(tx, 'sendReminder', { reminderId: id });
   if (start === null) return;
 
   const coming = after.reminderLeadHours
@@ -31,7 +31,7 @@ export async function rescheduleReminders(
     .filter(({ dueAt }) => dueAt > tx.now());
   if (coming.length === 0) return;
   const rows = await tx.db.insert(reminders).values(coming).returning();
-  await enqueueAll(
+  await enqueueJobs(
     tx,
     'sendReminder',
     rows.map(({ id, dueAt }) => ({ payload: { reminderId: id }, runAt: dueAt })),

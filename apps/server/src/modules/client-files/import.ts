@@ -6,7 +6,7 @@ import { clientImports } from '../../db/tables/imports';
 import type { ImportedPerson } from '../../db/tables/imports';
 import { runInTransaction } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import { todayOf } from '../clients/summary';
 import { fieldOf } from './columns';
 import { matchPeople } from './match';
@@ -73,7 +73,7 @@ export async function startImport(
       .values(values)
       .returning({ id: clientImports.id })
       .then(only);
-    await enqueue(tx, 'applyImport', { importId: id });
+    await enqueueJob(tx, 'applyImport', { importId: id });
     return { id };
   });
 }

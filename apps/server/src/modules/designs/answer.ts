@@ -6,7 +6,7 @@ import { services } from '../../db/tables/businesses';
 import { designRequests } from '../../db/tables/trades';
 import type { DesignRow } from '../../db/tables/trades';
 import type { ProContext } from '../../platform/handlers';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import { withBusinessLock } from '../businesses/lock';
 import { serviceOf } from '../businesses/services';
 import { findDesigns } from './read';
@@ -24,7 +24,7 @@ function answer(
       .update(designRequests)
       .set(await decide(tx))
       .where(isThis);
-    await enqueue(tx, 'sendDesignNotice', { designId: id });
+    await enqueueJob(tx, 'sendDesignNotice', { designId: id });
     tx.live.publish([tx.user.id, client.userId], 'bookings');
   });
 }

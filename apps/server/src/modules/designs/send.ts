@@ -3,7 +3,7 @@ import type { Output, Request } from '@fullchair/domain';
 import { only } from '../../db/rows';
 import { designRequests } from '../../db/tables/trades';
 import type { UserContext } from '../../platform/handlers';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import { consumeRateLimit } from '../../platform/rate-limit';
 import type { RateLimit } from '../../platform/rate-limit';
 import { requireName } from '../accounts/profile';
@@ -34,7 +34,7 @@ export async function sendDesignRequest(
       .values({ ...brief, businessId, clientId: client.id, photoIds, sentAt: tx.now() })
       .returning()
       .then(only);
-    await enqueue(tx, 'sendDesignNotice', { designId: id });
+    await enqueueJob(tx, 'sendDesignNotice', { designId: id });
     tx.live.publish([business.ownerId], 'bookings');
     return { id };
   });

@@ -5,7 +5,7 @@ import { businesses } from '../../db/tables/businesses';
 import { transfers } from '../../db/tables/ledger';
 import type { TransferRow } from '../../db/tables/ledger';
 import type { Context } from '../../platform/context';
-import { enqueueAll } from '../../platform/jobs';
+import { enqueueJobs } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
 import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
@@ -69,7 +69,7 @@ export async function queueTransfers(ctx: Context): Promise<void> {
     .select({ businessId: businesses.id })
     .from(businesses)
     .where(isNotNull(businesses.payoutAccountId));
-  await enqueueAll(
+  await enqueueJobs(
     ctx,
     'transferBalance',
     connected.map((payload) => ({ payload })),

@@ -5,7 +5,7 @@ import { clients } from '../../db/tables/clients';
 import { messages } from '../../db/tables/messages';
 import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import { consumeRateLimit } from '../../platform/rate-limit';
 import type { RateLimit } from '../../platform/rate-limit';
 import { requireName } from '../accounts/profile';
@@ -44,7 +44,7 @@ export async function postMessage(
     .returning({ id: messages.id });
   if (posted.length === 0) return;
   const hasNoApp = side === 'pro' && !client.userId;
-  await enqueue(
+  await enqueueJob(
     tx,
     'emailMessage',
     { messageId: draft.id },

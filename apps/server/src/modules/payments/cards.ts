@@ -6,7 +6,7 @@ import { savedCards } from '../../db/tables/cards';
 import type { CardRow } from '../../db/tables/cards';
 import type { CardDetails } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
-import { enqueueAll } from '../../platform/jobs';
+import { enqueueJobs } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
 
 export function saveCard(tx: Context, card: CardDetails, payerId: string | null): Promise<CardRow> {
@@ -39,7 +39,7 @@ export async function dropCards(tx: Context, which: SQL | undefined): Promise<nu
     .delete(savedCards)
     .where(which)
     .returning({ cardRef: savedCards.ref });
-  await enqueueAll(
+  await enqueueJobs(
     tx,
     'forgetCard',
     dropped.map((payload) => ({ payload })),

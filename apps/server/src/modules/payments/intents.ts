@@ -6,7 +6,7 @@ import { only } from '../../db/rows';
 import { payments } from '../../db/tables/payments';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import { sign } from '../../platform/signing';
 import { findCustomerRef } from './cards';
 import { nextCheckAt } from './progress';
@@ -48,7 +48,7 @@ export async function followUp(
   payment: PaymentRow,
   runAt = nextCheckAt(payment, ctx.now()),
 ): Promise<PaymentRow> {
-  if (runAt !== null) await enqueue(ctx, 'applyPayment', { paymentId: payment.id }, runAt);
+  if (runAt !== null) await enqueueJob(ctx, 'applyPayment', { paymentId: payment.id }, runAt);
   return payment;
 }
 

@@ -5,7 +5,7 @@ import { refunds } from '../../db/tables/payments';
 import type { PaymentRow, RefundRow } from '../../db/tables/payments';
 import type { RefundState } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import { savePayment } from './intents';
 import { providerFor } from './providers';
 
@@ -40,7 +40,7 @@ export async function intendRefund(
     .then(only);
   const status = await statusAfterRefunds(tx, payment);
   await savePayment(tx, payment.id, { status, refundedCents: payment.refundedCents + amountCents });
-  if (!isCash) await enqueue(tx, 'applyRefund', { refundId: refund.id });
+  if (!isCash) await enqueueJob(tx, 'applyRefund', { refundId: refund.id });
 }
 
 /** Null when it isn't time to ask: a retry is still to come, or a dispute holds the money. */
@@ -99,5 +99,5 @@ export async function followUpRefund(
     failed: Math.max(triedAt, soon),
   }[refund.status];
   if (runAt > now && payment.disputeStatus !== 'lost')
-    await enqueue(ctx, 'applyRefund', { refundId: refund.id }, runAt);
+    await enqueueJob(ctx, 'applyRefund', { refundId: refund.id }, runAt);
 }

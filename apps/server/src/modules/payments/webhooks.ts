@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { payments, refunds } from '../../db/tables/payments';
 import type { WebhookEvent } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import type { Pages } from '../../platform/pages';
 
 const WEBHOOK_LIMIT_BYTES = 1024 * 1024;
@@ -20,12 +20,12 @@ async function isOurs(
 async function queueReread(ctx: Context, event: WebhookEvent): Promise<void> {
   if (event.about === 'nothing') return;
   if (event.about === 'account')
-    return enqueue(ctx, 'syncPayoutAccount', { accountRef: event.accountRef });
+    return enqueueJob(ctx, 'syncPayoutAccount', { accountRef: event.accountRef });
   const [id = ''] = event.key.split(':');
   if (event.about === 'payment' && (await isOurs(ctx, payments, id)))
-    await enqueue(ctx, 'applyPayment', { paymentId: id });
+    await enqueueJob(ctx, 'applyPayment', { paymentId: id });
   if (event.about === 'refund' && (await isOurs(ctx, refunds, id)))
-    await enqueue(ctx, 'applyRefund', { refundId: id });
+    await enqueueJob(ctx, 'applyRefund', { refundId: id });
 }
 
 export const webhookPages: Pages = (app, ctx) => {

@@ -8,7 +8,7 @@ import type { PaymentRow } from '../../db/tables/payments';
 import { invoices, subscriptions } from '../../db/tables/plans';
 import type { InvoiceRow, SubscriptionRow } from '../../db/tables/plans';
 import type { Context } from '../../platform/context';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import { saveBusiness } from '../businesses/business';
 import { postEntries } from '../ledger/entries';
 import { intendCardCharge } from '../payments/intents';
@@ -90,13 +90,13 @@ export async function recordFailure(tx: Context, invoice: InvoiceRow): Promise<v
     await saveBusiness(tx, businessId, { plan: 'foundation' });
   } else {
     await saveInvoice(tx, invoiceId, { failures: failures + 1, nextTryAt: createdAt + days * DAY });
-    await enqueue(tx, 'retryInvoice', { invoiceId }, createdAt + days * DAY);
+    await enqueueJob(tx, 'retryInvoice', { invoiceId }, createdAt + days * DAY);
   }
 }
 
 export async function reportFailure(tx: Context, invoice: InvoiceRow): Promise<void> {
   await recordFailure(tx, invoice);
-  await enqueue(tx, 'sendInvoice', { invoiceId: invoice.id });
+  await enqueueJob(tx, 'sendInvoice', { invoiceId: invoice.id });
 }
 
 export async function chargeInvoice(tx: Context, invoice: InvoiceRow): Promise<void> {
@@ -136,5 +136,5 @@ export async function recordPaid(
   if (status === 'lapsed') await saveSubscription(tx, businessId, { nextPlan: plan });
   const business = await saveBusiness(tx, businessId, { plan });
   await postEntries(tx, business, { plan }, [subscriptionEntry(amountCents)]);
-  await enqueue(tx, 'sendInvoice', { invoiceId: id });
+  await enqueueJob(tx, 'sendInvoice', { invoiceId: id });
 }

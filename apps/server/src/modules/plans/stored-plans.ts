@@ -7,7 +7,7 @@ import type { BusinessRow } from '../../db/tables/businesses';
 import { subscriptions } from '../../db/tables/plans';
 import type { Plans, PlanStatus } from '../../interfaces/plans';
 import type { Context } from '../../platform/context';
-import { enqueue } from '../../platform/jobs';
+import { enqueueJob } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
 import { saveBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
@@ -31,7 +31,7 @@ async function scheduleRenewal(
   { id, timezone }: BusinessRow,
   period: BillingPeriod,
 ): Promise<void> {
-  await enqueue(tx, 'renewPlan', { businessId: id }, startOfDay(period.end, timezone));
+  await enqueueJob(tx, 'renewPlan', { businessId: id }, startOfDay(period.end, timezone));
 }
 
 /** Starts the period that has come, if nobody has yet, and charges for it once. */
@@ -66,7 +66,7 @@ export async function retryInvoice(
     if (!isCurrent || (invoice.nextTryAt ?? Infinity) > tx.now()) return;
     const isBeingPaid = isCapturing({ payments: await unsettledPlanPayments(tx, businessId) });
     await (isBeingPaid
-      ? enqueue(tx, 'retryInvoice', { invoiceId }, tx.now() + DAY)
+      ? enqueueJob(tx, 'retryInvoice', { invoiceId }, tx.now() + DAY)
       : chargeInvoice(tx, invoice));
   });
 }
@@ -108,7 +108,7 @@ async function writePlan(ctx: Context, businessId: string, nextPlan: Plan): Prom
       await recordFailure(tx, await issueInvoice(tx, businessId, nextPlan, period));
 
     await scheduleRenewal(tx, business, period);
-    await enqueue(
+    await enqueueJob(
       tx,
       'sendPlanNotice',
       { businessId },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/section';
 import { Hint, Text } from '@/components/text';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export function Timeline({
   appointment: { history, clientName },
@@ -31,7 +31,7 @@ export function Timeline({
                   from: movedFrom && formatDateTime(movedFrom),
                 })}
               </Text>
-              <Hint>{dotted(actors[actor], formatDateTime(at), reason)}</Hint>
+              <Hint>{joinWithDots(actors[actor], formatDateTime(at), reason)}</Hint>
             </View>
           ),
         )}

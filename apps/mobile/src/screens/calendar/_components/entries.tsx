@@ -25,7 +25,7 @@ import { MarkIcon, marksOf } from '@/components/client-marks';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useColors } from '@/hooks/common/use-colors';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 interface EntryProps {
   /** A week's column has room only for a name. */
@@ -50,7 +50,7 @@ export function AppointmentEntry({
   const marks = marksOf(client);
   return (
     <Touchable
-      label={dotted(
+      label={joinWithDots(
         clientName,
         formatDateTime(start),
         serviceName,
@@ -75,7 +75,11 @@ export function AppointmentEntry({
       </View>
       {!isNarrow && !isShort && (
         <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {dotted(state ? formatTime(start) : formatTimeRange(start, end), state, serviceName)}
+          {joinWithDots(
+            state ? formatTime(start) : formatTimeRange(start, end),
+            state,
+            serviceName,
+          )}
         </Text>
       )}
     </Touchable>
@@ -98,7 +102,7 @@ export function BlockEntry({
   const when = formatBlockTime(block);
   return (
     <Touchable
-      label={dotted(name, when)}
+      label={joinWithDots(name, when)}
       onPress={onPress}
       className={`flex-1 overflow-hidden bg-page ${isNarrow ? 'rounded-md' : 'rounded-chip'}`}
     >

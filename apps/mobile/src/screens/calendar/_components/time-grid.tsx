@@ -30,7 +30,7 @@ interface TimeGridProps {
   header?: ReactNode;
 }
 
-const VISIBLE_PAST_MINUTES = 180;
+const VISIBLE_PAST_HOURS = 2;
 
 interface ColumnProps extends Omit<TimeGridProps, 'days'> {
   day: CalendarDay;
@@ -129,7 +129,7 @@ export function TimeGrid({ days, header, ...column }: TimeGridProps): ReactNode 
   function scrollToCurrentTime(): void {
     if (header || hasScrolled.current) return;
     hasScrolled.current = true;
-    const y = getOffsetY(nowMin - VISIBLE_PAST_MINUTES);
+    const y = getOffsetY(60 * (Math.floor(nowMin / 60) - VISIBLE_PAST_HOURS));
     scrollView.current?.scrollTo({ y, animated: false });
   }
 

@@ -12,7 +12,7 @@ import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { dayName, dotted } from '@/lib/when';
+import { dayName, joinWithDots } from '@/lib/when';
 
 function detailOf(
   client: ClientSummary,
@@ -22,7 +22,7 @@ function detailOf(
 ): string {
   const { lastVisit, totalSpendCents, owedCents } = client;
   if (filter === 'owing') return t('booking.amountOwed', { amount: formatPrice(owedCents) });
-  return dotted(
+  return joinWithDots(
     visitCounts(client),
     sort === 'spend' ? formatPrice(totalSpendCents) : lastVisit && dayName(lastVisit, today),
   );

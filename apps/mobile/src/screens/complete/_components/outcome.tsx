@@ -13,7 +13,7 @@ import { ShareableLink } from '@/components/shareable-link';
 import { SuccessMark } from '@/components/success-mark';
 import { Text } from '@/components/text';
 import { goBack, pathOf } from '@/lib/navigation';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 function Result({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ function Result({ appointment }: { appointment: Appointment }): ReactNode {
       <>
         <SuccessMark
           title={t('appointment.allPaid')}
-          detail={dotted(clientName, appointment.serviceName)}
+          detail={joinWithDots(clientName, appointment.serviceName)}
         />
         {breakdown && <BreakdownCard breakdown={breakdown} />}
       </>

@@ -8,7 +8,7 @@ import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { TextButton } from '@/components/text-button';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 import { useProgress } from '@/store/progress';
 import type { Place } from '@/store/progress';
 
@@ -32,7 +32,7 @@ export function ServedCities({
           key={city.name}
           icon="location-outline"
           title={city.name}
-          detail={dotted(
+          detail={joinWithDots(
             t('discover.pros', { count: city.providerCount }),
             near && formatMiles(distanceKm(near, city)),
           )}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Portrait } from '@/components/avatar';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { dayAndTime, dayName, dotted, SEPARATOR } from '@/lib/when';
+import { dayAndTime, dayName, joinWithDots, SEPARATOR } from '@/lib/when';
 
 export function ProviderTile({ provider }: { provider: ProviderCard }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function ProviderTile({ provider }: { provider: ProviderCard }): ReactNod
           <Text variant="subheading" numberOfLines={2}>
             {name}
           </Text>
-          <Hint>{dotted(t(`names.trade.${trade}`), formatMiles(provider.distanceKm))}</Hint>
+          <Hint>{joinWithDots(t(`names.trade.${trade}`), formatMiles(provider.distanceKm))}</Hint>
           <Text variant="small">
             {service.name + SEPARATOR}
             <Text variant="label">{formatPrice(service.priceCents)}</Text>

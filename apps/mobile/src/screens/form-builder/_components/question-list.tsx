@@ -13,7 +13,7 @@ import { Section } from '@/components/section';
 import { Problem } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 import { QuestionSheet } from './question-sheet';
 
 export function QuestionList({ value: questions, onChange, error }: Bound<FormField[]>): ReactNode {
@@ -43,7 +43,7 @@ export function QuestionList({ value: questions, onChange, error }: Bound<FormFi
             <View className="flex-1">
               <Row
                 title={question.label}
-                detail={dotted(
+                detail={joinWithDots(
                   t(`names.fieldType.${question.type}`),
                   question.required && t('forms.required'),
                 )}

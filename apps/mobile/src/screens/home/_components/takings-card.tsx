@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export function TakingsCard({
   home: { takings, tipCents, appointments },
@@ -15,7 +15,7 @@ export function TakingsCard({
 }): ReactNode {
   const { t } = useTranslation();
   const best = Math.max(1, ...takings.map(({ cents }) => cents));
-  const progress = dotted(
+  const progress = joinWithDots(
     t('home.done', { count: appointments.filter(({ status }) => status === 'completed').length }),
     tipCents > 0 && t('home.inTips', { amount: formatPrice(tipCents) }),
     t('home.toGo', { count: appointments.filter(isOpen).length }),

@@ -11,7 +11,7 @@ import { Section } from '@/components/section';
 import { TextButton } from '@/components/text-button';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 
 export function TattooDesk(): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function TattooDesk(): ReactNode {
                   showsDate
                   key={appointment.id}
                   appointment={appointment}
-                  note={dotted(
+                  note={joinWithDots(
                     !appointment.isConsentSigned && t('home.consentPending'),
                     appointment.isIdChecked ? t('forms.idChecked') : t('home.idPending'),
                   )}

@@ -25,7 +25,7 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notifyFailure } from '@/lib/notify';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 import { AddWalkInSheet } from './add-walk-in-sheet';
 
 function WaitingRow({
@@ -61,7 +61,12 @@ function WaitingRow({
         <Icon name="reorder-two-outline" color="muted" />
       </Pressable>
       <View className="flex-1">
-        <Row title={name} detail={dotted(serviceName, wait)} trailing={false} onPress={onOptions} />
+        <Row
+          title={name}
+          detail={joinWithDots(serviceName, wait)}
+          trailing={false}
+          onPress={onOptions}
+        />
       </View>
       {isNext && (
         <Button isSmall label={t('home.start')} isDisabled={!isOnline} onPress={onStart} />
@@ -123,7 +128,7 @@ export function WalkInQueue(): ReactNode {
                   key={id}
                   icon="cut-outline"
                   title={name}
-                  detail={dotted(serviceName, t('home.inChair'))}
+                  detail={joinWithDots(serviceName, t('home.inChair'))}
                   trailing={
                     <Button
                       isSmall

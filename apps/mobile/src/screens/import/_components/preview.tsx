@@ -12,7 +12,7 @@ import { Row } from '@/components/row';
 import { Footer } from '@/components/screen';
 import { Hint } from '@/components/text';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { dotted } from '@/lib/when';
+import { joinWithDots } from '@/lib/when';
 import { ColumnsSheet } from './columns-sheet';
 
 interface PreviewProps {
@@ -78,7 +78,7 @@ export function Preview({ fileName, preview, request, rereading, start }: Previe
         empty={<Hint className="py-6 text-center">{t('common.none')}</Hint>}
         renderItem={({ line, name, detail }) => (
           <Row
-            title={dotted(group === 'problems' && t('import.row', { line }), name)}
+            title={joinWithDots(group === 'problems' && t('import.row', { line }), name)}
             detail={detail}
           />
         )}

@@ -15,7 +15,7 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiPages } from '@/hooks/services/api/use-api-pages';
 import type { Outbox } from '@/hooks/services/messages/use-outbox';
 import { reasonFor } from '@/lib/notify';
-import { dayAndTime, dotted } from '@/lib/when';
+import { dayAndTime, joinWithDots } from '@/lib/when';
 import { Bubble } from './bubble';
 
 function Unconfirmed({ outbox, delivered }: { outbox: Outbox; delivered: Message[] }): ReactNode {
@@ -31,7 +31,7 @@ function Unconfirmed({ outbox, delivered }: { outbox: Outbox; delivered: Message
         ) : (
           <View className="flex-row items-center gap-3">
             <Problem className="shrink">
-              {dotted(t('messages.notSent'), message.error && reasonFor(message.error))}
+              {joinWithDots(t('messages.notSent'), message.error && reasonFor(message.error))}
             </Problem>
             <TextButton label={t('common.retry')} onPress={() => outbox.send(message)} />
           </View>
@@ -85,7 +85,7 @@ export function MessageHistory({
           renderItem={({ item }) => (
             <Bubble {...item}>
               <Text variant="caption" tone="muted">
-                {dotted(
+                {joinWithDots(
                   dayAndTime(item.sentAt, thread.today),
                   item.aiDrafted && t('messages.drafted'),
                 )}

@@ -4,7 +4,7 @@ import { at } from '../db/columns';
 import { refunds } from '../db/tables/payments';
 import { runInTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
-import { enqueue } from '../platform/jobs';
+import { enqueueJob } from '../platform/jobs';
 
 const STALLED_AFTER_MS = HOUR;
 
@@ -45,10 +45,10 @@ export function retryStalledItem(
   ctx: Context,
   { kind, id, businessId }: StalledItem,
 ): Promise<void> {
-  if (kind === 'payment') return enqueue(ctx, 'applyPayment', { paymentId: id });
-  if (kind !== 'refund') return enqueue(ctx, 'transferBalance', { businessId });
+  if (kind === 'payment') return enqueueJob(ctx, 'applyPayment', { paymentId: id });
+  if (kind !== 'refund') return enqueueJob(ctx, 'transferBalance', { businessId });
   return runInTransaction(ctx, async (tx) => {
     await tx.db.update(refunds).set({ retryAt: tx.now() }).where(eq(refunds.id, id));
-    await enqueue(tx, 'applyRefund', { refundId: id });
+    await enqueueJob(tx, 'applyRefund', { refundId: id });
   });
 }
