@@ -79,7 +79,7 @@ export default defineConfig(
       'import/internal-regex': '^@(assets)?/',
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       // Slow, and tsc checks the same.
       'import/namespace': 'off',

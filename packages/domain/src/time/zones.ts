@@ -131,14 +131,28 @@ export function listedZoneLike(timezone: string, now: number): Timezone {
 
 const CLOCK_TIMES = Array.from({ length: MINUTES_PER_DAY }, (_, minutes) => clockTime(minutes));
 
-/** Returns the `zonedTime` of each of `instants` that falls on `date`. They must be whole minutes. */
+/** Binary search for the index of the first of `sortedValues` that is at least `minimum`. */
+function findLowerBound(sortedValues: number[], minimum: number): number {
+  let [low, high] = [0, sortedValues.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((sortedValues[middle] ?? Infinity) < minimum) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Returns the `zonedTime` of each instant on `date`. `instants` are ascending whole minutes. */
 export function listZonedTimesOn(
   date: LocalDate,
   instants: number[],
   timezone: string,
 ): ZonedTime[] {
   const [start, end] = [startOfDay(date, timezone), instantOf(date, '24:00', timezone)];
-  const instantsOnDate = instants.filter((instant) => instant >= start && instant < end);
+  const instantsOnDate = instants.slice(
+    findLowerBound(instants, start),
+    findLowerBound(instants, end),
+  );
   if (end - start !== DAY) return instantsOnDate.map((instant) => zonedTime(instant, timezone));
 
   // The offset is constant all day, so no Date is needed for each instant.

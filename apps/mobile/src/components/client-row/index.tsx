@@ -2,6 +2,7 @@ import { formatPhone } from '@fullchair/domain';
 import type { ClientSummary } from '@fullchair/domain';
 import { router } from 'expo-router';
 import { t } from 'i18next';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/avatar';
 import { ClientMarkBadges } from '@/components/client-marks';
@@ -19,7 +20,8 @@ export function contactLine({ phone, email }: ClientSummary): string {
   return joinWithDots(phone && formatPhone(phone), email);
 }
 
-export function ClientRow({
+// Memoized because a list re-renders all of its mounted rows whenever it loads a page.
+export const ClientRow = memo(function ClientRow({
   client,
   detail = visitCounts(client),
   onPress,
@@ -37,4 +39,4 @@ export function ClientRow({
       onPress={onPress ?? (() => router.push(`/client/${client.id}`))}
     />
   );
-}
+});

@@ -43,6 +43,7 @@ export function List<Item>({
       ListFooterComponent={footer}
       onEndReached={onEnd}
       windowSize={7}
+      maxToRenderPerBatch={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: 24, paddingBottom: useBottomRoom() }}
     />

@@ -1,7 +1,7 @@
 import { Refusal, SECOND } from '@fullchair/domain';
 import type { OnlineMethod, Surface } from '@fullchair/domain';
-import { eq } from 'drizzle-orm';
-import { defineRowWriter } from '../../db/prepared';
+import { eq, sql } from 'drizzle-orm';
+import { defineQuery, defineRowWriter } from '../../db/prepared';
 import { only } from '../../db/rows';
 import { payments } from '../../db/tables/payments';
 import type { PaymentRow } from '../../db/tables/payments';
@@ -30,9 +30,15 @@ export interface Payer {
 }
 
 const paymentWriter = defineRowWriter(payments);
+const selectPayment = defineQuery((db) =>
+  db
+    .select()
+    .from(payments)
+    .where(eq(payments.id, sql.placeholder('id'))),
+);
 
 export function loadPayment(ctx: Context, id: string): Promise<PaymentRow> {
-  return ctx.db.select().from(payments).where(eq(payments.id, id)).then(only);
+  return selectPayment(ctx.db).execute({ id }).then(only);
 }
 
 export function savePayment(
