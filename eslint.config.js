@@ -138,6 +138,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Identifier[name=/^(NODE_ENV|__DEV__)$/]', message: DEVELOPMENT },
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal',
+          message: 'A string outside <Text> renders on the web but is an error on iOS and Android.',
+        },
       ],
       'no-restricted-globals': [
         'error',

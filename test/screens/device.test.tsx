@@ -75,3 +75,11 @@ test('a denied camera permission hides the camera upload', async () => {
   await expectText('Add a photo');
   expect(screen.queryByText('Take a photo')).toBeNull();
 });
+
+test('a sheet opens from a menu sheet', async () => {
+  renderApp('pro', `/client/${SAMPLE_ID}`);
+  await pressControl('button', 'Client options');
+  await pressControl('button', /Edit details/);
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rina Kato');
+});

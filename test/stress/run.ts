@@ -17,7 +17,8 @@ const PRO_COUNT = 8;
 const CLIENT_COUNT = 40;
 const CONCURRENCY = 8;
 const OPERATIONS_PER_OUTAGE = 100;
-const MAX_DRAIN_ROUNDS = 120;
+const DRAIN_ROUND_MS = 1500;
+const MAX_ROUNDS_WITHOUT_PROGRESS = 16;
 
 export interface StressOptions {
   operationCount: number;
@@ -78,11 +79,15 @@ async function runOperations(context: StressContext, operationCount: number) {
 /** The quiet period: with faults off, advances the clock until the workers have nothing pending. */
 async function drainPendingWork(context: StressContext) {
   context.faults.isEnabled = false;
-  for (let round = 0; round < MAX_DRAIN_ROUNDS; round++) {
+  let lowestPendingCount = Infinity;
+  let roundsWithoutProgress = 0;
+  while (lowestPendingCount > 0 && roundsWithoutProgress < MAX_ROUNDS_WITHOUT_PROGRESS) {
     await settlePendingPayments(context);
     await context.cluster.advanceClock(HOUR);
-    await sleep(1500);
-    if ((await findPendingRows(context.world)).length === 0) return;
+    await sleep(DRAIN_ROUND_MS);
+    const pendingCount = (await findPendingRows(context.world)).length;
+    roundsWithoutProgress = pendingCount < lowestPendingCount ? 0 : roundsWithoutProgress + 1;
+    lowestPendingCount = Math.min(lowestPendingCount, pendingCount);
   }
 }
 

@@ -48,7 +48,6 @@ function SheetHeader({ title, onClose }: SheetProps): ReactNode {
   });
   return (
     <View {...panHandlers} className="web:touch-none web:select-none">
-      {' '}
       <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />
       <View className="flex-row items-center gap-2 pl-6 pr-3 pt-2">
         <Text variant="heading" role="heading" className="flex-1">

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { clients } from '../../db/tables/clients';
 import type { ClientRow } from '../../db/tables/clients';
@@ -38,6 +38,14 @@ function fillIn(draft: Draft, person: ImportedPerson): void {
   draft.notes.push(...person.notes);
 }
 
+/** A version 8 UUID that is the same each time `businessId` imports the exported record. */
+function deriveClientId(businessId: string, exportedId: string): string {
+  const hash = createHash('sha256')
+    .update(businessId + exportedId)
+    .digest('hex');
+  return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
 /** Sorts people into new and already here. A second row for someone counts as already here. */
 export async function matchPeople(
   ctx: Context,
@@ -54,24 +62,33 @@ export async function matchPeople(
   const known = new Map<string, Draft>();
   const indexDraft = (draft: Draft): void =>
     identities(draft).forEach((key) => known.set(key, known.get(key) ?? draft));
-  for (const row of rows) indexDraft({ ...row, notes: [], isNew: false });
-  const ownIds = new Set<string | null>(rows.map((row) => row.id));
+  const storedById = new Map<string | null, Draft>(
+    rows.map((row) => [row.id, { ...row, notes: [], isNew: false }]),
+  );
+  storedById.forEach(indexDraft);
 
   const [added, existing, drafts] = [
     [] as ImportedPerson[],
     [] as ImportedPerson[],
     new Set<Draft>(),
   ];
+  const seenExportedIds = new Set<string | null>();
   for (const person of people) {
     // The totals in this business's own export already hold its bookings, and would count twice.
-    if (ownIds.has(person.exportedId)) {
+    if (storedById.has(person.exportedId)) {
       existing.push(person);
       continue;
     }
-    const match = identities(person)
-      .map((key) => known.get(key))
-      .find(Boolean);
-    const draft = match ?? { ...person, id: randomUUID(), imported: null, notes: [], isNew: true };
+    // A row that was copied in a spreadsheet repeats another row's `exportedId`.
+    const exportedId = seenExportedIds.has(person.exportedId) ? null : person.exportedId;
+    seenExportedIds.add(exportedId);
+    const clientId = exportedId ? deriveClientId(businessId, exportedId) : randomUUID();
+    const match =
+      storedById.get(clientId) ??
+      identities(person)
+        .map((key) => known.get(key))
+        .find(Boolean);
+    const draft = match ?? { ...person, id: clientId, imported: null, notes: [], isNew: true };
     (match ? existing : added).push(person);
     fillIn(draft, person);
     // Rows of an export were separate records, however alike, and so stay separate.
