@@ -7,9 +7,10 @@ function getThemedColor(name: ColorName): string {
   return `light-dark(${LIGHT_COLORS[name]}, ${DARK_COLORS[name]})`;
 }
 
-// The last rule hides the preview once the app has rendered the profile or an error.
+// The last rule shows the preview until the app renders a heading. A browser without `:has` skips it.
 const STYLES = html`<style>
   #preview {
+    display: none;
     position: fixed;
     inset: 0;
     z-index: 1;
@@ -64,8 +65,8 @@ const STYLES = html`<style>
     font-size: 13px;
     color: ${getThemedColor('muted')};
   }
-  body:has(#root [role='heading']) #preview {
-    display: none;
+  body:not(:has(#root [role='heading'])) #preview {
+    display: block;
   }
 </style>`;
 
