@@ -111,16 +111,22 @@ test('the calendar file keeps one identity through a move and a cancellation, fo
   await world.runJobs();
 
   for (const person of [client, pro]) {
-    const field = (name: string) =>
-      world.mailbox
-        .to(person)
-        .flatMap(
-          ({ calendar }) => calendar?.content.match(new RegExp(`^${name}:(.*)$`, 'm'))?.[1] ?? [],
-        );
-    expect(field('UID')).toEqual(Array(3).fill(`${id}@fullchair`));
-    expect(field('SEQUENCE')).toEqual(['0', '1', '2']);
-    expect(field('DTSTART')).toEqual(['20270706T140000Z', '20270706T150000Z', '20270706T150000Z']);
-    expect(field('STATUS')).toEqual(['CONFIRMED', 'CONFIRMED', 'CANCELLED']);
+    const readField = (content: string, name: string) =>
+      new RegExp(`^${name}:(.*)$`, 'm').exec(content)![1];
+    // Jobs that are due at the same instant run in any order.
+    const calendarFiles = world.mailbox
+      .to(person)
+      .flatMap(({ calendar }) => calendar?.content ?? [])
+      .sort((a, b) => Number(readField(a, 'SEQUENCE')) - Number(readField(b, 'SEQUENCE')));
+    const listValues = (name: string) => calendarFiles.map((content) => readField(content, name));
+    expect(listValues('UID')).toEqual(Array(3).fill(`${id}@fullchair`));
+    expect(listValues('SEQUENCE')).toEqual(['0', '1', '2']);
+    expect(listValues('DTSTART')).toEqual([
+      '20270706T140000Z',
+      '20270706T150000Z',
+      '20270706T150000Z',
+    ]);
+    expect(listValues('STATUS')).toEqual(['CONFIRMED', 'CONFIRMED', 'CANCELLED']);
   }
 });
 
