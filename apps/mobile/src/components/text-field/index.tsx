@@ -20,7 +20,8 @@ export function BareInput({ className = '', ...props }: TextInputProps): ReactNo
     <TextInput
       placeholderTextColor={useColors().muted}
       maxFontSizeMultiplier={2}
-      className={`min-w-0 flex-1 py-3 font-sans text-control text-ink web:outline-none web:placeholder:text-muted ${className}`}
+      // The built CSS reset greys an empty field's caret, so `placeholder-shown` restores it.
+      className={`min-w-0 flex-1 py-3 font-sans text-control text-ink web:outline-none web:placeholder-shown:text-ink ${className}`}
       {...props}
     />
   );
