@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { fieldBox } from '@/components/field';
+import { useDarkMode } from '@/hooks/common/use-dark-mode';
 import type { MomentPickerProps } from './picker';
 
 /** The browser's own picker, dressed as one of our fields. */
@@ -20,7 +20,7 @@ export function MomentPicker({
       max={mode === 'date' ? '2099-12-31' : undefined}
       onChange={({ target }) => target.value && onChange(target.value)}
       onClick={({ currentTarget }) => currentTarget.showPicker()}
-      style={{ colorScheme: useColorScheme() ?? undefined }}
+      style={{ colorScheme: useDarkMode() ? 'dark' : 'light' }}
       className={`w-full min-w-0 appearance-none border-solid bg-transparent !px-3 text-left font-sans text-control text-ink [&::-webkit-calendar-picker-indicator]:hidden ${fieldBox(error)}`}
     />
   );

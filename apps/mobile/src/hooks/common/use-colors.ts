@@ -1,7 +1,7 @@
 import { DARK_COLORS, LIGHT_COLORS } from '@fullchair/domain';
 import type { ColorName } from '@fullchair/domain';
-import { useColorScheme } from 'react-native';
+import { useDarkMode } from './use-dark-mode';
 
 export function useColors(): Record<ColorName, string> {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useDarkMode() ? DARK_COLORS : LIGHT_COLORS;
 }
