@@ -3,7 +3,8 @@ import type { Runner } from 'graphile-worker';
 import { createDb, openPool } from './db/connect';
 import { migrate } from './db/migrate';
 import { buildApp } from './http/app';
-import { authenticateSockets, createSockets, liveOver } from './http/live';
+import { authenticateSockets, createLive, createSockets } from './http/live';
+import { createLiveAdapter } from './http/live-adapter';
 import type { Mail } from './interfaces/mail';
 import type { Payments } from './interfaces/payments';
 import type { Plans } from './interfaces/plans';
@@ -51,7 +52,10 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   ];
   await migrate(jobPool, MIGRATIONS);
 
-  const sockets = createSockets(apiPool, log);
+  const liveAdapter = createLiveAdapter(apiPool, log);
+  const sockets = createSockets(liveAdapter);
+  await liveAdapter.waitForListener();
+
   const plans = parts.plans(() => ctx);
   const ctx: Context = {
     db: createDb(apiPool, parts.queryLogger),
@@ -60,7 +64,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     payments,
     plans,
     log,
-    live: liveOver(sockets),
+    live: createLive(sockets),
     now: () => Date.now(),
   };
   const jobCtx = { ...ctx, db: createDb(jobPool) };
@@ -79,6 +83,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     },
     async close() {
       await Promise.all([app.close(), worker?.stop()]);
+      await liveAdapter.waitForListener();
       await sockets.sockets.adapter.close();
       await Promise.all([apiPool.end(), jobPool.end()]);
     },

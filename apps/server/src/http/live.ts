@@ -1,30 +1,27 @@
 import { MINUTE } from '@fullchair/domain';
 import type { Topic } from '@fullchair/domain';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool } from 'pg';
 import { Server } from 'socket.io';
 import type { Socket } from 'socket.io';
 import { findCaller } from '../modules/accounts/sessions';
 import type { Context, Live } from '../platform/context';
-import type { Logger } from '../platform/log';
 import { consumeRateLimit } from '../platform/rate-limit';
 import type { RateLimit } from '../platform/rate-limit';
+import type { LiveAdapter } from './live-adapter';
 
 export type Sockets = Server<object, { changed: (topic: Topic) => void }>;
 
 /** Reaches sockets on every server process, through PostgreSQL. */
-export function createSockets(pool: Pool, log: Logger): Sockets {
-  const errorHandler = (err: Error): void => log.error({ err }, 'live update lost');
+export function createSockets(adapter: LiveAdapter): Sockets {
   // WebSocket alone, since polling would need each app pinned to one process.
   return new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 1024,
-    adapter: createAdapter(pool, { errorHandler }),
+    adapter: adapter.factory,
   });
 }
 
-export function liveOver(sockets: Sockets): Live {
+export function createLive(sockets: Sockets): Live {
   return {
     publish(userIds, topic) {
       const rooms = userIds.filter((id) => typeof id === 'string');
