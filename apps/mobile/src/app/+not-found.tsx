@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/screens/shell/dead-ends';
+export { NotFound as default } from '@/screens/shell/not-found';

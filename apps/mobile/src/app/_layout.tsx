@@ -1,2 +1,2 @@
 export { Shell as default } from '@/screens/shell';
-export { Crashed as ErrorBoundary } from '@/screens/shell/dead-ends';
+export { Crashed as ErrorBoundary } from '@/screens/shell/crashed';

@@ -1,23 +1,10 @@
-import { Refusal } from '@fullchair/domain';
-import type { RefusalCode } from '@fullchair/domain';
-import { t } from 'i18next';
 import { showMessage } from 'react-native-flash-message';
-import { NoAnswer } from '@/interfaces/backend';
-
-export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
-  return error instanceof Refusal && codes.includes(error.code);
-}
-
-export function reasonFor(error: unknown): string {
-  if (error instanceof Refusal) return error.message;
-  if (!(error instanceof NoAnswer)) return t('common.failed');
-  return error.reason === 'timeout' ? t('common.timedOut') : t('common.offline');
-}
+import { describeError } from './errors';
 
 export function notify(message: string): void {
   showMessage({ message });
 }
 
 export function notifyFailure(error: Error): void {
-  showMessage({ message: reasonFor(error), type: 'danger' });
+  showMessage({ message: describeError(error), type: 'danger' });
 }

@@ -2,7 +2,7 @@ import { IMPORT_LIMITS, IMPORT_TOO_LARGE, Refusal } from '@fullchair/domain';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   base64: string;
 }

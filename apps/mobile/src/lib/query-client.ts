@@ -1,10 +1,18 @@
 import { contract, SECOND } from '@fullchair/domain';
-import type { Route, RouteName, Topic } from '@fullchair/domain';
+import type { Input, Route, RouteName, Topic } from '@fullchair/domain';
 import NetInfo from '@react-native-community/netinfo';
+import type { QueryKey } from '@tanstack/react-query';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-/** A query's key starts with its route's name, and so the contract says which changes concern it. */
+/** A key starts with its route's name, so the contract says which changes concern the query. */
+export function getQueryKey<Name extends RouteName>(
+  name: Name,
+  input: Input<Name> | null,
+): QueryKey {
+  return [name, input];
+}
+
 export function refetchTopics(queryClient: QueryClient, topics: readonly Topic[]): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ queryKey: [name] }) =>

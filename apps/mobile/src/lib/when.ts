@@ -9,6 +9,7 @@ import {
 } from '@fullchair/domain';
 import type { LocalDate, ZonedTime } from '@fullchair/domain';
 import { t } from 'i18next';
+import { joinWithDots } from './text';
 
 /** "Today", "Tomorrow", a weekday within the week, and otherwise the date. */
 export function dayName(date: LocalDate, today: LocalDate): string {
@@ -22,12 +23,6 @@ export function dayName(date: LocalDate, today: LocalDate): string {
 
 export function dayAndTime(time: ZonedTime, today: LocalDate): string {
   return `${dayName(dateOf(time), today)}, ${formatTime(time)}`;
-}
-
-export const SEPARATOR = ' · ';
-
-export function joinWithDots(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(SEPARATOR);
 }
 
 /** A booking's time, with the business's zone named if this device is in another. */

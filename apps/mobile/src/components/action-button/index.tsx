@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import type { ButtonProps } from '@/components/button';
 import { Hint, Problem } from '@/components/text';
-import { useOnline } from '@/hooks/common/use-online';
-import { reasonFor } from '@/lib/notify';
+import { useDisabledReason } from '@/hooks/common/use-disabled-reason';
+import type { DisabledReason } from '@/hooks/common/use-disabled-reason';
+import { describeError } from '@/lib/errors';
+
+export interface MutationState {
+  isPending: boolean;
+  error: Error | null;
+}
 
 interface ActionButtonProps extends ButtonProps {
   /** The call that the button makes. */
-  mutation?: { isPending: boolean; error: Error | null };
+  mutation?: MutationState;
   /** Disables the button, and says why. */
-  closedBecause?: string | false | null;
+  closedBecause?: DisabledReason;
   problem?: string;
 }
 
@@ -25,13 +30,12 @@ export function ActionButton({
   className = '',
   ...button
 }: ActionButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const reason = useOnline() ? closedBecause : t('common.offline');
+  const reason = useDisabledReason(closedBecause);
   return (
     <View className={`gap-1.5 ${className}`}>
       {!reason && (
         <Problem className="text-center">
-          {problem ?? (mutation?.error && reasonFor(mutation.error))}
+          {problem ?? (mutation?.error && describeError(mutation.error))}
         </Problem>
       )}
       <Button

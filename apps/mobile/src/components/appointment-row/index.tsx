@@ -7,7 +7,7 @@ import { bookingNote } from '@/components/booking-status';
 import { ClientMarkBadges } from '@/components/client-marks';
 import { Row } from '@/components/row';
 import { Hint, Text } from '@/components/text';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 interface AppointmentRowProps {
   appointment: AppointmentSummary;

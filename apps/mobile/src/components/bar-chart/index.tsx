@@ -6,7 +6,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useColors } from '@/hooks/common/use-colors';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 export interface Bar {
   name: string;

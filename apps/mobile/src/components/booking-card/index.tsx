@@ -1,10 +1,11 @@
 import type { BookingSummary, Provider } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Portrait } from '@/components/avatar';
 import { Card } from '@/components/card';
+import { Portrait } from '@/components/portrait';
 import { Hint, Text } from '@/components/text';
-import { bookingWhen, joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
+import { bookingWhen } from '@/lib/when';
 
 interface BookingCardProps {
   provider: Provider;

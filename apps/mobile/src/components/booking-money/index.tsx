@@ -7,7 +7,7 @@ import { Badge } from '@/components/badge';
 import { RowCard } from '@/components/card';
 import { Row, RowAmount } from '@/components/row';
 import { Section } from '@/components/section';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 function depositLabel({
   depositStatus,

@@ -6,10 +6,7 @@ import { AmountList, unlessZero } from '@/components/amounts';
 import type { AmountLine } from '@/components/amounts';
 import { Card } from '@/components/card';
 import { Hint } from '@/components/text';
-
-export function cardName(card: { brand: string; last4: string } | null): string {
-  return card ? `${card.brand} ${card.last4}` : t('booking.savedCard');
-}
+import { formatCard } from '@/lib/labels';
 
 export function feeLines(breakdown: Breakdown): AmountLine[] {
   const { plan, processingFeeCents, platformFeeCents, commissionCents } = breakdown;
@@ -28,7 +25,7 @@ export function feeLines(breakdown: Breakdown): AmountLine[] {
 export function amountLines(amounts: Amounts, card: BookingDetail['card']): AmountLine[] {
   return [
     unlessZero(t('booking.kept'), amounts.keptCents),
-    unlessZero(t('booking.chargedTo', { card: cardName(card) }), amounts.cardCents),
+    unlessZero(t('booking.chargedTo', { card: formatCard(card) }), amounts.cardCents),
     unlessZero(t('booking.inCash'), amounts.cashCents),
     unlessZero(t('booking.toPayByLink'), amounts.owedCents),
     unlessZero(t('booking.refunded'), amounts.refundCents),

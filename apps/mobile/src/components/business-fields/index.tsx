@@ -15,8 +15,8 @@ import { TextButton } from '@/components/text-button';
 import { TextField } from '@/components/text-field';
 import type { SchemaForm } from '@/hooks/common/use-schema-form';
 import { useCall } from '@/hooks/services/api/use-api';
+import { describeError } from '@/lib/errors';
 import { locate } from '@/lib/locate';
-import { reasonFor } from '@/lib/notify';
 
 export type BusinessDetails = z.infer<typeof businessDetails>;
 
@@ -62,7 +62,7 @@ export function BusinessFields({ form }: { form: SchemaForm<BusinessDetails> }):
           label={pin.isSuccess ? t('business.pinned') : t('business.pin')}
           onPress={pin.mutate}
         />
-        <Problem>{pin.error && reasonFor(pin.error)}</Problem>
+        <Problem>{pin.error && describeError(pin.error)}</Problem>
       </View>
       <SelectField
         label={t('business.zone')}

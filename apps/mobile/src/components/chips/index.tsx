@@ -20,6 +20,10 @@ export function optionsFrom<Value>(
   return values.map((value) => ({ value, label: labelOf(value) }));
 }
 
+export function toRecordOptions(records: { id: string; name: string }[]): Option<string>[] {
+  return records.map(({ id, name }) => ({ value: id, label: name }));
+}
+
 interface ChipProps extends Omit<Option<unknown>, 'value'> {
   isSelected: boolean;
   onPress(): void;

@@ -2,9 +2,10 @@ import type { ClientSummary } from '@fullchair/domain';
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { RowCard } from '@/components/card';
-import { ClientRow, contactLine } from '@/components/client-row';
+import { ClientRow } from '@/components/client-row';
 import { useDebounced } from '@/hooks/common/use-debounced';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { formatContact } from '@/lib/labels';
 
 /** The first few clients who match what has been typed. */
 export function ClientMatches({
@@ -25,7 +26,7 @@ export function ClientMatches({
         <ClientRow
           key={client.id}
           client={client}
-          detail={contactLine(client) || undefined}
+          detail={formatContact(client) || undefined}
           onPress={() => onPick(client)}
         />
       ))}

@@ -2,16 +2,15 @@ import { clientInput, formatPhone } from '@fullchair/domain';
 import type { ClientInput, ClientSummary } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/action-button';
+import type { MutationState } from '@/components/action-button';
 import { ClientFields } from '@/components/client-fields';
-import { Sheet } from '@/components/sheet';
+import { FormSheet } from '@/components/form-sheet';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
-import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
 
 interface ClientSheetProps {
   title: string;
   client?: ClientSummary;
-  mutation: ApiMutation<'addClient'> | ApiMutation<'editClient'>;
+  mutation: MutationState;
   save(input: ClientInput): Promise<unknown>;
   onClose(): void;
 }
@@ -30,20 +29,15 @@ export function ClientSheet({
     email: client?.email ?? '',
   });
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      hasChanges={form.isDirty}
+      label={t('common.save')}
+      form={form}
+      mutation={mutation}
+      onSubmit={save}
       onClose={onClose}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          mutation={mutation}
-          problem={form.problem}
-          onPress={form.submit(save)}
-        />
-      }
     >
       <ClientFields form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

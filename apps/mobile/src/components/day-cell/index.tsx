@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/text';
 import type { Tone } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 interface DayCellProps {
   date: LocalDate;

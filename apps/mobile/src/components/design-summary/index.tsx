@@ -4,14 +4,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Portrait } from '@/components/avatar';
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { PhotoGrid } from '@/components/photo-grid';
+import { Portrait } from '@/components/portrait';
 import { Row } from '@/components/row';
-import { serviceFacts } from '@/components/service-choice';
 import { Hint, Text } from '@/components/text';
-import { joinWithDots } from '@/lib/when';
+import { formatServiceTerms } from '@/lib/labels';
+import { joinWithDots } from '@/lib/text';
 
 const TINTS_BY_STATUS = {
   new: 'accent',
@@ -79,7 +79,7 @@ export function DesignSummary({
         <Card isFilled>
           {quote && (
             <Text variant="heading">
-              {joinWithDots(formatPrice(quote.priceCents), serviceFacts(quote))}
+              {joinWithDots(formatPrice(quote.priceCents), formatServiceTerms(quote))}
             </Text>
           )}
           {reply ? <Text>{reply}</Text> : null}

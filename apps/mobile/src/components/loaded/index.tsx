@@ -1,18 +1,11 @@
-import { Refusal } from '@fullchair/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { useOnline } from '@/hooks/common/use-online';
-import { isRefusal, reasonFor } from '@/lib/notify';
-
-interface Loading<Data> {
-  data: Data | undefined;
-  error: Error | null;
-  refetch(): unknown;
-}
+import { describeError, isRefusal } from '@/lib/errors';
+import type { Loadable } from '@/lib/loadable';
 
 export function Skeleton({ heights = [96, 64, 64, 64] }: { heights?: number[] }): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +22,7 @@ function Waiting({
   query: { error, refetch },
   isInline,
 }: {
-  query: Loading<unknown>;
+  query: Loadable<unknown>;
   isInline?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
@@ -57,14 +50,14 @@ function Waiting({
     <EmptyState
       glyph="trouble"
       title={t('common.didNotLoad')}
-      detail={reasonFor(error)}
+      detail={describeError(error)}
       action={isFinal && isInline ? undefined : action}
     />
   );
 }
 
 interface LoadedProps<Data> {
-  query: Loading<Data>;
+  query: Loadable<Data>;
   /** For a part of a screen, which has its gutters already. */
   isInline?: boolean;
   children(data: Data): ReactNode;
@@ -78,26 +71,4 @@ export function Loaded<Data>({ query, isInline, children }: LoadedProps<Data>): 
       <Waiting query={query} isInline={isInline} />
     </View>
   );
-}
-
-/** One item of a list's query, as if it had a query of its own. */
-export function itemOf<Item extends { id: string }>(
-  list: UseQueryResult<Item[]>,
-  id: string,
-): Loading<Item> {
-  const isMissing = list.isSuccess && !list.isFetching;
-  return {
-    data: list.data?.find((item) => item.id === id),
-    error: isMissing ? new Refusal('not_found') : list.error,
-    refetch: list.refetch,
-  };
-}
-
-/** Two queries as one, which has data once both do. */
-export function both<One, Other>(one: Loading<One>, other: Loading<Other>): Loading<[One, Other]> {
-  return {
-    data: one.data === undefined || other.data === undefined ? undefined : [one.data, other.data],
-    error: one.error ?? other.error,
-    refetch: () => [one.refetch(), other.refetch()],
-  };
 }

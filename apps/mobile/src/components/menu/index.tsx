@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Option } from '@/components/chips';
 import type { IconName } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
-import { OptionSheet } from '@/components/select-field';
+import { OptionSheet } from '@/components/option-sheet';
 
 export type MenuItem = Option<() => unknown> | false;
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useColors } from '@/hooks/common/use-colors';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 export interface MomentPickerProps extends Bound<string> {
   label: string;

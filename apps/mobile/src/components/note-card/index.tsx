@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/text';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 export function NoteCard({ note: { text, at, isPinned, isFormula } }: { note: Note }): ReactNode {
   const { t } = useTranslation();

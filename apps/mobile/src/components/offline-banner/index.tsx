@@ -5,7 +5,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useOnline } from '@/hooks/common/use-online';
 import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { ThemeScope } from '@/components/theme-scope';
 import { Touchable } from '@/components/touchable';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 interface Picture {
   photo: Photo;

@@ -1,13 +1,12 @@
 import { formatMoney } from '@fullchair/domain';
 import type { ActionState } from '@fullchair/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useOnline } from '@/hooks/common/use-online';
+import { useDisabledReason } from '@/hooks/common/use-disabled-reason';
 
 interface RowProps {
   title: string;
@@ -63,8 +62,7 @@ export function ActionRow({
   detail,
   ...row
 }: RowProps & { state?: ActionState }): ReactNode {
-  const { t } = useTranslation();
-  const reason = useOnline() ? state?.closedBecause : t('common.offline');
+  const reason = useDisabledReason(state?.closedBecause);
   return <Row {...row} detail={reason ?? detail} isDisabled={Boolean(reason)} />;
 }
 

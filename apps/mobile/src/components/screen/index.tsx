@@ -5,15 +5,11 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import type { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/components/icon';
-import type { IconName } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { OfflineBanner } from '@/components/offline-banner';
 import { InTabs, TAB_BAR_ROOM } from '@/components/tab-layout';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import { goBack } from '@/lib/navigation';
-import { joinWithDots } from '@/lib/when';
 
 interface ScreenProps extends PropsWithChildren {
   title?: string;
@@ -106,32 +102,5 @@ export function Footer({ children }: PropsWithChildren): ReactNode {
     >
       {children}
     </View>
-  );
-}
-
-/** A small control above a tab's title, which opens a choice. */
-export function Eyebrow({
-  icon,
-  label,
-  hint,
-  onPress,
-}: {
-  icon: IconName;
-  label: string;
-  hint: string;
-  onPress(): void;
-}): ReactNode {
-  return (
-    <Touchable
-      label={joinWithDots(label, hint)}
-      onPress={onPress}
-      className="z-10 -mb-2 -mt-3 min-h-11 flex-row items-center gap-1 self-start"
-    >
-      <Icon name={icon} size={16} color="brand" />
-      <Text variant="label" className="shrink">
-        {label}
-      </Text>
-      <Icon name="chevron-down" size={14} />
-    </Touchable>
   );
 }

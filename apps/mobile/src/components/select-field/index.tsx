@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '@/components/card';
-import type { Option } from '@/components/chips';
 import { Field, fieldBox } from '@/components/field';
 import type { FieldProps } from '@/components/field';
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/row';
-import { Sheet } from '@/components/sheet';
+import type { OptionSheetProps } from '@/components/option-sheet';
+import { OptionSheet } from '@/components/option-sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 /** A field that opens something to pick from. */
 export function PickerField({
@@ -32,42 +30,6 @@ export function PickerField({
         <Icon name="chevron-down" size={17} color="muted" />
       </Touchable>
     </Field>
-  );
-}
-
-interface OptionSheetProps<Value> {
-  title: string;
-  options: Option<Value>[];
-  value?: NoInfer<Value>;
-  onChange(value: NoInfer<Value>): void;
-  onClose(): void;
-}
-
-export function OptionSheet<Value>({
-  title,
-  options,
-  value,
-  onChange,
-  onClose,
-}: OptionSheetProps<Value>): ReactNode {
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <RowCard>
-        {options.map((option, index) => (
-          <Row
-            key={index}
-            title={option.label}
-            detail={option.detail}
-            icon={option.icon}
-            trailing={option.value === value && <Icon name="checkmark" color="brand" />}
-            onPress={() => {
-              onClose();
-              onChange(option.value);
-            }}
-          />
-        ))}
-      </RowCard>
-    </Sheet>
   );
 }
 

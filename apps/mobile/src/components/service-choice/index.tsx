@@ -1,4 +1,4 @@
-import { formatDuration, formatPrice } from '@fullchair/domain';
+import { formatPrice } from '@fullchair/domain';
 import type { OfferedService } from '@fullchair/domain';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
@@ -6,17 +6,7 @@ import { View } from 'react-native';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import { joinWithDots } from '@/lib/when';
-
-export function serviceFacts({
-  durationMin,
-  depositCents,
-}: Pick<OfferedService, 'durationMin' | 'depositCents'>): string {
-  return joinWithDots(
-    formatDuration(durationMin),
-    depositCents > 0 && t('services.depositOf', { amount: formatPrice(depositCents) }),
-  );
-}
+import { formatServiceTerms } from '@/lib/labels';
 
 export function ServiceChoice({
   services,
@@ -35,7 +25,7 @@ export function ServiceChoice({
         >
           <View className="flex-1">
             <Text variant="strong">{service.name}</Text>
-            <Hint>{serviceFacts(service)}</Hint>
+            <Hint>{formatServiceTerms(service)}</Hint>
           </View>
           <Text variant="subheading">{formatPrice(service.priceCents)}</Text>
         </Touchable>

@@ -9,7 +9,7 @@ import {
 import type { Business, FormKind, Service, ServiceInput, Trade } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipField, optionsFrom } from '@/components/chips';
+import { ChipField, optionsFrom, toRecordOptions } from '@/components/chips';
 import type { Option } from '@/components/chips';
 import { MoneyField, NumberField } from '@/components/number-field';
 import { Section } from '@/components/section';
@@ -91,9 +91,7 @@ function Paperwork({ form, business }: ServiceFieldsProps): ReactNode {
   const none = t('common.none');
   const choices = (kind: FormKind, otherwise: string): Option<string | null>[] => [
     { value: null, label: otherwise },
-    ...templates
-      .filter((template) => template.kind === kind)
-      .map(({ id, name }) => ({ value: id, label: name })),
+    ...toRecordOptions(templates.filter((template) => template.kind === kind)),
   ];
   return (
     <Section title={t('forms.title')}>

@@ -12,7 +12,7 @@ import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useStartSession } from '@/hooks/services/account/use-start-session';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { reasonFor } from '@/lib/notify';
+import { describeError } from '@/lib/errors';
 
 interface SentCode {
   email: string;
@@ -47,7 +47,7 @@ function CodeStep({
         label={t('welcome.code')}
         value={code}
         onChange={type}
-        error={verify.error ? reasonFor(verify.error) : undefined}
+        error={verify.error ? describeError(verify.error) : undefined}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -9,7 +9,7 @@ import { Count } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 export const TAB_BAR_ROOM = 104;
 export const InTabs = createContext(false);

@@ -34,7 +34,7 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
 }

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 import type { PressableProps } from 'react-native';
 import { spaceKeyFor } from './space-key';
 
-export interface TouchableProps extends PressableProps {
+interface TouchableProps extends PressableProps {
   /** Needed unless the text inside says what it does. */
   label?: string;
 }

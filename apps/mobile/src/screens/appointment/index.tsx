@@ -1,4 +1,4 @@
-import { appLinks, hasPolicyFee, isOpen, percentOf, SECOND, totalOf } from '@fullchair/domain';
+import { hasPolicyFee, isOpen, percentOf, SECOND, totalOf } from '@fullchair/domain';
 import type { Appointment, AppointmentSummary } from '@fullchair/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -16,12 +16,14 @@ import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Hint, Text } from '@/components/text';
+import { useDisabledReason } from '@/hooks/common/use-disabled-reason';
 import { useOnline } from '@/hooks/common/use-online';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness } from '@/hooks/services/business/use-business';
 import { useKeptAppointment } from '@/hooks/services/offline/use-offline-copy';
 import { notifyFailure } from '@/lib/notify';
+import { paths } from '@/lib/paths';
 import { bookingWhen } from '@/lib/when';
 import { Collection, OtherActions } from './_components/action-rows';
 import { AppointmentForms } from './_components/paperwork';
@@ -59,7 +61,7 @@ function MainActions({
 }: Pick<Appointment, 'id' | 'actions'>): ReactNode {
   const { t } = useTranslation();
   const arrive = useApiMutation('checkIn', { onError: notifyFailure });
-  const reason = useOnline() ? complete?.closedBecause : t('common.offline');
+  const reason = useDisabledReason(complete?.closedBecause);
   if (!complete) return null;
   return (
     <Footer>
@@ -77,7 +79,7 @@ function MainActions({
         <Button
           label={t('appointment.complete')}
           isDisabled={Boolean(reason)}
-          onPress={() => router.push(`${appLinks.appointment(id)}/complete`)}
+          onPress={() => router.push(paths.complete(id))}
           className="flex-auto"
         />
       </View>

@@ -5,11 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
-import { Portrait } from '@/components/avatar';
 import { BusinessFields } from '@/components/business-fields';
 import { Loaded } from '@/components/loaded';
 import { NumberField } from '@/components/number-field';
+import { Portrait } from '@/components/portrait';
 import { Body, Footer, Screen } from '@/components/screen';
+import { SubmitButton } from '@/components/submit-button';
 import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
 import { usePhotoSources } from '@/hooks/common/use-photo-sources';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
@@ -62,11 +63,11 @@ function DetailsForm({ business }: { business: Business }): ReactNode {
         />
       </Body>
       <Footer>
-        <ActionButton
+        <SubmitButton
           label={t('common.save')}
           mutation={save}
-          problem={form.problem}
-          onPress={form.submit((details) => save.mutateAsync({ ...details, taxRatePct: tax }))}
+          form={form}
+          onSubmit={(details) => save.mutateAsync({ ...details, taxRatePct: tax })}
         />
       </Footer>
     </>

@@ -3,15 +3,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Portrait } from '@/components/avatar';
 import { RowCard } from '@/components/card';
 import type { IconName } from '@/components/icon';
 import { Loaded } from '@/components/loaded';
+import { Portrait } from '@/components/portrait';
 import { Row } from '@/components/row';
 import { Body, Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness } from '@/hooks/services/business/use-business';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 type Entry = [title: string, icon: IconName, path: string, detail?: string];
 

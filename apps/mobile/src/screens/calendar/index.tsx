@@ -19,11 +19,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { optionsFrom } from '@/components/chips';
 import { DayCell } from '@/components/day-cell';
-import { EmptyState } from '@/components/empty-state';
+import { Eyebrow } from '@/components/eyebrow';
 import { Loaded } from '@/components/loaded';
 import { MenuButton, MenuSheet } from '@/components/menu';
 import type { MenuItem } from '@/components/menu';
-import { Eyebrow, Screen } from '@/components/screen';
+import { NoServices } from '@/components/no-services';
+import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import {
@@ -33,7 +34,7 @@ import {
   useServices,
 } from '@/hooks/services/business/use-business';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 import { BlockSheet, draftOf } from './_components/block-sheet';
 import type { BlockDraft } from './_components/block-sheet';
 import { MonthSheet } from './_components/month-sheet';
@@ -41,21 +42,6 @@ import { TimeGrid } from './_components/time-grid';
 import type { Gap } from './_components/time-grid';
 
 const SWIPE_DISTANCE = 60;
-
-function NoServices(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      glyph="services"
-      title={t('services.addFirst')}
-      detail={t('calendar.hoursComeFrom')}
-      action={{
-        label: t('services.add'),
-        onPress: () => router.push('/services/new'),
-      }}
-    />
-  );
-}
 
 function CalendarContent({ now }: { now: ZonedTime }): ReactNode {
   const { t } = useTranslation();

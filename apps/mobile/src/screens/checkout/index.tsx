@@ -5,20 +5,22 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { t } from 'i18next';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { AcceptTerms } from '@/components/accept-terms';
 import { ActionButton } from '@/components/action-button';
 import { AmountList, unlessZero } from '@/components/amounts';
 import { BookingCard } from '@/components/booking-card';
 import { FormQuestions } from '@/components/form-questions';
 import { useJoinFirst } from '@/components/join-sheet';
 import { Loaded } from '@/components/loaded';
-import { AcceptTerms, MethodPicker } from '@/components/paying';
+import { MethodPicker } from '@/components/method-picker';
 import { BookingPolicy } from '@/components/policy-terms';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { usePayPage } from '@/hooks/services/visits/use-pay-page';
-import { isRefusal } from '@/lib/notify';
+import { isRefusal } from '@/lib/errors';
+import { paths } from '@/lib/paths';
 import { SURFACE } from '@/lib/provider-page';
 
 function labelFor({ depositCents, needsCard }: Deal): string {
@@ -46,7 +48,7 @@ function Order({ serviceId, offer }: { serviceId: string; offer: Offer }): React
     },
     onError(error) {
       if (isRefusal(error, 'slot_taken', 'time_not_offered'))
-        router.dismissTo(`/p/${provider.slug}/times?serviceId=${serviceId}&lost=${error.code}`);
+        router.dismissTo(paths.pickTime(provider.slug, serviceId, error.code));
     },
   });
   const book = useJoinFirst(() =>

@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { Chips, optionsFrom } from '@/components/chips';
-import { itemOf, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Hint } from '@/components/text';
@@ -24,7 +24,9 @@ import { useOnline } from '@/hooks/common/use-online';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
 import type { KeptClient } from '@/hooks/services/offline/use-offline-copy';
+import { selectItem } from '@/lib/loadable';
 import { openUrl } from '@/lib/other-apps';
+import { paths } from '@/lib/paths';
 import { ClientMenu } from './_components/client-menu';
 import { Bookings, Forms, Spend, useClientBookings } from './_components/history';
 import { Notes } from './_components/notes';
@@ -84,7 +86,7 @@ function Dossier({ client }: { client: ClientDetail }): ReactNode {
           tint="waiting"
           icon="git-merge-outline"
           title={t('clients.sameAs', { name: twin.name })}
-          onPress={() => router.push(`/client/${id}/merge?otherId=${twin.id}`)}
+          onPress={() => router.push(paths.mergeClients(id, twin.id))}
         />
       )}
       <Rhythm client={client} />
@@ -119,7 +121,7 @@ export function ClientScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('getClient', { id });
-  const kept = itemOf(useClientBook(), id);
+  const kept = selectItem(useClientBook(), id);
   const last = useClientBookings(id).data?.pages[0]?.items[0];
   const full = query.data;
   return (

@@ -9,13 +9,14 @@ import { optionsFrom } from '@/components/chips';
 import { ClientSheet } from '@/components/client-sheet';
 import { IconButton } from '@/components/icon-button';
 import { MenuButton } from '@/components/menu';
+import { OptionSheet } from '@/components/option-sheet';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
-import { OptionSheet } from '@/components/select-field';
 import { useDebounced } from '@/hooks/common/use-debounced';
 import { useOnline } from '@/hooks/common/use-online';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notifyFailure } from '@/lib/notify';
+import { paths } from '@/lib/paths';
 import { saveCsv } from '@/lib/sharing';
 import { KeptList } from './_components/kept-list';
 import { LiveList } from './_components/live-list';
@@ -31,7 +32,7 @@ export function ClientsScreen(): ReactNode {
   const add = useApiMutation('addClient', {
     onSuccess({ id }) {
       close();
-      router.push(`/client/${id}`);
+      router.push(paths.client(id));
     },
   });
 

@@ -7,11 +7,13 @@ import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { DesignSummary } from '@/components/design-summary';
-import { both, itemOf, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { ActionRow, Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useServices } from '@/hooks/services/business/use-business';
+import { combineQueries, selectItem } from '@/lib/loadable';
+import { paths } from '@/lib/paths';
 import { DeclineSheet, QuoteSheet } from './_components/answer-sheets';
 
 export function DesignRequestScreen(): ReactNode {
@@ -21,7 +23,9 @@ export function DesignRequestScreen(): ReactNode {
   const close = (): void => setSheet(undefined);
   return (
     <Screen title={t('designs.request')}>
-      <Loaded query={both(itemOf(useApiQuery('listDesignRequests', {}), id), useServices())}>
+      <Loaded
+        query={combineQueries(selectItem(useApiQuery('listDesignRequests', {}), id), useServices())}
+      >
         {([design, services]) => (
           <>
             <Body>
@@ -35,7 +39,7 @@ export function DesignRequestScreen(): ReactNode {
                 <Row
                   icon="person-outline"
                   title={t('designs.record')}
-                  onPress={() => router.push(`/client/${design.clientId}`)}
+                  onPress={() => router.push(paths.client(design.clientId))}
                 />
               </RowCard>
             </Body>

@@ -10,6 +10,7 @@ import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { goBack } from '@/lib/navigation';
+import { paths } from '@/lib/paths';
 
 export function DuplicatesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export function DuplicatesScreen(): ReactNode {
                 title={t('clients.pair', { one: one.name, other: other.name })}
                 detail={sharing(one, other)}
                 leading={<Avatar name={one.name} />}
-                onPress={() => router.push(`/client/${one.id}/merge?otherId=${other.id}`)}
+                onPress={() => router.push(paths.mergeClients(one.id, other.id))}
               />
             )}
           />

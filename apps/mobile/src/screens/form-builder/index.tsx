@@ -5,19 +5,20 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
 import { FormQuestions } from '@/components/form-questions';
-import { both, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { RemoveButton } from '@/components/remove-button';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
+import { SubmitButton } from '@/components/submit-button';
 import { TextField } from '@/components/text-field';
 import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness } from '@/hooks/services/business/use-business';
+import { combineQueries } from '@/lib/loadable';
 import { QuestionList } from './_components/question-list';
 
 function Builder({
@@ -56,11 +57,11 @@ function Builder({
         )}
       </Body>
       <Footer>
-        <ActionButton
+        <SubmitButton
           label={t('forms.save')}
           mutation={save}
-          problem={form.problem}
-          onPress={form.submit((content) => save.mutateAsync({ ...content, id }))}
+          form={form}
+          onSubmit={(content) => save.mutateAsync({ ...content, id })}
         />
         <Button look="quiet" label={t('forms.preview')} onPress={() => setTrial({})} />
       </Footer>
@@ -82,7 +83,7 @@ export function FormBuilderScreen(): ReactNode {
   const kind = saved?.kind ?? (id === 'consent' ? id : 'intake');
   return (
     <Screen title={t(`names.formKind.${kind}`)}>
-      <Loaded query={both(forms, useBusiness())}>
+      <Loaded query={combineQueries(forms, useBusiness())}>
         {([, { trade }]) => <Builder saved={saved} initial={saved ?? starterForm(trade, kind)} />}
       </Loaded>
     </Screen>

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
-import { both, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useServices } from '@/hooks/services/business/use-business';
-import { joinWithDots } from '@/lib/when';
+import { combineQueries } from '@/lib/loadable';
+import { joinWithDots } from '@/lib/text';
 
 export function FormsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function FormsScreen(): ReactNode {
   };
   return (
     <Screen title={t('forms.title')}>
-      <Loaded query={both(useApiQuery('listForms', {}), useServices())}>
+      <Loaded query={combineQueries(useApiQuery('listForms', {}), useServices())}>
         {([forms, services]) => (
           <Body>
             <RowCard>

@@ -5,14 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
-import { Portrait } from '@/components/avatar';
-import { both, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { PasskeyOffer } from '@/components/passkey-offer';
+import { Portrait } from '@/components/portrait';
 import { Body, Screen } from '@/components/screen';
 import { Hint } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useMe } from '@/hooks/services/account/use-me';
 import { useBusiness, useBusinessNow, useHome } from '@/hooks/services/business/use-business';
+import { combineQueries } from '@/lib/loadable';
 import { partOfDay } from '@/lib/when';
 import { LooseEnds, Today } from './_components/agenda';
 import { AssistantCard, SetupBanners } from './_components/banners';
@@ -64,7 +65,7 @@ export function HomeScreen(): ReactNode {
         )
       }
     >
-      <Loaded query={both(home, business)}>
+      <Loaded query={combineQueries(home, business)}>
         {([today, details]) => <HomeContent home={today} business={details} />}
       </Loaded>
     </Screen>

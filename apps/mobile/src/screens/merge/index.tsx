@@ -7,8 +7,7 @@ import { ActionButton } from '@/components/action-button';
 import { Avatar } from '@/components/avatar';
 import { RowCard } from '@/components/card';
 import { ClientMarkBadges } from '@/components/client-marks';
-import { visitCounts } from '@/components/client-row';
-import { both, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
@@ -16,13 +15,16 @@ import { Section } from '@/components/section';
 import { Hint } from '@/components/text';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { describeError } from '@/lib/errors';
+import { formatVisitCounts } from '@/lib/labels';
+import { combineQueries } from '@/lib/loadable';
 import { goBack } from '@/lib/navigation';
-import { reasonFor } from '@/lib/notify';
-import { joinWithDots } from '@/lib/when';
+import { paths } from '@/lib/paths';
+import { joinWithDots } from '@/lib/text';
 
 function RecordLine({ client }: { client: ClientSummary }): ReactNode {
   const lines = [
-    joinWithDots(visitCounts(client), formatPrice(client.totalSpendCents)),
+    joinWithDots(formatVisitCounts(client), formatPrice(client.totalSpendCents)),
     client.phone && formatPhone(client.phone),
     client.email,
   ];
@@ -39,14 +41,17 @@ function RecordLine({ client }: { client: ClientSummary }): ReactNode {
 export function MergeScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, otherId } = useLocalSearchParams<{ id: string; otherId: string }>();
-  const leave = (): void => goBack(`/client/${id}`);
+  const leave = (): void => goBack(paths.client(id));
   const merge = useApiMutation('mergeClients', { onSuccess: leave });
   const keepApart = useApiMutation('keepApart', { onSuccess: leave });
   const { data: preview, error } = useApiQuery('previewMerge', { id, otherId });
   return (
     <Screen title={t('clients.mergeTitle')}>
       <Loaded
-        query={both(useApiQuery('getClient', { id }), useApiQuery('getClient', { id: otherId }))}
+        query={combineQueries(
+          useApiQuery('getClient', { id }),
+          useApiQuery('getClient', { id: otherId }),
+        )}
       >
         {(pair) => (
           <>
@@ -77,7 +82,7 @@ export function MergeScreen(): ReactNode {
               <ActionButton
                 label={t('clients.merge')}
                 mutation={merge}
-                closedBecause={error && reasonFor(error)}
+                closedBecause={error && describeError(error)}
                 onPress={() => merge.mutate({ id, otherId })}
               />
               <ActionButton

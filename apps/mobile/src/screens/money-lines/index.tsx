@@ -9,7 +9,7 @@ import { Row, RowAmount } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import { goBack } from '@/lib/navigation';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 function Line({
   line: { kind, at, cents, bookingId, clientName, serviceName },

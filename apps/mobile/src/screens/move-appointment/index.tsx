@@ -14,7 +14,8 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { goBack } from '@/lib/navigation';
 import { notify } from '@/lib/notify';
-import { bookingWhen, joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
+import { bookingWhen } from '@/lib/when';
 
 function Move({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();

@@ -8,9 +8,10 @@ import { ActionButton } from '@/components/action-button';
 import { BookingCard } from '@/components/booking-card';
 import { Loaded } from '@/components/loaded';
 import { BookingPolicy } from '@/components/policy-terms';
-import { Body, Footer, Screen } from '@/components/screen';
+import { Body, Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
 import { byNextDate, SlotPicker } from '@/components/slot-picker';
+import { SlotFooter } from '@/components/slot-picker/slot-footer';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
@@ -75,17 +76,7 @@ export function MoveVisitScreen(): ReactNode {
                 onChange={setStart}
               />
             </Body>
-            <Footer>
-              <ActionButton
-                label={
-                  start
-                    ? t('booking.moveTo', { when: formatDateTime(start) })
-                    : t('booking.pickToContinue')
-                }
-                isDisabled={!start}
-                onPress={() => setConfirming(start)}
-              />
-            </Footer>
+            <SlotFooter start={start} labelKey="booking.moveTo" onContinue={setConfirming} />
             {confirming && (
               <ConfirmMove
                 visit={visit}

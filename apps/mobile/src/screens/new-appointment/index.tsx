@@ -13,8 +13,8 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
-import { EmptyState } from '@/components/empty-state';
-import { both, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
+import { NoServices } from '@/components/no-services';
 import { Body, Footer, Screen } from '@/components/screen';
 import { PickerField, SelectField } from '@/components/select-field';
 import { SwitchRow } from '@/components/toggles';
@@ -24,7 +24,8 @@ import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness, useHome, useServices } from '@/hooks/services/business/use-business';
-import { joinWithDots } from '@/lib/when';
+import { combineQueries } from '@/lib/loadable';
+import { joinWithDots } from '@/lib/text';
 import { PickClientSheet } from './_components/client-sheet';
 import type { Who } from './_components/client-sheet';
 
@@ -131,16 +132,12 @@ export function NewAppointmentScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('appointment.new')}>
-      <Loaded query={both(both(useServices(), useBusiness()), useHome())}>
+      <Loaded query={combineQueries(combineQueries(useServices(), useBusiness()), useHome())}>
         {([[[first, ...others], business], { now }]) =>
           first ? (
             <ManualBooking services={[first, ...others]} business={business} today={dateOf(now)} />
           ) : (
-            <EmptyState
-              glyph="services"
-              title={t('services.addFirst')}
-              action={{ label: t('services.add'), onPress: () => router.push('/services/new') }}
-            />
+            <NoServices />
           )
         }
       </Loaded>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
 import { Loaded } from '@/components/loaded';
+import { RemoveIconButton } from '@/components/remove-button';
 import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { useAdapters } from '@/hooks/common/use-adapters';
@@ -12,9 +12,9 @@ import { useAddPasskey } from '@/hooks/services/account/use-passkeys';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notifyFailure } from '@/lib/notify';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
-const onDeviceDate = (time: string): string =>
+const formatDeviceDate = (time: string): string =>
   new Date(time).toLocaleDateString('en-US', { dateStyle: 'medium' });
 
 export function PasskeysScreen(): ReactNode {
@@ -34,15 +34,14 @@ export function PasskeysScreen(): ReactNode {
                   icon="key-outline"
                   title={isSynced ? t('settings.syncedPasskey') : t('settings.devicePasskey')}
                   detail={joinWithDots(
-                    t('settings.added', { date: onDeviceDate(createdAt) }),
-                    usedAt && t('settings.lastUsed', { date: onDeviceDate(usedAt) }),
+                    t('settings.added', { date: formatDeviceDate(createdAt) }),
+                    usedAt && t('settings.lastUsed', { date: formatDeviceDate(usedAt) }),
                   )}
                   trailing={
-                    <IconButton
-                      label={t('common.remove')}
-                      icon="trash-outline"
-                      color="bad"
-                      onPress={() => remove.mutate({ id })}
+                    <RemoveIconButton
+                      label={t('settings.removePasskey')}
+                      consequence={t('settings.removePasskeyDetail')}
+                      onConfirmed={() => remove.mutate({ id })}
                     />
                   }
                 />

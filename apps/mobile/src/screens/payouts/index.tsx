@@ -11,7 +11,7 @@ import { Footer, Screen } from '@/components/screen';
 import { Hint } from '@/components/text';
 import { useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useBusiness } from '@/hooks/services/business/use-business';
-import { usePayoutSetup } from '@/hooks/services/business/use-provider-trips';
+import { usePayoutSetup } from '@/hooks/services/business/use-provider-pages';
 import { SURFACE } from '@/lib/provider-page';
 
 function History({ business }: { business: Business }): ReactNode {

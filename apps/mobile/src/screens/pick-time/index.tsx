@@ -1,20 +1,20 @@
-import { appLinks, formatDateTime, formatPrice, REFUSALS } from '@fullchair/domain';
+import { appLinks, formatPrice, REFUSALS } from '@fullchair/domain';
 import type { ZonedTime } from '@fullchair/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton } from '@/components/action-button';
 import { Notice } from '@/components/notice';
-import { Body, Footer, Screen } from '@/components/screen';
+import { Body, Screen } from '@/components/screen';
 import { SelectField } from '@/components/select-field';
-import { serviceFacts } from '@/components/service-choice';
 import { byNextDate, SlotPicker } from '@/components/slot-picker';
+import { SlotFooter } from '@/components/slot-picker/slot-footer';
 import { useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { formatServiceTerms } from '@/lib/labels';
 import { goBack } from '@/lib/navigation';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 export function PickTimeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function PickTimeScreen(): ReactNode {
     .map((service) => ({
       value: service.id,
       label: joinWithDots(service.name, formatPrice(service.priceCents)),
-      detail: serviceFacts(service),
+      detail: formatServiceTerms(service),
     }));
 
   return (
@@ -63,17 +63,11 @@ export function PickTimeScreen(): ReactNode {
           onChange={setStart}
         />
       </Body>
-      <Footer>
-        <ActionButton
-          label={
-            start
-              ? t('booking.continueWith', { when: formatDateTime(start) })
-              : t('booking.pickToContinue')
-          }
-          isDisabled={!start}
-          onPress={() => start && router.push(appLinks.checkout(serviceId, start))}
-        />
-      </Footer>
+      <SlotFooter
+        start={start}
+        labelKey="booking.continueWith"
+        onContinue={(picked) => router.push(appLinks.checkout(serviceId, picked))}
+      />
     </Screen>
   );
 }

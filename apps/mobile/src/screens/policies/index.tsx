@@ -3,14 +3,14 @@ import type { Policy, Service } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton } from '@/components/action-button';
 import { RowCard } from '@/components/card';
 import { Chip } from '@/components/chips';
 import { Field } from '@/components/field';
-import { both, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { NumberField } from '@/components/number-field';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { SubmitButton } from '@/components/submit-button';
 import { Hint } from '@/components/text';
 import { SwitchRow } from '@/components/toggles';
 import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
@@ -20,6 +20,7 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useServices } from '@/hooks/services/business/use-business';
 import { toggled } from '@/lib/lists';
+import { combineQueries } from '@/lib/loadable';
 import { notify } from '@/lib/notify';
 import { PolicyPreview, UnsecuredServices } from './_components/policy-preview';
 
@@ -116,11 +117,11 @@ function PolicyForm({ saved, services }: { saved: Policy; services: Service[] })
         </Section>
       </Body>
       <Footer>
-        <ActionButton
+        <SubmitButton
           label={t('policies.save')}
           mutation={save}
-          problem={form.problem}
-          onPress={form.submit(save.mutateAsync)}
+          form={form}
+          onSubmit={save.mutateAsync}
         />
         <Hint className="text-center">{t('policies.existing')}</Hint>
       </Footer>
@@ -132,7 +133,7 @@ export function PoliciesScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('policies.title')}>
-      <Loaded query={both(useApiQuery('getPolicy', {}, { gcTime: 0 }), useServices())}>
+      <Loaded query={combineQueries(useApiQuery('getPolicy', {}, { gcTime: 0 }), useServices())}>
         {([saved, services]) => (
           <PolicyForm saved={saved} services={services.filter(({ active }) => active)} />
         )}

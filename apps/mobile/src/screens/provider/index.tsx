@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
-import { Portrait } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { useJoinFirst } from '@/components/join-sheet';
@@ -14,13 +13,15 @@ import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { PhotoGrid } from '@/components/photo-grid';
 import { PolicyTerms } from '@/components/policy-terms';
+import { Portrait } from '@/components/portrait';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { ServiceChoice } from '@/components/service-choice';
 import { Hint, Text } from '@/components/text';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { openMap } from '@/lib/other-apps';
-import { joinWithDots } from '@/lib/when';
+import { paths } from '@/lib/paths';
+import { joinWithDots } from '@/lib/text';
 
 function Profile({ provider }: { provider: ProviderProfile }): ReactNode {
   const { t } = useTranslation();
@@ -99,7 +100,7 @@ function Profile({ provider }: { provider: ProviderProfile }): ReactNode {
               formatPrice(chosen.priceCents),
             )}
             closedBecause={chosen.closedBecause}
-            onPress={() => router.push(`/p/${slug}/times?serviceId=${chosen.id}`)}
+            onPress={() => router.push(paths.pickTime(slug, chosen.id))}
           />
         </Footer>
       )}

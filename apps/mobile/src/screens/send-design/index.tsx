@@ -4,7 +4,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/action-button';
 import { RowCard } from '@/components/card';
 import { Field } from '@/components/field';
 import { IconButton } from '@/components/icon-button';
@@ -12,6 +11,7 @@ import { useJoinFirst } from '@/components/join-sheet';
 import { NumberField } from '@/components/number-field';
 import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
+import { SubmitButton } from '@/components/submit-button';
 import { TextField } from '@/components/text-field';
 import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
 import { usePhotoSources } from '@/hooks/common/use-photo-sources';
@@ -79,12 +79,7 @@ export function SendDesignScreen(): ReactNode {
         </Field>
       </Body>
       <Footer>
-        <ActionButton
-          label={t('designs.send')}
-          mutation={send}
-          problem={form.problem}
-          onPress={form.submit(join.start)}
-        />
+        <SubmitButton label={t('designs.send')} mutation={send} form={form} onSubmit={join.start} />
       </Footer>
       {join.sheet}
     </Screen>

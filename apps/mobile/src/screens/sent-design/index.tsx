@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
 import { DesignSummary } from '@/components/design-summary';
-import { itemOf, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { Body, Footer, Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { selectItem } from '@/lib/loadable';
+import { paths } from '@/lib/paths';
 
 export function SentDesignScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen title={t('designs.request')}>
-      <Loaded query={itemOf(useApiQuery('listSentDesigns', {}), id)}>
+      <Loaded query={selectItem(useApiQuery('listSentDesigns', {}), id)}>
         {({ provider, ...design }) => (
           <>
             <Body>
@@ -34,7 +36,7 @@ export function SentDesignScreen(): ReactNode {
                 <Button
                   label={t('booking.pickTime')}
                   onPress={() =>
-                    router.push(`/p/${provider.slug}/times?serviceId=${design.quote?.serviceId}`)
+                    router.push(paths.pickTime(provider.slug, found(design.quote).serviceId))
                   }
                 />
               )}

@@ -3,16 +3,17 @@ import type { Business, Service } from '@fullchair/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/action-button';
-import { both, Loaded } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { RemoveButton } from '@/components/remove-button';
 import { Body, Footer, Screen } from '@/components/screen';
 import { blankService, ServiceFields } from '@/components/service-fields';
+import { SubmitButton } from '@/components/submit-button';
 import { SwitchRow } from '@/components/toggles';
 import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useBusiness, useServices } from '@/hooks/services/business/use-business';
+import { combineQueries } from '@/lib/loadable';
 
 function Editor({
   service,
@@ -58,13 +59,13 @@ function Editor({
         )}
       </Body>
       <Footer>
-        <ActionButton
+        <SubmitButton
           label={t('services.save')}
           mutation={service ? edit : add}
-          problem={form.problem}
-          onPress={form.submit((input) =>
-            service ? edit.mutateAsync({ ...input, id: service.id }) : add.mutateAsync(input),
-          )}
+          form={form}
+          onSubmit={(input) =>
+            service ? edit.mutateAsync({ ...input, id: service.id }) : add.mutateAsync(input)
+          }
         />
       </Footer>
     </>
@@ -76,7 +77,7 @@ export function ServiceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen title={id === 'new' ? t('services.new') : t('services.edit')}>
-      <Loaded query={both(useServices(), useBusiness())}>
+      <Loaded query={combineQueries(useServices(), useBusiness())}>
         {([services, business]) => (
           <Editor
             service={services.find((service) => service.id === id)}

@@ -8,8 +8,9 @@ import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
 import { Row, RowAmount } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
-import { serviceFacts } from '@/components/service-choice';
 import { useServices } from '@/hooks/services/business/use-business';
+import { formatServiceTerms } from '@/lib/labels';
+import { paths } from '@/lib/paths';
 
 export function ServicesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,14 +24,14 @@ export function ServicesScreen(): ReactNode {
                 <Row
                   key={service.id}
                   title={service.name}
-                  detail={serviceFacts({ ...service, depositCents: depositFor(service) })}
+                  detail={formatServiceTerms({ ...service, depositCents: depositFor(service) })}
                   trailing={
                     <RowAmount
                       cents={service.priceCents}
                       note={!service.active && t('services.hidden')}
                     />
                   }
-                  onPress={() => router.push(`/services/${service.id}`)}
+                  onPress={() => router.push(paths.service(service.id))}
                 />
               ))}
             </RowCard>
@@ -45,7 +46,7 @@ export function ServicesScreen(): ReactNode {
         )}
       </Loaded>
       <Footer>
-        <Button label={t('services.add')} onPress={() => router.push('/services/new')} />
+        <Button label={t('services.add')} onPress={() => router.push(paths.service('new'))} />
       </Footer>
     </Screen>
   );

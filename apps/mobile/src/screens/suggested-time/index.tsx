@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { paths } from '@/lib/paths';
 
 /** Resolves the short link in an assistant draft to checkout, or to the slot picker. */
 export function SuggestedTimeScreen(): ReactNode {
@@ -16,7 +17,7 @@ export function SuggestedTimeScreen(): ReactNode {
             href={
               isAvailable
                 ? appLinks.checkout(serviceId, start)
-                : `/p/${slug}/times?serviceId=${serviceId}&lost=time_not_offered`
+                : paths.pickTime(slug, serviceId, 'time_not_offered')
             }
           />
         )}

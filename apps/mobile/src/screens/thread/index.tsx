@@ -17,8 +17,8 @@ import { SwitchRow } from '@/components/toggles';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useOutbox } from '@/hooks/services/messages/use-outbox';
-import { reasonFor } from '@/lib/notify';
-import { joinWithDots } from '@/lib/when';
+import { describeError } from '@/lib/errors';
+import { joinWithDots } from '@/lib/text';
 import { Composer } from './_components/composer';
 import { MessageHistory } from './_components/history';
 
@@ -53,7 +53,7 @@ function NudgeSetting({ address, thread }: { address: ThreadAddress; thread: Thr
             value={thread.nudges}
             onChange={(nudges) => save.mutate({ ...address, nudges })}
           />
-          <Problem>{save.error && reasonFor(save.error)}</Problem>
+          <Problem>{save.error && describeError(save.error)}</Problem>
         </Sheet>
       )}
     </>

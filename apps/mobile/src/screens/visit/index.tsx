@@ -7,14 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { BookingCard } from '@/components/booking-card';
 import { BookingMoney } from '@/components/booking-money';
 import { EmptyState } from '@/components/empty-state';
-import { FormList } from '@/components/form-answers';
+import { FormList } from '@/components/form-list';
 import { Loaded } from '@/components/loaded';
-import { MethodPicker } from '@/components/paying';
+import { MethodPicker } from '@/components/method-picker';
 import { BookingPolicy } from '@/components/policy-terms';
 import { Body, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { useMe } from '@/hooks/services/account/use-me';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { paths } from '@/lib/paths';
 import { Headline } from './_components/headline';
 import { NextStep } from './_components/next-step';
 import type { VisitProps } from './_components/props';
@@ -29,7 +30,7 @@ function Released({ visit: { provider, serviceId } }: { visit: Visit }): ReactNo
       detail={t('visit.releasedDetail')}
       action={{
         label: t('booking.pickTime'),
-        onPress: () => router.replace(`/p/${provider.slug}/times?serviceId=${serviceId}`),
+        onPress: () => router.replace(paths.pickTime(provider.slug, serviceId)),
       }}
     />
   );

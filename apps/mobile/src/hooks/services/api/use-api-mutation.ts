@@ -3,7 +3,7 @@ import type { Input, Output, RouteName } from '@fullchair/domain';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '@/lib/notify';
+import { isRefusal } from '@/lib/errors';
 import { refetchTopics } from '@/lib/query-client';
 import { ask } from '@/store/question';
 import { useCall } from './use-api';

@@ -1,6 +1,7 @@
 import type { Input, Output, Page, RouteName } from '@fullchair/domain';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { getQueryKey } from '@/lib/query-client';
 import { useCall } from './use-api';
 
 export type PagedQuery<Data> = UseInfiniteQueryResult<InfiniteData<Data>>;
@@ -18,7 +19,7 @@ export function useApiPages<Name extends RouteName>(
 ): PagedQuery<Output<Name>> {
   const call = useCall();
   return useInfiniteQuery({
-    queryKey: [name, input, 'pages'],
+    queryKey: [...getQueryKey(name, input), 'pages'],
     queryFn: ({ pageParam }) => call(name, { ...input, ...(pageParam as object) }),
     initialPageParam: {} as Partial<Input<Name>>,
     getNextPageParam: next,

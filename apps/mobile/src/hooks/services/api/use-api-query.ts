@@ -1,6 +1,7 @@
 import type { Input, Output, RouteName } from '@fullchair/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import { getQueryKey } from '@/lib/query-client';
 import { useCall } from './use-api';
 
 type Options<Name extends RouteName> = Omit<UseQueryOptions<Output<Name>>, 'queryKey' | 'queryFn'>;
@@ -14,7 +15,7 @@ export function useApiQuery<Name extends RouteName>(
   const call = useCall();
   return useQuery({
     ...options,
-    queryKey: [name, input],
+    queryKey: getQueryKey(name, input),
     queryFn: input ? () => call(name, input) : skipToken,
   });
 }

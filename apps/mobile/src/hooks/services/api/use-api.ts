@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useAdapters } from '@/hooks/common/use-adapters';
-import { isRefusal } from '@/lib/notify';
+import { isRefusal } from '@/lib/errors';
 import { OFFLINE_CACHE } from '@/lib/offline-cache';
 import { NO_PROGRESS, useProgress } from '@/store/progress';
 import { useSession } from '@/store/session';

@@ -6,7 +6,7 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 
-export interface QuotedCommand {
+interface QuotedCommand {
   /** The latest quote, which may be for the command before while this one's is on its way. */
   quote: Quote | undefined;
   /** Why the command, as it stands, can't be quoted. */

@@ -4,7 +4,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useCall } from '@/hooks/services/api/use-api';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { SURFACE } from '@/lib/provider-page';
-import { usePayForPlan } from './use-provider-trips';
+import { usePayForPlan } from './use-provider-pages';
 
 /** Chooses a plan, and goes on to the card page if there is no card to pay for it. */
 export function useChoosePlan(

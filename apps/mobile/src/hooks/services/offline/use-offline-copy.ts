@@ -7,6 +7,7 @@ import { useCall } from '@/hooks/services/api/use-api';
 import type { Call } from '@/hooks/services/api/use-api';
 import { useBusiness, useBusinessNow, useServices } from '@/hooks/services/business/use-business';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
+import { getQueryKey } from '@/lib/query-client';
 
 export type KeptClient = Output<'listClientsWithNotes'>['items'][number];
 
@@ -42,7 +43,7 @@ export function useOfflineSync(): void {
         if (!isStopped)
           await queryClient.prefetchQuery({
             ...kept,
-            queryKey: ['getCalendar', input],
+            queryKey: getQueryKey('getCalendar', input),
             queryFn: () => call('getCalendar', input),
           });
       }

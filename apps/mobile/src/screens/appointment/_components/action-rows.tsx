@@ -9,6 +9,7 @@ import type { IconName } from '@/components/icon';
 import { ActionRow } from '@/components/row';
 import { Section } from '@/components/section';
 import { Problem } from '@/components/text';
+import { paths } from '@/lib/paths';
 import type { SheetFor } from './command-sheet';
 import {
   AcceptanceSheet,
@@ -108,7 +109,7 @@ export function OtherActions({ appointment }: { appointment: Appointment }): Rea
       title: t('messages.message'),
       icon: 'chatbubble-outline',
       state: client !== null && ALWAYS_OPEN,
-      opens: `${appLinks.thread('pro', client?.id ?? '')}?bookingId=${id}`,
+      opens: paths.bookingThread('pro', client?.id ?? '', id),
     },
     {
       title: t('booking.move'),

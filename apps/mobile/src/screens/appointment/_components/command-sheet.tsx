@@ -9,7 +9,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Sheet } from '@/components/sheet';
 import { useCommand } from '@/hooks/services/appointments/use-command';
-import { reasonFor } from '@/lib/notify';
+import { describeError } from '@/lib/errors';
 
 export interface SheetFor {
   appointment: Appointment;
@@ -55,7 +55,7 @@ export function CommandSheet({
         label={labelFor(verb, quote?.amounts)}
         mutation={mutation}
         isBusy={!isReady && !problem}
-        closedBecause={problem && reasonFor(problem)}
+        closedBecause={problem && describeError(problem)}
         onPress={() => run(reason)}
       />
       <Button look="quiet" label={t('common.notNow')} onPress={onClose} />

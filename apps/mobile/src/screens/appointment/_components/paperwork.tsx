@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
-import { FormList } from '@/components/form-answers';
+import { FormList } from '@/components/form-list';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { SwitchRow } from '@/components/toggles';

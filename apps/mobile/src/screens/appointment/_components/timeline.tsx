@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/section';
 import { Hint, Text } from '@/components/text';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 export function Timeline({
   appointment: { history, clientName },

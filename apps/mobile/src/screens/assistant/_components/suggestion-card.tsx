@@ -1,4 +1,4 @@
-import { formatDate, MAX_MESSAGE_LENGTH } from '@fullchair/domain';
+import { formatDate, found, MAX_MESSAGE_LENGTH } from '@fullchair/domain';
 import type { Suggestion } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -13,6 +13,7 @@ import { TextField } from '@/components/text-field';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notify, notifyFailure } from '@/lib/notify';
 import { composeText } from '@/lib/other-apps';
+import { paths } from '@/lib/paths';
 import { useDraft } from '@/store/progress';
 import { ask } from '@/store/question';
 
@@ -110,7 +111,7 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): Reac
             isSmall
             className="flex-1"
             label={t('assistant.editPrice')}
-            onPress={() => router.push(`/services/${serviceId}`)}
+            onPress={() => router.push(paths.service(found(serviceId)))}
           />
         </View>
       )}

@@ -25,7 +25,7 @@ import { MarkIcon, marksOf } from '@/components/client-marks';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useColors } from '@/hooks/common/use-colors';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 interface EntryProps {
   /** A week's column has room only for a name. */

@@ -12,6 +12,7 @@ import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { notifyFailure } from '@/lib/notify';
+import { paths } from '@/lib/paths';
 import { ask } from '@/store/question';
 
 function MergeWithSheet({ id, onClose }: { id: string; onClose(): void }): ReactNode {
@@ -19,7 +20,7 @@ function MergeWithSheet({ id, onClose }: { id: string; onClose(): void }): React
   const [search, setSearch] = useState('');
   const pick = (other: ClientSummary): void => {
     onClose();
-    router.push(`/client/${id}/merge?otherId=${other.id}`);
+    router.push(paths.mergeClients(id, other.id));
   };
   return (
     <Sheet title={t('clients.mergeWith')} onClose={onClose}>

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { AmountList, unlessZero } from '@/components/amounts';
 import { bookingNote } from '@/components/booking-status';
 import { EmptyState } from '@/components/empty-state';
-import { FormList } from '@/components/form-answers';
+import { FormList } from '@/components/form-list';
 import { Loaded } from '@/components/loaded';
 import { MorePages } from '@/components/paged-list';
 import { Row, RowAmount } from '@/components/row';

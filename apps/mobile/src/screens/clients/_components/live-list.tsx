@@ -6,13 +6,15 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chips, optionsFrom } from '@/components/chips';
-import { ClientRow, visitCounts } from '@/components/client-row';
+import { ClientRow } from '@/components/client-row';
 import { EmptyState } from '@/components/empty-state';
 import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { dayName, joinWithDots } from '@/lib/when';
+import { formatVisitCounts } from '@/lib/labels';
+import { joinWithDots } from '@/lib/text';
+import { dayName } from '@/lib/when';
 
 function detailOf(
   client: ClientSummary,
@@ -23,7 +25,7 @@ function detailOf(
   const { lastVisit, totalSpendCents, owedCents } = client;
   if (filter === 'owing') return t('booking.amountOwed', { amount: formatPrice(owedCents) });
   return joinWithDots(
-    visitCounts(client),
+    formatVisitCounts(client),
     sort === 'spend' ? formatPrice(totalSpendCents) : lastVisit && dayName(lastVisit, today),
   );
 }

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { AmountList, unlessZero } from '@/components/amounts';
-import { cardName } from '@/components/breakdown';
 import { Button } from '@/components/button';
 import { Chips } from '@/components/chips';
 import { Notice } from '@/components/notice';
@@ -14,7 +13,8 @@ import { Body, Footer } from '@/components/screen';
 import { Section } from '@/components/section';
 import type { Bound } from '@/hooks/common/use-schema-form';
 import { useCommand } from '@/hooks/services/appointments/use-command';
-import { reasonFor } from '@/lib/notify';
+import { describeError } from '@/lib/errors';
+import { formatCard } from '@/lib/labels';
 
 export interface Bill {
   priceCents: number;
@@ -85,7 +85,7 @@ export function BillStep({
             options={ways.map((way) => ({
               value: way,
               icon: WAY_ICONS[way],
-              label: way === 'saved_card' ? cardName(appointment.card) : t(`names.way.${way}`),
+              label: way === 'saved_card' ? formatCard(appointment.card) : t(`names.way.${way}`),
             }))}
             value={bill.collect}
             onChange={(collect) => onChange({ ...bill, collect })}
@@ -115,7 +115,7 @@ export function BillStep({
           mutation={mutation}
           isBusy={!isReady && !problem}
           closedBecause={
-            problem ? reasonFor(problem) : dueCents > 0 && quote?.obstacles[bill.collect]
+            problem ? describeError(problem) : dueCents > 0 && quote?.obstacles[bill.collect]
           }
           onPress={run}
         />

@@ -13,7 +13,7 @@ import { ShareableLink } from '@/components/shareable-link';
 import { SuccessMark } from '@/components/success-mark';
 import { Text } from '@/components/text';
 import { goBack, pathOf } from '@/lib/navigation';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 function Result({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
+import { toRecordOptions } from '@/components/chips';
+import { FormSheet } from '@/components/form-sheet';
 import { MoneyField } from '@/components/number-field';
 import { SelectField } from '@/components/select-field';
 import { Sheet } from '@/components/sheet';
@@ -35,19 +37,13 @@ export function QuoteSheet({
     reply,
   });
   const send = useApiMutation('quoteDesign', { onSuccess: onClose });
-  const footer = (
-    <ActionButton
-      label={t('designs.sendQuote')}
-      mutation={send}
-      problem={form.problem}
-      onPress={form.submit((terms) => send.mutateAsync({ id, ...terms }))}
-    />
-  );
   return (
-    <Sheet
+    <FormSheet
       title={t('designs.yourQuote')}
-      hasChanges={form.isDirty}
-      footer={footer}
+      label={t('designs.sendQuote')}
+      form={form}
+      mutation={send}
+      onSubmit={(terms) => send.mutateAsync({ id, ...terms })}
       onClose={onClose}
     >
       <View className="flex-row gap-3">
@@ -66,11 +62,11 @@ export function QuoteSheet({
       <SelectField
         label={t('designs.bookedAs')}
         hint={t('designs.bookedAsHint')}
-        options={services.map((service) => ({ value: service.id, label: service.name }))}
+        options={toRecordOptions(services)}
         {...form.field('serviceId')}
       />
       <TextField multiline label={t('designs.note')} {...form.field('reply')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -8,7 +8,7 @@ import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { TextButton } from '@/components/text-button';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 import { useProgress } from '@/store/progress';
 import type { Place } from '@/store/progress';
 

@@ -4,10 +4,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Portrait } from '@/components/avatar';
+import { Portrait } from '@/components/portrait';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { dayAndTime, dayName, joinWithDots, SEPARATOR } from '@/lib/when';
+import { joinWithDots, SEPARATOR } from '@/lib/text';
+import { dayAndTime, dayName } from '@/lib/when';
 
 export function ProviderTile({ provider }: { provider: ProviderCard }): ReactNode {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { Section } from '@/components/section';
 import { Problem } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import type { Bound } from '@/hooks/common/use-schema-form';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 import { QuestionSheet } from './question-sheet';
 
 export function QuestionList({ value: questions, onChange, error }: Bound<FormField[]>): ReactNode {

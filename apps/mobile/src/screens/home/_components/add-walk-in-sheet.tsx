@@ -4,14 +4,14 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
-import { ChipField } from '@/components/chips';
+import { ChipField, toRecordOptions } from '@/components/chips';
 import { ClientMatches } from '@/components/client-matches';
-import { visitCounts } from '@/components/client-row';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
 import { Checkbox } from '@/components/toggles';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useServices } from '@/hooks/services/business/use-business';
+import { formatVisitCounts } from '@/lib/labels';
 
 export function AddWalkInSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function AddWalkInSheet({ onClose }: { onClose(): void }): ReactNode {
     <Sheet title={t('home.addWalkIn')} footer={footer} onClose={onClose}>
       <TextField
         label={t('clients.name')}
-        hint={client && visitCounts(client)}
+        hint={client && formatVisitCounts(client)}
         autoFocus
         autoCapitalize="words"
         maxLength={80}
@@ -60,7 +60,7 @@ export function AddWalkInSheet({ onClose }: { onClose(): void }): ReactNode {
       )}
       <ChipField
         label={t('booking.service')}
-        options={services.map((service) => ({ value: service.id, label: service.name }))}
+        options={toRecordOptions(services)}
         value={serviceId}
         onChange={setServiceId}
       />

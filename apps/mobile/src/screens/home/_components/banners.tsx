@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/notice';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useServices } from '@/hooks/services/business/use-business';
+import { paths } from '@/lib/paths';
 
 export function SetupBanners({ business }: { business: Business }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function SetupBanners({ business }: { business: Business }): ReactNode {
           icon="pricetag-outline"
           title={t('services.addFirst')}
           detail={t('services.addFirstDetail')}
-          onPress={() => router.push('/services/new')}
+          onPress={() => router.push(paths.service('new'))}
         />
       )}
     </>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 export function TakingsCard({
   home: { takings, tipCents, appointments },

@@ -11,7 +11,7 @@ import { Section } from '@/components/section';
 import { TextButton } from '@/components/text-button';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 
 export function TattooDesk(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { formatDuration, MINUTE } from '@fullchair/domain';
+import { formatDuration, found, MINUTE } from '@fullchair/domain';
 import type { WalkIn } from '@fullchair/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -25,7 +25,9 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notifyFailure } from '@/lib/notify';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
-import { joinWithDots } from '@/lib/when';
+import { paths } from '@/lib/paths';
+import { getQueryKey } from '@/lib/query-client';
+import { joinWithDots } from '@/lib/text';
 import { AddWalkInSheet } from './add-walk-in-sheet';
 
 function WaitingRow({
@@ -89,7 +91,7 @@ export function WalkInQueue(): ReactNode {
 
   function move({ from, to }: { from: number; to: number }): void {
     const reordered = reorderItems(waiting, from, to);
-    queryClient.setQueryData(['getQueue', {}], [...seated, ...reordered]);
+    queryClient.setQueryData(getQueryKey('getQueue', {}), [...seated, ...reordered]);
     order.mutate({ ids: reordered.map(({ id }) => id) });
   }
 
@@ -134,7 +136,7 @@ export function WalkInQueue(): ReactNode {
                       isSmall
                       look="outline"
                       label={t('common.done')}
-                      onPress={() => router.push(`/appointment/${bookingId}/complete`)}
+                      onPress={() => router.push(paths.complete(found(bookingId)))}
                     />
                   }
                 />

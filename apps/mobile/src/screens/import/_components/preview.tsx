@@ -12,7 +12,7 @@ import { Row } from '@/components/row';
 import { Footer } from '@/components/screen';
 import { Hint } from '@/components/text';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { joinWithDots } from '@/lib/when';
+import { joinWithDots } from '@/lib/text';
 import { ColumnsSheet } from './columns-sheet';
 
 interface PreviewProps {

@@ -8,6 +8,7 @@ import { ActionButton } from '@/components/action-button';
 import { BusinessFields } from '@/components/business-fields';
 import type { BusinessDetails } from '@/components/business-fields';
 import { Glyph } from '@/components/glyph';
+import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
@@ -91,11 +92,11 @@ export function BusinessSteps(): ReactNode {
       detail={t('onboarding.detailsDetail')}
       onBack={() => setHasTrade(false)}
       footer={
-        <ActionButton
+        <SubmitButton
           label={t('common.continue')}
           mutation={create}
-          problem={form.problem}
-          onPress={form.submit((details) => create.mutateAsync({ ...details, trade }))}
+          form={form}
+          onSubmit={(details) => create.mutateAsync({ ...details, trade })}
         />
       }
     >

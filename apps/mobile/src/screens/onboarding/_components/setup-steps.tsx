@@ -8,12 +8,13 @@ import { Button } from '@/components/button';
 import { PayoutStatus } from '@/components/payout-status';
 import { PlanCards } from '@/components/plan-cards';
 import { blankService, ServiceFields } from '@/components/service-fields';
+import { SubmitButton } from '@/components/submit-button';
 import { Hint } from '@/components/text';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useChoosePlan } from '@/hooks/services/business/use-choose-plan';
-import { usePayoutSetup } from '@/hooks/services/business/use-provider-trips';
+import { usePayoutSetup } from '@/hooks/services/business/use-provider-pages';
 import { breakEvenAdvice } from '@/lib/plan-advice';
 import { SURFACE } from '@/lib/provider-page';
 import { goToStep, Step } from './step';
@@ -86,11 +87,11 @@ export function ServiceStep({ business }: { business: Business }): ReactNode {
   const add = useApiMutation('addService', { onSuccess: finish });
   const footer = (
     <>
-      <ActionButton
+      <SubmitButton
         label={t('onboarding.publish')}
         mutation={add}
-        problem={form.problem}
-        onPress={form.submit(add.mutateAsync)}
+        form={form}
+        onSubmit={add.mutateAsync}
       />
       <Button look="quiet" label={t('onboarding.later')} onPress={finish} />
     </>

@@ -3,12 +3,12 @@ import type { Invoice, PlanOverview } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
-import { cardName } from '@/components/breakdown';
 import { RowCard } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { ActionRow, Row, RowAmount } from '@/components/row';
 import { Section } from '@/components/section';
-import { usePayForPlan } from '@/hooks/services/business/use-provider-trips';
+import { usePayForPlan } from '@/hooks/services/business/use-provider-pages';
+import { formatCard } from '@/lib/labels';
 import { notifyFailure } from '@/lib/notify';
 import { SURFACE } from '@/lib/provider-page';
 
@@ -47,7 +47,7 @@ export function Billing({ overview: { card, invoices } }: { overview: PlanOvervi
       <RowCard>
         <ActionRow
           icon="card-outline"
-          title={card ? cardName(card) : t('plan.addCard')}
+          title={card ? formatCard(card) : t('plan.addCard')}
           detail={card && t('plan.changeCard')}
           onPress={() => pay.mutate(FROM_PLAN, { onError: notifyFailure })}
         />

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Chips } from '@/components/chips';
+import { Chips, toRecordOptions } from '@/components/chips';
 import { Notice } from '@/components/notice';
 import { PolicyTerms } from '@/components/policy-terms';
 import { Section } from '@/components/section';
@@ -28,7 +28,7 @@ export function PolicyPreview({
       <Chips
         layout="scroll"
         label={t('booking.service')}
-        options={services.map(({ id, name }) => ({ value: id, label: name }))}
+        options={toRecordOptions(services)}
         value={service.id}
         onChange={setServiceId}
       />

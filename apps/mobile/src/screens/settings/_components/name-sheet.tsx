@@ -1,8 +1,7 @@
 import type { User } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/action-button';
-import { Sheet } from '@/components/sheet';
+import { FormSheet } from '@/components/form-sheet';
 import { TextField } from '@/components/text-field';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
@@ -19,17 +18,13 @@ export function NameSheet({
   const form = useSchemaForm(nameForm, { displayName });
   const save = useApiMutation('updateMe', { onSuccess: onClose });
   return (
-    <Sheet
+    <FormSheet
       title={t('settings.profile')}
-      hasChanges={form.isDirty}
+      label={t('common.save')}
+      form={form}
+      mutation={save}
+      onSubmit={save.mutateAsync}
       onClose={onClose}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          mutation={save}
-          onPress={form.submit(save.mutateAsync)}
-        />
-      }
     >
       <TextField
         label={t('welcome.yourName')}
@@ -37,6 +32,6 @@ export function NameSheet({
         autoCapitalize="words"
         {...form.field('displayName')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { Footer } from '@/components/screen';
 import { Hint } from '@/components/text';
 import { BareInput, FOCUS_RING } from '@/components/text-field';
-import { useOnline } from '@/hooks/common/use-online';
+import { useDisabledReason } from '@/hooks/common/use-disabled-reason';
 import { composeText } from '@/lib/other-apps';
 import { useDraft } from '@/store/progress';
 
@@ -23,8 +23,8 @@ export function Composer({
   const { t } = useTranslation();
   const [text, setText] = useDraft(draftKey);
   const textsTo = thread.channel === 'sms' ? thread.phone : null;
-  const isOnline = useOnline();
-  const reason = textsTo ? null : isOnline ? thread.closedBecause : t('common.offline');
+  const sendProblem = useDisabledReason(thread.closedBecause);
+  const reason = textsTo ? undefined : sendProblem;
   const left = MAX_MESSAGE_LENGTH - text.length;
 
   const send = (): void => {

@@ -14,8 +14,9 @@ import { TextButton } from '@/components/text-button';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiPages } from '@/hooks/services/api/use-api-pages';
 import type { Outbox } from '@/hooks/services/messages/use-outbox';
-import { reasonFor } from '@/lib/notify';
-import { dayAndTime, joinWithDots } from '@/lib/when';
+import { describeError } from '@/lib/errors';
+import { joinWithDots } from '@/lib/text';
+import { dayAndTime } from '@/lib/when';
 import { Bubble } from './bubble';
 
 function Unconfirmed({ outbox, delivered }: { outbox: Outbox; delivered: Message[] }): ReactNode {
@@ -31,7 +32,7 @@ function Unconfirmed({ outbox, delivered }: { outbox: Outbox; delivered: Message
         ) : (
           <View className="flex-row items-center gap-3">
             <Problem className="shrink">
-              {joinWithDots(t('messages.notSent'), message.error && reasonFor(message.error))}
+              {joinWithDots(t('messages.notSent'), message.error && describeError(message.error))}
             </Problem>
             <TextButton label={t('common.retry')} onPress={() => outbox.send(message)} />
           </View>

@@ -7,6 +7,7 @@ import { RowCard } from '@/components/card';
 import { useJoinFirst } from '@/components/join-sheet';
 import { ActionRow, Row } from '@/components/row';
 import { openMap, openUrl } from '@/lib/other-apps';
+import { paths } from '@/lib/paths';
 import { CancelVisitSheet } from './cancel-sheet';
 import type { VisitProps } from './props';
 
@@ -15,7 +16,7 @@ export function VisitActions({ visit, visitRef }: VisitProps): ReactNode {
   const { id, provider, actions, isConfirmed } = visit;
   const [isCancelling, setCancelling] = useState(false);
   const messaging = useJoinFirst(() =>
-    router.push(`${appLinks.thread('client', provider.slug)}?bookingId=${id}`),
+    router.push(paths.bookingThread('client', provider.slug, id)),
   );
   const isAhead = isConfirmed && isOpen(visit);
   return (

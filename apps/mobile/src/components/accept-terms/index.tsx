@@ -1,38 +1,11 @@
-import type { OnlineMethod } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chips } from '@/components/chips';
 import { IconButton } from '@/components/icon-button';
-import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { Checkbox } from '@/components/toggles';
 import type { Bound } from '@/hooks/common/use-schema-form';
-
-export function MethodPicker({
-  methods,
-  ...choice
-}: Bound<OnlineMethod> & { methods: OnlineMethod[] }): ReactNode {
-  const { t } = useTranslation();
-  if (methods.length < 2) return null;
-  const icons = { card: 'card-outline', paypal: 'logo-paypal' } as const;
-  const label = t('booking.payWith');
-  return (
-    <Section title={label}>
-      <Chips
-        label={label}
-        layout="fill"
-        options={methods.map((value) => ({
-          value,
-          label: t(`names.method.${value}`),
-          icon: icons[value],
-        }))}
-        {...choice}
-      />
-    </Section>
-  );
-}
 
 /** The tick that accepts the policy. It starts empty, and names the card's terms when a card is saved. */
 export function AcceptTerms({

@@ -1,0 +1,5 @@
+export const SEPARATOR = ' · ';
+
+export function joinWithDots(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(SEPARATOR);
+}
