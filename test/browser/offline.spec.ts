@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { booked } from '../support/bookings';
 import { at } from '../support/people';
 import type { AppPage } from './support/app-page';
+import { setOffline } from './support/chromium';
 import { expect, test } from './support/fixtures';
 
 const TODAY_AT_TWO = { start: at('14:00', '2027-01-26') };
@@ -21,7 +22,7 @@ test('acceptance 12: offline, the cached calendar is visible and Complete and ch
   const { pro } = await booked(world, TODAY_AT_TWO);
   const app = await openApp(pro, '/home');
   await waitForOfflineSync(app);
-  await app.page.context().setOffline(true);
+  await setOffline(app.page, true);
   await app.selectTab('Calendar');
   await app.pressButton(/^Rina Kato · /);
 

@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import pMap from 'p-map';
 import { newBusiness, newClient } from '../support/people';
-import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from './support/chromium';
+import { LAUNCH_OPTIONS, PHONE_VIEWPORT, setOffline } from './support/chromium';
 import {
   getDemoContextOptions,
   listDemoScreens,
@@ -18,26 +18,43 @@ const CONCURRENCY = 4;
 const SCREEN_DATA_URL = /\/api\/(?!me$)/;
 const UUID_PATTERN = /[0-9a-f]{8}-/;
 
+/** One load of each screen. Its variants are applied to the same page and captured in order. */
+interface Pass {
+  prepareScreens?(screens: DemoScreen[]): DemoScreen[] | Promise<DemoScreen[]>;
+  open?(page: Page, screen: DemoScreen): Promise<unknown>;
+  variants: Record<string, Variant>;
+}
+
 interface Variant {
   viewport?: { width: number; height: number };
   colorScheme?: 'dark';
-  prepareScreens?(screens: DemoScreen[]): Promise<DemoScreen[]>;
-  open?(page: Page, screen: DemoScreen): Promise<unknown>;
+  isOffline?: boolean;
+  textScale?: number;
 }
 
-const VARIANTS: Record<string, Variant> = {
-  phone: {},
-  narrow: { viewport: { width: 320, height: 640 } },
-  wide: { viewport: { width: 1280, height: 800 } },
-  dark: { colorScheme: 'dark' },
-  empty: { prepareScreens: switchToEmptyAccounts },
-  loading: { open: openWithPendingRequests },
-  failed: { open: openWithFailedRequests },
-  offline: { open: openThenDisconnect },
-  'large-text': { open: openWithLargeText },
+const PASSES: Pass[] = [
+  {
+    variants: {
+      phone: {},
+      dark: { colorScheme: 'dark' },
+      narrow: { viewport: { width: 320, height: 640 } },
+      wide: { viewport: { width: 1280, height: 800 } },
+      offline: { isOffline: true },
+      // Last, because scaling is not undone.
+      'large-text': { textScale: 1.3 },
+    },
+  },
+  { prepareScreens: switchToEmptyAccounts, variants: { empty: {} } },
+  { prepareScreens: omitSheets, open: openWithPendingRequests, variants: { loading: {} } },
+  { prepareScreens: omitSheets, open: openWithFailedRequests, variants: { failed: {} } },
   // Last, because it modifies the seeded data.
-  'long-names': { prepareScreens: lengthenNames },
-};
+  { prepareScreens: lengthenNames, variants: { 'long-names': {} } },
+];
+
+/** Keeps the screens that a path alone opens. */
+function omitSheets(screens: DemoScreen[]) {
+  return screens.filter(({ presses }) => presses.length === 0);
+}
 
 async function switchToEmptyAccounts(screens: DemoScreen[]) {
   const [client, pro] = [await newClient(server), await newBusiness(server, { payouts: false })];
@@ -46,11 +63,8 @@ async function switchToEmptyAccounts(screens: DemoScreen[]) {
     [screens.find(({ name }) => name === 'clients')?.token, pro.token],
     [screens.find(({ name }) => name === 'forms')?.token, pro.token],
   ]);
-  return screens
-    .filter(
-      ({ token, path, presses }) =>
-        replacementTokens.has(token) && !UUID_PATTERN.test(path) && presses.length === 0,
-    )
+  return omitSheets(screens)
+    .filter(({ token, path }) => replacementTokens.has(token) && !UUID_PATTERN.test(path))
     .map((screen) => ({ ...screen, token: replacementTokens.get(screen.token) }));
 }
 
@@ -76,55 +90,58 @@ async function openWithFailedRequests(page: Page, { path }: DemoScreen) {
   await page.locator('#root').getByRole('heading').first().waitFor();
 }
 
-async function openThenDisconnect(page: Page, screen: DemoScreen) {
-  await openDemoScreen(page, screen);
-  await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
-}
-
 /** Browsers have no system font scale, so this multiplies each element's computed font size. */
-async function openWithLargeText(page: Page, screen: DemoScreen) {
-  await openDemoScreen(page, screen);
-  await page.waitForLoadState('networkidle');
-  await page.locator('[dir=auto], input').evaluateAll((elements, scale) => {
+function scaleText(page: Page, textScale: number) {
+  return page.locator('[dir=auto], input, textarea').evaluateAll((elements, scale) => {
     for (const element of elements) {
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
-  }, 1.3);
+  }, textScale);
 }
 
-async function captureScreen(variantName: string, screen: DemoScreen) {
-  const { viewport = PHONE_VIEWPORT, colorScheme, open = openDemoScreen } = VARIANTS[variantName];
+async function captureVariant(page: Page, variant: Variant, path: string) {
+  await page.setViewportSize(variant.viewport ?? PHONE_VIEWPORT);
+  await page.emulateMedia({ colorScheme: variant.colorScheme ?? 'light' });
+  await setOffline(page, variant.isOffline ?? false);
+  // Fonts, images and secondary queries load after the first paint.
+  await page.waitForTimeout(700);
+  if (variant.textScale) await scaleText(page, variant.textScale);
+  await page.screenshot({ path });
+}
+
+function selectVariants({ variants }: Pass) {
+  return Object.entries(variants).filter(([name]) => new RegExp(flags.variants).test(name));
+}
+
+async function captureScreen(pass: Pass, screen: DemoScreen) {
   // Many pages load as the same user, faster than that user's rate limit allows.
   await server.query('delete from rate_limits');
   const page = await browser.newPage({
-    viewport,
-    colorScheme,
+    viewport: PHONE_VIEWPORT,
     ...getDemoContextOptions(server.origin, screen),
   });
-  const path = `${OUTPUT_DIRECTORY}/${variantName}/${screen.name}.png`;
   const reportError = (error: Error) => {
-    console.error(`${path}: ${error.message}`);
+    console.error(`${screen.name}: ${error.message}`);
     process.exitCode = 1;
   };
-  page.setDefaultTimeout(10_000);
   page.on('pageerror', reportError);
-  await open(page, screen).catch(reportError);
-  // Fonts, images and secondary queries load after the first paint.
-  await page.waitForTimeout(700);
-  await page.screenshot({ path });
+  await (pass.open ?? openDemoScreen)(page, screen).catch(reportError);
+  for (const [name, variant] of selectVariants(pass)) {
+    const path = `${OUTPUT_DIRECTORY}/${name}/${screen.name}.png`;
+    await captureVariant(page, variant, path).catch(reportError);
+  }
   await page.close();
 }
 
-async function captureVariant(variantName: string, allScreens: DemoScreen[]) {
-  const screens = (await VARIANTS[variantName].prepareScreens?.(allScreens)) ?? allScreens;
+async function runPass(pass: Pass, allScreens: DemoScreen[]) {
+  const screens = (await pass.prepareScreens?.(allScreens)) ?? allScreens;
   const selectedScreens = screens.filter(({ name }) => new RegExp(flags.screens).test(name));
-  await pMap(selectedScreens, (screen) => captureScreen(variantName, screen), {
+  await pMap(selectedScreens, (screen) => captureScreen(pass, screen), {
     concurrency: CONCURRENCY,
   });
-  console.log(`Wrote ${OUTPUT_DIRECTORY}/${variantName}/`);
+  for (const [name] of selectVariants(pass)) console.log(`Wrote ${OUTPUT_DIRECTORY}/${name}/`);
 }
 
 const { values: flags } = parseArgs({
@@ -135,8 +152,8 @@ const browser = await chromium.launch(LAUNCH_OPTIONS);
 try {
   await seedDemoAtFixedTime(server);
   const screens = await listDemoScreens(server);
-  for (const variantName of Object.keys(VARIANTS)) {
-    if (new RegExp(flags.variants).test(variantName)) await captureVariant(variantName, screens);
+  for (const pass of PASSES) {
+    if (selectVariants(pass).length > 0) await runPass(pass, screens);
   }
 } finally {
   await browser.close();
