@@ -1,11 +1,11 @@
 import { appLinks } from '@fullchair/domain';
 import { booked, chargedCents } from '../support/bookings';
 import { newClient, newPro } from '../support/people';
+import type { AppPage } from './support/app-page';
 import { expect, test } from './support/fixtures';
 import { submitEmailCode } from './support/flows';
 
-test('a registered passkey signs the user in', async ({ world, openApp }) => {
-  const app = await openApp(await newClient(world), '/settings');
+async function addPasskey(app: AppPage) {
   const devTools = await app.page.context().newCDPSession(app.page);
   await devTools.send('WebAuthn.enable');
   await devTools.send('WebAuthn.addVirtualAuthenticator', {
@@ -20,12 +20,26 @@ test('a registered passkey signs the user in', async ({ world, openApp }) => {
   await app.pressButton('Passkeys');
   await app.pressButton('Add a passkey');
   await app.expectText('Passkey on one device');
+}
+
+test('a registered passkey signs the user in', async ({ world, openApp }) => {
+  const app = await openApp(await newClient(world), '/settings');
+  await addPasskey(app);
   await app.pressButton('Back');
   await app.pressButton('Sign out');
   await app.pressButton('Sign in with a passkey');
 
   await app.selectTab('Settings');
   await app.expectText('Rina Kato');
+});
+
+test('a passkey is removed after a confirmation', async ({ world, openApp }) => {
+  const app = await openApp(await newClient(world), '/settings');
+  await addPasskey(app);
+  await app.pressButton('Remove this passkey');
+  await app.pressButton('Remove');
+
+  await app.expectText('No passkeys yet');
 });
 
 test('a pro switches to the client role and back', async ({ world, openApp }) => {

@@ -1,6 +1,6 @@
 import { appLinks } from '@fullchair/domain';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { SAMPLE_ID, START } from '../memory-api/sample-records';
+import { FORM, SAMPLE_ID, START } from '../memory-api/sample-records';
 import { expectText, pressControl, renderApp } from './support/render-app';
 
 test('a timed-out query shows a retry that loads the screen', async () => {
@@ -38,4 +38,20 @@ test('a checkout conflict returns to the slot picker with the reason', async () 
 
   await expectText('Pick a time');
   await expectText('That time was just taken');
+});
+
+test('intake answers survive a checkout conflict', async () => {
+  const { backend } = renderApp('client', appLinks.checkout(SAMPLE_ID, START));
+  const { getOffer } = backend.handlers;
+  const fields = [{ id: 'q1', label: 'Allergies', type: 'text', required: true, options: [] }];
+  backend.handlers.getOffer = (request) => ({ ...getOffer(request), intake: { ...FORM, fields } });
+  backend.failures.checkout = 'conflict';
+  fireEvent.changeText(await screen.findByLabelText('Allergies'), 'Latex');
+  await pressControl('checkbox', /I accept/);
+  await pressControl('button', 'Pay $20.00 and book');
+
+  await pressControl('radio', '10:45 AM');
+  await pressControl('button', /^Continue with/);
+
+  expect(await screen.findByLabelText('Allergies')).toHaveDisplayValue('Latex');
 });

@@ -1,4 +1,4 @@
-import type { Input, Point } from '@fullchair/domain';
+import type { Answers, Input, Point } from '@fullchair/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -17,6 +17,8 @@ interface ProgressState {
   /** Unsent text, by where it was typed. */
   drafts: Record<string, string>;
   outbox: Unsent[];
+  /** Answers typed at checkout, by service, so that picking another time does not lose them. */
+  intakeAnswers: Record<string, Answers>;
 }
 
 export const NO_PROGRESS: ProgressState = {
@@ -24,10 +26,16 @@ export const NO_PROGRESS: ProgressState = {
   city: null,
   drafts: {},
   outbox: [],
+  intakeAnswers: {},
 };
 
 export const useProgress = create<ProgressState>()(
-  persist(() => NO_PROGRESS, { name: 'progress', storage: createJSONStorage(() => AsyncStorage) }),
+  persist(() => NO_PROGRESS, {
+    name: 'progress',
+    storage: createJSONStorage(() => AsyncStorage),
+    // Answers can hold health details, so they stay in memory.
+    partialize: ({ intakeAnswers, ...persisted }) => persisted,
+  }),
 );
 
 /** Text that survives leaving the screen, going offline and a restart. */

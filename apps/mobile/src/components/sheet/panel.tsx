@@ -7,6 +7,7 @@ import {
   Platform,
   Pressable,
   ScrollView,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
@@ -68,12 +69,16 @@ export function SheetPanel({
   children,
 }: SheetProps & { overlay?: ReactNode }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const timing = useReducedMotion() ? 1 : 220;
   return (
     <Modal
       isVisible={useIsPresentable()}
       aria-label={title}
       statusBarTranslucent
+      // Without these, the backdrop keeps its size when the window is resized.
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={0.45}
       customBackdrop={
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-black" />

@@ -22,6 +22,7 @@ import { usePayPage } from '@/hooks/services/visits/use-pay-page';
 import { isRefusal } from '@/lib/errors';
 import { paths } from '@/lib/paths';
 import { SURFACE } from '@/lib/provider-page';
+import { useProgress } from '@/store/progress';
 
 function labelFor({ depositCents, needsCard }: Deal): string {
   if (depositCents > 0) return t('checkout.payAndBook', { amount: formatMoney(depositCents) });
@@ -31,7 +32,9 @@ function labelFor({ depositCents, needsCard }: Deal): string {
 function Order({ serviceId, offer }: { serviceId: string; offer: Offer }): ReactNode {
   const { provider, start, deal, terms, methods, intake, taxCents } = offer;
   const [method, setMethod] = useState<OnlineMethod>('card');
-  const [answers, setAnswers] = useState<Answers>({});
+  const answers = useProgress(({ intakeAnswers }) => intakeAnswers[serviceId]) ?? {};
+  const setAnswers = (typed: Answers): void =>
+    void useProgress.setState({ intakeAnswers: { [serviceId]: typed } });
   const [hasTried, setTried] = useState(false);
   // The tick is for these very terms, so it empties if the method or the offer changes.
   const shown = hashKey([deal, terms, method]);
@@ -43,6 +46,7 @@ function Order({ serviceId, offer }: { serviceId: string; offer: Offer }): React
   const openPayPage = usePayPage();
   const checkout = useApiMutation('checkout', {
     onSuccess({ bookingId, payUrl }) {
+      setAnswers({});
       router.replace(`${appLinks.visit(bookingId)}?returned=1`);
       if (payUrl) void openPayPage(bookingId, payUrl);
     },

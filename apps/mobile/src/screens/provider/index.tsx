@@ -18,6 +18,7 @@ import { Body, Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { ServiceChoice } from '@/components/service-choice';
 import { Hint, Text } from '@/components/text';
+import { useOnline } from '@/hooks/common/use-online';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { openMap } from '@/lib/other-apps';
 import { paths } from '@/lib/paths';
@@ -32,6 +33,7 @@ function Profile({ provider }: { provider: ProviderProfile }): ReactNode {
     services.find(({ closedBecause }) => !closedBecause) ??
     services[0];
   const message = useJoinFirst(() => router.push(appLinks.thread('client', slug)));
+  const isOnline = useOnline();
   const address = `${provider.address}, ${provider.city}`;
 
   return (
@@ -53,6 +55,7 @@ function Profile({ provider }: { provider: ProviderProfile }): ReactNode {
             look="outline"
             icon="chatbubble-outline"
             label={t('messages.message')}
+            isDisabled={!isOnline}
             onPress={message.start}
             className="flex-auto"
           />

@@ -47,7 +47,8 @@ export function SentDesignScreen(): ReactNode {
                 />
               )}
               <ActionButton
-                look="quiet"
+                look="outline"
+                icon="chatbubble-outline"
                 label={t('messages.message')}
                 onPress={() => router.push(appLinks.thread('client', provider.slug))}
               />

@@ -84,14 +84,6 @@ function DayColumn({
           <BlockEntry block={block} isNarrow={isNarrow} onPress={() => onBlock(block)} />
         </View>
       ))}
-      {isNowInRange && date === dateOf(now) && (
-        <View
-          className="absolute -right-1 left-0 h-0.5 justify-center bg-accent"
-          style={{ top: getOffsetY(minutesOf(timeOf(now))), pointerEvents: 'none' }}
-        >
-          <View className="-ml-2 size-2.5 rounded-full bg-accent" />
-        </View>
-      )}
       {inLanes(day.appointments).map(({ item, lane, lanes }) => (
         <View
           key={item.id}
@@ -107,6 +99,14 @@ function DayColumn({
           />
         </View>
       ))}
+      {isNowInRange && date === dateOf(now) && (
+        <View
+          className="absolute inset-x-0 h-px justify-center bg-accent"
+          style={{ top: getOffsetY(minutesOf(timeOf(now))), pointerEvents: 'none' }}
+        >
+          <View className="-ml-2 size-2.5 rounded-full bg-accent" />
+        </View>
+      )}
     </View>
   );
 }

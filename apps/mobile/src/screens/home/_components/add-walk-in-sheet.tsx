@@ -39,7 +39,7 @@ export function AddWalkInSheet({ onClose }: { onClose(): void }): ReactNode {
     />
   );
   return (
-    <Sheet title={t('home.addWalkIn')} footer={footer} onClose={onClose}>
+    <Sheet title={t('home.addWalkIn')} hasChanges={name !== ''} footer={footer} onClose={onClose}>
       <TextField
         label={t('clients.name')}
         hint={client && formatVisitCounts(client)}

@@ -31,6 +31,7 @@ export function ColumnsSheet({
   return (
     <Sheet
       title={t('import.whatColumns')}
+      hasChanges={columns.some(({ field }, index) => field !== chosen[index])}
       onClose={onClose}
       footer={<Button label={t('import.useColumns')} onPress={save} />}
     >
