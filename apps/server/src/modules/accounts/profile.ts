@@ -1,9 +1,11 @@
 import { fold, Refusal } from '@fullchair/domain';
 import type { Request, User } from '@fullchair/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { defineQuery } from '../../db/prepared';
 import { only } from '../../db/rows';
 import { users } from '../../db/tables/accounts';
 import type { UserRow } from '../../db/tables/accounts';
+import { runInTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import type { UserContext } from '../../platform/handlers';
 
@@ -24,17 +26,33 @@ export async function getMe({ user, business }: UserContext): Promise<User> {
   return toUser(user, business !== null);
 }
 
-export async function saveProfile(ctx: UserContext, changes: Request<'updateMe'>): Promise<User> {
-  const { displayName = ctx.user.displayName, activeRole } = changes;
-  const roles = activeRole && [...new Set([...ctx.user.roles, activeRole])];
-  const user = await ctx.db
-    .update(users)
-    .set({ ...changes, roles, nameKey: fold(displayName) })
-    .where(eq(users.id, ctx.user.id))
-    .returning()
-    .then(only);
-  ctx.live.publish([user.id], 'account');
-  return getMe({ ...ctx, user });
+const selectUserForUpdate = defineQuery((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update'),
+);
+
+/** Locks the user's row until `tx` ends, and returns its current values. */
+export function lockUser(tx: Context, userId: string): Promise<UserRow> {
+  return selectUserForUpdate(tx.db).execute({ userId }).then(only);
+}
+
+export function saveProfile(ctx: UserContext, changes: Request<'updateMe'>): Promise<User> {
+  return runInTransaction(ctx, async (tx) => {
+    const current = await lockUser(tx, tx.user.id);
+    const { displayName = current.displayName, activeRole } = changes;
+    const roles = activeRole && [...new Set([...current.roles, activeRole])];
+    const user = await tx.db
+      .update(users)
+      .set({ ...changes, roles, nameKey: fold(displayName) })
+      .where(eq(users.id, current.id))
+      .returning()
+      .then(only);
+    tx.live.publish([user.id], 'account');
+    return getMe({ ...tx, user });
+  });
 }
 
 export async function emailOf(ctx: Context, userId: string): Promise<string | null> {

@@ -3,11 +3,10 @@ import { HOLD_MINUTES, isCapturing, MAX_HOLDS, MINUTE, Refusal } from '@fullchai
 import type { Deal, Output, Request } from '@fullchair/domain';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { bindInstant, defineQuery } from '../../db/prepared';
-import { users } from '../../db/tables/accounts';
 import { bookings } from '../../db/tables/bookings';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { UserContext } from '../../platform/handlers';
-import { requireName } from '../accounts/profile';
+import { lockUser, requireName } from '../accounts/profile';
 import { recordAnswers } from '../forms/responses';
 import { requireOffered } from './availability';
 import { insertBooking, takeTime } from './door';
@@ -38,14 +37,6 @@ const selectRepeatedBooking = defineQuery((db) =>
         sql`status = 'booked'`,
       ),
     ),
-);
-
-const lockUser = defineQuery((db) =>
-  db
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .for('no key update'),
 );
 
 const selectActiveHolds = defineQuery((db) =>
@@ -82,7 +73,7 @@ async function checkOrder(ctx: UserContext, { listing, start }: Order): Promise<
 async function lockActiveHolds(tx: UserContext): Promise<BookingRow[]> {
   const userId = tx.user.id;
   // Holds at other businesses are under other business locks, so the user's row serializes them.
-  await lockUser(tx.db).execute({ userId });
+  await lockUser(tx, userId);
   return selectActiveHolds(tx.db).execute({ userId, now: tx.now() });
 }
 
@@ -118,26 +109,30 @@ async function holdFor(tx: UserContext, order: Order): Promise<StoredFile> {
   });
 }
 
+/** Throws `offer_changed` unless the current deal equals `request.deal`. */
+async function loadOrder(ctx: UserContext, request: Request<'checkout'>): Promise<Order> {
+  const listing = await loadListing(ctx, request.serviceId);
+  const deal = bookableDeal(listing, ctx.now());
+  if (!isDeepStrictEqual(deal, request.deal)) throw new Refusal('offer_changed');
+  return { listing, deal, start: Date.parse(request.start) };
+}
+
 export async function checkout(
   ctx: UserContext,
   request: Request<'checkout'>,
 ): Promise<Output<'checkout'>> {
   requireName(ctx.user);
   const { method, surface } = request;
-  const listing = await loadListing(ctx, request.serviceId);
-  const order = {
-    listing,
-    start: Date.parse(request.start),
-    deal: bookableDeal(listing, ctx.now()),
-  };
-  if (!isDeepStrictEqual(order.deal, request.deal)) throw new Refusal('offer_changed');
 
-  // Checking first lets most losers of a race leave without queueing for the lock.
-  await checkOrder(ctx, order);
+  // Checking before the lock lets most losers of a race fail without waiting for it.
+  const unlockedOrder = await loadOrder(ctx, request);
+  await checkOrder(ctx, unlockedOrder);
   const placed = await takeTime(
     ctx,
-    listing.business.id,
+    unlockedOrder.listing.business.id,
     async (tx): Promise<string | StartedPayment> => {
+      // The service, policy or client record may have changed during the wait for the lock.
+      const order = await loadOrder(tx, request);
       const repeated = await checkOrder(tx, order);
       if (repeated) return repeated;
       const file = await holdFor(tx, order);

@@ -96,13 +96,15 @@ export async function saveBusiness(
   return business;
 }
 
-export async function updateBusiness(
+export function updateBusiness(
   ctx: ProContext,
   changes: Request<'updateBusiness'>,
 ): Promise<Business> {
-  const { id, name, lat, lng } = { ...ctx.business, ...changes };
-  const derived = { nameKey: fold(name), geohash: geohash.encode(lat, lng) };
-  return toBusiness(ctx, await saveBusiness(ctx, id, { ...changes, ...derived }));
+  return withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
+    const { id, name, lat, lng } = { ...business, ...changes };
+    const derived = { nameKey: fold(name), geohash: geohash.encode(lat, lng) };
+    return toBusiness(tx, await saveBusiness(tx, id, { ...changes, ...derived }));
+  });
 }
 
 export async function setBusinessPhoto(
