@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, Refusal, takingsOf } from '@fullchair/domain';
+import { addDays, MAX_NOTES, Refusal, takingsOf } from '@fullchair/domain';
 import type { Command, Input } from '@fullchair/domain';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -202,6 +202,49 @@ describe('accounts and records', () => {
       'Merged with Rina K, +15125550102',
     ]);
     expect((await client.api.listVisits({ when: 'past' })).items).toHaveLength(3);
+  });
+
+  test("a merge keeps the merged record's opt-out from suggestions", async () => {
+    const [pro, client] = [await newPro(world), await newClient(world)];
+    const id = await add(pro, 'Rina K');
+    const otherId = await add(pro, client.name, { email: client.email });
+    const thread = { as: 'client', ref: pro.business.slug } as const;
+    await client.api.setNudges({ ...thread, nudges: false });
+
+    await pro.api.mergeClients({ id, otherId });
+
+    expect(await client.api.getThread(thread)).toMatchObject({ nudges: false });
+  });
+
+  test("undoing a link keeps the account's opt-out from suggestions", async () => {
+    const [pro, client] = [await newPro(world), await newClient(world)];
+    const id = await add(pro, client.name, { email: client.email });
+    const thread = { as: 'client', ref: pro.business.slug } as const;
+    await client.api.setNudges({ ...thread, nudges: false });
+
+    await pro.api.unlinkClient({ id });
+
+    expect(await client.api.getThread(thread)).toMatchObject({ nudges: false });
+  });
+
+  test('a note can be edited after a merge took the record above the note limit', async () => {
+    const pro = await newPro(world);
+    const [id, otherId] = [await add(pro, 'Kim'), await add(pro, 'Kim')];
+    await world.query(
+      "insert into client_notes (client_id, text, at) select $1, 'Note', $2 from generate_series(1, $3)",
+      [id, new Date().toISOString(), MAX_NOTES],
+    );
+    const note = { noteId: randomUUID(), text: 'Almond shape', isPinned: false, isFormula: false };
+    await pro.api.saveNote({ ...note, id: otherId });
+    await pro.api.mergeClients({ id, otherId });
+
+    await pro.api.saveNote({ ...note, id, isPinned: true });
+
+    expect((await pro.api.getClient({ id })).notes[0]).toMatchObject({
+      text: 'Almond shape',
+      isPinned: true,
+    });
+    await expect(write(pro, id, 'One more')).rejects.toThrow(`up to ${MAX_NOTES} notes`);
   });
 
   test("two accounts' records cannot be merged", async () => {

@@ -142,3 +142,13 @@ test("a pro's clients are refunded in full, the balance is sent, and the busines
     provider: { name: 'Closed business' },
   });
 });
+
+test('a record added after an account was deleted is not erased with that account', async () => {
+  const [pro, client] = [await newPro(world), await newClient(world)];
+  await client.api.deleteAccount({ shownFeeCents: 0 });
+  const { id } = await pro.api.addClient({ name: client.name, phone: '', email: client.email });
+
+  await world.passTo(Date.now() + HOUR);
+
+  expect(await pro.api.getClient({ id })).toMatchObject({ name: client.name, hasAccount: false });
+});

@@ -39,6 +39,7 @@ function merged({ kept, other }: Pair): ClientRow {
     phone: kept.phone ?? other.phone,
     email: kept.email ?? other.email,
     isBlocked: kept.isBlocked || other.isBlocked,
+    nudges: kept.nudges && other.nudges,
     imported: combineHistories(kept.imported ?? NO_HISTORY, other.imported ?? NO_HISTORY),
     owedCents: kept.owedCents + other.owedCents,
     createdAt: Math.min(kept.createdAt, other.createdAt),

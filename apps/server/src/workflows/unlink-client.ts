@@ -16,12 +16,12 @@ import type { ProContext } from '../platform/handlers';
 /** The account gets a record of its own, which also stops it from being linked here again. */
 export function unlinkClient(ctx: ProContext, { id }: Request<'unlinkClient'>): Promise<void> {
   return changeClients(ctx, async (tx) => {
-    const { userId } = await ownClient(tx, id);
+    const { userId, nudges } = await ownClient(tx, id);
     if (!userId) throw new Refusal('conflict', "This record isn't linked to an account.");
     await tx.db.update(clients).set({ userId: null }).where(eq(clients.id, id));
 
     const account = await tx.db.select().from(users).where(eq(users.id, userId)).then(only);
-    const { id: clientId } = await addRecordForAccount(tx, tx.business.id, account);
+    const { id: clientId } = await addRecordForAccount(tx, tx.business.id, account, { nudges });
     await tx.db
       .update(bookings)
       .set({ clientId })

@@ -17,7 +17,7 @@ export async function linkAccounts(ctx: Context, among: SQL): Promise<void> {
     from (
       select distinct on (clients.business_id, users.id) clients.id, users.id as user_id
       from clients
-      join users on users.email = clients.email
+      join users on users.email = clients.email and users.deleted_at is null
         and split_part(users.name_key, ' ', 1) = split_part(clients.name_key, ' ', 1)
       where ${among} and clients.user_id is null and not exists (
         select from clients as linked
@@ -47,11 +47,12 @@ export function addRecordForAccount(
   tx: Context,
   businessId: string,
   user: UserRow,
+  preferences?: Pick<ClientRow, 'nudges'>,
 ): Promise<ClientRow> {
   const { id: userId, displayName: name, nameKey, email } = user;
   return tx.db
     .insert(clients)
-    .values({ businessId, userId, name, nameKey, email, createdAt: tx.now() })
+    .values({ ...preferences, businessId, userId, name, nameKey, email, createdAt: tx.now() })
     .returning()
     .then(only);
 }

@@ -26,16 +26,17 @@ export function saveNote(
 ): Promise<void> {
   return changeClients(ctx, async (tx) => {
     await ownClient(tx, id);
-    const isTheirs = eq(clientNotes.clientId, id);
+    const isClientNote = eq(clientNotes.clientId, id);
+    const stored = await tx.db.select({ id: clientNotes.id }).from(clientNotes).where(isClientNote);
+    // A merge or an import can exceed `MAX_NOTES`, so the limit applies to new notes only.
+    if (stored.length >= MAX_NOTES && !stored.some((row) => row.id === noteId))
+      throw new Refusal('conflict', `A client can have up to ${MAX_NOTES} notes.`);
     await tx.db
       .insert(clientNotes)
       .values({ ...note, id: noteId, clientId: id, at: tx.now() })
-      .onConflictDoUpdate({ target: clientNotes.id, set: note, setWhere: isTheirs })
+      .onConflictDoUpdate({ target: clientNotes.id, set: note, setWhere: isClientNote })
       .returning()
       .then(only);
-    if ((await tx.db.$count(clientNotes, isTheirs)) > MAX_NOTES) {
-      throw new Refusal('conflict', `A client can have up to ${MAX_NOTES} notes.`);
-    }
   });
 }
 
