@@ -175,6 +175,16 @@ describe('billing', () => {
     expect(await pro.api.getPlanOverview({})).toMatchObject({ plan: 'icon', nextPlan: 'icon' });
   });
 
+  test('keeps a plan chosen for the next period when a lapsed invoice is paid', async () => {
+    const pro = await subscribed('icon', 'icon', { later: 'failed' });
+    for (const days of [0, 1, 3, 7]) await world.passTo(RENEWAL + days * DAY);
+    await pro.api.choosePlan({ plan: 'momentum' });
+
+    await giveCard(pro);
+
+    expect(await pro.api.getPlanOverview({})).toMatchObject({ plan: 'icon', nextPlan: 'momentum' });
+  });
+
   test('stops trying once the pro cancels', async () => {
     const pro = await subscribed('icon', 'icon', { later: 'failed' });
     await world.passTo(RENEWAL);

@@ -133,7 +133,9 @@ export async function recordPaid(
   { id, businessId, plan, status, amountCents }: InvoiceRow,
 ): Promise<void> {
   await saveInvoice(tx, id, { status: 'paid', nextTryAt: null });
-  if (status === 'lapsed') await saveSubscription(tx, businessId, { nextPlan: plan });
+  // A lapse reset `nextPlan` to Foundation. Any other value is a later choice, which stands.
+  if (status === 'lapsed' && (await subscriptionOf(tx, businessId))?.nextPlan === 'foundation')
+    await saveSubscription(tx, businessId, { nextPlan: plan });
   const business = await saveBusiness(tx, businessId, { plan });
   await postEntries(tx, business, { plan }, [subscriptionEntry(amountCents)]);
   await enqueueJob(tx, 'sendInvoice', { invoiceId: id });
