@@ -1,4 +1,4 @@
-import { addDays } from '@fullchair/domain';
+import { addDays, MINUTE } from '@fullchair/domain';
 import type { SuggestionType } from '@fullchair/domain';
 import { expect, test } from 'vitest';
 import { bookByHand, complete, getLastPathSegment } from '../support/bookings';
@@ -202,4 +202,15 @@ test("a draft's link reports that its time is no longer available", async () => 
 
   await bookByHand(pro, start);
   expect(await world.guest.getSuggestedTime({ code })).toMatchObject({ isAvailable: false });
+});
+
+test("a sent draft's email ends by saying how to opt out", async () => {
+  const { pro, client } = await withRegular(20);
+  const [gap] = await suggested(pro, 'gap');
+  await pro.api.sendSuggestion({ id: gap.id, text: gap.draftText });
+  await world.passTo(Date.now() + 10 * MINUTE);
+
+  expect(world.mailbox.to(client).at(-1)!.text.split('\n').at(-1)).toBe(
+    "You're getting this email because Gloss Studio messaged you through Fullchair. To stop suggestions like this, open the conversation and turn them off.",
+  );
 });

@@ -63,7 +63,7 @@ test('a client with no account gets an email, and replies by its link', async ()
   await world.runJobs();
   const link = {
     as: 'link',
-    ref: getLastPathSegment(world.mailbox.to({ email })[0]!.text),
+    ref: getLastPathSegment(/^Reply: (\S+)$/m.exec(world.mailbox.to({ email })[0]!.text)![1]),
   } as const;
   await world.guest.sendMessage({ ...link, id: randomUUID(), text: 'No problem' });
 

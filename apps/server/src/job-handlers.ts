@@ -8,7 +8,7 @@ import { sendReminder } from './modules/notices/reminders';
 import { sendNotice } from './modules/notices/send-notice';
 import { forgetCard } from './modules/payments/cards';
 import { syncPayoutAccount } from './modules/payments/payout-account';
-import { sendInvoice, sendPlanNotice } from './modules/plans/letters';
+import { sendInvoice, sendPlanNotice } from './modules/plans/emails';
 import { renewPlan, retryInvoice } from './modules/plans/stored-plans';
 import type { JobHandlers } from './platform/jobs';
 import { applyPayment } from './workflows/apply-payment';

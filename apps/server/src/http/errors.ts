@@ -2,7 +2,7 @@ import { API_PREFIX, Refusal, REFUSALS } from '@fullchair/domain';
 import type { RefusalBody } from '@fullchair/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { renderLetter } from '../platform/letter';
+import { renderHtml } from '../platform/layout';
 import { errorCode } from '../platform/log';
 
 const EXCLUSION_VIOLATION = '23P01';
@@ -40,11 +40,10 @@ export function answerError(
   const isPerson =
     !request.url.startsWith(API_PREFIX) && request.headers.accept?.includes('text/html');
   if (!isPerson) return reply.send({ code, message, fields } satisfies RefusalBody);
-  const page = renderLetter({
-    subject: 'Fullchair',
+  const page = renderHtml('Fullchair', {
     heading: message,
     paragraphs: [],
     action: { label: 'Open Fullchair', url: '/' },
   });
-  return reply.type('text/html').send(page.html);
+  return reply.type('text/html').send(page);
 }

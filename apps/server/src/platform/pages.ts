@@ -4,7 +4,7 @@ import type { Surface } from '@fullchair/domain';
 import type { FastifyBaseLogger, FastifyInstance, FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from './context';
-import { renderLetter } from './letter';
+import { renderHtml } from './layout';
 import { appUrl } from './settings';
 import type { Settings } from './settings';
 
@@ -28,11 +28,10 @@ export function backToApp(
 ): FastifyReply {
   if (surface === 'web') return reply.redirect(appUrl(settings, path));
   const url = `${APP_SCHEME}:/${path}`;
-  const page = renderLetter({
-    subject: 'Fullchair',
+  const page = renderHtml('Fullchair', {
     heading: "You're done here",
     paragraphs: ["If the app doesn't open by itself, tap the button."],
     action: { label: 'Back to Fullchair', url },
   });
-  return reply.header('refresh', `0; url=${url}`).type('text/html').send(page.html);
+  return reply.header('refresh', `0; url=${url}`).type('text/html').send(page);
 }

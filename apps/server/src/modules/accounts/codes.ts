@@ -6,8 +6,9 @@ import { first, only } from '../../db/rows';
 import { signInCodes, users } from '../../db/tables/accounts';
 import type { UserRow } from '../../db/tables/accounts';
 import type { Context } from '../../platform/context';
+import { sendEmail } from '../../platform/email';
+import type { EmailContent } from '../../platform/email';
 import type { PublicContext } from '../../platform/handlers';
-import { renderLetter } from '../../platform/letter';
 import { consumeRateLimit } from '../../platform/rate-limit';
 import type { RateLimit } from '../../platform/rate-limit';
 import { digest } from '../../platform/signing';
@@ -25,15 +26,16 @@ const CODES_PER_EMAIL: RateLimit[] = [
 ];
 
 async function mailCode(ctx: Context, email: string, code: string): Promise<void> {
-  const letter = renderLetter({
+  const content: EmailContent = {
     subject: `${code} is your Fullchair code`,
     heading: 'Your sign-in code',
     paragraphs: [`It works once, for the next ${CODE_MINUTES} minutes.`],
     highlight: code,
-    footnote: "If you didn't ask for it, you can ignore this email.",
-  });
+    reason: 'someone asked to sign in to Fullchair with this address',
+    footerNote: "If it wasn't you, you can ignore this email.",
+  };
   try {
-    await ctx.mail.send({ key: randomUUID(), to: email, ...letter });
+    await sendEmail(ctx, { key: randomUUID(), to: email }, content);
   } catch (err) {
     ctx.log.error({ err }, 'sign-in code not sent');
     throw new Refusal('mail_unavailable');

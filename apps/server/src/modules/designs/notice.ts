@@ -2,22 +2,23 @@ import { appLinks, formatDuration, formatMoney } from '@fullchair/domain';
 import { eq } from 'drizzle-orm';
 import { designRequests } from '../../db/tables/trades';
 import type { Context } from '../../platform/context';
+import { sendEmail } from '../../platform/email';
+import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
-import { renderLetter } from '../../platform/letter';
-import type { Letter } from '../../platform/letter';
 import { appUrl } from '../../platform/settings';
 import { emailOf } from '../accounts/profile';
 import { findDesigns } from './read';
 import type { Design } from './read';
 
-function letterAbout(
+function buildDesignEmail(
   { settings }: Context,
   { design, business, client, quote }: Design,
-): Omit<Letter, 'subject'> {
+): EmailContent {
   if (design.status === 'new') {
     return {
       heading: `${client.name} sent a design request`,
       paragraphs: [design.description],
+      reason: `${business.name} takes design requests through Fullchair`,
       action: {
         label: 'Quote or decline',
         url: appUrl(settings, appLinks.designRequest(design.id)),
@@ -25,11 +26,13 @@ function letterAbout(
     };
   }
   const url = appUrl(settings, appLinks.sentDesign(design.id));
+  const reason = `you sent ${business.name} a design request through Fullchair`;
   if (!quote)
     return {
       heading: `${business.name} can't take on your design`,
       paragraphs: [design.reply],
       action: { label: 'Open your request', url },
+      reason,
     };
   return {
     heading: `${business.name} quoted your design`,
@@ -40,10 +43,11 @@ function letterAbout(
       ['Length', formatDuration(quote.durationMin)],
     ],
     action: { label: 'Pick a time', url },
+    reason,
   };
 }
 
-/** Tells whichever side has the next move. */
+/** Emails the pro about a new request, or the client about its answer. */
 export async function sendDesignNotice(
   ctx: Context,
   { designId }: JobPayloads['sendDesignNotice'],
@@ -53,11 +57,6 @@ export async function sendDesignNotice(
   const { design, business, client } = found;
   const userId = design.status === 'new' ? business.ownerId : client.userId;
   const to = userId && (await emailOf(ctx, userId));
-  const letter = letterAbout(ctx, found);
-  if (to)
-    await ctx.mail.send({
-      key: `${designId}.${design.quoteId ?? design.status}`,
-      to,
-      ...renderLetter({ ...letter, subject: letter.heading }),
-    });
+  const key = `${designId}.${design.quoteId ?? design.status}`;
+  if (to) await sendEmail(ctx, { key, to }, buildDesignEmail(ctx, found));
 }

@@ -5,12 +5,19 @@ import { users } from '../../db/tables/accounts';
 import { businesses } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import { messages } from '../../db/tables/messages';
+import type { MessageRow } from '../../db/tables/messages';
 import type { Context } from '../../platform/context';
+import { sendEmail } from '../../platform/email';
+import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
-import { renderLetter } from '../../platform/letter';
 import { appUrl } from '../../platform/settings';
 import { replyLink } from './conversation';
 import { isUnreadBy } from './read';
+
+function describeOptOut({ aiDrafted }: MessageRow, hasAccount: boolean): string | undefined {
+  if (aiDrafted) return 'To stop suggestions like this, open the conversation and turn them off.';
+  return hasAccount ? 'You can turn off unread message emails in Settings.' : undefined;
+}
 
 /** A client with no account gets each message by email. Others get one email until they next read. */
 export async function emailMessage(
@@ -48,10 +55,9 @@ export async function emailMessage(
     if (!account.messageEmails || (await ctx.db.$count(messages, earlier)) > 0) return;
   }
   const to = account ? account.email : client.email;
-  const heading = `${reader.from} sent you a message`;
-  const letter = renderLetter({
-    subject: heading,
-    heading,
+  if (!to) return;
+  const content: EmailContent = {
+    heading: `${reader.from} sent you a message`,
     paragraphs: [message.text],
     action: {
       label: 'Reply',
@@ -59,9 +65,8 @@ export async function emailMessage(
         ? appUrl(ctx.settings, appLinks.thread(reader.side, reader.ref))
         : replyLink(ctx, messageId),
     },
-    footnote: message.aiDrafted
-      ? 'To stop suggestions like this, open the conversation and turn them off.'
-      : undefined,
-  });
-  if (to) await ctx.mail.send({ key: messageId, to, ...letter });
+    reason: `${reader.from} messaged you through Fullchair`,
+    footerNote: describeOptOut(message, Boolean(account)),
+  };
+  await sendEmail(ctx, { key: messageId, to }, content);
 }

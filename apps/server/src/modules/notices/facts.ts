@@ -7,7 +7,7 @@ import {
   isOpen,
   percentOf,
 } from '@fullchair/domain';
-import type { Term } from '@fullchair/domain';
+import type { Role, Term } from '@fullchair/domain';
 import type { StoredFile } from '../bookings/file';
 import { currentTerms, hasCardTerms } from '../bookings/views';
 
@@ -54,4 +54,11 @@ export function bindingTerms(file: StoredFile, now: number): Term[] | undefined 
   if (!isOpen(file.booking) || file.booking.policyPaused) return undefined;
   const { withCard, withoutCard } = currentTerms(file, now);
   return hasCardTerms(file) ? withCard : withoutCard;
+}
+
+/** The footer's `reason` in an email about a booking. */
+export function describeEmailReason({ business }: StoredFile, recipient: Role): string {
+  return recipient === 'pro'
+    ? `you take bookings for ${business.name} through Fullchair`
+    : `${business.name} manages your booking through Fullchair`;
 }

@@ -7,15 +7,15 @@ import { bookings, reminders } from '../../db/tables/bookings';
 import { businesses } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { Context } from '../../platform/context';
+import { sendEmail } from '../../platform/email';
+import type { EmailContent } from '../../platform/email';
 import type { UserContext } from '../../platform/handlers';
 import type { JobPayloads } from '../../platform/jobs';
-import { renderLetter } from '../../platform/letter';
-import type { Letter } from '../../platform/letter';
 import { clientEmailOf, loadFile } from '../bookings/file';
 import type { StoredFile } from '../bookings/file';
 import { bookingLink } from '../bookings/links';
 import { currentTerms } from '../bookings/views';
-import { bindingTerms, bookingFacts } from './facts';
+import { bindingTerms, bookingFacts, describeEmailReason } from './facts';
 
 /** Email is skipped only for someone who turned it off and whose phone holds this very reminder. */
 async function isLeftToPhone(
@@ -40,7 +40,7 @@ function cancellationNote(file: StoredFile, now: number): string {
     : 'You can still move or cancel it for free.';
 }
 
-function reminderLetter(ctx: Context, file: StoredFile): Letter {
+function buildReminderEmail(ctx: Context, file: StoredFile): EmailContent {
   const { booking, business } = file;
   return {
     subject: `Reminder: ${booking.serviceName}, ${formatInZone(booking.start, business.timezone)}`,
@@ -51,6 +51,7 @@ function reminderLetter(ctx: Context, file: StoredFile): Letter {
     facts: bookingFacts(file),
     terms: bindingTerms(file, ctx.now()),
     action: { label: 'Open your booking', url: bookingLink(ctx, booking.id) },
+    reason: describeEmailReason(file, 'client'),
   };
 }
 
@@ -65,7 +66,7 @@ export async function sendReminder(
   const to = clientEmailOf(file);
   const isStillAhead = file.booking.status === 'booked' && ctx.now() < file.booking.start;
   if (to && isStillAhead && !(await isLeftToPhone(ctx, file, reminderId))) {
-    await ctx.mail.send({ key: reminderId, to, ...renderLetter(reminderLetter(ctx, file)) });
+    await sendEmail(ctx, { key: reminderId, to }, buildReminderEmail(ctx, file));
   }
   await ctx.db.delete(reminders).where(isThis);
 }

@@ -4,15 +4,16 @@ import { eq } from 'drizzle-orm';
 import { only } from '../../db/rows';
 import { bookingEvents } from '../../db/tables/bookings';
 import type { Context } from '../../platform/context';
+import { sendEmail } from '../../platform/email';
+import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
-import { renderLetter } from '../../platform/letter';
 import { appUrl } from '../../platform/settings';
 import { emailOf } from '../accounts/profile';
 import { clientEmailOf, loadFile } from '../bookings/file';
 import type { StoredFile } from '../bookings/file';
 import { bookingLink } from '../bookings/links';
 import { calendarInvite } from './calendar-file';
-import { bindingTerms, bookingFacts } from './facts';
+import { bindingTerms, bookingFacts, describeEmailReason } from './facts';
 import { storiesOf } from './stories';
 
 function calendarMethod(type: EventType, { booking }: StoredFile): 'REQUEST' | 'CANCEL' | null {
@@ -41,7 +42,7 @@ export async function sendNotice(
 
   const [heading, ...sentences] = story;
   const method = calendarMethod(event.type, file);
-  const letter = renderLetter({
+  const content: EmailContent = {
     subject: `${heading} · ${booking.serviceName}, ${formatDateTime(zonedTime(booking.start, business.timezone))}`,
     heading,
     paragraphs: [sentences.filter(Boolean).join(' ')],
@@ -51,7 +52,8 @@ export async function sendNotice(
       side === 'pro'
         ? { label: 'Open the booking', url: appUrl(ctx.settings, appLinks.appointment(booking.id)) }
         : { label: 'Open your booking', url: bookingLink(ctx, booking.id) },
-  });
+    reason: describeEmailReason(file, side),
+  };
   const calendar = method ? calendarInvite(ctx, file, { side, email }, method) : undefined;
-  await ctx.mail.send({ key: `${booking.id}.${eventId}.${side}`, to: email, ...letter, calendar });
+  await sendEmail(ctx, { key: `${booking.id}.${eventId}.${side}`, to: email, calendar }, content);
 }

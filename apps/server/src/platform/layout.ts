@@ -1,26 +1,26 @@
 import { LIGHT_COLORS as color } from '@fullchair/domain';
 import type { Term } from '@fullchair/domain';
-import type { Email } from '../interfaces/mail';
 import { html } from './html';
 import type { Html } from './html';
 
-/** What an email says. One letter gives both the HTML and the plain text. */
-export interface Letter {
-  subject: string;
+export type Fact = [label: string, value: string];
+
+/** The content of an email, or of a page that the server renders itself. */
+export interface LayoutContent {
   heading: string;
   paragraphs: string[];
   /** Shown large, such as a sign-in code. */
   highlight?: string;
-  facts?: [label: string, value: string][];
+  facts?: Fact[];
   terms?: Term[];
   action?: { label: string; url: string };
-  footnote?: string;
+  footer?: string;
 }
 
 const SERIF = 'font-family:Fraunces,Georgia,serif;font-weight:600';
 const TERMS_HEADING = 'If plans change';
 
-function renderFactTable(facts: NonNullable<Letter['facts']>): Html {
+function renderFactTable(facts: Fact[]): Html {
   const rows = facts.map(
     ([label, value]) =>
       html`<tr>
@@ -41,7 +41,7 @@ function renderFactTable(facts: NonNullable<Letter['facts']>): Html {
   </table>`;
 }
 
-function termList(terms: Term[]): Html {
+function renderTermList(terms: Term[]): Html {
   const items = terms.map(
     ({ tone, title, detail }) =>
       html`<p style="margin:0 0 10px">
@@ -53,22 +53,14 @@ function termList(terms: Term[]): Html {
     ${items}`;
 }
 
-function toHtml({
-  subject,
-  heading,
-  paragraphs,
-  highlight,
-  facts,
-  terms,
-  action,
-  footnote,
-}: Letter): Html {
+export function renderHtml(title: string, content: LayoutContent): string {
+  const { heading, paragraphs, highlight, facts, terms, action, footer } = content;
   return html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width,initial-scale=1" />
-        <title>${subject}</title>
+        <title>${title}</title>
       </head>
       <body
         style="margin:0;padding:24px 12px;background:${color.panel};color:${color.ink};font:15px/1.5 'DM Sans',Helvetica,Arial,sans-serif"
@@ -85,24 +77,17 @@ function toHtml({
             <h1 style="${SERIF};font-size:28px;line-height:1.2;margin:0 0 12px">${heading}</h1>
             ${paragraphs.map((text) => html`<p style="margin:0 0 10px;white-space:pre-line">${text}</p>`)}
             ${highlight && html`<p style="margin:20px 0;padding:18px;border-radius:20px;background:${color.brandTint};color:${color.brand};font-size:34px;font-weight:700;letter-spacing:8px;text-align:center">${highlight}</p>`}
-            ${facts && renderFactTable(facts)} ${terms && termList(terms)}
+            ${facts && renderFactTable(facts)} ${terms && renderTermList(terms)}
             ${action && html`<a href="${action.url}" style="display:block;margin-top:24px;padding:16px;border-radius:28px;background:${color.brand};color:${color.onBrand};font-size:16px;font-weight:600;text-align:center;text-decoration:none">${action.label}</a>`}
-            ${footnote && html`<p style="margin:20px 0 0;color:${color.muted};font-size:13px">${footnote}</p>`}
+            ${footer && html`<p style="margin:24px 0 0;padding-top:16px;border-top:1px solid ${color.hairline};color:${color.muted};font-size:13px">${footer}</p>`}
           </div>
         </div>
       </body>
-    </html>`;
+    </html>`.markup;
 }
 
-function toText({
-  heading,
-  paragraphs,
-  highlight,
-  facts,
-  terms,
-  action,
-  footnote,
-}: Letter): string {
+export function renderText(content: LayoutContent): string {
+  const { heading, paragraphs, highlight, facts, terms, action, footer } = content;
   const sections = [
     heading,
     ...paragraphs,
@@ -111,11 +96,7 @@ function toText({
     terms &&
       [TERMS_HEADING, ...terms.map(({ title, detail }) => `- ${title}. ${detail}`)].join('\n'),
     action && `${action.label}: ${action.url}`,
-    footnote,
+    footer,
   ];
   return sections.filter(Boolean).join('\n\n');
-}
-
-export function renderLetter(letter: Letter): Pick<Email, 'subject' | 'text' | 'html'> {
-  return { subject: letter.subject, text: toText(letter), html: toHtml(letter).markup };
 }

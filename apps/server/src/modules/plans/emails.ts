@@ -9,34 +9,30 @@ import {
 } from '@fullchair/domain';
 import type { InvoiceRow } from '../../db/tables/plans';
 import type { Context } from '../../platform/context';
+import { sendEmail } from '../../platform/email';
+import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
-import { renderLetter } from '../../platform/letter';
-import type { Letter } from '../../platform/letter';
 import { appUrl } from '../../platform/settings';
 import { emailOf } from '../accounts/profile';
 import { loadBusiness } from '../businesses/business';
 import { loadInvoice } from './invoices';
 
-async function tellOwner(
+async function emailOwner(
   ctx: Context,
   ownerId: string,
   key: string,
-  letter: Omit<Letter, 'subject'>,
+  content: Pick<EmailContent, 'heading' | 'paragraphs' | 'facts'>,
 ): Promise<void> {
   const to = await emailOf(ctx, ownerId);
   const action = { label: 'Open your plan', url: appUrl(ctx.settings, appLinks.plan()) };
-  if (to)
-    await ctx.mail.send({
-      key,
-      to,
-      ...renderLetter({ ...letter, subject: letter.heading, action }),
-    });
+  const reason = 'you chose a Fullchair plan for your business';
+  if (to) await sendEmail(ctx, { key, to }, { ...content, action, reason });
 }
 
-function invoiceStory(
+function describeInvoice(
   { status, plan, amountCents, nextTryAt }: InvoiceRow,
   timezone: string,
-): Pick<Letter, 'heading' | 'paragraphs'> {
+): Pick<EmailContent, 'heading' | 'paragraphs'> {
   const [name, amount] = [PLAN_NAMES[plan], formatMoney(amountCents)];
   if (status === 'paid')
     return {
@@ -67,8 +63,8 @@ export async function sendInvoice(
   const invoice = await loadInvoice(ctx, invoiceId);
   if (invoice.status === 'void') return;
   const { name, ownerId, timezone } = await loadBusiness(ctx, invoice.businessId);
-  await tellOwner(ctx, ownerId, `${invoiceId}.${invoice.status}.${invoice.failures}`, {
-    ...invoiceStory(invoice, timezone),
+  await emailOwner(ctx, ownerId, `${invoiceId}.${invoice.status}.${invoice.failures}`, {
+    ...describeInvoice(invoice, timezone),
     facts: [
       ['Billed to', name],
       ['Plan', PLAN_NAMES[invoice.plan]],
@@ -90,7 +86,7 @@ export async function sendPlanNotice(
   if (nextPlan === plan) return;
   const { monthlyCents, commissionPct, platformFeePct } = PLAN_RATES[nextPlan];
   const { ownerId } = await loadBusiness(ctx, businessId);
-  await tellOwner(ctx, ownerId, `${businessId}.${period.end}.${nextPlan}`, {
+  await emailOwner(ctx, ownerId, `${businessId}.${period.end}.${nextPlan}`, {
     heading: `You move to ${PLAN_NAMES[nextPlan]} on ${formatDate(period.end, 'short')}`,
     paragraphs: [`You stay on ${PLAN_NAMES[plan]} until then, and can still withdraw the change.`],
     facts: [
