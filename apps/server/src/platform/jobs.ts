@@ -1,3 +1,4 @@
+import type { Role } from '@fullchair/domain';
 import { writeJobChanges } from '../db/job-queue';
 import type { JobChange } from '../db/job-queue';
 import type { Context } from './context';
@@ -16,7 +17,7 @@ export interface JobPayloads {
   sendReminder: { reminderId: string };
   sendNotice: {
     eventId: number;
-    to: 'client' | 'pro';
+    to: Role;
     start: number;
     end: number;
     sequence: number;

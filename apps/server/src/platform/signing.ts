@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Settings } from './settings';
 
 /** A digest made for one purpose is worthless for any other. */
-export type Purpose =
+type Purpose =
   | 'code'
   | 'limit'
   | 'booking'

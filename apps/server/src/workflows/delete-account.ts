@@ -1,7 +1,8 @@
 import { isHold, isOpen, Refusal, sumOf } from '@fullchair/domain';
 import type { Output, Quote, Request, Role } from '@fullchair/domain';
-import { and, eq, gte, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, gte, isNotNull } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import { IS_OPEN_BOOKING } from '../db/booking-conditions';
 import { sessions, users } from '../db/tables/accounts';
 import { bookings } from '../db/tables/bookings';
 import { services } from '../db/tables/businesses';
@@ -19,14 +20,14 @@ import type { Context } from '../platform/context';
 import type { UserContext } from '../platform/handlers';
 import { enqueueJob } from '../platform/jobs';
 
-export function openBookings(
+function openBookings(
   ctx: Context,
   matching: SQL | undefined,
 ): Promise<{ id: string; businessId: string }[]> {
   return ctx.db
     .select({ id: bookings.id, businessId: bookings.businessId })
     .from(bookings)
-    .where(and(inArray(bookings.status, ['booked', 'checked_in']), matching));
+    .where(and(IS_OPEN_BOOKING, matching));
 }
 
 function isComingVisit(ctx: UserContext): SQL | undefined {

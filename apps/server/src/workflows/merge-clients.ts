@@ -7,9 +7,10 @@ import type { ClientRow } from '../db/tables/clients';
 import { messages } from '../db/tables/messages';
 import { suggestions } from '../db/tables/suggestions';
 import { designRequests, walkIns } from '../db/tables/trades';
+import { getToday } from '../modules/businesses/today';
 import { changeClients, ownClient } from '../modules/clients/records';
 import { recountClients } from '../modules/clients/recount';
-import { toClientSummary, todayOf } from '../modules/clients/summary';
+import { toClientSummary } from '../modules/clients/summary';
 import type { ProContext } from '../platform/handlers';
 
 /** Every table that hangs off a client. */
@@ -63,7 +64,7 @@ export async function previewMerge(
   const unlinked = pair.kept.userId ? pair.other : pair.kept;
   const theirs = and(eq(bookings.clientId, unlinked.id), isNotNull(bookings.confirmedAt));
   return {
-    merged: toClientSummary(result, todayOf(ctx)),
+    merged: toClientSummary(result, getToday(ctx)),
     newlyVisibleBookings: result.userId ? await ctx.db.$count(bookings, theirs) : null,
   };
 }

@@ -8,7 +8,7 @@ import { enqueueJob } from '../platform/jobs';
 
 const STALLED_AFTER_MS = HOUR;
 
-export type StalledItem = {
+type StalledItem = {
   /** A `balance` is the untransferred balance of a closed business, and has that business's id. */
   kind: 'payment' | 'refund' | 'transfer' | 'balance';
   id: string;

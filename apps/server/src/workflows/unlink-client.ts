@@ -1,12 +1,11 @@
 import { Refusal } from '@fullchair/domain';
 import type { Request } from '@fullchair/domain';
 import { and, eq } from 'drizzle-orm';
-import { only } from '../db/rows';
-import { users } from '../db/tables/accounts';
 import { bookings } from '../db/tables/bookings';
 import { clients } from '../db/tables/clients';
 import { messages } from '../db/tables/messages';
 import { designRequests } from '../db/tables/trades';
+import { loadUser } from '../modules/accounts/profile';
 import { keepApart } from '../modules/clients/duplicates';
 import { addRecordForAccount } from '../modules/clients/linking';
 import { changeClients, ownClient } from '../modules/clients/records';
@@ -20,7 +19,7 @@ export function unlinkClient(ctx: ProContext, { id }: Request<'unlinkClient'>): 
     if (!userId) throw new Refusal('conflict', "This record isn't linked to an account.");
     await tx.db.update(clients).set({ userId: null }).where(eq(clients.id, id));
 
-    const account = await tx.db.select().from(users).where(eq(users.id, userId)).then(only);
+    const account = await loadUser(tx, userId);
     const { id: clientId } = await addRecordForAccount(tx, tx.business.id, account, { nudges });
     await tx.db
       .update(bookings)

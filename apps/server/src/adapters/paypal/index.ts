@@ -7,7 +7,7 @@ import { abandonOrder, captureOrder, openOrder } from './orders';
 import { readRefund, refundOrder } from './refunds';
 import { verifyWebhook } from './webhooks';
 
-export interface PayPalSettings extends PayPalAccount {
+interface PayPalSettings extends PayPalAccount {
   webhookId: string;
 }
 

@@ -1,9 +1,10 @@
+import { sumOf } from '@fullchair/domain';
 import type Stripe from 'stripe';
 import type { Dispute } from '../../interfaces/payments';
 import { expanded, LARGEST_PAGE } from './requests';
 
 function totalCents(disputes: Stripe.Dispute[]): number {
-  return disputes.reduce((sum, { amount }) => sum + amount, 0);
+  return sumOf(disputes, ({ amount }) => amount);
 }
 
 /** A prevented dispute that withdrew funds was settled by paying the cardholder. */

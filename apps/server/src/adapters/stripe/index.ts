@@ -7,7 +7,7 @@ import { readRefund, refundPayment } from './refunds';
 import { chargeSavedCard, forgetCard } from './saved-cards';
 import { verifyWebhook } from './webhooks';
 
-export interface StripeSettings {
+interface StripeSettings {
   secretKey: string;
   /** One for each endpoint registered with Stripe. */
   webhookSecrets: string[];

@@ -4,7 +4,7 @@ import { cardSavedBy } from './card-details';
 import { disputeOn } from './disputes';
 import { expanded } from './requests';
 
-export interface StripePayment {
+interface StripePayment {
   /** Null for a charge on a saved card. */
   session: Stripe.Checkout.Session | null;
   /** Null until the payer submits the page, and on a page that only saves a card. */

@@ -55,11 +55,6 @@ export function saveProfile(ctx: UserContext, changes: Request<'updateMe'>): Pro
   });
 }
 
-export async function emailOf(ctx: Context, userId: string): Promise<string | null> {
-  const { email } = await ctx.db
-    .select({ email: users.email })
-    .from(users)
-    .where(eq(users.id, userId))
-    .then(only);
-  return email;
+export function loadUser(ctx: Context, id: string): Promise<UserRow> {
+  return ctx.db.select().from(users).where(eq(users.id, id)).then(only);
 }

@@ -1,11 +1,10 @@
 import { proActions, requireOpen } from '@fullchair/domain';
 import type { Appointment, Command, Plan, Quote, Request } from '@fullchair/domain';
 import type { ProContext } from '../../platform/handlers';
-import { carryOut, quoteFor } from '../bookings/commands';
+import { takeTime } from '../bookings/calendar-lock';
+import { carryOut, quoteFor, recordCheckIn } from '../bookings/commands';
 import type { Quoted } from '../bookings/commands';
-import { commitChange } from '../bookings/commit';
 import { reconcileNow } from '../bookings/debt';
-import { takeTime } from '../bookings/door';
 import { loadOwnFile } from '../bookings/file';
 import type { StoredFile } from '../bookings/file';
 import { wasRequested } from '../bookings/history';
@@ -22,10 +21,7 @@ export async function checkIn(
     if (file.booking.status === 'checked_in') return;
     requireOpen(proActions(file, tx.now()).checkIn);
     warnIfEarly(file, tx.now(), confirmed);
-    await commitChange(tx, file, {
-      changes: { status: 'checked_in' },
-      events: [{ type: 'checked_in', actor: 'pro' }],
-    });
+    await recordCheckIn(tx, file);
   });
   return getAppointment(ctx, { id });
 }

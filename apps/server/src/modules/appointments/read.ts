@@ -2,7 +2,6 @@ import {
   breakdownOf,
   formatInZone,
   formatMoney,
-  localDate,
   proActions,
   zonedTime,
   zoneName,
@@ -25,6 +24,7 @@ import type { StoredFile } from '../bookings/file';
 import { historyOf } from '../bookings/history';
 import { bookingLink } from '../bookings/links';
 import { toBookingDetail, toBookingSummary } from '../bookings/views';
+import { getToday } from '../businesses/today';
 import { toClientSummary } from '../clients/summary';
 
 export type AppointmentRow = Pick<StoredFile, 'booking' | 'client'>;
@@ -35,7 +35,7 @@ export function toAppointmentSummary(ctx: ProContext, row: AppointmentRow): Appo
     ...toBookingSummary(row.booking, timezone, ctx.now()),
     source: row.booking.source,
     clientName: clientNameOf(row),
-    client: row.client && toClientSummary(row.client, localDate(ctx.now(), timezone)),
+    client: row.client && toClientSummary(row.client, getToday(ctx)),
   };
 }
 

@@ -11,9 +11,9 @@ import {
 import type { Schedule } from '@fullchair/domain';
 import type { ProContext } from '../../platform/handlers';
 import { listBusyTimes } from '../bookings/busy';
-import { lengthOf } from '../bookings/door';
-import type { Times } from '../bookings/door';
 import type { StoredFile } from '../bookings/file';
+import { lengthOf } from '../bookings/times';
+import type { Times } from '../bookings/times';
 
 /** Stops to ask the pro, unless they have already said yes to these very warnings. */
 export function warnOnce(confirmed: string, warnings: (string | false)[]): void {

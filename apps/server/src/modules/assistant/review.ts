@@ -3,7 +3,6 @@ import type { LocalDate } from '@fullchair/domain';
 import { and, eq, gte, inArray, ne, sql } from 'drizzle-orm';
 import { businesses } from '../../db/tables/businesses';
 import type { BusinessRow } from '../../db/tables/businesses';
-import { clients } from '../../db/tables/clients';
 import { suggestions } from '../../db/tables/suggestions';
 import { runInTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
@@ -12,6 +11,7 @@ import type { JobPayloads } from '../../platform/jobs';
 import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { activeServicesOf } from '../businesses/services';
+import { isLinkedToAccount } from '../clients/linking';
 import type { Finding } from './findings';
 import { findForecast } from './forecast';
 import { findNudges } from './nudges';
@@ -123,8 +123,7 @@ export async function queueReviews(ctx: Context): Promise<void> {
 }
 
 export async function withdrawNudgesTo({ db }: Context, userId: string): Promise<void> {
-  const records = db.select({ id: clients.id }).from(clients).where(eq(clients.userId, userId));
   await db
     .delete(suggestions)
-    .where(and(inArray(suggestions.clientId, records), eq(suggestions.status, 'new')));
+    .where(and(isLinkedToAccount(suggestions.clientId, userId), eq(suggestions.status, 'new')));
 }

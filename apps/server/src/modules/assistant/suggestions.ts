@@ -19,7 +19,7 @@ import { getAvailability } from '../bookings/offer';
 import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { scheduleReview } from '../businesses/schedule-review';
-import { todayOf } from '../clients/summary';
+import { getToday } from '../businesses/today';
 import { channelTo } from '../messages/conversation';
 import { postMessage } from '../messages/send';
 import { reviewBusiness, withReviewLock } from './review';
@@ -46,7 +46,7 @@ export async function getAssistant(ctx: ProContext): Promise<Output<'getAssistan
   const isCurrent = and(
     eq(suggestions.businessId, businessId),
     isNew,
-    eq(suggestions.reviewedOn, todayOf(ctx)),
+    eq(suggestions.reviewedOn, getToday(ctx)),
   );
   if ((await ctx.db.$count(suggestions, isCurrent)) === 0)
     await reviewBusiness(ctx, { businessId });

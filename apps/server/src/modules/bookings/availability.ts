@@ -14,7 +14,7 @@ import type { BusinessRow } from '../../db/tables/businesses';
 import type { Context } from '../../platform/context';
 import { intervalOf, listBusyTimes } from './busy';
 import type { Ignored } from './busy';
-import type { Length } from './door';
+import type { Length } from './times';
 
 /** Someone looking for a time: to book it, or to move a booking to it. */
 export interface Seeker {

@@ -1,13 +1,14 @@
 import { addDays, MINUTE, startOfDay } from '@fullchair/domain';
 import type { DateSpan, Interval } from '@fullchair/domain';
 import { sql } from 'drizzle-orm';
+import { IS_OPEN_BOOKING } from '../../db/booking-conditions';
 import { bindInstant, defineQuery } from '../../db/prepared';
 import type { Context } from '../../platform/context';
 
 /** A walk-in who is still in the chair needs at least this much longer. */
 const WALK_IN_REMAINS = 15 * MINUTE;
 
-export type BusyTime = { businessId: string; isBlock: boolean; start: number; end: number };
+type BusyTime = { businessId: string; isBlock: boolean; start: number; end: number };
 
 export interface Ignored {
   /** A booking doesn't block its own move. */
@@ -28,7 +29,7 @@ const selectBusyTimes = defineQuery((db) => {
         then greatest(busy_until, ${bindInstant('earliestWalkInEnd')} + (busy_until - bookings.end))
         else busy_until end as until
     from bookings
-    where business_id = any(${businessIds}) and status in ('booked', 'checked_in')
+    where business_id = any(${businessIds}) and ${IS_OPEN_BOOKING}
       and start > ${bindInstant('start')} - interval '24 hours'
       and id is distinct from ${sql.placeholder('ignoredBookingId')}
       and (held_until is null or held_until > ${bindInstant('now')}

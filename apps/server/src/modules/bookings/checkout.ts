@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { HOLD_MINUTES, isCapturing, MAX_HOLDS, MINUTE, Refusal } from '@fullchair/domain';
 import type { Deal, Output, Request } from '@fullchair/domain';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { isActiveHoldOf } from '../../db/booking-conditions';
 import { bindInstant, defineQuery } from '../../db/prepared';
 import { bookings } from '../../db/tables/bookings';
 import type { BookingRow } from '../../db/tables/bookings';
@@ -9,10 +10,11 @@ import type { UserContext } from '../../platform/handlers';
 import { lockUser, requireName } from '../accounts/profile';
 import { recordAnswers } from '../forms/responses';
 import { requireOffered } from './availability';
-import { insertBooking, takeTime } from './door';
+import { takeTime } from './calendar-lock';
 import { loadFile } from './file';
 import type { StoredFile } from './file';
 import { confirmBooking, releaseHold } from './holds';
+import { insertBooking } from './insert';
 import { bookableDeal, loadListing, needsPayment, seekerOf } from './offer';
 import type { Listing } from './offer';
 import { accepting, payUrlFor, startPaying } from './paying';
@@ -43,13 +45,7 @@ const selectActiveHolds = defineQuery((db) =>
   db
     .select()
     .from(bookings)
-    .where(
-      and(
-        eq(bookings.bookedById, sql.placeholder('userId')),
-        isNull(bookings.confirmedAt),
-        gt(bookings.heldUntil, bindInstant('now')),
-      ),
-    ),
+    .where(isActiveHoldOf(sql.placeholder('userId'), bindInstant('now'))),
 );
 
 /** Throws unless `start` is available. For a repeated request, returns the existing booking's id. */

@@ -112,3 +112,10 @@ export async function carryOut(
     events,
   });
 }
+
+export function recordCheckIn(tx: Context, file: StoredFile): Promise<StoredFile> {
+  return commitChange(tx, file, {
+    changes: { status: 'checked_in' },
+    events: [{ type: 'checked_in', actor: 'pro' }],
+  });
+}

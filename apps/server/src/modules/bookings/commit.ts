@@ -22,7 +22,7 @@ import { recountClients } from '../clients/recount';
 import { postEntries } from '../ledger/entries';
 import { intendToClose, savePayment } from '../payments/intents';
 import { intendRefund } from '../payments/refunds';
-import { bookingWriter, withPayments } from './file';
+import { bookingWriter, isCancelled, withPayments } from './file';
 import type { StoredFile } from './file';
 import { recordEvents } from './history';
 import { rescheduleReminders } from './reminder-schedule';
@@ -48,17 +48,12 @@ async function storePayments(
   for (const paymentId of settlement.unwanted) await intendToClose(tx, paymentId);
 }
 
-function isOnCalendars({ status }: BookingRow): boolean {
-  return status !== 'cancelled' && status !== 'late_cancelled';
-}
-
 function derivedColumns(
   before: BookingRow,
   { file, depositStatus }: Settlement<StoredFile>,
 ): Partial<BookingRow> {
   const { booking, business } = file;
-  const isRevised =
-    booking.start !== before.start || isOnCalendars(booking) !== isOnCalendars(before);
+  const isRevised = booking.start !== before.start || isCancelled(booking) !== isCancelled(before);
   const visitedAt = Math.min(booking.start, booking.outcomeAt ?? booking.start);
   return {
     depositStatus,

@@ -109,3 +109,7 @@ export function clientEmailOf({
 }: Pick<StoredFile, 'account' | 'client'>): string | null {
   return account?.email ?? client?.email ?? null;
 }
+
+export function isCancelled({ status }: BookingRow): boolean {
+  return status === 'cancelled' || status === 'late_cancelled';
+}

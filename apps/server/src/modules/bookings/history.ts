@@ -1,4 +1,4 @@
-import type { BookingEvent, EventType } from '@fullchair/domain';
+import type { BookingEvent, EventType, Role } from '@fullchair/domain';
 import { and, eq } from 'drizzle-orm';
 import { bookingEvents } from '../../db/tables/bookings';
 import type { EventRow } from '../../db/tables/bookings';
@@ -7,9 +7,7 @@ import { enqueueJobs } from '../../platform/jobs';
 import { clientEmailOf } from './file';
 import type { StoredFile } from './file';
 
-type Side = 'client' | 'pro';
-
-const BOTH: Side[] = ['client', 'pro'];
+const BOTH: Role[] = ['client', 'pro'];
 
 const AUDIENCES = {
   booked: BOTH,
@@ -30,7 +28,7 @@ const AUDIENCES = {
   dispute_won: ['pro'],
   dispute_lost: ['pro'],
   outcome_overdue: ['pro'],
-} satisfies Partial<Record<EventType, Side[]>>;
+} satisfies Partial<Record<EventType, Role[]>>;
 
 export type EmailedEvent = keyof typeof AUDIENCES;
 
@@ -38,7 +36,7 @@ function audienceOf(
   { type, actor, detail }: EventRow,
   others: EventRow[],
   { booking }: StoredFile,
-): Side[] {
+): Role[] {
   // One email tells it all: the confirmation is the deposit's receipt, and a receipt is the bill.
   if (type === 'paid' && others.some((event) => event.type === 'booked')) return [];
   if (type === 'completed' && (detail.amounts?.cardCents || detail.amounts?.cashCents)) return [];

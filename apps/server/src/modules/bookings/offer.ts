@@ -23,7 +23,8 @@ import { templatesFor } from '../forms/responses';
 import { methodsFor } from '../payments/providers';
 import { computeAvailability } from './availability';
 import type { Seeker } from './availability';
-import { feePolicyOf, timesFrom } from './door';
+import { feePolicyOf } from './insert';
+import { timesFrom } from './times';
 
 /** A service, as one viewer meets it. */
 export interface Listing {

@@ -20,7 +20,7 @@ function onMenu(businessId: string, id?: string): SQL | undefined {
   );
 }
 
-export function servicesOf(ctx: Context, businessId: string): Promise<ServiceRow[]> {
+function servicesOf(ctx: Context, businessId: string): Promise<ServiceRow[]> {
   return ctx.db.select().from(services).where(onMenu(businessId)).orderBy(services.position);
 }
 

@@ -7,14 +7,15 @@ import {
   zonedTime,
 } from '@fullchair/domain';
 import type { Block, Interval, Request } from '@fullchair/domain';
-import { and, eq, gt, inArray, lt } from 'drizzle-orm';
+import { and, eq, gt, lt } from 'drizzle-orm';
+import { IS_OPEN_BOOKING } from '../../db/booking-conditions';
 import { only } from '../../db/rows';
 import { blocks, bookings } from '../../db/tables/bookings';
 import type { BlockRow } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { findAppointments } from '../appointments/read';
 import { warnOnce } from '../appointments/warnings';
-import { takeTime } from '../bookings/door';
+import { takeTime } from '../bookings/calendar-lock';
 import { clientNameOf } from '../bookings/file';
 import { scheduleReview } from '../businesses/schedule-review';
 
@@ -35,11 +36,7 @@ export function blocksDuring(ctx: ProContext, { start, end }: Interval): Promise
 async function clashWarning(tx: ProContext, { start, end }: Interval): Promise<string | false> {
   const under = await findAppointments(
     tx,
-    and(
-      inArray(bookings.status, ['booked', 'checked_in']),
-      lt(bookings.start, end),
-      gt(bookings.end, start),
-    ),
+    and(IS_OPEN_BOOKING, lt(bookings.start, end), gt(bookings.end, start)),
   );
   const lines = under.map(
     (row) =>

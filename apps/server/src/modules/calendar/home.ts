@@ -1,12 +1,13 @@
 import { addDays, datesFrom, zonedTime } from '@fullchair/domain';
 import type { Home } from '@fullchair/domain';
-import { and, gt, inArray, isNotNull, lte } from 'drizzle-orm';
+import { and, lte } from 'drizzle-orm';
+import { IS_OPEN_BOOKING, IS_OWING_BOOKING } from '../../db/booking-conditions';
 import { bookings } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { findAppointments, toAppointmentSummary } from '../appointments/read';
 import type { AppointmentRow } from '../appointments/read';
 import { intervalOf } from '../bookings/busy';
-import { todayOf } from '../clients/summary';
+import { getToday } from '../businesses/today';
 import { takingsByDay } from '../ledger/entries';
 import { appointmentsDuring } from './days';
 
@@ -15,11 +16,11 @@ const MOST_LISTED = 30;
 
 export async function getHome(ctx: ProContext): Promise<Home> {
   const { id, timezone } = ctx.business;
-  const today = todayOf(ctx);
+  const today = getToday(ctx);
   const day = intervalOf({ timezone, from: today, days: 1 });
   const weekAgo = addDays(today, 1 - TAKINGS_DAYS);
   const isUnfinished = and(
-    inArray(bookings.status, ['booked', 'checked_in']),
+    IS_OPEN_BOOKING,
     lte(bookings.start, day.start),
     lte(bookings.end, day.start),
   );
@@ -27,11 +28,7 @@ export async function getHome(ctx: ProContext): Promise<Home> {
   const [appointments, unfinished, owing, takings] = await Promise.all([
     appointmentsDuring(ctx, day),
     findAppointments(ctx, isUnfinished, MOST_LISTED),
-    findAppointments(
-      ctx,
-      and(gt(bookings.owedCents, 0), isNotNull(bookings.outcomeAt)),
-      MOST_LISTED,
-    ),
+    findAppointments(ctx, IS_OWING_BOOKING, MOST_LISTED),
     takingsByDay(ctx, id, weekAgo, today),
   ]);
   const byDate = new Map(takings.map((row) => [row.date, row]));

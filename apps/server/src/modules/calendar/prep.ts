@@ -1,5 +1,6 @@
 import type { Output } from '@fullchair/domain';
-import { and, gt, inArray, isNotNull } from 'drizzle-orm';
+import { and, isNotNull } from 'drizzle-orm';
+import { isUpcomingBooking } from '../../db/booking-conditions';
 import { bookings } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { listClientForms } from '../appointments/paperwork';
@@ -10,8 +11,7 @@ const NOTES_SHOWN = 2;
 
 export async function getPrep(ctx: ProContext): Promise<Output<'getPrep'>> {
   const isComing = and(
-    inArray(bookings.status, ['booked', 'checked_in']),
-    gt(bookings.end, ctx.now()),
+    isUpcomingBooking(ctx.now()),
     isNotNull(bookings.confirmedAt),
     isNotNull(bookings.clientId),
   );

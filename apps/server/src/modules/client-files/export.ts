@@ -4,7 +4,7 @@ import { clients } from '../../db/tables/clients';
 import type { ClientRow } from '../../db/tables/clients';
 import { toCsv } from '../../platform/csv';
 import type { ProContext } from '../../platform/handlers';
-import { todayOf } from '../clients/summary';
+import { getToday } from '../businesses/today';
 import { NOTE_DIVIDER } from './read-people';
 
 const COLUMNS: Record<
@@ -36,5 +36,5 @@ export async function exportClients(ctx: ProContext): Promise<CsvFile> {
     .where(eq(clients.businessId, ctx.business.id))
     .orderBy(clients.nameKey, clients.email, clients.phone, clients.totalSpendCents);
   const lines = rows.map((client) => Object.values(COLUMNS).map((cell) => cell(client)));
-  return { fileName: `clients-${todayOf(ctx)}.csv`, csv: toCsv([Object.keys(COLUMNS), ...lines]) };
+  return { fileName: `clients-${getToday(ctx)}.csv`, csv: toCsv([Object.keys(COLUMNS), ...lines]) };
 }

@@ -7,7 +7,7 @@ import type { ImportedPerson } from '../../db/tables/imports';
 import { runInTransaction } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { enqueueJob } from '../../platform/jobs';
-import { todayOf } from '../clients/summary';
+import { getToday } from '../businesses/today';
 import { fieldOf } from './columns';
 import { matchPeople } from './match';
 import { readPeople } from './read-people';
@@ -25,7 +25,7 @@ async function readFile(
     field: fields[index] ?? null,
     sample: table.rows.find(({ cells }) => cells[index])?.cells[index]?.slice(0, 60) ?? '',
   }));
-  return { columns, ...(await readPeople(table, { fields, dateOrder, today: todayOf(ctx) })) };
+  return { columns, ...(await readPeople(table, { fields, dateOrder, today: getToday(ctx) })) };
 }
 
 function toPreviewRow({

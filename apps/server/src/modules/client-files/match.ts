@@ -13,7 +13,7 @@ export interface Draft extends Pick<
   isNew: boolean;
 }
 
-export interface Matching {
+interface Matching {
   added: ImportedPerson[];
   existing: ImportedPerson[];
   /** Every record to write, as it should then be. */

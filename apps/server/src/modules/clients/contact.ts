@@ -3,7 +3,7 @@ import type { ClientInput } from '@fullchair/domain';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { ClientRow } from '../../db/tables/clients';
 
-export type Contact = Pick<ClientRow, 'name' | 'nameKey' | 'phone' | 'email'>;
+type Contact = Pick<ClientRow, 'name' | 'nameKey' | 'phone' | 'email'>;
 
 /** "+15125550101", or null when the text is no phone number. */
 export function toPhone(typed: string): string | null {

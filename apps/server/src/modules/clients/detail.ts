@@ -7,10 +7,11 @@ import type { ClientRow } from '../../db/tables/clients';
 import { ledgerEntries as entries } from '../../db/tables/ledger';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
+import { getToday } from '../businesses/today';
 import { findDuplicatePairs } from './duplicates';
 import { notesOf } from './notes';
 import { ownClient } from './records';
-import { toClientSummary, todayOf } from './summary';
+import { toClientSummary } from './summary';
 
 const RHYTHM_VISITS = 8;
 
@@ -60,8 +61,8 @@ export async function getClient(
   const added = localDate(client.createdAt, timezone);
   return {
     ...client,
-    ...toClientSummary(client, todayOf(ctx)),
-    today: todayOf(ctx),
+    ...toClientSummary(client, getToday(ctx)),
+    today: getToday(ctx),
     since: client.firstVisit && client.firstVisit < added ? client.firstVisit : added,
     hasAccount: client.userId !== null,
     spend,

@@ -3,8 +3,9 @@ import type { ClientSummary, Output, Request } from '@fullchair/domain';
 import { inArray, sql } from 'drizzle-orm';
 import { clients, distinctClients } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
+import { getToday } from '../businesses/today';
 import { changeClients, ownClient } from './records';
-import { toClientSummary, todayOf } from './summary';
+import { toClientSummary } from './summary';
 
 const MAX_PAIRS = 50;
 // A value that more records share is a placeholder, such as the salon's own phone number.
@@ -36,7 +37,7 @@ export async function findDuplicatePairs(
     .select()
     .from(clients)
     .where(inArray(clients.id, pairs.flatMap(Object.values)));
-  const summaries = new Map(rows.map((row) => [row.id, toClientSummary(row, todayOf(ctx))]));
+  const summaries = new Map(rows.map((row) => [row.id, toClientSummary(row, getToday(ctx))]));
   return pairs.map(({ one, other }) => [found(summaries.get(one)), found(summaries.get(other))]);
 }
 

@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { first, only } from '../../db/rows';
 import { users } from '../../db/tables/accounts';
 import type { UserRow } from '../../db/tables/accounts';
@@ -29,6 +30,11 @@ export async function linkAccounts(ctx: Context, among: SQL): Promise<void> {
 
 export function linkAccount(ctx: Context, userId: string): Promise<void> {
   return linkAccounts(ctx, eq(users.id, userId));
+}
+
+/** Matches rows whose `clientId` column names a record that is linked to `userId`. */
+export function isLinkedToAccount(clientId: PgColumn, userId: string): SQL {
+  return sql`${clientId} in (select id from clients where user_id = ${userId})`;
 }
 
 export function recordOfAccount(

@@ -10,11 +10,12 @@ import {
 import type { ClientFilter, ClientSort, Note, Output, Request } from '@fullchair/domain';
 import { and, desc, eq, gt, gte, inArray, lt, lte, not, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import { at } from '../../db/columns';
+import { isUpcomingBooking } from '../../db/booking-conditions';
 import { clients } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
+import { getToday } from '../businesses/today';
 import { notesOf } from './notes';
-import { toClientSummary, todayOf } from './summary';
+import { toClientSummary } from './summary';
 
 const PAGE_SIZE = 50;
 const SYNC_PAGE_SIZE = 250;
@@ -30,13 +31,12 @@ export function isWorthAsking(now: number): SQL | undefined {
   return and(
     not(clients.isBlocked),
     sql`not exists (
-      select from bookings
-      where client_id = clients.id and status in ('booked', 'checked_in') and bookings.end > ${at(now)})`,
+      select from bookings where client_id = clients.id and ${isUpcomingBooking(now)})`,
   );
 }
 
 function filterBy(ctx: ProContext, filter: ClientFilter): SQL | undefined {
-  const today = todayOf(ctx);
+  const today = getToday(ctx);
   const recently = addDays(today, -REGULAR_WITHIN_DAYS);
   const isEstablished = gte(clients.completedCount, REGULAR_VISITS);
   return {
@@ -62,7 +62,7 @@ export async function listClients(
     .orderBy(...ORDERS[sort], clients.nameKey, clients.id)
     .offset(offset)
     .limit(PAGE_SIZE + 1);
-  const today = todayOf(ctx);
+  const today = getToday(ctx);
   return {
     today,
     ...toPage(
@@ -90,7 +90,7 @@ export async function listClientsWithNotes(
     .from(clients)
     .where(inArray(clients.id, pageIds))
     .orderBy(clients.nameKey, clients.id);
-  const today = todayOf(ctx);
+  const today = getToday(ctx);
   const clientsById = new Map(
     rows.map((row) => [row.id, { ...toClientSummary(row, today), notes: [] as Note[] }]),
   );

@@ -1,6 +1,7 @@
 import { combineHistories, dueDate, NO_HISTORY } from '@fullchair/domain';
 import type { ClientHistory } from '@fullchair/domain';
 import { sql } from 'drizzle-orm';
+import { IS_OWING_BOOKING } from '../../db/booking-conditions';
 import { uuids } from '../../db/columns';
 import type { Context } from '../../platform/context';
 
@@ -21,7 +22,7 @@ export async function recountClients(tx: Context, ids: readonly string[]): Promi
         count(*) filter (where status = 'late_cancelled')::int as "lateCancelCount",
         min(visit_date)::text as "firstVisit",
         max(visit_date)::text as "lastVisit",
-        coalesce(sum(owed_cents) filter (where outcome_at is not null), 0)::int as "owedCents",
+        coalesce(sum(owed_cents) filter (where ${IS_OWING_BOOKING}), 0)::int as "owedCents",
         coalesce(sum((select sum(takings_cents) from ledger_entries where booking_id = bookings.id)), 0)::float8 as "totalSpendCents"
       from bookings where client_id = clients.id
     ) as tally

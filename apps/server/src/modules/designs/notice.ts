@@ -6,7 +6,7 @@ import { sendEmail } from '../../platform/email';
 import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
 import { appUrl } from '../../platform/settings';
-import { emailOf } from '../accounts/profile';
+import { loadUser } from '../accounts/profile';
 import { findDesigns } from './read';
 import type { Design } from './read';
 
@@ -56,7 +56,7 @@ export async function sendDesignNotice(
   if (!found) return;
   const { design, business, client } = found;
   const userId = design.status === 'new' ? business.ownerId : client.userId;
-  const to = userId && (await emailOf(ctx, userId));
+  const to = userId && (await loadUser(ctx, userId)).email;
   const key = `${designId}.${design.quoteId ?? design.status}`;
   if (to) await sendEmail(ctx, { key, to }, buildDesignEmail(ctx, found));
 }

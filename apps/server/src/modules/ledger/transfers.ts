@@ -12,7 +12,7 @@ import { withBusinessLock } from '../businesses/lock';
 import { syncPayoutAccount } from '../payments/payout-account';
 import { payableBalance, postEntries } from './entries';
 
-export function unsentTransfers(ctx: Context, businessId: string): Promise<TransferRow[]> {
+function unsentTransfers(ctx: Context, businessId: string): Promise<TransferRow[]> {
   return ctx.db
     .select()
     .from(transfers)

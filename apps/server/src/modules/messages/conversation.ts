@@ -1,12 +1,13 @@
 import { appLinks, DAY, fields, found, Refusal } from '@fullchair/domain';
 import type { Channel, Role, ThreadAddress } from '@fullchair/domain';
 import { eq } from 'drizzle-orm';
-import { only } from '../../db/rows';
+import { first } from '../../db/rows';
 import { businesses } from '../../db/tables/businesses';
 import type { BusinessRow } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { ClientRow } from '../../db/tables/clients';
 import { messages } from '../../db/tables/messages';
+import type { MessageRow } from '../../db/tables/messages';
 import type { Context } from '../../platform/context';
 import type { ProContext, PublicContext } from '../../platform/handlers';
 import { appUrl } from '../../platform/settings';
@@ -29,15 +30,23 @@ export function replyLink({ settings }: Context, messageId: string): string {
   return appUrl(settings, appLinks.thread('link', sign(settings, 'reply', messageId)));
 }
 
-async function byReplyLink(ctx: Context, token: string): Promise<Conversation> {
-  const { sentAt, ...parties } = await ctx.db
-    .select({ sentAt: messages.sentAt, business: businesses, client: clients })
+export function findMessage(
+  ctx: Context,
+  id: string,
+): Promise<{ message: MessageRow; business: BusinessRow; client: ClientRow } | undefined> {
+  return ctx.db
+    .select({ message: messages, business: businesses, client: clients })
     .from(messages)
     .innerJoin(businesses, eq(businesses.id, messages.businessId))
     .innerJoin(clients, eq(clients.id, messages.clientId))
-    .where(eq(messages.id, found(unsign(ctx.settings, 'reply', token))))
-    .then(only);
-  if (ctx.now() > sentAt + REPLY_LINK_LIFE) throw new Refusal('link_expired');
+    .where(eq(messages.id, id))
+    .then(first);
+}
+
+async function byReplyLink(ctx: Context, token: string): Promise<Conversation> {
+  const messageId = found(unsign(ctx.settings, 'reply', token));
+  const { message, ...parties } = found(await findMessage(ctx, messageId));
+  if (ctx.now() > message.sentAt + REPLY_LINK_LIFE) throw new Refusal('link_expired');
   return { side: 'client', ...parties };
 }
 

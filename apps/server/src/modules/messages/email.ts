@@ -1,9 +1,5 @@
 import { appLinks } from '@fullchair/domain';
 import { and, eq, lt } from 'drizzle-orm';
-import { first } from '../../db/rows';
-import { users } from '../../db/tables/accounts';
-import { businesses } from '../../db/tables/businesses';
-import { clients } from '../../db/tables/clients';
 import { messages } from '../../db/tables/messages';
 import type { MessageRow } from '../../db/tables/messages';
 import type { Context } from '../../platform/context';
@@ -11,7 +7,8 @@ import { sendEmail } from '../../platform/email';
 import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
 import { appUrl } from '../../platform/settings';
-import { replyLink } from './conversation';
+import { loadUser } from '../accounts/profile';
+import { findMessage, replyLink } from './conversation';
 import { isUnreadBy } from './read';
 
 function describeOptOut({ aiDrafted }: MessageRow, hasAccount: boolean): string | undefined {
@@ -24,13 +21,7 @@ export async function emailMessage(
   ctx: Context,
   { messageId }: JobPayloads['emailMessage'],
 ): Promise<void> {
-  const row = await ctx.db
-    .select({ message: messages, business: businesses, client: clients })
-    .from(messages)
-    .innerJoin(businesses, eq(businesses.id, messages.businessId))
-    .innerJoin(clients, eq(clients.id, messages.clientId))
-    .where(eq(messages.id, messageId))
-    .then(first);
+  const row = await findMessage(ctx, messageId);
   if (!row || row.message.isRead) return;
   const { message, business, client } = row;
   const reader =
@@ -43,9 +34,7 @@ export async function emailMessage(
         } as const)
       : ({ side: 'pro', userId: business.ownerId, from: client.name, ref: client.id } as const);
 
-  const account =
-    reader.userId &&
-    (await ctx.db.select().from(users).where(eq(users.id, reader.userId)).then(first));
+  const account = reader.userId && (await loadUser(ctx, reader.userId));
   if (account) {
     const earlier = and(
       eq(messages.clientId, client.id),

@@ -1,7 +1,8 @@
 import { localDate, toPage, zonedTime } from '@fullchair/domain';
 import type { Message, Output, Request, Role, Thread } from '@fullchair/domain';
-import { and, desc, eq, gt, inArray, isNotNull, lt, ne, not, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lt, ne, not, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import { isUpcomingBooking } from '../../db/booking-conditions';
 import { first } from '../../db/rows';
 import { bookings } from '../../db/tables/bookings';
 import type { BookingRow } from '../../db/tables/bookings';
@@ -13,6 +14,7 @@ import type { Context } from '../../platform/context';
 import type { PublicContext, UserContext } from '../../platform/handlers';
 import { toBookingSummary } from '../bookings/views';
 import { toProvider } from '../businesses/business';
+import { isLinkedToAccount } from '../clients/linking';
 import { channelTo, conversationAt, whyClosed } from './conversation';
 import type { Conversation } from './conversation';
 
@@ -47,9 +49,7 @@ export async function pinnedBooking(
   bookingId?: string,
 ): Promise<BookingRow | undefined> {
   if (!client) return undefined;
-  const which = bookingId
-    ? eq(bookings.id, bookingId)
-    : and(inArray(bookings.status, ['booked', 'checked_in']), gt(bookings.end, ctx.now()));
+  const which = bookingId ? eq(bookings.id, bookingId) : isUpcomingBooking(ctx.now());
   return ctx.db
     .select()
     .from(bookings)
@@ -106,7 +106,7 @@ export async function listThreads(
   const isInOwnThread =
     side === 'pro'
       ? sql`business_id = ${ctx.business?.id ?? null}`
-      : sql`client_id in (select id from clients where user_id = ${ctx.user.id})`;
+      : isLinkedToAccount(messages.clientId, ctx.user.id);
   const isLatestInThread = sql`(messages.client_id, messages.position) in (
     select client_id, max(position) from messages where ${isInOwnThread}
     group by client_id order by 2 desc offset ${offset} limit ${PAGE_SIZE + 1})`;
@@ -136,14 +136,13 @@ export async function countUnread({
   user,
   business,
 }: UserContext): Promise<Output<'countUnread'>> {
-  const records = db.select({ id: clients.id }).from(clients).where(eq(clients.userId, user.id));
   return {
     pro: business
       ? await db.$count(messages, and(eq(messages.businessId, business.id), isUnreadBy('pro')))
       : 0,
     client: await db.$count(
       messages,
-      and(inArray(messages.clientId, records), isUnreadBy('client')),
+      and(isLinkedToAccount(messages.clientId, user.id), isUnreadBy('client')),
     ),
   };
 }

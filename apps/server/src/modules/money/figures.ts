@@ -1,9 +1,10 @@
+import { sumOf } from '@fullchair/domain';
 import type { LedgerEntry, LedgerKind, PeriodFigure } from '@fullchair/domain';
 import { sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { ledgerEntries } from '../../db/tables/ledger';
 
-export type Amount = Exclude<keyof LedgerEntry, 'kind'>;
+type Amount = Exclude<keyof LedgerEntry, 'kind'>;
 
 interface Definition {
   label: string;
@@ -38,8 +39,7 @@ export const FIGURES: Record<PeriodFigure, Definition> = {
 /** What an entry, or a sum of entries of one kind, adds to a figure. */
 export function figureOf(figure: PeriodFigure, entry: Required<LedgerEntry>): number {
   const { kind = entry.kind, adds = [], takes = [] } = FIGURES[figure];
-  const sum = (amounts: Amount[]): number =>
-    amounts.reduce((cents, amount) => cents + entry[amount], 0);
+  const sum = (amounts: Amount[]): number => sumOf(amounts, (amount) => entry[amount]);
   return kind === entry.kind ? sum(adds) - sum(takes) : 0;
 }
 

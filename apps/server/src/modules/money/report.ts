@@ -16,7 +16,7 @@ import { total } from '../../db/rows';
 import { ledgerEntries } from '../../db/tables/ledger';
 import { invoices } from '../../db/tables/plans';
 import type { ProContext } from '../../platform/handlers';
-import { todayOf } from '../clients/summary';
+import { getToday } from '../businesses/today';
 import { positionTotals, postedBetween, takingsByDay } from '../ledger/entries';
 import { figureOf } from './figures';
 import { standingFigures } from './standing';
@@ -56,7 +56,7 @@ async function barsOf(
 
 /** How many months of Icon fall in the range up to today, counting part of a period by its days. */
 async function iconMonths(ctx: ProContext, { from, to }: DateRange): Promise<number> {
-  const last = to < todayOf(ctx) ? to : todayOf(ctx);
+  const last = to < getToday(ctx) ? to : getToday(ctx);
   const paid = await ctx.db
     .select()
     .from(invoices)
@@ -88,7 +88,7 @@ export async function getMoney(
   ctx: ProContext,
   { period, date }: Request<'getMoney'>,
 ): Promise<Money> {
-  const today = todayOf(ctx);
+  const today = getToday(ctx);
   const range = periodAround(date ?? today, period);
   const { kind, plan, takingsCents, payableCents, subscriptionCents } = ledgerEntries;
   const [sums, bars, standing, months] = await Promise.all([

@@ -2,6 +2,7 @@ import { addDays } from '@fullchair/domain';
 import type { StandingFigure } from '@fullchair/domain';
 import { and, desc, eq, gt, gte, isNotNull, ne, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import { IS_OPEN_BOOKING, IS_OWING_BOOKING } from '../../db/booking-conditions';
 import { first, only, total } from '../../db/rows';
 import { bookings } from '../../db/tables/bookings';
 import { ledgerEntries, transfers } from '../../db/tables/ledger';
@@ -10,11 +11,11 @@ import type { ProContext } from '../../platform/handlers';
 export const BOOKING_SUMS: Record<'held' | 'owed', { cents: SQL<number>; where: SQL }> = {
   held: {
     cents: sql`(select sum(amount_cents - refunded_cents)::int from payments where booking_id = bookings.id and paid_at is not null)`,
-    where: sql`bookings.status in ('booked', 'checked_in') and deposit_status = 'paid'`,
+    where: sql`${IS_OPEN_BOOKING} and deposit_status = 'paid'`,
   },
   owed: {
     cents: sql`bookings.owed_cents`,
-    where: sql`bookings.owed_cents > 0 and outcome_at is not null`,
+    where: IS_OWING_BOOKING,
   },
 };
 

@@ -1,14 +1,15 @@
+import type { Role } from '@fullchair/domain';
 import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import { z } from 'zod';
 import type { Email } from '../../interfaces/mail';
 import type { Context } from '../../platform/context';
 import type { Pages } from '../../platform/pages';
-import { clientNameOf } from '../bookings/file';
+import { clientNameOf, isCancelled } from '../bookings/file';
 import type { StoredFile } from '../bookings/file';
 import { fileByToken } from '../bookings/links';
 
 interface Reader {
-  side: 'client' | 'pro';
+  side: Role;
   email?: string;
 }
 
@@ -18,7 +19,7 @@ function calendarFile(
   file: StoredFile,
   { side, email }: Reader,
   method: 'REQUEST' | 'CANCEL' | 'PUBLISH',
-  isCancelled: boolean,
+  isEventCancelled: boolean,
 ): string {
   const { booking, business } = file;
   const calendar = ical({
@@ -36,7 +37,7 @@ function calendarFile(
         ? `${clientNameOf(file)}: ${booking.serviceName}`
         : `${booking.serviceName} at ${business.name}`,
     location: `${business.address}, ${business.city}`,
-    status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    status: isEventCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     organizer: { name: 'Fullchair', email: ctx.settings.MAIL_FROM },
     attendees: email ? [{ email, rsvp: false }] : [],
   });
@@ -58,12 +59,11 @@ export const calendarFilePage: Pages = (app, ctx) => {
     { schema: { params: z.object({ token: z.string() }) } },
     async ({ params }, reply) => {
       const file = await fileByToken(ctx, 'calendar', params.token);
-      const isCancelled =
-        file.booking.confirmedAt === null || file.booking.status.endsWith('cancelled');
+      const isEventCancelled = file.booking.confirmedAt === null || isCancelled(file.booking);
       return reply
         .type('text/calendar; charset=utf-8')
         .header('content-disposition', 'attachment; filename="booking.ics"')
-        .send(calendarFile(ctx, file, { side: 'client' }, 'PUBLISH', isCancelled));
+        .send(calendarFile(ctx, file, { side: 'client' }, 'PUBLISH', isEventCancelled));
     },
   );
 };

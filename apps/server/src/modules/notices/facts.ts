@@ -8,10 +8,9 @@ import {
   percentOf,
 } from '@fullchair/domain';
 import type { Role, Term } from '@fullchair/domain';
+import type { Fact } from '../../platform/layout';
 import type { StoredFile } from '../bookings/file';
 import { currentTerms, hasCardTerms } from '../bookings/views';
-
-type Fact = [label: string, value: string];
 
 function listMoneyFacts(file: StoredFile): Fact[] {
   const { booking, business } = file;

@@ -8,7 +8,7 @@ import { sendEmail } from '../../platform/email';
 import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
 import { appUrl } from '../../platform/settings';
-import { emailOf } from '../accounts/profile';
+import { loadUser } from '../accounts/profile';
 import { clientEmailOf, loadFile } from '../bookings/file';
 import type { StoredFile } from '../bookings/file';
 import { bookingLink } from '../bookings/links';
@@ -36,7 +36,8 @@ export async function sendNotice(
   const file = { ...current, booking: { ...current.booking, ...asItWas } };
   const { booking, business } = file;
 
-  const email = side === 'pro' ? await emailOf(ctx, business.ownerId) : clientEmailOf(file);
+  const email =
+    side === 'pro' ? (await loadUser(ctx, business.ownerId)).email : clientEmailOf(file);
   const story = storiesOf(event, file)[side];
   if (!email || !story) return;
 

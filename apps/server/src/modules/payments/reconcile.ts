@@ -8,7 +8,7 @@ import { followUp, loadPayment, savePayment } from './intents';
 import { advance } from './progress';
 
 /** What a payment is for, loaded under the business's lock. */
-export interface Debt {
+interface Debt {
   isDue: boolean;
   /** Carries a change in the payment through to what it is for. */
   apply(after: PaymentRow, state: PaymentState): Promise<unknown>;

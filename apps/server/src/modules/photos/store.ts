@@ -8,7 +8,7 @@ import type { Context } from '../../platform/context';
 import type { Settings } from '../../platform/settings';
 import { sign } from '../../platform/signing';
 
-export interface ResizedPhoto {
+interface ResizedPhoto {
   full: Buffer;
   thumbnail: Buffer;
 }

@@ -13,7 +13,7 @@ import { sendEmail } from '../../platform/email';
 import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
 import { appUrl } from '../../platform/settings';
-import { emailOf } from '../accounts/profile';
+import { loadUser } from '../accounts/profile';
 import { loadBusiness } from '../businesses/business';
 import { loadInvoice } from './invoices';
 
@@ -23,7 +23,7 @@ async function emailOwner(
   key: string,
   content: Pick<EmailContent, 'heading' | 'paragraphs' | 'facts'>,
 ): Promise<void> {
-  const to = await emailOf(ctx, ownerId);
+  const { email: to } = await loadUser(ctx, ownerId);
   const action = { label: 'Open your plan', url: appUrl(ctx.settings, appLinks.plan()) };
   const reason = 'you chose a Fullchair plan for your business';
   if (to) await sendEmail(ctx, { key, to }, { ...content, action, reason });

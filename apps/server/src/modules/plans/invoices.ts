@@ -14,9 +14,11 @@ import { postEntries } from '../ledger/entries';
 import { intendCardCharge } from '../payments/intents';
 import type { Charge } from '../payments/intents';
 
-// Everything here runs under the business's lock.
+// Every write here runs under the business's lock.
 
 const RETRY_AFTER_DAYS = [1, 3, 7];
+
+export const UNPAID_STATUSES: InvoiceRow['status'][] = ['open', 'lapsed'];
 
 export function subscriptionOf(
   ctx: Context,
@@ -46,7 +48,7 @@ async function saveInvoice(tx: Context, id: string, changes: Partial<InvoiceRow>
 }
 
 function isUnpaid(businessId: string): SQL | undefined {
-  return and(eq(invoices.businessId, businessId), inArray(invoices.status, ['open', 'lapsed']));
+  return and(eq(invoices.businessId, businessId), inArray(invoices.status, UNPAID_STATUSES));
 }
 
 export function unpaidInvoice(ctx: Context, businessId: string): Promise<InvoiceRow | undefined> {

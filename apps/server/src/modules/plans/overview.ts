@@ -7,11 +7,12 @@ import { ledgerEntries } from '../../db/tables/ledger';
 import { invoices, subscriptions } from '../../db/tables/plans';
 import type { ProContext } from '../../platform/handlers';
 import { withBusinessLock } from '../businesses/lock';
+import { getToday } from '../businesses/today';
 import { positionTotals, postedBetween } from '../ledger/entries';
 import { intendApproval, openPayPage } from '../payments/intents';
 import type { Charge } from '../payments/intents';
 import { reconcilePlan } from './debt';
-import { chargeOf, unpaidInvoice, unsettledPlanPayments } from './invoices';
+import { chargeOf, UNPAID_STATUSES, unpaidInvoice, unsettledPlanPayments } from './invoices';
 
 const BILLING_TERMS =
   "Fullchair will charge this card your plan's monthly price at the start of each billing period, and try " +
@@ -19,7 +20,7 @@ const BILLING_TERMS =
 
 export async function getPlanOverview(ctx: ProContext): Promise<PlanOverview> {
   const { id, timezone } = ctx.business;
-  const today = localDate(ctx.now(), timezone);
+  const today = getToday(ctx);
   const status = await ctx.plans.getPlan(id);
   const [card, rows, sales] = await Promise.all([
     ctx.db
@@ -47,7 +48,7 @@ export async function getPlanOverview(ctx: ProContext): Promise<PlanOverview> {
     ...status,
     card: card ?? null,
     invoices: all,
-    unpaid: all.find((invoice) => invoice.status === 'open' || invoice.status === 'lapsed') ?? null,
+    unpaid: all.find((invoice) => UNPAID_STATUSES.includes(invoice.status)) ?? null,
     last30Days: {
       serviceCents: Math.max(0, sales.serviceCents),
       processingFeeCents: Math.max(0, sales.processingFeeCents),

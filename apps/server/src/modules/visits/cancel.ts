@@ -5,12 +5,13 @@ import type { PublicContext } from '../../platform/handlers';
 import { carryOut, quoteFor } from '../bookings/commands';
 import type { Quoted } from '../bookings/commands';
 import type { StoredFile } from '../bookings/file';
+import { isCancelled } from '../bookings/file';
 import { releaseHold } from '../bookings/holds';
 import { loadVisitFile } from '../bookings/links';
 import { withVisitLock } from './lock';
 import { syncVisit } from './pay';
 
-export function quoteClientCancel(ctx: Context, file: StoredFile, plan: Plan): Promise<Quoted> {
+function quoteClientCancel(ctx: Context, file: StoredFile, plan: Plan): Promise<Quoted> {
   requireOpen(clientActions(file, ctx.now()).cancel);
   return quoteFor(ctx, file, { action: 'cancel', askedBy: 'client' }, plan);
 }
@@ -35,8 +36,7 @@ export async function cancelVisit(
 ): Promise<Visit> {
   const { plan } = await ctx.plans.getPlan((await loadVisitFile(ctx, ref)).business.id);
   await withVisitLock(ctx, ref, async (tx, file) => {
-    const { status } = file.booking;
-    if (status === 'cancelled' || status === 'late_cancelled') return;
+    if (isCancelled(file.booking)) return;
     if (isHold(file.booking)) await releaseHold(tx, file, 'client');
     else await carryOut(tx, await quoteClientCancel(tx, file, plan), { actor: 'client', shown });
   });

@@ -2,6 +2,7 @@ import { CARD_RIGHT_DAYS, DAY, found, Refusal } from '@fullchair/domain';
 import type { Request, SavedCard } from '@fullchair/domain';
 import { and, desc, eq, getTableColumns, isNull, not, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import { IS_OPEN_BOOKING } from '../../db/booking-conditions';
 import { at } from '../../db/columns';
 import { savedCards } from '../../db/tables/cards';
 import { runInTransaction } from '../../platform/context';
@@ -13,7 +14,7 @@ export function securesBooking(now: number): SQL<boolean> {
   return sql`exists (
     select from bookings
     where saved_card_id = saved_cards.id and start >= ${at(now - CARD_RIGHT_DAYS * DAY)}
-      and (status in ('booked', 'checked_in') or owed_cents > 0)
+      and (${IS_OPEN_BOOKING} or owed_cents > 0)
     union all
     select from payments where charged_card_id = saved_cards.id and stage = 'capturing')`;
 }

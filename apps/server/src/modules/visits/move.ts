@@ -4,13 +4,15 @@ import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
 import { computeAvailability, requireOffered } from '../bookings/availability';
 import type { Seeker } from '../bookings/availability';
+import { takeTime } from '../bookings/calendar-lock';
 import { commitChange } from '../bookings/commit';
-import { lengthOf, takeTime, timesFrom } from '../bookings/door';
 import type { StoredFile } from '../bookings/file';
 import { loadVisitFile } from '../bookings/links';
+import { lengthOf, timesFrom } from '../bookings/times';
 import { currentTerms } from '../bookings/views';
 import { serviceOf } from '../businesses/services';
-import { acceptingAsIs, withVisitLock } from './lock';
+import { acceptingAsIs } from './acceptance';
+import { withVisitLock } from './lock';
 import { getVisit } from './read';
 
 async function moverOf(ctx: Context, { booking, business, client }: StoredFile): Promise<Seeker> {

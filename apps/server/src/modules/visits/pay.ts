@@ -6,7 +6,8 @@ import { reconcileNow } from '../bookings/debt';
 import type { StoredFile } from '../bookings/file';
 import { isLink, loadVisitFile } from '../bookings/links';
 import { payUrlFor, startPaying } from '../bookings/paying';
-import { acceptingAsIs, withVisitLock } from './lock';
+import { acceptingAsIs } from './acceptance';
+import { withVisitLock } from './lock';
 import { getVisit } from './read';
 
 /** The terms name dates, so accepting them counts only for the start that was on screen. */

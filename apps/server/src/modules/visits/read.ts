@@ -1,8 +1,9 @@
 import { amountDue, clientActions, localDate, toPage } from '@fullchair/domain';
 import type { Output, Request, Visit } from '@fullchair/domain';
-import { and, asc, desc, eq, gt, inArray, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, isNotNull, not } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
+import { isActiveHoldOf, isUpcomingBooking } from '../../db/booking-conditions';
 import { at } from '../../db/columns';
 import { bookings } from '../../db/tables/bookings';
 import { businesses } from '../../db/tables/businesses';
@@ -39,13 +40,7 @@ export function isVisitOf(ctx: UserContext): SQL {
   const held = ctx.db
     .select({ id: bookings.id })
     .from(bookings)
-    .where(
-      and(
-        eq(bookings.bookedById, ctx.user.id),
-        isNull(bookings.confirmedAt),
-        gt(bookings.heldUntil, ctx.now()),
-      ),
-    );
+    .where(isActiveHoldOf(ctx.user.id, at(ctx.now())));
   return inArray(bookings.id, union(confirmed, held));
 }
 
@@ -54,7 +49,7 @@ export async function listVisits(
   { when, offset }: Request<'listVisits'>,
 ): Promise<Output<'listVisits'>> {
   const now = ctx.now();
-  const isUpcoming = sql`(${bookings.status} in ('booked', 'checked_in') and ${bookings.end} > ${at(now)})`;
+  const isUpcoming = isUpcomingBooking(now);
 
   const rows = await ctx.db
     .select({ booking: bookings, business: businesses })

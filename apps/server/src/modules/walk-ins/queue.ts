@@ -11,12 +11,12 @@ import type { ProContext } from '../../platform/handlers';
 import { listBusyTimes } from '../bookings/busy';
 import { withBusinessLock } from '../businesses/lock';
 import { serviceOf } from '../businesses/services';
+import { getToday } from '../businesses/today';
 import { addClient, ownClient } from '../clients/records';
-import { todayOf } from '../clients/summary';
 
 /** Whoever was still waiting at closing time has gone home. */
 function isWaiting(ctx: ProContext): SQL | undefined {
-  const since = startOfDay(todayOf(ctx), ctx.business.timezone);
+  const since = startOfDay(getToday(ctx), ctx.business.timezone);
   return and(
     eq(walkIns.businessId, ctx.business.id),
     eq(walkIns.status, 'waiting'),

@@ -6,9 +6,11 @@ import { walkIns } from '../../db/tables/trades';
 import type { ProContext } from '../../platform/handlers';
 import { warnOnce } from '../appointments/warnings';
 import { listBusyTimes } from '../bookings/busy';
-import { commitChange } from '../bookings/commit';
-import { insertBooking, takeTime, timesFrom } from '../bookings/door';
+import { takeTime } from '../bookings/calendar-lock';
+import { recordCheckIn } from '../bookings/commands';
 import { confirmBooking } from '../bookings/holds';
+import { insertBooking } from '../bookings/insert';
+import { timesFrom } from '../bookings/times';
 import { serviceOf } from '../businesses/services';
 import { ownClient } from '../clients/records';
 
@@ -48,10 +50,7 @@ export function startWalkIn(
       'pro',
     );
     requireOpen(proActions(file, tx.now()).checkIn);
-    await commitChange(tx, file, {
-      changes: { status: 'checked_in' },
-      events: [{ type: 'checked_in', actor: 'pro' }],
-    });
+    await recordCheckIn(tx, file);
     await tx.db
       .update(walkIns)
       .set({ status: 'in_chair', bookingId: file.booking.id })

@@ -1,44 +1,12 @@
-import { MINUTE, NO_POSITION } from '@fullchair/domain';
+import { NO_POSITION } from '@fullchair/domain';
 import type { FeePolicy } from '@fullchair/domain';
 import type { BookingRow } from '../../db/tables/bookings';
 import type { BusinessRow, ServiceRow } from '../../db/tables/businesses';
 import type { Context } from '../../platform/context';
-import { withBusinessLock } from '../businesses/lock';
 import { attachForms, templatesFor } from '../forms/responses';
 import { bookingWriter, withForms } from './file';
 import type { StoredFile } from './file';
-import { releaseLapsedHolds } from './holds';
-
-export interface Length {
-  durationMin: number;
-  bufferMin: number;
-}
-
-export type Times = Pick<BookingRow, 'start' | 'end' | 'busyUntil'>;
-
-/**
- * The one door to a calendar: every write that takes time checks and writes inside it. An exclusion
- * constraint stands behind it, but alone would deadlock under a rush and can't see blocks.
- */
-export function takeTime<Ctx extends Context, Result>(
-  ctx: Ctx,
-  businessId: string,
-  checkAndWrite: (tx: Ctx, business: BusinessRow) => Promise<Result>,
-): Promise<Result> {
-  return withBusinessLock(ctx, businessId, async (tx, business) => {
-    await releaseLapsedHolds(tx, businessId);
-    return checkAndWrite(tx, business);
-  });
-}
-
-export function timesFrom(start: number, { durationMin, bufferMin }: Length): Times {
-  const end = start + durationMin * MINUTE;
-  return { start, end, busyUntil: end + bufferMin * MINUTE };
-}
-
-export function lengthOf({ start, end, busyUntil }: Times): Length {
-  return { durationMin: (end - start) / MINUTE, bufferMin: (busyUntil - end) / MINUTE };
-}
+import { timesFrom } from './times';
 
 export function feePolicyOf({ policy }: BusinessRow): FeePolicy {
   const { cancelWindowHours, lateCancelFeePct, noShowFeePct } = policy;

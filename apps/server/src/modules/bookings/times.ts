@@ -1,0 +1,18 @@
+import { MINUTE } from '@fullchair/domain';
+import type { BookingRow } from '../../db/tables/bookings';
+
+export interface Length {
+  durationMin: number;
+  bufferMin: number;
+}
+
+export type Times = Pick<BookingRow, 'start' | 'end' | 'busyUntil'>;
+
+export function timesFrom(start: number, { durationMin, bufferMin }: Length): Times {
+  const end = start + durationMin * MINUTE;
+  return { start, end, busyUntil: end + bufferMin * MINUTE };
+}
+
+export function lengthOf({ start, end, busyUntil }: Times): Length {
+  return { durationMin: (end - start) / MINUTE, bufferMin: (busyUntil - end) / MINUTE };
+}
