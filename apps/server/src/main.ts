@@ -1,8 +1,8 @@
-import { exitOnStartupError, productionParts } from './production';
+import { createProductionParts, exitOnStartupError } from './production';
 import { createServer } from './server';
 
 try {
-  const server = await createServer(productionParts(process.env));
+  const server = await createServer(createProductionParts(process.env));
   await server.startWorker();
   await server.listen();
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -1,5 +1,5 @@
 import type { Context } from './platform/context';
-import { exitOnStartupError, productionParts } from './production';
+import { createProductionParts, exitOnStartupError } from './production';
 import { createServer } from './server';
 import { listStalledItems, retryStalledItem } from './workflows/stalled-items';
 
@@ -29,7 +29,7 @@ if (command !== (id ? 'retry' : 'list')) {
 }
 
 try {
-  const server = await createServer(productionParts(process.env));
+  const server = await createServer(createProductionParts(process.env));
   await (id ? retryById(server.ctx, id) : printStalledItems(server.ctx));
   await server.close();
 } catch (error) {

@@ -22,7 +22,7 @@ const payPalSettings = z.object({
 });
 
 /** PayPal is optional, but one of its settings calls for them all. */
-function payPalFrom(env: NodeJS.ProcessEnv): PaymentProvider | null {
+function createPayPalFromEnv(env: NodeJS.ProcessEnv): PaymentProvider | null {
   if (!Object.keys(payPalSettings.shape).some((name) => env[name])) return null;
   const settings = readSettings(payPalSettings, env);
   return createPayPal({
@@ -34,7 +34,7 @@ function payPalFrom(env: NodeJS.ProcessEnv): PaymentProvider | null {
 }
 
 /** The real adapters, from the environment. */
-export function productionParts(env: NodeJS.ProcessEnv): ServerParts {
+export function createProductionParts(env: NodeJS.ProcessEnv): ServerParts {
   const settings = readSettings(productionSettings, env);
   const stripe = createStripe({
     secretKey: settings.STRIPE_SECRET_KEY,
@@ -43,7 +43,7 @@ export function productionParts(env: NodeJS.ProcessEnv): ServerParts {
   return {
     settings,
     mail: createSmtpMail({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
-    payments: { ...stripe, paypal: payPalFrom(env) },
+    payments: { ...stripe, paypal: createPayPalFromEnv(env) },
     plans: storedPlans,
     webRoot: `${import.meta.dirname}/../../mobile/dist`,
   };

@@ -38,7 +38,7 @@ export interface Server {
   listen(): Promise<string>;
   startWorker(): Promise<void>;
   runDueJobs(): Promise<void>;
-  /** Finishes the requests and jobs in hand, then lets go of every connection. */
+  /** Finishes the requests and jobs in progress, then closes every connection. */
   close(): Promise<void>;
 }
 

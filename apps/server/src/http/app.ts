@@ -18,10 +18,10 @@ import { photoPages } from '../modules/photos/pages';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/pages';
 import { createRequestLimiter } from '../platform/rate-limit';
-import { appUrl } from '../platform/settings';
+import { buildAppUrl } from '../platform/settings';
 import { paymentReturnPage } from '../workflows/apply-payment';
 import { serveContract } from './contract-routes';
-import { answerError } from './errors';
+import { handleError } from './errors';
 import { serveWebApp } from './web-app';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
@@ -44,12 +44,12 @@ export async function buildApp(ctx: Context, webRoot?: string): Promise<App> {
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    frameworkErrors: answerError,
+    frameworkErrors: handleError,
   }).withTypeProvider();
   app
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler)
-    .setErrorHandler(answerError);
+    .setErrorHandler(handleError);
 
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -63,7 +63,7 @@ export async function buildApp(ctx: Context, webRoot?: string): Promise<App> {
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
   await app.register(cors, {
-    origin: appUrl(settings),
+    origin: buildAppUrl(settings),
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });

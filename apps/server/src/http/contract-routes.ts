@@ -23,7 +23,7 @@ async function authorizeRequest(
   return caller;
 }
 
-function refusalResponses({ access, refusals = [] }: Route): Record<number, z.ZodType> {
+function buildRefusalResponses({ access, refusals = [] }: Route): Record<number, z.ZodType> {
   const guards: RefusalCode[] = {
     public: [],
     user: ['signed_out' as const],
@@ -43,7 +43,7 @@ function refusalResponses({ access, refusals = [] }: Route): Record<number, z.Zo
   );
 }
 
-function schemaOf(name: string, route: Route): FastifySchema {
+function buildRouteSchema(name: string, route: Route): FastifySchema {
   const { summary, access, method, params, input, output } = route;
   return {
     operationId: name,
@@ -52,7 +52,7 @@ function schemaOf(name: string, route: Route): FastifySchema {
     ...(params && { params }),
     ...(input && { [method === 'GET' ? 'querystring' : 'body']: input }),
     // Responses pass through their schema, which drops every field that it doesn't name.
-    response: { 200: output, ...refusalResponses(route) },
+    response: { 200: output, ...buildRefusalResponses(route) },
   };
 }
 
@@ -67,16 +67,21 @@ export function serveContract(app: App, ctx: Context, limitRequest: RequestLimit
     app.route({
       method: route.method,
       url: API_PREFIX + route.path,
-      schema: schemaOf(name, route),
+      schema: buildRouteSchema(name, route),
       bodyLimit: route.bodyLimitBytes,
       // onRequest runs before body parsing, so an unauthorized upload is never read.
       onRequest: async (request) =>
         void callers.set(request, await authorizeRequest(ctx, route, request, limitRequest)),
       handler: async (request, reply) => {
         const input = route.method === 'GET' ? request.query : request.body;
-        const merged = { ...(route.input && (input as object)), ...(request.params as object) };
+        const mergeRecords = {
+          ...(route.input && (input as object)),
+          ...(request.params as object),
+        };
         reply.header('cache-control', 'no-store');
-        return (await handle({ ...ctx, ...callers.get(request), ip: request.ip }, merged)) ?? {};
+        return (
+          (await handle({ ...ctx, ...callers.get(request), ip: request.ip }, mergeRecords)) ?? {}
+        );
       },
     });
   }

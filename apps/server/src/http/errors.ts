@@ -3,7 +3,7 @@ import type { RefusalBody } from '@fullchair/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { renderHtml } from '../platform/layout';
-import { errorCode } from '../platform/log';
+import { getErrorCode } from '../platform/log';
 
 const EXCLUSION_VIOLATION = '23P01';
 
@@ -21,14 +21,14 @@ function toRefusal(error: FastifyError): Refusal {
       Object.fromEntries(problems.toReversed()),
     );
   }
-  if (errorCode(error) === EXCLUSION_VIOLATION) return new Refusal('slot_taken');
+  if (getErrorCode(error) === EXCLUSION_VIOLATION) return new Refusal('slot_taken');
   if (statusCode === 413) return new Refusal('too_large');
   return statusCode < 500
     ? new Refusal('invalid_input', "That request couldn't be read.")
     : new Refusal('internal');
 }
 
-export function answerError(
+export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
@@ -37,9 +37,9 @@ export function answerError(
   if (code === 'internal') request.log.error({ err: error }, 'request failed');
   reply.status(REFUSALS[code][0]);
 
-  const isPerson =
+  const isBrowserNavigation =
     !request.url.startsWith(API_PREFIX) && request.headers.accept?.includes('text/html');
-  if (!isPerson) return reply.send({ code, message, fields } satisfies RefusalBody);
+  if (!isBrowserNavigation) return reply.send({ code, message, fields } satisfies RefusalBody);
   const page = renderHtml('Fullchair', {
     heading: message,
     paragraphs: [],

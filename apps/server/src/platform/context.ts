@@ -15,7 +15,7 @@ export interface Live {
   disconnect(sessionOrUserId: string): void;
 }
 
-/** What every use case is handed. */
+/** The dependencies of every use case. */
 export interface Context {
   db: Db;
   settings: Settings;

@@ -9,6 +9,6 @@ export function toCsv(rows: (string | number | null)[][]): string {
 }
 
 /** Takes off the quote that guarded a cell, in our exports and in other products'. */
-export function unguard(cell: string): string {
+export function unescapeFormula(cell: string): string {
   return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
 }

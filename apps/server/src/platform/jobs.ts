@@ -45,7 +45,7 @@ interface PlannedJob<Name extends JobName> {
   runAt?: number;
 }
 
-function jobKey<Name extends JobName>(name: Name, payload: JobPayloads[Name]): string {
+function getJobKey<Name extends JobName>(name: Name, payload: JobPayloads[Name]): string {
   return [name, ...Object.values(payload)].join(':');
 }
 
@@ -61,7 +61,7 @@ export function enqueueJobs<Name extends JobName>(
   jobs: readonly PlannedJob<Name>[],
 ): Promise<void> {
   const changes = jobs.map(({ payload, runAt = ctx.now() }) => ({
-    key: jobKey(name, payload),
+    key: getJobKey(name, payload),
     name,
     payload,
     runAt: new Date(runAt),
@@ -83,5 +83,5 @@ export async function dequeueJob<Name extends JobName>(
   name: Name,
   payload: JobPayloads[Name],
 ): Promise<void> {
-  await changeJobs(ctx, [{ key: jobKey(name, payload) }]);
+  await changeJobs(ctx, [{ key: getJobKey(name, payload) }]);
 }

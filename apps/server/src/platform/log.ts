@@ -12,12 +12,12 @@ interface SafeError {
   frames: string[];
 }
 
-function rootCause(error: unknown): unknown {
-  return error instanceof Error && error.cause ? rootCause(error.cause) : error;
+function getRootCause(error: unknown): unknown {
+  return error instanceof Error && error.cause ? getRootCause(error.cause) : error;
 }
 
-export function errorCode(error: unknown): string | undefined {
-  const cause = rootCause(error);
+export function getErrorCode(error: unknown): string | undefined {
+  const cause = getRootCause(error);
   return cause instanceof Error && 'code' in cause ? String(cause.code) : undefined;
 }
 
@@ -26,11 +26,11 @@ export function errorCode(error: unknown): string | undefined {
  * the root cause's is kept, and mail servers quote addresses.
  */
 export function describeError(error: unknown): SafeError {
-  const cause = rootCause(error);
+  const cause = getRootCause(error);
   const { name, message, stack = '' } = cause instanceof Error ? cause : new Error(String(cause));
   return {
     type: name,
-    code: errorCode(cause),
+    code: getErrorCode(cause),
     message: message.replace(/\S+@\S+/g, '[address]'),
     frames: stack.split('\n').filter((line) => line.startsWith('    at ')),
   };

@@ -5,7 +5,7 @@ import type { FastifyBaseLogger, FastifyInstance, FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import { renderHtml } from './layout';
-import { appUrl } from './settings';
+import { buildAppUrl } from './settings';
 import type { Settings } from './settings';
 
 export type App = FastifyInstance<
@@ -20,13 +20,13 @@ export type App = FastifyInstance<
 export type Pages = (app: App, ctx: Context) => void;
 
 /** Providers return only to https, so a phone comes back through a page that opens the app. */
-export function backToApp(
+export function redirectToApp(
   reply: FastifyReply,
   settings: Settings,
   surface: Surface,
   path: string,
 ): FastifyReply {
-  if (surface === 'web') return reply.redirect(appUrl(settings, path));
+  if (surface === 'web') return reply.redirect(buildAppUrl(settings, path));
   const url = `${APP_SCHEME}:/${path}`;
   const page = renderHtml('Fullchair', {
     heading: "You're done here",

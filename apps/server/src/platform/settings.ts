@@ -39,6 +39,6 @@ export function readSettings<Schema extends z.ZodType>(
   throw new SettingsError(`Check these settings:\n  ${problems.join('\n  ')}`);
 }
 
-export function appUrl({ APP_URL, PUBLIC_URL }: Settings, path = ''): string {
+export function buildAppUrl({ APP_URL, PUBLIC_URL }: Settings, path = ''): string {
   return (APP_URL ?? PUBLIC_URL) + path;
 }

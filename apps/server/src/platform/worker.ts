@@ -15,9 +15,9 @@ const UNLOCK_INTERVAL_MS = 10 * SECOND;
 // At 10:30 UTC the day has just begun across the US. `fill` makes up a run that downtime missed.
 const CRONTAB = '30 10 * * * daily ?fill=23h&jobKey=daily';
 
-const QUIET = new Logger(() => () => undefined);
+const SILENT_LOGGER = new Logger(() => () => undefined);
 
-function runnerOptions(ctx: Context, pgPool: Pool, handlers: JobHandlers): RunnerOptions {
+function buildRunnerOptions(ctx: Context, pgPool: Pool, handlers: JobHandlers): RunnerOptions {
   const tasks = Object.entries(handlers).map(([job, handler]): [string, Task] => [
     job,
     async (payload) => {
@@ -33,7 +33,7 @@ function runnerOptions(ctx: Context, pgPool: Pool, handlers: JobHandlers): Runne
   return {
     pgPool,
     taskList: Object.fromEntries(tasks),
-    logger: QUIET,
+    logger: SILENT_LOGGER,
     useNodeTime: true,
     noHandleSignals: true,
   };
@@ -53,7 +53,7 @@ export async function startWorker(
   handlers: JobHandlers,
 ): Promise<Runner> {
   const runner = await run({
-    ...runnerOptions(ctx, pool, handlers),
+    ...buildRunnerOptions(ctx, pool, handlers),
     concurrency: CONCURRENCY,
     pollInterval: 1000,
     crontab: CRONTAB,
@@ -76,5 +76,5 @@ export async function startWorker(
 
 /** Runs every job that is due, and any that those queue, then returns. */
 export function runDueJobs(ctx: Context, pool: Pool, handlers: JobHandlers): Promise<void> {
-  return runOnce(runnerOptions(ctx, pool, handlers));
+  return runOnce(buildRunnerOptions(ctx, pool, handlers));
 }

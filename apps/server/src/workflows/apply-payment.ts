@@ -1,29 +1,29 @@
 import { appLinks, DAY, found, Refusal } from '@fullchair/domain';
 import { z } from 'zod';
 import type { PaymentRow } from '../db/tables/payments';
-import { bookingDebt } from '../modules/bookings/debt';
+import { loadBookingTarget } from '../modules/bookings/payment-target';
 import { loadPayment } from '../modules/payments/intents';
-import { reconcile, reconcileQuietly } from '../modules/payments/reconcile';
-import type { DebtLoader } from '../modules/payments/reconcile';
-import { planDebt } from '../modules/plans/debt';
+import { reconcile, tryReconcile } from '../modules/payments/reconcile';
+import type { PaymentTargetLoader } from '../modules/payments/reconcile';
+import { loadPlanTarget } from '../modules/plans/payment-target';
 import type { Context } from '../platform/context';
 import type { JobPayloads } from '../platform/jobs';
-import { backToApp } from '../platform/pages';
+import { redirectToApp } from '../platform/pages';
 import type { Pages } from '../platform/pages';
 import { sign, unsign } from '../platform/signing';
 
-const debtOf: DebtLoader = (tx, payment, business) =>
-  (payment.bookingId ? bookingDebt : planDebt)(tx, payment, business);
+const loadPaymentTarget: PaymentTargetLoader = (tx, payment, business) =>
+  (payment.bookingId ? loadBookingTarget : loadPlanTarget)(tx, payment, business);
 
-/** Webhooks and the checks for stragglers run this. The return page runs the same routine. */
+/** The job behind webhooks and polling. The return page also calls `reconcile`. */
 export async function applyPayment(
   ctx: Context,
   { paymentId }: JobPayloads['applyPayment'],
 ): Promise<void> {
-  await reconcile(ctx, await loadPayment(ctx, paymentId), debtOf);
+  await reconcile(ctx, await loadPayment(ctx, paymentId), loadPaymentTarget);
 }
 
-function screenOf(ctx: Context, { bookingId: id, payerId, returnTo }: PaymentRow): string {
+function getReturnPath(ctx: Context, { bookingId: id, payerId, returnTo }: PaymentRow): string {
   if (!id) return appLinks[returnTo ?? 'plan']();
   return `${appLinks.visit(payerId ? id : sign(ctx.settings, 'booking', id))}?returned=1`;
 }
@@ -36,7 +36,12 @@ export const paymentReturnPage: Pages = (app, ctx) => {
       found(unsign(ctx.settings, 'payment', request.params.signed)),
     );
     if (ctx.now() > payment.createdAt + DAY) throw new Refusal('link_expired');
-    await reconcileQuietly(ctx, [payment], debtOf);
-    return backToApp(reply, ctx.settings, payment.surface ?? 'web', screenOf(ctx, payment));
+    await tryReconcile(ctx, [payment], loadPaymentTarget);
+    return redirectToApp(
+      reply,
+      ctx.settings,
+      payment.surface ?? 'web',
+      getReturnPath(ctx, payment),
+    );
   });
 };

@@ -3,14 +3,18 @@ import { eq } from 'drizzle-orm';
 import { only } from '../db/rows';
 import { payments, refunds } from '../db/tables/payments';
 import type { PaymentRow, RefundRow } from '../db/tables/payments';
+import { loadBookingFile } from '../modules/bookings/booking-file';
 import { commitChange } from '../modules/bookings/commit';
-import { loadFile } from '../modules/bookings/file';
 import { withBusinessLock } from '../modules/businesses/lock';
-import { askAboutRefund, followUpRefund, recordRefundState } from '../modules/payments/refunds';
+import {
+  recordRefundState,
+  scheduleRefundCheck,
+  syncRefundWithProvider,
+} from '../modules/payments/refunds';
 import type { Context } from '../platform/context';
 import type { JobPayloads } from '../platform/jobs';
 
-function eventsBetween(
+function listTransitionEvents(
   before: RefundRow,
   after: RefundRow,
   { method }: PaymentRow,
@@ -35,15 +39,15 @@ export async function applyRefund(
     .innerJoin(payments, eq(payments.id, refunds.paymentId))
     .where(eq(refunds.id, refundId))
     .then(only);
-  const state = await askAboutRefund(ctx, refund, payment);
+  const state = await syncRefundWithProvider(ctx, refund, payment);
 
   await withBusinessLock(ctx, payment.businessId, async (tx) => {
     const after = state ? await recordRefundState(tx, refund, payment, state) : refund;
     if (!after) return;
-    await followUpRefund(tx, after, payment);
+    await scheduleRefundCheck(tx, after, payment);
     if (!payment.bookingId) return;
-    await commitChange(tx, await loadFile(tx, payment.bookingId), {
-      events: eventsBetween(refund, after, payment),
+    await commitChange(tx, await loadBookingFile(tx, payment.bookingId), {
+      events: listTransitionEvents(refund, after, payment),
     });
   });
 }

@@ -11,16 +11,16 @@ import { isCardOf, securesBooking } from '../modules/visits/cards';
 import type { Context } from '../platform/context';
 import { enqueueJob } from '../platform/jobs';
 import type { JobPayloads } from '../platform/jobs';
-import { cancelAll } from './delete-account';
+import { cancelOpenBookings } from './delete-account';
 import { eraseAccount, isBookingOfAccount } from './erase-account';
 
 /** Time for the last emails to go out while there is still an address. */
-const SHORTEST_WAIT = 10 * MINUTE;
+const MIN_ERASURE_DELAY_MS = 10 * MINUTE;
 
 /** A refund that keeps failing needs no personal details, so erasure waits only this long for one. */
-const LONGEST_REFUND_WAIT = 30 * DAY;
+const MAX_REFUND_WAIT_MS = 30 * DAY;
 
-async function hasMoneyInMotion(
+async function hasUnsettledMoney(
   ctx: Context,
   userId: string,
   businessId: string | undefined,
@@ -38,7 +38,7 @@ async function hasMoneyInMotion(
     .select({ id: refunds.paymentId })
     .from(refunds)
     .where(
-      and(ne(refunds.status, 'succeeded'), gt(refunds.createdAt, ctx.now() - LONGEST_REFUND_WAIT)),
+      and(ne(refunds.status, 'succeeded'), gt(refunds.createdAt, ctx.now() - MAX_REFUND_WAIT_MS)),
     );
   const counts = await Promise.all([
     db.$count(payments, and(ne(payments.stage, 'settled'), isTheirs)),
@@ -60,12 +60,12 @@ export async function closeAccount(
     .then(only);
   if (business) {
     await ctx.plans.cancelPlan(business.id);
-    await cancelAll(ctx, eq(bookings.businessId, business.id), 'pro');
+    await cancelOpenBookings(ctx, eq(bookings.businessId, business.id), 'pro');
     await transferBalance(ctx, { businessId: business.id });
   }
-  const earliest = (user.deletedAt ?? 0) + SHORTEST_WAIT;
+  const earliest = (user.deletedAt ?? 0) + MIN_ERASURE_DELAY_MS;
   if (ctx.now() < earliest) return enqueueJob(ctx, 'closeAccount', { userId }, earliest);
-  if (await hasMoneyInMotion(ctx, userId, business?.id))
+  if (await hasUnsettledMoney(ctx, userId, business?.id))
     return enqueueJob(ctx, 'closeAccount', { userId }, ctx.now() + HOUR);
   await eraseAccount(ctx, user, business);
 }

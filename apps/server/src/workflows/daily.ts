@@ -7,7 +7,7 @@ import { dropSpentLinkCards } from '../modules/visits/cards';
 import type { Context } from '../platform/context';
 import { deleteExpiredRateLimits } from '../platform/rate-limit';
 
-const CHORES = [
+const DAILY_TASKS = [
   queueTransfers,
   queueReviews,
   dropExpiredChallenges,
@@ -18,5 +18,5 @@ const CHORES = [
 ];
 
 export async function daily(ctx: Context): Promise<void> {
-  for (const chore of CHORES) await chore(ctx);
+  for (const task of DAILY_TASKS) await task(ctx);
 }

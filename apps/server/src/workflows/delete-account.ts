@@ -8,19 +8,19 @@ import { bookings } from '../db/tables/bookings';
 import { services } from '../db/tables/businesses';
 import { passkeys } from '../db/tables/passkeys';
 import { designRequests } from '../db/tables/trades';
-import { carryOut, quoteFor } from '../modules/bookings/commands';
-import { loadFile } from '../modules/bookings/file';
+import { loadBookingFile } from '../modules/bookings/booking-file';
+import { buildQuote, executeCommand } from '../modules/bookings/commands';
 import { releaseHold } from '../modules/bookings/holds';
 import { saveBusiness } from '../modules/businesses/business';
 import { withBusinessLock } from '../modules/businesses/lock';
-import { standingFigures } from '../modules/money/standing';
+import { getStandingFigures } from '../modules/money/standing';
 import { isVisitOf } from '../modules/visits/read';
 import { runInTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
 import type { UserContext } from '../platform/handlers';
 import { enqueueJob } from '../platform/jobs';
 
-function openBookings(
+function listOpenBookings(
   ctx: Context,
   matching: SQL | undefined,
 ): Promise<{ id: string; businessId: string }[]> {
@@ -35,19 +35,19 @@ function isComingVisit(ctx: UserContext): SQL | undefined {
 }
 
 /** Cancels each open booking that matches, as one side would by hand. */
-export async function cancelAll(
+export async function cancelOpenBookings(
   ctx: Context,
   matching: SQL | undefined,
   askedBy: Role,
 ): Promise<void> {
-  for (const { id, businessId } of await openBookings(ctx, matching)) {
+  for (const { id, businessId } of await listOpenBookings(ctx, matching)) {
     const { plan } = await ctx.plans.getPlan(businessId);
     await withBusinessLock(ctx, businessId, async (tx) => {
-      const file = await loadFile(tx, id);
+      const file = await loadBookingFile(tx, id);
       if (isHold(file.booking)) await releaseHold(tx, file, askedBy);
       else if (isOpen(file.booking)) {
-        const quoted = await quoteFor(tx, file, { action: 'cancel', askedBy }, plan);
-        await carryOut(tx, quoted, { actor: askedBy, shown: quoted.quote.amounts });
+        const quoted = await buildQuote(tx, file, { action: 'cancel', askedBy }, plan);
+        await executeCommand(tx, quoted, { actor: askedBy, shown: quoted.quote.amounts });
       }
     });
   }
@@ -55,14 +55,20 @@ export async function cancelAll(
 
 export async function previewDeletion(ctx: UserContext): Promise<Output<'previewDeletion'>> {
   const quotes: Quote[] = [];
-  for (const { id, businessId } of await openBookings(
+  for (const { id, businessId } of await listOpenBookings(
     ctx,
     and(isComingVisit(ctx), isNotNull(bookings.confirmedAt)),
   )) {
     const { plan } = await ctx.plans.getPlan(businessId);
     quotes.push(
-      (await quoteFor(ctx, await loadFile(ctx, id), { action: 'cancel', askedBy: 'client' }, plan))
-        .quote,
+      (
+        await buildQuote(
+          ctx,
+          await loadBookingFile(ctx, id),
+          { action: 'cancel', askedBy: 'client' },
+          plan,
+        )
+      ).quote,
     );
   }
   const visits = {
@@ -72,8 +78,8 @@ export async function previewDeletion(ctx: UserContext): Promise<Output<'preview
   };
   const { business } = ctx;
   if (!business) return { visits, business: null };
-  const { held, onItsWay } = await standingFigures({ ...ctx, business });
-  const open = await openBookings(
+  const { held, onItsWay } = await getStandingFigures({ ...ctx, business });
+  const open = await listOpenBookings(
     ctx,
     and(eq(bookings.businessId, business.id), isNotNull(bookings.confirmedAt)),
   );
@@ -83,18 +89,18 @@ export async function previewDeletion(ctx: UserContext): Promise<Output<'preview
   };
 }
 
-/** Ends access at once. A job winds up the money, and only then erases the person. */
+/** Ends access at once. The `closeAccount` job settles the money, and then erases the data. */
 export async function deleteAccount(
-  live: UserContext,
+  requestCtx: UserContext,
   { shownFeeCents }: Request<'deleteAccount'>,
 ): Promise<void> {
   // One instant for the check and every cancellation, so no window can close between them.
-  const now = live.now();
-  const ctx = { ...live, now: () => now };
+  const now = requestCtx.now();
+  const ctx = { ...requestCtx, now: () => now };
   const { user, business } = ctx;
   if ((await previewDeletion(ctx)).visits.feeCents !== shownFeeCents)
     throw new Refusal('amount_changed');
-  await cancelAll(ctx, isComingVisit(ctx), 'client');
+  await cancelOpenBookings(ctx, isComingVisit(ctx), 'client');
 
   await runInTransaction(ctx, async (tx) => {
     if (business) {

@@ -8,13 +8,13 @@ import { messages } from '../db/tables/messages';
 import { suggestions } from '../db/tables/suggestions';
 import { designRequests, walkIns } from '../db/tables/trades';
 import { getToday } from '../modules/businesses/today';
-import { changeClients, ownClient } from '../modules/clients/records';
+import { changeClients, loadOwnClient } from '../modules/clients/records';
 import { recountClients } from '../modules/clients/recount';
 import { toClientSummary } from '../modules/clients/summary';
 import type { ProContext } from '../platform/handlers';
 
-/** Every table that hangs off a client. */
-const BELONGINGS = [bookings, clientNotes, designRequests, messages, suggestions, walkIns];
+/** Every table with a `clientId` column. */
+const CLIENT_TABLES = [bookings, clientNotes, designRequests, messages, suggestions, walkIns];
 
 interface Pair {
   kept: ClientRow;
@@ -22,7 +22,7 @@ interface Pair {
 }
 
 async function loadPair(ctx: ProContext, { id, otherId }: Request<'mergeClients'>): Promise<Pair> {
-  const [kept, other] = [await ownClient(ctx, id), await ownClient(ctx, otherId)];
+  const [kept, other] = [await loadOwnClient(ctx, id), await loadOwnClient(ctx, otherId)];
   if (kept.id === other.id) throw new Refusal('conflict', 'Pick two different records.');
   if (kept.userId && other.userId)
     throw new Refusal(
@@ -32,7 +32,7 @@ async function loadPair(ctx: ProContext, { id, otherId }: Request<'mergeClients'
   return { kept, other };
 }
 
-function merged({ kept, other }: Pair): ClientRow {
+function mergeRecords({ kept, other }: Pair): ClientRow {
   return {
     ...kept,
     ...combineHistories(kept, other),
@@ -48,8 +48,8 @@ function merged({ kept, other }: Pair): ClientRow {
 }
 
 /** What the kept record has no field for, so that the merge loses nothing that the pro wrote. */
-function leftovers(pair: Pair): string[] {
-  const { name, phone, email } = merged(pair);
+function listDiscardedValues(pair: Pair): string[] {
+  const { name, phone, email } = mergeRecords(pair);
   return [pair.other.name, pair.other.phone, pair.other.email]
     .filter((value) => value !== null)
     .filter((value) => ![name, phone, email].includes(value));
@@ -60,7 +60,7 @@ export async function previewMerge(
   request: Request<'previewMerge'>,
 ): Promise<Output<'previewMerge'>> {
   const pair = await loadPair(ctx, request);
-  const result = merged(pair);
+  const result = mergeRecords(pair);
   const unlinked = pair.kept.userId ? pair.other : pair.kept;
   const theirs = and(eq(bookings.clientId, unlinked.id), isNotNull(bookings.confirmedAt));
   return {
@@ -72,12 +72,12 @@ export async function previewMerge(
 export function mergeClients(ctx: ProContext, request: Request<'mergeClients'>): Promise<void> {
   return changeClients(ctx, async (tx) => {
     const pair = await loadPair(tx, request);
-    const result = merged(pair);
+    const result = mergeRecords(pair);
     const clientId = result.id;
-    for (const table of BELONGINGS)
+    for (const table of CLIENT_TABLES)
       await tx.db.update(table).set({ clientId }).where(eq(table.clientId, pair.other.id));
 
-    const extra = leftovers(pair).join(', ');
+    const extra = listDiscardedValues(pair).join(', ');
     if (extra)
       await tx.db
         .insert(clientNotes)

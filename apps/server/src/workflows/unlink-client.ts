@@ -8,14 +8,14 @@ import { designRequests } from '../db/tables/trades';
 import { loadUser } from '../modules/accounts/profile';
 import { keepApart } from '../modules/clients/duplicates';
 import { addRecordForAccount } from '../modules/clients/linking';
-import { changeClients, ownClient } from '../modules/clients/records';
+import { changeClients, loadOwnClient } from '../modules/clients/records';
 import { recountClients } from '../modules/clients/recount';
 import type { ProContext } from '../platform/handlers';
 
 /** The account gets a record of its own, which also stops it from being linked here again. */
 export function unlinkClient(ctx: ProContext, { id }: Request<'unlinkClient'>): Promise<void> {
   return changeClients(ctx, async (tx) => {
-    const { userId, nudges } = await ownClient(tx, id);
+    const { userId, nudges } = await loadOwnClient(tx, id);
     if (!userId) throw new Refusal('conflict', "This record isn't linked to an account.");
     await tx.db.update(clients).set({ userId: null }).where(eq(clients.id, id));
 

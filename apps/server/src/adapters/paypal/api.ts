@@ -6,7 +6,7 @@ import {
   PaymentsController,
 } from '@paypal/paypal-server-sdk';
 import type { ApiResponse, Configuration, OAuthToken } from '@paypal/paypal-server-sdk';
-import { refusalIn, withoutCredentials } from './errors';
+import { stripCredentials, toRefusal } from './errors';
 import type { Refusal } from './errors';
 
 export interface PayPalAccount {
@@ -20,11 +20,11 @@ type Call<Through, Result> = (through: Through) => Promise<ApiResponse<Result>>;
 /** Without it, a reply promises only an id, a status and links. */
 export const WHOLE_RESOURCE = 'return=representation';
 
-/** With no retries, a silent PayPal is given up on while the app is still waiting for us. */
+/** Calls are not retried, so they time out within the app's own request timeout. */
 const TIMEOUT_MS = 8000;
 const RENEW_TOKEN_EARLY_SECONDS = 60;
 
-/** Signs calls in. A definite no is returned as a `Refusal`; an unknown outcome is thrown. */
+/** Authenticates calls. A rejection is returned as a `Refusal`; an unknown outcome is thrown. */
 export class PayPalApi {
   private readonly credentials: { oAuthClientId: string; oAuthClientSecret: string };
   private readonly client: Client;
@@ -71,7 +71,7 @@ export class PayPalApi {
     try {
       this.token = await this.client.clientCredentialsAuthManager.updateToken(this.token);
     } catch (error) {
-      throw withoutCredentials(error);
+      throw stripCredentials(error);
     }
     return this.client.withConfiguration({
       clientCredentialsAuthCredentials: { ...this.credentials, oAuthToken: this.token },
@@ -84,9 +84,9 @@ export class PayPalApi {
       return (await call(client)).result;
     } catch (error) {
       if (error instanceof ApiError && error.statusCode === 401) this.token = undefined;
-      const refusal = refusalIn(error);
+      const refusal = toRefusal(error);
       if (refusal) return refusal;
-      throw withoutCredentials(error);
+      throw stripCredentials(error);
     }
   }
 }

@@ -35,28 +35,30 @@ class PayPalError extends Error {
   }
 }
 
-/** A definite no: the request moved no money. */
+/** A rejection: the request moved no money. */
 export class Refusal extends PayPalError {}
 
-export function refusalIn(error: unknown): Refusal | null {
+export function toRefusal(error: unknown): Refusal | null {
   if (!(error instanceof ApiError) || !REFUSAL_STATUSES.includes(error.statusCode)) return null;
   const refusal = new Refusal(error);
   return UNDECIDED_ISSUES.includes(refusal.issue) ? null : refusal;
 }
 
 /** The SDK's errors hold the request with its Authorization header, and errors get logged. */
-export function withoutCredentials(error: unknown): Error {
+export function stripCredentials(error: unknown): Error {
   if (error instanceof ApiError) return new PayPalError(error);
   const kind = error instanceof Error ? error.message.split('\n')[0] : String(error);
   return new Error(`PayPal gave no usable answer: ${kind}`);
 }
 
 /** For a request that PayPal has no good reason to refuse. */
-export function accepted<Result>(answer: Result | Refusal): Result {
-  if (answer instanceof Refusal) throw answer;
-  return answer;
+export function requireAccepted<Result>(response: Result | Refusal): Result {
+  if (response instanceof Refusal) throw response;
+  return response;
 }
 
-export function nullIfMissing<Result>(answer: Result | Refusal): Result | null {
-  return answer instanceof Refusal && answer.statusCode === 404 ? null : accepted(answer);
+export function nullIfMissing<Result>(response: Result | Refusal): Result | null {
+  return response instanceof Refusal && response.statusCode === 404
+    ? null
+    : requireAccepted(response);
 }

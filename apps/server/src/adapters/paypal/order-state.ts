@@ -2,21 +2,21 @@ import { CaptureStatus, OrderStatus } from '@paypal/paypal-server-sdk';
 import type { Order, PaymentCollection } from '@paypal/paypal-server-sdk';
 import type { ChargeOutcome, PaymentState } from '../../interfaces/payments';
 import type { PayPalApi } from './api';
-import { disputeOn } from './disputes';
+import { findDispute } from './disputes';
 import { nullIfMissing } from './errors';
 
 /** PayPal can't cancel an order. This invoice id tells all our processes never to capture it. */
-export function closedMark(ref: string): string {
+export function buildClosedInvoiceId(ref: string): string {
   return `closed:${ref}`;
 }
 
-export function paymentsOn(order: Order): PaymentCollection {
+export function getPayments(order: Order): PaymentCollection {
   return order.purchaseUnits?.[0]?.payments ?? {};
 }
 
 /** A completed order can hold a declined payment, so only its capture tells. */
-export function outcomeOf(order: Order): ChargeOutcome {
-  switch (paymentsOn(order).captures?.[0]?.status) {
+export function toChargeOutcome(order: Order): ChargeOutcome {
+  switch (getPayments(order).captures?.[0]?.status) {
     case CaptureStatus.Completed:
     case CaptureStatus.PartiallyRefunded:
     case CaptureStatus.Refunded:
@@ -31,9 +31,9 @@ export function outcomeOf(order: Order): ChargeOutcome {
   }
 }
 
-function stateOf(ref: string, order: Order): PaymentState {
-  if (order.status === OrderStatus.Completed) return outcomeOf(order);
-  const isMarkedClosed = order.purchaseUnits?.[0]?.invoiceId === closedMark(ref);
+function toPaymentState(ref: string, order: Order): PaymentState {
+  if (order.status === OrderStatus.Completed) return toChargeOutcome(order);
+  const isMarkedClosed = order.purchaseUnits?.[0]?.invoiceId === buildClosedInvoiceId(ref);
   if (isMarkedClosed || order.status === OrderStatus.Voided) {
     return { status: 'closed', reason: 'abandoned' };
   }
@@ -45,9 +45,9 @@ export async function readOrder(api: PayPalApi, ref: string): Promise<PaymentSta
   const order = nullIfMissing(await api.orders((orders) => orders.getOrder({ id: ref })));
   // PayPal drops an order that is not captured within a few hours.
   if (!order) return { status: 'closed', reason: 'abandoned' };
-  const state = stateOf(ref, order);
-  const payments = paymentsOn(order);
+  const state = toPaymentState(ref, order);
+  const payments = getPayments(order);
   const captureId = payments.captures?.[0]?.id;
   if (state.status !== 'succeeded' || !captureId) return state;
-  return { ...state, dispute: await disputeOn(api, captureId, payments) };
+  return { ...state, dispute: await findDispute(api, captureId, payments) };
 }

@@ -9,21 +9,26 @@ import type { OrderRequest } from '@paypal/paypal-server-sdk';
 import type { ChargeOutcome, OpenRequest, PaymentState } from '../../interfaces/payments';
 import { WHOLE_RESOURCE } from './api';
 import type { PayPalApi } from './api';
-import { accepted, Refusal } from './errors';
+import { Refusal, requireAccepted } from './errors';
 import { toMoney } from './money';
-import { closedMark, outcomeOf, readOrder } from './order-state';
-import { tagFields } from './tags';
+import { buildClosedInvoiceId, readOrder, toChargeOutcome } from './order-state';
+import { buildTagFields } from './tags';
 
 type ClosingReason = Extract<ChargeOutcome, { status: 'closed' }>['reason'];
 
 const APPROVAL_LINKS = ['payer-action', 'approve'];
 const CAPTURED_ISSUES = ['ORDER_ALREADY_CAPTURED', 'ORDER_ALREADY_COMPLETED'];
 
-function orderFor({ key, amountCents, description, returnUrl }: OpenRequest): OrderRequest {
+function buildOrderRequest({
+  key,
+  amountCents,
+  description,
+  returnUrl,
+}: OpenRequest): OrderRequest {
   return {
     intent: CheckoutPaymentIntent.Capture,
     purchaseUnits: [
-      { amount: toMoney(amountCents), description, ...tagFields({ about: 'payment', key }) },
+      { amount: toMoney(amountCents), description, ...buildTagFields({ about: 'payment', key }) },
     ],
     paymentSource: {
       paypal: {
@@ -44,9 +49,12 @@ export async function openOrder(
   api: PayPalApi,
   request: OpenRequest,
 ): Promise<{ ref: string; url: string }> {
-  const { id, links } = accepted(
+  const { id, links } = requireAccepted(
     await api.orders((orders) =>
-      orders.createOrder({ body: orderFor(request), paypalRequestId: `open:${request.key}` }),
+      orders.createOrder({
+        body: buildOrderRequest(request),
+        paypalRequestId: `open:${request.key}`,
+      }),
     ),
   );
   const url = links?.find(({ rel }) => APPROVAL_LINKS.includes(rel))?.href;
@@ -58,8 +66,8 @@ function isOutcome(state: PaymentState): state is ChargeOutcome {
   return state.status === 'succeeded' || state.status === 'processing' || state.status === 'closed';
 }
 
-function saysCaptured(answer: unknown): boolean {
-  return answer instanceof Refusal && CAPTURED_ISSUES.includes(answer.issue);
+function isAlreadyCaptured(response: unknown): boolean {
+  return response instanceof Refusal && CAPTURED_ISSUES.includes(response.issue);
 }
 
 async function readCaptured(api: PayPalApi, ref: string): Promise<ChargeOutcome> {
@@ -68,12 +76,19 @@ async function readCaptured(api: PayPalApi, ref: string): Promise<ChargeOutcome>
   return state;
 }
 
-async function close(api: PayPalApi, ref: string, reason: ClosingReason): Promise<ChargeOutcome> {
+async function closeOrder(
+  api: PayPalApi,
+  ref: string,
+  reason: ClosingReason,
+): Promise<ChargeOutcome> {
   const path = "/purchase_units/@reference_id=='default'/invoice_id";
-  const answer = await api.orders((orders) =>
-    orders.patchOrder({ id: ref, body: [{ op: PatchOp.Replace, path, value: closedMark(ref) }] }),
+  const response = await api.orders((orders) =>
+    orders.patchOrder({
+      id: ref,
+      body: [{ op: PatchOp.Replace, path, value: buildClosedInvoiceId(ref) }],
+    }),
   );
-  if (saysCaptured(answer)) return readCaptured(api, ref);
+  if (isAlreadyCaptured(response)) return readCaptured(api, ref);
   const state = await readOrder(api, ref);
   const hasMoneyMoved = state.status === 'succeeded' || state.status === 'processing';
   return hasMoneyMoved ? state : { status: 'closed', reason };
@@ -81,7 +96,7 @@ async function close(api: PayPalApi, ref: string, reason: ClosingReason): Promis
 
 export async function abandonOrder(api: PayPalApi, ref: string): Promise<ChargeOutcome> {
   const state = await readOrder(api, ref);
-  return isOutcome(state) ? state : close(api, ref, 'abandoned');
+  return isOutcome(state) ? state : closeOrder(api, ref, 'abandoned');
 }
 
 export async function captureOrder(
@@ -90,12 +105,12 @@ export async function captureOrder(
 ): Promise<ChargeOutcome> {
   const state = await readOrder(api, ref);
   if (isOutcome(state)) return state;
-  if (state.status !== 'approved') return close(api, ref, 'declined');
-  const answer = await api.orders((orders) =>
+  if (state.status !== 'approved') return closeOrder(api, ref, 'declined');
+  const response = await api.orders((orders) =>
     orders.captureOrder({ id: ref, paypalRequestId: `capture:${key}`, prefer: WHOLE_RESOURCE }),
   );
-  if (!(answer instanceof Refusal)) return outcomeOf(answer);
-  if (saysCaptured(answer)) return readCaptured(api, ref);
-  const needsPayer = answer.issue === 'PAYER_ACTION_REQUIRED';
-  return close(api, ref, needsPayer ? 'authentication_required' : 'declined');
+  if (!(response instanceof Refusal)) return toChargeOutcome(response);
+  if (isAlreadyCaptured(response)) return readCaptured(api, ref);
+  const needsPayer = response.issue === 'PAYER_ACTION_REQUIRED';
+  return closeOrder(api, ref, needsPayer ? 'authentication_required' : 'declined');
 }

@@ -25,7 +25,7 @@ const signatureHeaders = z
     transmission_time: headers['paypal-transmission-time'],
   }));
 
-const verdict = z.object({ verification_status: z.string() });
+const verificationResponse = z.object({ verification_status: z.string() });
 
 export async function isSignedByPayPal(
   api: PayPalApi,
@@ -37,11 +37,11 @@ export async function isSignedByPayPal(
   if (!signature.success || parseJson(rawBody) === undefined) return false;
   // The signature covers the exact bytes, so the event is spliced in and never re-serialised.
   const fields = JSON.stringify({ ...signature.data, webhook_id: webhookId }).slice(1, -1);
-  const answer = await api.rest(
+  const response = await api.rest(
     'POST',
     '/v1/notifications/verify-webhook-signature',
     `{${fields},"webhook_event":${rawBody}}`,
   );
-  if (answer instanceof Refusal) return false;
-  return verdict.parse(parseJson(answer)).verification_status === 'SUCCESS';
+  if (response instanceof Refusal) return false;
+  return verificationResponse.parse(parseJson(response)).verification_status === 'SUCCESS';
 }

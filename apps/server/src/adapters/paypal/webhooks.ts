@@ -4,7 +4,7 @@ import type { PayPalApi } from './api';
 import { nullIfMissing } from './errors';
 import { parseJson } from './json';
 import { isSignedByPayPal } from './signature';
-import { tagOn } from './tags';
+import { parseTag } from './tags';
 
 const tagged = z.object({ invoice_id: z.string().optional(), custom_id: z.string().optional() });
 
@@ -18,17 +18,17 @@ const eventThatMatters = z.object({
   }),
 });
 
-async function subjectOf(
+async function findEventSubject(
   api: PayPalApi,
   { resource }: z.infer<typeof eventThatMatters>,
 ): Promise<WebhookEvent | null> {
   const captureId = resource.disputed_transactions?.[0]?.seller_transaction_id;
   if (captureId) {
     const capture = await api.payments((payments) => payments.getCapturedPayment({ captureId }));
-    return tagOn(nullIfMissing(capture) ?? {});
+    return parseTag(nullIfMissing(capture) ?? {});
   }
   const { invoice_id: invoiceId, custom_id: customId } = resource.purchase_units?.[0] ?? resource;
-  return tagOn({ invoiceId, customId });
+  return parseTag({ invoiceId, customId });
 }
 
 export async function verifyWebhook(
@@ -38,6 +38,6 @@ export async function verifyWebhook(
 ): Promise<WebhookEvent | null> {
   if (!(await isSignedByPayPal(api, webhookId, delivery))) return null;
   const event = eventThatMatters.safeParse(parseJson(delivery.rawBody));
-  const subject = event.success ? await subjectOf(api, event.data) : null;
+  const subject = event.success ? await findEventSubject(api, event.data) : null;
   return subject ?? { about: 'nothing' };
 }

@@ -1,6 +1,6 @@
 import type Stripe from 'stripe';
 import type { CardDetails } from '../../interfaces/payments';
-import { expanded, idOf } from './requests';
+import { getId, requireExpanded } from './requests';
 
 const BRAND_NAMES: Record<string, string> = {
   amex: 'American Express',
@@ -15,12 +15,12 @@ const BRAND_NAMES: Record<string, string> = {
   visa: 'Visa',
 };
 
-export function cardSavedBy(
+export function getSavedCard(
   intent: Stripe.PaymentIntent | Stripe.SetupIntent,
   session: Stripe.Checkout.Session | null,
 ): CardDetails | null {
-  const method = expanded(intent.payment_method);
-  const customerRef = idOf(session?.customer ?? intent.customer);
+  const method = requireExpanded(intent.payment_method);
+  const customerRef = getId(session?.customer ?? intent.customer);
   const wasUsedOnce = session && intent.object === 'payment_intent' && !intent.setup_future_usage;
   if (!method?.card || !customerRef || wasUsedOnce) return null;
   return {

@@ -1,15 +1,20 @@
 import type Stripe from 'stripe';
 import type { ChargeOutcome, OpenRequest } from '../../interfaces/payments';
-import { metadataFor } from './keys';
-import { intentExpansions, isPageOpen, loadPayment, outcomeOf } from './payment-state';
-import { answerTo, CURRENCY, isRefusal } from './requests';
+import { buildMetadata } from './keys';
+import { isPageOpen, listIntentExpansions, loadPayment, toChargeOutcome } from './payment-state';
+import { catchRefusal, CURRENCY, isRefusal } from './requests';
 
 type SessionParams = Stripe.Checkout.SessionCreateParams;
 
-const LONGEST_CUSTOM_TEXT = 1200;
+const MAX_CUSTOM_TEXT_LENGTH = 1200;
 
-function amountParams({ key, amountCents, description, cardTerms }: OpenRequest): SessionParams {
-  const intent = { description, metadata: metadataFor(key) };
+function buildAmountParams({
+  key,
+  amountCents,
+  description,
+  cardTerms,
+}: OpenRequest): SessionParams {
+  const intent = { description, metadata: buildMetadata(key) };
   if (amountCents === 0) return { mode: 'setup', setup_intent_data: intent };
   const price = {
     currency: CURRENCY,
@@ -27,7 +32,7 @@ function amountParams({ key, amountCents, description, cardTerms }: OpenRequest)
   };
 }
 
-function payerParams({ customerRef, payerEmail, amountCents }: OpenRequest): SessionParams {
+function buildPayerParams({ customerRef, payerEmail, amountCents }: OpenRequest): SessionParams {
   if (!customerRef) return { customer_creation: 'always', customer_email: payerEmail ?? undefined };
   if (amountCents === 0) return { customer: customerRef };
   return {
@@ -37,12 +42,12 @@ function payerParams({ customerRef, payerEmail, amountCents }: OpenRequest): Ses
   };
 }
 
-function termsParams({ cardTerms }: OpenRequest): SessionParams {
+function buildTermsParams({ cardTerms }: OpenRequest): SessionParams {
   if (!cardTerms) return {};
-  const fits = cardTerms.length <= LONGEST_CUSTOM_TEXT;
+  const fits = cardTerms.length <= MAX_CUSTOM_TEXT_LENGTH;
   const message = fits
     ? cardTerms
-    : `${[...cardTerms].slice(0, LONGEST_CUSTOM_TEXT - 1).join('')}…`;
+    : `${[...cardTerms].slice(0, MAX_CUSTOM_TEXT_LENGTH - 1).join('')}…`;
   return { custom_text: { submit: { message } } };
 }
 
@@ -53,11 +58,11 @@ export async function openCheckout(
 ): Promise<{ ref: string; url: string }> {
   const { id, url } = await stripe.checkout.sessions.create(
     {
-      ...amountParams(request),
-      ...payerParams(request),
-      ...termsParams(request),
+      ...buildAmountParams(request),
+      ...buildPayerParams(request),
+      ...buildTermsParams(request),
       allowed_payment_method_types: ['card'],
-      metadata: metadataFor(request.key),
+      metadata: buildMetadata(request.key),
       success_url: request.returnUrl,
       cancel_url: request.returnUrl,
     },
@@ -71,15 +76,15 @@ export async function openCheckout(
 export async function abandonCheckout(stripe: Stripe, ref: string): Promise<ChargeOutcome> {
   let payment = await loadPayment(stripe, ref);
   if (isPageOpen(payment)) {
-    await answerTo(stripe.checkout.sessions.expire(ref));
+    await catchRefusal(stripe.checkout.sessions.expire(ref));
     payment = await loadPayment(stripe, ref);
   }
   if (payment.intent?.status === 'requires_capture') {
-    await answerTo(stripe.paymentIntents.cancel(payment.intent.id));
+    await catchRefusal(stripe.paymentIntents.cancel(payment.intent.id));
     payment = await loadPayment(stripe, ref);
   }
   if (isPageOpen(payment)) throw new Error(`Stripe has not closed ${ref} yet`);
-  return outcomeOf(stripe, payment);
+  return toChargeOutcome(stripe, payment);
 }
 
 /**
@@ -89,12 +94,12 @@ export async function abandonCheckout(stripe: Stripe, ref: string): Promise<Char
 export async function captureCheckout(stripe: Stripe, ref: string): Promise<ChargeOutcome> {
   const payment = await loadPayment(stripe, ref);
   if (payment.intent?.status === 'requires_capture') {
-    const intent = await answerTo(
-      stripe.paymentIntents.capture(payment.intent.id, { expand: intentExpansions() }),
+    const intent = await catchRefusal(
+      stripe.paymentIntents.capture(payment.intent.id, { expand: listIntentExpansions() }),
     );
-    if (!isRefusal(intent)) return outcomeOf(stripe, { ...payment, intent });
+    if (!isRefusal(intent)) return toChargeOutcome(stripe, { ...payment, intent });
   } else if (!isPageOpen(payment)) {
-    return outcomeOf(stripe, payment);
+    return toChargeOutcome(stripe, payment);
   }
   const outcome = await abandonCheckout(stripe, ref);
   return outcome.status === 'closed' ? { status: 'closed', reason: 'declined' } : outcome;

@@ -1,8 +1,8 @@
 import Stripe from 'stripe';
 import type { CardProvider, PayoutProvider } from '../../interfaces/payments';
 import { abandonCheckout, captureCheckout, openCheckout } from './checkout';
-import { loadPayment, stateOf } from './payment-state';
-import { stripePayouts } from './payouts';
+import { loadPayment, toPaymentState } from './payment-state';
+import { createStripePayouts } from './payouts';
 import { readRefund, refundPayment } from './refunds';
 import { chargeSavedCard, forgetCard } from './saved-cards';
 import { verifyWebhook } from './webhooks';
@@ -13,19 +13,19 @@ interface StripeSettings {
   webhookSecrets: string[];
 }
 
-/** A silent Stripe is given up on after 8.5 seconds, while the app is still waiting for us. */
-const PATIENCE: Stripe.StripeConfig = { timeout: 4000, maxNetworkRetries: 1 };
+/** A call times out after 8.5 seconds with its retry, within the app's own request timeout. */
+const TIMEOUT_CONFIG: Stripe.StripeConfig = { timeout: 4000, maxNetworkRetries: 1 };
 
 export function createStripe(
   { secretKey, webhookSecrets }: StripeSettings,
   sdkOptions: Stripe.StripeConfig = {},
 ): { card: CardProvider; payouts: PayoutProvider } {
-  const stripe = new Stripe(secretKey, { ...PATIENCE, telemetry: false, ...sdkOptions });
+  const stripe = new Stripe(secretKey, { ...TIMEOUT_CONFIG, telemetry: false, ...sdkOptions });
   const endpoint = { secrets: webhookSecrets, isLive: secretKey.includes('_live_') };
   return {
     card: {
       open: (request) => openCheckout(stripe, request),
-      read: async (ref) => stateOf(stripe, await loadPayment(stripe, ref)),
+      read: async (ref) => toPaymentState(stripe, await loadPayment(stripe, ref)),
       capture: ({ ref }) => captureCheckout(stripe, ref),
       abandon: (ref) => abandonCheckout(stripe, ref),
       chargeSaved: (request) => chargeSavedCard(stripe, request),
@@ -34,6 +34,6 @@ export function createStripe(
       readRefund: (ref) => readRefund(stripe, ref),
       verifyWebhook: (delivery) => verifyWebhook(stripe, endpoint, delivery),
     },
-    payouts: stripePayouts(stripe),
+    payouts: createStripePayouts(stripe),
   };
 }

@@ -4,11 +4,11 @@ interface Tagged {
   metadata: Stripe.Metadata | null;
 }
 
-export function metadataFor(key: string): Stripe.MetadataParam {
+export function buildMetadata(key: string): Stripe.MetadataParam {
   return { fullchair_key: key };
 }
 
-export function keyOf({ metadata }: Tagged): string | undefined {
+export function getKey({ metadata }: Tagged): string | undefined {
   return metadata?.fullchair_key;
 }
 
@@ -22,7 +22,7 @@ export async function findByKey<Resource extends Tagged>(
   key: string,
 ): Promise<Resource | null> {
   for await (const resource of list) {
-    if (keyOf(resource) === key) return resource;
+    if (getKey(resource) === key) return resource;
   }
   return null;
 }

@@ -1,8 +1,8 @@
 import type Stripe from 'stripe';
 import type { ChargeOutcome, PaymentState } from '../../interfaces/payments';
-import { cardSavedBy } from './card-details';
-import { disputeOn } from './disputes';
-import { expanded } from './requests';
+import { getSavedCard } from './card-details';
+import { findDispute } from './disputes';
+import { requireExpanded } from './requests';
 
 interface StripePayment {
   /** Null for a charge on a saved card. */
@@ -11,25 +11,25 @@ interface StripePayment {
   intent: Stripe.PaymentIntent | null;
 }
 
-/** What `outcomeOf` needs expanded, for an intent found at `prefix` in a reply. */
-export function intentExpansions(prefix = ''): string[] {
+/** What `toChargeOutcome` needs expanded, for an intent found at `prefix` in a reply. */
+export function listIntentExpansions(prefix = ''): string[] {
   return [`${prefix}payment_method`, `${prefix}latest_charge`];
 }
 
 export function loadIntent(stripe: Stripe, id: string): Promise<Stripe.PaymentIntent> {
-  return stripe.paymentIntents.retrieve(id, { expand: intentExpansions() });
+  return stripe.paymentIntents.retrieve(id, { expand: listIntentExpansions() });
 }
 
 export async function loadPayment(stripe: Stripe, ref: string): Promise<StripePayment> {
   if (ref.startsWith('pi_')) return { session: null, intent: await loadIntent(stripe, ref) };
   const session = await stripe.checkout.sessions.retrieve(ref, {
-    expand: [...intentExpansions('payment_intent.'), 'setup_intent.payment_method'],
+    expand: [...listIntentExpansions('payment_intent.'), 'setup_intent.payment_method'],
   });
-  return { session, intent: expanded(session.payment_intent) };
+  return { session, intent: requireExpanded(session.payment_intent) };
 }
 
-function setupIntentOf(session: Stripe.Checkout.Session | null): Stripe.SetupIntent | null {
-  return session && expanded(session.setup_intent);
+function getSetupIntent(session: Stripe.Checkout.Session | null): Stripe.SetupIntent | null {
+  return session && requireExpanded(session.setup_intent);
 }
 
 function needsAuthentication({ last_payment_error: error }: Stripe.PaymentIntent): boolean {
@@ -37,13 +37,13 @@ function needsAuthentication({ last_payment_error: error }: Stripe.PaymentIntent
 }
 
 /** For a payment that the payer can no longer act on. */
-export async function outcomeOf(
+export async function toChargeOutcome(
   stripe: Stripe,
   { session, intent }: StripePayment,
 ): Promise<ChargeOutcome> {
-  const setup = setupIntentOf(session);
+  const setup = getSetupIntent(session);
   if (setup?.status === 'succeeded') {
-    return { status: 'succeeded', card: cardSavedBy(setup, session), dispute: null };
+    return { status: 'succeeded', card: getSavedCard(setup, session), dispute: null };
   }
   if (setup?.status === 'processing') return { status: 'processing' };
   if (!intent || intent.status === 'canceled') return { status: 'closed', reason: 'abandoned' };
@@ -51,8 +51,8 @@ export async function outcomeOf(
     case 'succeeded':
       return {
         status: 'succeeded',
-        card: cardSavedBy(intent, session),
-        dispute: await disputeOn(stripe, intent),
+        card: getSavedCard(intent, session),
+        dispute: await findDispute(stripe, intent),
       };
     case 'processing':
       return { status: 'processing' };
@@ -68,14 +68,17 @@ export async function outcomeOf(
   }
 }
 
-export async function stateOf(stripe: Stripe, payment: StripePayment): Promise<PaymentState> {
+export async function toPaymentState(
+  stripe: Stripe,
+  payment: StripePayment,
+): Promise<PaymentState> {
   const { session, intent } = payment;
   if (intent?.status === 'requires_capture') return { status: 'approved' };
   if (isPageOpen(payment)) {
-    const lastError = intent?.last_payment_error ?? setupIntentOf(session)?.last_setup_error;
+    const lastError = intent?.last_payment_error ?? getSetupIntent(session)?.last_setup_error;
     return { status: lastError ? 'declined' : 'awaiting' };
   }
-  return outcomeOf(stripe, payment);
+  return toChargeOutcome(stripe, payment);
 }
 
 /** A session's status can trail its intent's, so an intent that has ended overrules it. */

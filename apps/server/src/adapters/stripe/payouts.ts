@@ -5,8 +5,8 @@ import type {
   PayoutProvider,
   TransferOutcome,
 } from '../../interfaces/payments';
-import { findByKey, metadataFor } from './keys';
-import { answerTo, CURRENCY, isRefusal } from './requests';
+import { buildMetadata, findByKey } from './keys';
+import { catchRefusal, CURRENCY, isRefusal } from './requests';
 
 const PAYOUT_STATUSES: Record<string, Payout['status']> = {
   in_transit: 'in_transit',
@@ -15,7 +15,7 @@ const PAYOUT_STATUSES: Record<string, Payout['status']> = {
   canceled: 'cancelled',
 };
 
-function payoutOf(payout: Stripe.Payout): Payout {
+function toPayout(payout: Stripe.Payout): Payout {
   return {
     ref: payout.id,
     amountCents: payout.amount,
@@ -24,7 +24,7 @@ function payoutOf(payout: Stripe.Payout): Payout {
   };
 }
 
-export function stripePayouts(stripe: Stripe): PayoutProvider {
+export function createStripePayouts(stripe: Stripe): PayoutProvider {
   const { accounts, accountLinks } = stripe.v2.core;
   return {
     async createAccount({ key, email, businessName }): Promise<string> {
@@ -42,7 +42,7 @@ export function stripePayouts(stripe: Stripe): PayoutProvider {
               capabilities: { stripe_balance: { stripe_transfers: { requested: true } } },
             },
           },
-          metadata: metadataFor(key),
+          metadata: buildMetadata(key),
         },
         { idempotencyKey: `account:${key}` },
       );
@@ -69,17 +69,17 @@ export function stripePayouts(stripe: Stripe): PayoutProvider {
     async transfer({ key, accountRef, amountCents }): Promise<TransferOutcome> {
       // A group of its own lets one short list find the transfer, however many there have been.
       const group = { destination: accountRef, transfer_group: key };
-      const answer =
+      const response =
         (await findByKey(stripe.transfers.list(group), key)) ??
-        (await answerTo(
+        (await catchRefusal(
           stripe.transfers.create(
-            { ...group, amount: amountCents, currency: CURRENCY, metadata: metadataFor(key) },
+            { ...group, amount: amountCents, currency: CURRENCY, metadata: buildMetadata(key) },
             { idempotencyKey: `transfer:${key}` },
           ),
         ));
-      return isRefusal(answer)
-        ? { status: 'refused', reason: answer.code ?? answer.message }
-        : { status: 'sent', ref: answer.id };
+      return isRefusal(response)
+        ? { status: 'refused', reason: response.code ?? response.message }
+        : { status: 'sent', ref: response.id };
     },
 
     async listPayouts({ accountRef, limit, after }): Promise<PayoutPage> {
@@ -87,7 +87,7 @@ export function stripePayouts(stripe: Stripe): PayoutProvider {
         { limit, starting_after: after },
         { stripeAccount: accountRef },
       );
-      return { payouts: page.data.map(payoutOf), hasMore: page.has_more };
+      return { payouts: page.data.map(toPayout), hasMore: page.has_more };
     },
   };
 }

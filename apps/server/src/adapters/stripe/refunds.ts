@@ -1,12 +1,12 @@
 import type Stripe from 'stripe';
 import type { RefundState } from '../../interfaces/payments';
-import { findByKey, metadataFor } from './keys';
+import { buildMetadata, findByKey } from './keys';
 import { loadPayment } from './payment-state';
-import { answerTo, isRefusal, LARGEST_PAGE } from './requests';
+import { catchRefusal, isRefusal, MAX_PAGE_SIZE } from './requests';
 
 const REFUSED: RefundState = { ref: null, status: 'failed' };
 
-function refundStateOf({ id: ref, status }: Stripe.Refund): RefundState {
+function toRefundState({ id: ref, status }: Stripe.Refund): RefundState {
   if (status === 'succeeded') return { ref, status };
   return { ref, status: status === 'failed' || status === 'canceled' ? 'failed' : 'pending' };
 }
@@ -18,19 +18,19 @@ export async function refundPayment(
   const { intent } = await loadPayment(stripe, paymentRef);
   if (intent?.status !== 'succeeded') return REFUSED;
   const earlier = await findByKey(
-    stripe.refunds.list({ payment_intent: intent.id, limit: LARGEST_PAGE }),
+    stripe.refunds.list({ payment_intent: intent.id, limit: MAX_PAGE_SIZE }),
     key,
   );
-  if (earlier) return refundStateOf(earlier);
-  const answer = await answerTo(
+  if (earlier) return toRefundState(earlier);
+  const response = await catchRefusal(
     stripe.refunds.create(
-      { payment_intent: intent.id, amount: amountCents, metadata: metadataFor(key) },
+      { payment_intent: intent.id, amount: amountCents, metadata: buildMetadata(key) },
       { idempotencyKey: `refund:${key}` },
     ),
   );
-  return isRefusal(answer) ? REFUSED : refundStateOf(answer);
+  return isRefusal(response) ? REFUSED : toRefundState(response);
 }
 
 export async function readRefund(stripe: Stripe, ref: string): Promise<RefundState> {
-  return refundStateOf(await stripe.refunds.retrieve(ref));
+  return toRefundState(await stripe.refunds.retrieve(ref));
 }

@@ -1,14 +1,14 @@
 import type Stripe from 'stripe';
 import type { ChargeOutcome, SavedCardCharge } from '../../interfaces/payments';
-import { findByKey, metadataFor } from './keys';
-import { intentExpansions, loadIntent, outcomeOf } from './payment-state';
-import { answerTo, CURRENCY, isRefusal, LARGEST_PAGE } from './requests';
+import { buildMetadata, findByKey } from './keys';
+import { listIntentExpansions, loadIntent, toChargeOutcome } from './payment-state';
+import { catchRefusal, CURRENCY, isRefusal, MAX_PAGE_SIZE } from './requests';
 
 async function createIntent(
   stripe: Stripe,
   { key, card, amountCents, description }: SavedCardCharge,
 ): Promise<Stripe.PaymentIntent | null> {
-  const answer = await answerTo(
+  const response = await catchRefusal(
     stripe.paymentIntents.create(
       {
         amount: amountCents,
@@ -19,13 +19,13 @@ async function createIntent(
         off_session: true,
         confirm: true,
         description,
-        metadata: metadataFor(key),
-        expand: intentExpansions(),
+        metadata: buildMetadata(key),
+        expand: listIntentExpansions(),
       },
       { idempotencyKey: `charge:${key}` },
     ),
   );
-  return isRefusal(answer) ? (answer.payment_intent ?? null) : answer;
+  return isRefusal(response) ? (response.payment_intent ?? null) : response;
 }
 
 export async function chargeSavedCard(
@@ -33,15 +33,15 @@ export async function chargeSavedCard(
   charge: SavedCardCharge,
 ): Promise<{ ref: string | null; outcome: ChargeOutcome }> {
   const earlier = await findByKey(
-    stripe.paymentIntents.list({ customer: charge.card.customerRef, limit: LARGEST_PAGE }),
+    stripe.paymentIntents.list({ customer: charge.card.customerRef, limit: MAX_PAGE_SIZE }),
     charge.key,
   );
   const intent = await (earlier ? loadIntent(stripe, earlier.id) : createIntent(stripe, charge));
   if (!intent) return { ref: null, outcome: { status: 'closed', reason: 'declined' } };
-  return { ref: intent.id, outcome: await outcomeOf(stripe, { session: null, intent }) };
+  return { ref: intent.id, outcome: await toChargeOutcome(stripe, { session: null, intent }) };
 }
 
 /** Stripe refuses to detach a card that is unknown or detached already, which suits us too. */
 export async function forgetCard(stripe: Stripe, cardRef: string): Promise<void> {
-  await answerTo(stripe.paymentMethods.detach(cardRef));
+  await catchRefusal(stripe.paymentMethods.detach(cardRef));
 }

@@ -1,7 +1,7 @@
 import Stripe from 'stripe';
 import type { WebhookDelivery, WebhookEvent } from '../../interfaces/payments';
-import { keyOf } from './keys';
-import { idOf } from './requests';
+import { getKey } from './keys';
+import { getId } from './requests';
 
 interface ThinEvent {
   object: 'v2.core.event';
@@ -27,17 +27,17 @@ function isSignedBy(
 }
 
 /** What has no key was not made by us, though it happened on our account. */
-function cue(about: 'payment' | 'refund', key: string | undefined): WebhookEvent {
+function toWebhookEvent(about: 'payment' | 'refund', key: string | undefined): WebhookEvent {
   return key ? { about, key } : NOTHING;
 }
 
-function meaningOfThin({ related_object: related }: ThinEvent): WebhookEvent {
+function parseThinEvent({ related_object: related }: ThinEvent): WebhookEvent {
   return related?.type === 'v2.core.account'
     ? { about: 'account', accountRef: related.id }
     : NOTHING;
 }
 
-async function meaningOfSnapshot(stripe: Stripe, event: Stripe.Event): Promise<WebhookEvent> {
+async function parseSnapshotEvent(stripe: Stripe, event: Stripe.Event): Promise<WebhookEvent> {
   if (event.type === 'account.updated') {
     return { about: 'account', accountRef: event.data.object.id };
   }
@@ -48,13 +48,13 @@ async function meaningOfSnapshot(stripe: Stripe, event: Stripe.Event): Promise<W
     case 'checkout.session':
     case 'payment_intent':
     case 'setup_intent':
-      return cue('payment', keyOf(resource));
+      return toWebhookEvent('payment', getKey(resource));
     case 'refund':
-      return cue('refund', keyOf(resource));
+      return toWebhookEvent('refund', getKey(resource));
     case 'dispute': {
-      const intentId = idOf(resource.payment_intent);
+      const intentId = getId(resource.payment_intent);
       if (!intentId) return NOTHING;
-      return cue('payment', keyOf(await stripe.paymentIntents.retrieve(intentId)));
+      return toWebhookEvent('payment', getKey(await stripe.paymentIntents.retrieve(intentId)));
     }
     default:
       return NOTHING;
@@ -71,5 +71,5 @@ export async function verifyWebhook(
   const event = JSON.parse(delivery.rawBody) as Stripe.Event | ThinEvent;
   // A live Connect endpoint is sent test events too.
   if (event.livemode !== isLive) return NOTHING;
-  return event.object === 'event' ? meaningOfSnapshot(stripe, event) : meaningOfThin(event);
+  return event.object === 'event' ? parseSnapshotEvent(stripe, event) : parseThinEvent(event);
 }

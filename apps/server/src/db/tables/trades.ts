@@ -64,7 +64,7 @@ export const designRequests = pgTable(
     /** A quote reads as booked while its service has a booking, so cancelling opens it again. */
     status: text().$type<'new' | 'quoted' | 'declined'>().notNull().default('new'),
     reply: text().notNull().default(''),
-    /** The quote, as a service that is on no menu. */
+    /** The quote, as a service that is never listed. */
     quoteId: uuid().references(() => services.id),
     sentAt: instant().notNull(),
   },

@@ -1,15 +1,18 @@
 import { APP_ID, LINKED_PATHS } from '@fullchair/domain';
 import type { Pages } from '../../platform/pages';
-import { appUrl } from '../../platform/settings';
+import { buildAppUrl } from '../../platform/settings';
 import type { Settings } from '../../platform/settings';
 
 /** An Android app proves itself by its signing certificate, in place of a web origin. */
-export function relyingParty(settings: Settings): { rpID: string; origins: string[] } {
+export function getRelyingParty(settings: Settings): { rpID: string; origins: string[] } {
   const androidApps = settings.ANDROID_CERT_SHA256.map(
     (fingerprint) =>
       `android:apk-key-hash:${Buffer.from(fingerprint.replaceAll(':', ''), 'hex').toString('base64url')}`,
   );
-  return { rpID: new URL(appUrl(settings)).hostname, origins: [appUrl(settings), ...androidApps] };
+  return {
+    rpID: new URL(buildAppUrl(settings)).hostname,
+    origins: [buildAppUrl(settings), ...androidApps],
+  };
 }
 
 /** What phones read before they trust the app with this domain's passkeys and links. */

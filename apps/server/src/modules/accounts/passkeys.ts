@@ -13,11 +13,11 @@ import { users } from '../../db/tables/accounts';
 import { passkeyChallenges, passkeys } from '../../db/tables/passkeys';
 import type { Context } from '../../platform/context';
 import type { UserContext } from '../../platform/handlers';
-import { relyingParty } from './association';
+import { getRelyingParty } from './association';
 import { startSession } from './sessions';
 
-const CHALLENGE_LIFE = 5 * MINUTE;
-const MOST_PASSKEYS = 20;
+const CHALLENGE_TTL_MS = 5 * MINUTE;
+const MAX_PASSKEYS = 20;
 
 function refuse(): never {
   throw new Refusal('passkey_refused');
@@ -27,13 +27,13 @@ async function issueChallenge(
   ctx: Context,
   options: { challenge: string },
 ): Promise<Output<'beginPasskey'>> {
-  const values = { challenge: options.challenge, expiresAt: ctx.now() + CHALLENGE_LIFE };
+  const values = { challenge: options.challenge, expiresAt: ctx.now() + CHALLENGE_TTL_MS };
   const { id } = await ctx.db.insert(passkeyChallenges).values(values).returning().then(only);
   return { challengeId: id, options };
 }
 
 /** Spends a challenge, and says what a reply to it must match. */
-async function expectations(
+async function consumeChallenge(
   ctx: Context,
   challengeId: string,
 ): Promise<{ expectedChallenge: string; expectedOrigin: string[]; expectedRPID: string }> {
@@ -43,7 +43,7 @@ async function expectations(
   );
   const { challenge } =
     (await ctx.db.delete(passkeyChallenges).where(isLive).returning().then(first)) ?? refuse();
-  const { rpID, origins } = relyingParty(ctx.settings);
+  const { rpID, origins } = getRelyingParty(ctx.settings);
   return { expectedChallenge: challenge, expectedOrigin: origins, expectedRPID: rpID };
 }
 
@@ -53,11 +53,11 @@ export async function beginPasskey(ctx: UserContext): Promise<Output<'beginPassk
     .select({ id: passkeys.credentialId })
     .from(passkeys)
     .where(eq(passkeys.userId, id));
-  if (existing.length >= MOST_PASSKEYS)
-    throw new Refusal('conflict', `You can have up to ${MOST_PASSKEYS} passkeys.`);
+  if (existing.length >= MAX_PASSKEYS)
+    throw new Refusal('conflict', `You can have up to ${MAX_PASSKEYS} passkeys.`);
   const options = await generateRegistrationOptions({
     rpName: 'Fullchair',
-    rpID: relyingParty(ctx.settings).rpID,
+    rpID: getRelyingParty(ctx.settings).rpID,
     userID: new Uint8Array(Buffer.from(id)),
     userName: email ?? displayName,
     userDisplayName: displayName,
@@ -74,7 +74,7 @@ export async function addPasskey(
   const response = credential as unknown as RegistrationResponseJSON;
   const { registrationInfo } = await verifyRegistrationResponse({
     response,
-    ...(await expectations(ctx, challengeId)),
+    ...(await consumeChallenge(ctx, challengeId)),
   }).catch(refuse);
   const { credential: made, credentialBackedUp: isSynced } = registrationInfo ?? refuse();
   await ctx.db
@@ -91,7 +91,7 @@ export async function addPasskey(
 }
 
 export async function beginPasskeySignIn(ctx: Context): Promise<Output<'beginPasskeySignIn'>> {
-  const { rpID } = relyingParty(ctx.settings);
+  const { rpID } = getRelyingParty(ctx.settings);
   return issueChallenge(
     ctx,
     await generateAuthenticationOptions({ rpID, userVerification: 'required' }),
@@ -102,7 +102,7 @@ export async function signInWithPasskey(
   ctx: Context,
   { challengeId, credential }: Request<'signInWithPasskey'>,
 ): Promise<Session> {
-  const expected = await expectations(ctx, challengeId);
+  const expected = await consumeChallenge(ctx, challengeId);
   const known = await ctx.db
     .select({ passkey: passkeys, user: users })
     .from(passkeys)

@@ -11,9 +11,9 @@ import type { Context } from '../../platform/context';
 import type { Caller, UserContext } from '../../platform/handlers';
 import { toUser } from './profile';
 
-const SESSION_LIFE = 90 * DAY;
+const SESSION_TTL_MS = 90 * DAY;
 
-function hashOf(token: string): string {
+function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
@@ -25,9 +25,11 @@ export async function startSession(ctx: Context, user: UserRow): Promise<Session
     );
   }
   const token = randomBytes(32).toString('base64url');
-  await ctx.db
-    .insert(sessions)
-    .values({ userId: user.id, tokenHash: hashOf(token), expiresAt: ctx.now() + SESSION_LIFE });
+  await ctx.db.insert(sessions).values({
+    userId: user.id,
+    tokenHash: hashToken(token),
+    expiresAt: ctx.now() + SESSION_TTL_MS,
+  });
   const hasBusiness = (await ctx.db.$count(businesses, eq(businesses.ownerId, user.id))) > 0;
   return { token, user: toUser(user, hasBusiness) };
 }
@@ -48,7 +50,7 @@ const selectCaller = defineQuery((db) =>
 
 export function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
   return selectCaller(ctx.db)
-    .execute({ tokenHash: hashOf(token), now: ctx.now() })
+    .execute({ tokenHash: hashToken(token), now: ctx.now() })
     .then(first);
 }
 

@@ -4,7 +4,7 @@ import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { bookings } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { toBookingSummary } from '../bookings/views';
-import { ownClient } from '../clients/records';
+import { loadOwnClient } from '../clients/records';
 
 const PAGE_SIZE = 25;
 
@@ -12,7 +12,7 @@ export async function listClientBookings(
   ctx: ProContext,
   { id, offset }: Request<'listClientBookings'>,
 ): Promise<Output<'listClientBookings'>> {
-  await ownClient(ctx, id);
+  await loadOwnClient(ctx, id);
   const rows = await ctx.db
     .select()
     .from(bookings)

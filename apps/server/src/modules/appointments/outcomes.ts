@@ -1,13 +1,13 @@
 import { proActions, requireOpen } from '@fullchair/domain';
 import type { Appointment, Command, Plan, Quote, Request } from '@fullchair/domain';
 import type { ProContext } from '../../platform/handlers';
-import { takeTime } from '../bookings/calendar-lock';
-import { carryOut, quoteFor, recordCheckIn } from '../bookings/commands';
+import { loadOwnBookingFile } from '../bookings/booking-file';
+import type { StoredBookingFile } from '../bookings/booking-file';
+import { withCalendarLock } from '../bookings/calendar-lock';
+import { buildQuote, executeCommand, recordCheckIn } from '../bookings/commands';
 import type { Quoted } from '../bookings/commands';
-import { reconcileNow } from '../bookings/debt';
-import { loadOwnFile } from '../bookings/file';
-import type { StoredFile } from '../bookings/file';
 import { wasRequested } from '../bookings/history';
+import { reconcileNow } from '../bookings/payment-target';
 import { withBusinessLock } from '../businesses/lock';
 import { getAppointment } from './read';
 import { warnIfEarly } from './warnings';
@@ -17,7 +17,7 @@ export async function checkIn(
   { id, confirmed }: Request<'checkIn'>,
 ): Promise<Appointment> {
   await withBusinessLock(ctx, ctx.business.id, async (tx) => {
-    const file = await loadOwnFile(tx, id);
+    const file = await loadOwnBookingFile(tx, id);
     if (file.booking.status === 'checked_in') return;
     requireOpen(proActions(file, tx.now()).checkIn);
     warnIfEarly(file, tx.now(), confirmed);
@@ -26,14 +26,14 @@ export async function checkIn(
   return getAppointment(ctx, { id });
 }
 
-function quoteAllowed(
+function quoteAllowedCommand(
   ctx: ProContext,
-  file: StoredFile,
+  file: StoredBookingFile,
   command: Command,
   plan: Plan,
 ): Promise<Quoted> {
   requireOpen(proActions(file, ctx.now())[command.action]);
-  return quoteFor(ctx, file, command, plan);
+  return buildQuote(ctx, file, command, plan);
 }
 
 export async function quoteCommand(
@@ -41,7 +41,7 @@ export async function quoteCommand(
   { id, command }: Request<'quoteCommand'>,
 ): Promise<Quote> {
   const { plan } = await ctx.plans.getPlan(ctx.business.id);
-  return (await quoteAllowed(ctx, await loadOwnFile(ctx, id), command, plan)).quote;
+  return (await quoteAllowedCommand(ctx, await loadOwnBookingFile(ctx, id), command, plan)).quote;
 }
 
 export async function runCommand(
@@ -49,14 +49,14 @@ export async function runCommand(
   { id, command, confirmed, ...confirmation }: Request<'runCommand'>,
 ): Promise<Appointment> {
   const { plan } = await ctx.plans.getPlan(ctx.business.id);
-  const lock = command.action === 'undoNoShow' ? takeTime : withBusinessLock;
+  const lock = command.action === 'undoNoShow' ? withCalendarLock : withBusinessLock;
   const after = await lock(ctx, ctx.business.id, async (tx) => {
-    const file = await loadOwnFile(tx, id);
+    const file = await loadOwnBookingFile(tx, id);
     if (await wasRequested(tx, id, confirmation.requestId)) return file;
-    const quoted = await quoteAllowed(tx, file, command, plan);
+    const quoted = await quoteAllowedCommand(tx, file, command, plan);
     if (command.action === 'complete' && file.booking.status === 'booked')
       warnIfEarly(file, tx.now(), confirmed);
-    return carryOut(tx, quoted, { ...confirmation, actor: 'pro' });
+    return executeCommand(tx, quoted, { ...confirmation, actor: 'pro' });
   });
   await reconcileNow(ctx, after);
   return getAppointment(ctx, { id });

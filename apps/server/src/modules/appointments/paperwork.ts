@@ -5,21 +5,21 @@ import { bookings } from '../../db/tables/bookings';
 import { clients } from '../../db/tables/clients';
 import { formResponses } from '../../db/tables/forms';
 import type { ProContext } from '../../platform/handlers';
-import { answerForm } from '../bookings/answering';
-import { loadOwnFile, paperworkOf } from '../bookings/file';
+import { answerForm } from '../bookings/answer-form';
+import { loadOwnBookingFile, toPaperwork } from '../bookings/booking-file';
 import { withBusinessLock } from '../businesses/lock';
-import { ownClient } from '../clients/records';
+import { loadOwnClient } from '../clients/records';
 import { toFormResponse } from '../forms/responses';
 import { toAppointmentSummary } from './read';
 
-const MOST_LISTED = 50;
+const LIST_LIMIT = 50;
 
 export function answerAppointmentForm(
   ctx: ProContext,
   { id, ...filled }: Request<'answerAppointmentForm'>,
 ): Promise<void> {
   return withBusinessLock(ctx, ctx.business.id, async (tx) =>
-    answerForm(tx, await loadOwnFile(tx, id), filled),
+    answerForm(tx, await loadOwnBookingFile(tx, id), filled),
   );
 }
 
@@ -28,7 +28,7 @@ export function setIdChecked(
   { id, idChecked }: Request<'setIdChecked'>,
 ): Promise<void> {
   return withBusinessLock(ctx, ctx.business.id, async (tx) => {
-    const { booking, forms } = await loadOwnFile(tx, id);
+    const { booking, forms } = await loadOwnBookingFile(tx, id);
     const consent = found(forms.find(({ kind }) => kind === 'consent'));
     if (booking.status !== 'booked') throw new Refusal('action_closed');
     await tx.db
@@ -62,15 +62,15 @@ export async function listPaperwork(ctx: ProContext): Promise<Output<'listPaperw
       ),
     )
     .orderBy(bookings.start)
-    .limit(MOST_LISTED);
-  return rows.map((row) => ({ ...toAppointmentSummary(ctx, row), ...paperworkOf(row.consent) }));
+    .limit(LIST_LIMIT);
+  return rows.map((row) => ({ ...toAppointmentSummary(ctx, row), ...toPaperwork(row.consent) }));
 }
 
 export async function listClientForms(
   ctx: ProContext,
   { id }: Request<'listClientForms'>,
 ): Promise<FormResponse[]> {
-  await ownClient(ctx, id);
+  await loadOwnClient(ctx, id);
   const rows = await ctx.db
     .select({ response: formResponses })
     .from(bookings)
@@ -83,6 +83,6 @@ export async function listClientForms(
       ),
     )
     .orderBy(desc(formResponses.signedAt))
-    .limit(MOST_LISTED);
+    .limit(LIST_LIMIT);
   return rows.map(({ response }) => toFormResponse(response, ctx.business.timezone));
 }

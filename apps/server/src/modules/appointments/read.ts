@@ -19,22 +19,22 @@ import { bookings } from '../../db/tables/bookings';
 import type { EventRow } from '../../db/tables/bookings';
 import { clients } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
-import { clientEmailOf, clientNameOf, loadOwnFile } from '../bookings/file';
-import type { StoredFile } from '../bookings/file';
-import { historyOf } from '../bookings/history';
-import { bookingLink } from '../bookings/links';
+import { getClientEmail, getClientName, loadOwnBookingFile } from '../bookings/booking-file';
+import type { StoredBookingFile } from '../bookings/booking-file';
+import { listEvents } from '../bookings/history';
+import { buildBookingLink } from '../bookings/links';
 import { toBookingDetail, toBookingSummary } from '../bookings/views';
 import { getToday } from '../businesses/today';
 import { toClientSummary } from '../clients/summary';
 
-export type AppointmentRow = Pick<StoredFile, 'booking' | 'client'>;
+export type AppointmentRow = Pick<StoredBookingFile, 'booking' | 'client'>;
 
 export function toAppointmentSummary(ctx: ProContext, row: AppointmentRow): AppointmentSummary {
   const { timezone } = ctx.business;
   return {
     ...toBookingSummary(row.booking, timezone, ctx.now()),
     source: row.booking.source,
-    clientName: clientNameOf(row),
+    clientName: getClientName(row),
     client: row.client && toClientSummary(row.client, getToday(ctx)),
   };
 }
@@ -55,7 +55,7 @@ export function findAppointments(
     .limit(limit);
 }
 
-function acceptanceRecord(file: StoredFile, acceptance: Acceptance): string {
+function formatAcceptanceRecord(file: StoredBookingFile, acceptance: Acceptance): string {
   const { booking, business } = file;
   const how =
     acceptance.via === 'account'
@@ -64,7 +64,7 @@ function acceptanceRecord(file: StoredFile, acceptance: Acceptance): string {
   return [
     `Record of policy acceptance for ${business.name}`,
     `Booking: ${booking.id}`,
-    `Client: ${[clientNameOf(file), clientEmailOf(file)].filter(Boolean).join(', ')}`,
+    `Client: ${[getClientName(file), getClientEmail(file)].filter(Boolean).join(', ')}`,
     `Service: ${booking.serviceName}, ${formatMoney(booking.servicePriceCents)}`,
     `For: ${formatInZone(acceptance.start, business.timezone)} (${zonedTime(acceptance.start, business.timezone)})`,
     `Accepted: ${zonedTime(acceptance.at, business.timezone)}, ${how}`,
@@ -91,20 +91,20 @@ export async function getAppointment(
   ctx: ProContext,
   { id }: Request<'getAppointment'>,
 ): Promise<Appointment> {
-  const file = await loadOwnFile(ctx, id);
+  const file = await loadOwnBookingFile(ctx, id);
   const { acceptance, plan } = file.booking;
   const { timezone } = file.business;
   const idCheckedAt = file.forms.find(({ kind }) => kind === 'consent')?.idCheckedAt;
-  const history = await historyOf(ctx, id);
+  const history = await listEvents(ctx, id);
   return {
     ...(await toBookingDetail(ctx, file)),
     ...toAppointmentSummary(ctx, file),
     zoneName: zoneName(timezone),
-    payLink: bookingLink(ctx, file.booking.id),
+    payLink: buildBookingLink(ctx, file.booking.id),
     breakdown: breakdownOf(plan, file.posted),
     acceptance: acceptance && {
       at: zonedTime(acceptance.at, timezone),
-      record: acceptanceRecord(file, acceptance),
+      record: formatAcceptanceRecord(file, acceptance),
     },
     // A try at collecting is told by the payment or failure that follows it.
     history: history

@@ -4,36 +4,36 @@ import { eq } from 'drizzle-orm';
 import { bookings } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { computeAvailability } from '../bookings/availability';
-import { takeTime } from '../bookings/calendar-lock';
+import { loadOwnBookingFile } from '../bookings/booking-file';
+import { withCalendarLock } from '../bookings/calendar-lock';
 import { commitChange } from '../bookings/commit';
-import { loadOwnFile } from '../bookings/file';
 import { confirmBooking } from '../bookings/holds';
 import { insertBooking } from '../bookings/insert';
 import { computeDeal } from '../bookings/offer';
-import { lengthOf, timesFrom } from '../bookings/times';
-import { serviceOf } from '../businesses/services';
-import { addClient, ownClient } from '../clients/records';
+import { computeTimes, getLength } from '../bookings/times';
+import { loadService } from '../businesses/services';
+import { addClient, loadOwnClient } from '../clients/records';
 import { getAppointment } from './read';
-import { checkProsChoice } from './warnings';
+import { checkManualTime } from './warnings';
 
 /** Notice and how far ahead are limits on clients, not on the pro. */
-const PROS_HORIZON = { minNoticeHours: 0, maxAdvanceDays: 730 };
+const PRO_HORIZON = { minNoticeHours: 0, maxAdvanceDays: 730 };
 
 export async function getFreeTimes(
   ctx: ProContext,
   { serviceId, movingId, ...span }: Request<'getFreeTimes'>,
 ): Promise<Availability> {
   const { business } = ctx;
-  const listed = await serviceOf(ctx, business.id, serviceId);
+  const listed = await loadService(ctx, business.id, serviceId);
   const service = movingId
-    ? { ...listed, ...lengthOf((await loadOwnFile(ctx, movingId)).booking) }
+    ? { ...listed, ...getLength((await loadOwnBookingFile(ctx, movingId)).booking) }
     : listed;
   return computeAvailability(
     ctx,
     {
       business,
       service,
-      horizon: PROS_HORIZON,
+      horizon: PRO_HORIZON,
       ignored: { bookingId: movingId },
       isBlocked: false,
     },
@@ -46,11 +46,11 @@ export async function addAppointment(
   request: Request<'addAppointment'>,
 ): Promise<Appointment> {
   const { requestId: id, date, time, askDeposit, confirmed } = request;
-  await takeTime(ctx, ctx.business.id, async (tx, business) => {
+  await withCalendarLock(ctx, ctx.business.id, async (tx, business) => {
     if ((await tx.db.$count(bookings, eq(bookings.id, id))) > 0) return;
-    const service = await serviceOf(tx, business.id, request.serviceId);
-    const times = timesFrom(instantOf(date, time, business.timezone), service);
-    const client = await ownClient(
+    const service = await loadService(tx, business.id, request.serviceId);
+    const times = computeTimes(instantOf(date, time, business.timezone), service);
+    const client = await loadOwnClient(
       tx,
       ('id' in request.client ? request.client : await addClient(tx, request.client)).id,
     );
@@ -58,7 +58,7 @@ export async function addAppointment(
       ? computeDeal({ service, business, client }, tx.now()).depositCents
       : 0;
     if (depositCents > 0 && !business.payoutsEnabled) throw new Refusal('payouts_not_ready');
-    await checkProsChoice(tx, { times, schedule: service.schedule, confirmed });
+    await checkManualTime(tx, { times, schedule: service.schedule, confirmed });
 
     await insertBooking(tx, { business, client, account: null }, service, {
       id,
@@ -66,7 +66,7 @@ export async function addAppointment(
       source: 'manual',
       depositCents,
     });
-    await confirmBooking(tx, await loadOwnFile(tx, id), 'pro');
+    await confirmBooking(tx, await loadOwnBookingFile(tx, id), 'pro');
   });
   return getAppointment(ctx, { id });
 }
@@ -75,14 +75,14 @@ export async function moveAppointment(
   ctx: ProContext,
   { id, date, time, confirmed }: Request<'moveAppointment'>,
 ): Promise<Appointment> {
-  await takeTime(ctx, ctx.business.id, async (tx, business) => {
-    const file = await loadOwnFile(tx, id);
+  await withCalendarLock(ctx, ctx.business.id, async (tx, business) => {
+    const file = await loadOwnBookingFile(tx, id);
     const { booking } = file;
-    const times = timesFrom(instantOf(date, time, business.timezone), lengthOf(booking));
+    const times = computeTimes(instantOf(date, time, business.timezone), getLength(booking));
     if (times.start === booking.start) return;
     requireOpen(proActions(file, tx.now()).move);
-    const { schedule } = await serviceOf(tx, business.id, booking.serviceId);
-    await checkProsChoice(tx, { times, schedule, confirmed, movingId: id });
+    const { schedule } = await loadService(tx, business.id, booking.serviceId);
+    await checkManualTime(tx, { times, schedule, confirmed, movingId: id });
     await commitChange(tx, file, {
       changes: { ...times, policyPaused: booking.acceptance !== null },
       events: [{ type: 'moved', actor: 'pro', detail: { movedFrom: booking.start } }],

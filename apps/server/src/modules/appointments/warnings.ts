@@ -10,9 +10,9 @@ import {
 } from '@fullchair/domain';
 import type { Schedule } from '@fullchair/domain';
 import type { ProContext } from '../../platform/handlers';
+import type { StoredBookingFile } from '../bookings/booking-file';
 import { listBusyTimes } from '../bookings/busy';
-import type { StoredFile } from '../bookings/file';
-import { lengthOf } from '../bookings/times';
+import { getLength } from '../bookings/times';
 import type { Times } from '../bookings/times';
 
 /** Stops to ask the pro, unless they have already said yes to these very warnings. */
@@ -21,12 +21,12 @@ export function warnOnce(confirmed: string, warnings: (string | false)[]): void 
   if (message && message !== confirmed) throw new Refusal('needs_confirmation', message);
 }
 
-export function warnIfEarly(file: StoredFile, now: number, confirmed: string): void {
+export function warnIfEarly(file: StoredBookingFile, now: number, confirmed: string): void {
   const date = formatDate(zonedTime(file.booking.start, file.business.timezone), 'long');
   warnOnce(confirmed, [isBeforeBookedDay(file, now) && `This booking isn't until ${date}.`]);
 }
 
-interface ProsChoice {
+interface ManualTime {
   times: Times;
   schedule: Schedule;
   confirmed: string;
@@ -34,19 +34,19 @@ interface ProsChoice {
 }
 
 /** A pro may pick any time after a warning, except one that another booking has. */
-export async function checkProsChoice(
+export async function checkManualTime(
   tx: ProContext,
-  { times, schedule, confirmed, movingId }: ProsChoice,
+  { times, schedule, confirmed, movingId }: ManualTime,
 ): Promise<void> {
   const { id, timezone } = tx.business;
-  const wanted = { start: times.start, end: times.busyUntil };
-  const clashes = await listBusyTimes(tx, [id], wanted, { bookingId: movingId });
+  const requested = { start: times.start, end: times.busyUntil };
+  const clashes = await listBusyTimes(tx, [id], requested, { bookingId: movingId });
   if (clashes.some(({ isBlock }) => !isBlock))
     throw new Refusal('slot_taken', 'That overlaps another booking or its buffer.');
 
   const day = { timezone, from: localDate(times.start, timezone), days: 1 };
-  const isInHours = openHours(schedule, day).some((hours) => contains(hours, wanted));
-  const isOnGrid = openSlots({ ...day, ...lengthOf(times), schedule, busy: [], now: 0 }).includes(
+  const isInHours = openHours(schedule, day).some((hours) => contains(hours, requested));
+  const isOnGrid = openSlots({ ...day, ...getLength(times), schedule, busy: [], now: 0 }).includes(
     times.start,
   );
   warnOnce(confirmed, [

@@ -12,7 +12,7 @@ import {
 import type { Interval } from '@fullchair/domain';
 import type { ServiceRow } from '../../db/tables/businesses';
 import type { ClientRow } from '../../db/tables/clients';
-import { appUrl } from '../../platform/settings';
+import { buildAppUrl } from '../../platform/settings';
 import { digest } from '../../platform/signing';
 import type { Finding, Review } from './findings';
 
@@ -29,7 +29,7 @@ interface Slot {
   start: number;
 }
 
-function offering(
+function buildSlotOffer(
   { settings }: Review,
   { service, start }: Slot,
   words: string,
@@ -42,17 +42,17 @@ function offering(
     serviceId: service.id,
     slotStart: start,
     linkCode,
-    draftText: `${words} ${appUrl(settings, appLinks.suggested(linkCode))}`,
+    draftText: `${words} ${buildAppUrl(settings, appLinks.suggested(linkCode))}`,
   };
 }
 
-function rhythmOf({ today }: Review, client: ClientRow): string {
+function describeVisitInterval({ today }: Review, client: ClientRow): string {
   const days = daysBetween(client.lastVisit ?? today, today);
   return `${firstName(client.name)} comes every ${formatInterval(averageInterval(client) ?? 0)}, and it's been ${days} ${days === 1 ? 'day' : 'days'}.`;
 }
 
 /** "Skin fade" reads as "skin fade" in a sentence, but "LED facial" keeps its capitals. */
-function inSentence({ name }: ServiceRow): string {
+function formatServiceName({ name }: ServiceRow): string {
   return name.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
 }
 
@@ -70,16 +70,16 @@ export function buildGapFinding(
     cause: review.today,
     clientId: client.id,
     title: `Offer ${client.name} ${formatTime(start)} tomorrow`,
-    body: `You're free ${formatTimeRange(from, to)}. ${rhythmOf(review, client)}`,
-    ...offering(
+    body: `You're free ${formatTimeRange(from, to)}. ${describeVisitInterval(review, client)}`,
+    ...buildSlotOffer(
       review,
       slot,
-      `Hi ${firstName(client.name)}, I have ${formatTime(start)} free tomorrow (${formatDate(start, 'weekday')}) if you'd like your ${inSentence(slot.service)}. You can book it here:`,
+      `Hi ${firstName(client.name)}, I have ${formatTime(start)} free tomorrow (${formatDate(start, 'weekday')}) if you'd like your ${formatServiceName(slot.service)}. You can book it here:`,
     ),
   };
 }
 
-export function lapsedFinding(review: Review, client: ClientRow, slot: Slot | null): Finding {
+export function buildLapsedFinding(review: Review, client: ClientRow, slot: Slot | null): Finding {
   const { settings, business } = review;
   const hello = `Hi ${firstName(client.name)}, it's been a while!`;
   const finding = {
@@ -87,22 +87,22 @@ export function lapsedFinding(review: Review, client: ClientRow, slot: Slot | nu
     cause: client.lastVisit ?? '',
     clientId: client.id,
     title: `${client.name} is overdue`,
-    body: rhythmOf(review, client),
+    body: describeVisitInterval(review, client),
   } as const;
   if (!slot)
     return {
       ...finding,
-      draftText: `${hello} I'd love to see you again. Pick any time that suits: ${appUrl(settings, appLinks.provider(business.slug))}`,
+      draftText: `${hello} I'd love to see you again. Pick any time that suits: ${buildAppUrl(settings, appLinks.provider(business.slug))}`,
     };
 
   const start = zonedTime(slot.start, business.timezone);
   const when = `${formatDate(start, 'long')} at ${formatTime(start)}`;
   return {
     ...finding,
-    ...offering(
+    ...buildSlotOffer(
       review,
       slot,
-      `${hello} I have ${when} open for your ${inSentence(slot.service)}. You can book it here:`,
+      `${hello} I have ${when} open for your ${formatServiceName(slot.service)}. You can book it here:`,
     ),
   };
 }

@@ -14,7 +14,7 @@ import { total } from '../../db/rows';
 import { bookings } from '../../db/tables/bookings';
 import type { Finding, Review } from './findings';
 
-function byDay(
+function sumByDay(
   { db, business }: Review,
   cents: SQLWrapper,
   matching: SQL | undefined,
@@ -41,12 +41,12 @@ export async function findForecast(review: Review): Promise<Finding[]> {
 
   const forecast = forecastFrom(
     basis,
-    await byDay(
+    await sumByDay(
       review,
       bookings.servicePriceCents,
       and(isIn(basis.month), eq(bookings.status, 'booked'), isNotNull(bookings.confirmedAt)),
     ),
-    await byDay(
+    await sumByDay(
       review,
       bookings.billedCents,
       and(eq(bookings.status, 'completed'), or(sql`false`, ...cameLater)),

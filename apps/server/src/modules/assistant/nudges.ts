@@ -13,18 +13,18 @@ import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { users } from '../../db/tables/accounts';
 import type { ServiceRow } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
-import { intervalOf, listBusyTimes } from '../bookings/busy';
-import { computeDeal, whyNotOnline } from '../bookings/offer';
-import { isWorthAsking } from '../clients/list';
-import { channelTo } from '../messages/conversation';
-import { buildGapFinding, lapsedFinding } from './drafts';
+import { listBusyTimes, toInterval } from '../bookings/busy';
+import { computeDeal, getUnbookableReason } from '../bookings/offer';
+import { isRebookingCandidate } from '../clients/list';
+import { getChannel } from '../messages/conversation';
+import { buildGapFinding, buildLapsedFinding } from './drafts';
 import type { Candidate } from './drafts';
 import type { Finding, Review } from './findings';
 
 const DAYS_AHEAD = 14;
 const MIN_DAYS_BETWEEN_DRAFTS = 7;
-const MOST_CANDIDATES = 500;
-const MOST_PER_GAP = 3;
+const MAX_CANDIDATES = 500;
+const MAX_DRAFTS_PER_GAP = 3;
 
 type FreeStarts = (service: ServiceRow | undefined) => number[];
 
@@ -44,19 +44,20 @@ async function listDueClients(review: Review): Promise<Candidate[]> {
       and(
         eq(clients.businessId, business.id),
         lte(clients.dueOn, addDays(today, DUE_WITHIN_DAYS)),
-        isWorthAsking(review.now()),
+        isRebookingCandidate(review.now()),
         sql`not exists (select from suggestions where client_id = clients.id and status = 'sent'
           and reviewed_on > ${addDays(today, -MIN_DAYS_BETWEEN_DRAFTS)})`,
         sql`${clients.nudges} and ${users.nudges} is not false`,
       ),
     )
     .orderBy(desc(clients.lastVisit), clients.id)
-    .limit(MOST_CANDIDATES);
+    .limit(MAX_CANDIDATES);
   return rows.map(({ client, lastServiceId }) => {
     const service = services.find(({ id }) => id === lastServiceId);
     const isBookable =
       service &&
-      whyNotOnline(business, computeDeal({ service, business, client }, review.now())) === null;
+      getUnbookableReason(business, computeDeal({ service, business, client }, review.now())) ===
+        null;
     return { client, service: isBookable ? service : undefined };
   });
 }
@@ -70,7 +71,7 @@ function fillGaps(
 ): Finding[] {
   const waiting = new Set(
     candidates.filter(
-      ({ client }) => isDueSoon(client, review.today) && channelTo(client) !== 'none',
+      ({ client }) => isDueSoon(client, review.today) && getChannel(client) !== 'none',
     ),
   );
   return gaps.flatMap((gap) => {
@@ -87,7 +88,7 @@ function fillGaps(
       );
       waiting.delete(candidate);
       from = start + (candidate.service.durationMin + candidate.service.bufferMin) * MINUTE;
-      if (findings.length === MOST_PER_GAP) break;
+      if (findings.length === MAX_DRAFTS_PER_GAP) break;
     }
     return findings;
   });
@@ -99,7 +100,7 @@ export async function findNudges(review: Review): Promise<Finding[]> {
   if (candidates.length === 0) return [];
 
   const span = { timezone: business.timezone, from: addDays(today, 1), days: DAYS_AHEAD };
-  const busy = await listBusyTimes(review, [business.id], intervalOf(span));
+  const busy = await listBusyTimes(review, [business.id], toInterval(span));
   const startsByService = new Map(
     services.map((service) => [
       service,
@@ -115,13 +116,13 @@ export async function findNudges(review: Review): Promise<Finding[]> {
   const lapsed = candidates.filter(({ client }) => isLapsed(client, today));
   // A lapsed client already gets a draft, so the other candidates are offered the gaps first.
   const forGaps = [...candidates.filter((candidate) => !lapsed.includes(candidate)), ...lapsed];
-  const tomorrow = intervalOf({ ...span, days: 1 });
+  const tomorrow = toInterval({ ...span, days: 1 });
   return [
     ...fillGaps(review, gaps, forGaps, getFreeStarts),
     ...lapsed.map(({ client, service }) => {
       const starts = getFreeStarts(service);
       const start = starts.find((option) => option >= tomorrow.end) ?? starts[0];
-      return lapsedFinding(
+      return buildLapsedFinding(
         review,
         client,
         service && start !== undefined ? { service, start } : null,

@@ -10,14 +10,14 @@ import { enqueueJobs } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
 import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
-import { activeServicesOf } from '../businesses/services';
+import { listActiveServices } from '../businesses/services';
 import { isLinkedToAccount } from '../clients/linking';
 import type { Finding } from './findings';
 import { findForecast } from './forecast';
 import { findNudges } from './nudges';
 import { findLowPrices } from './pricing';
 
-const MOST_OF_A_TYPE = 12;
+const MAX_SUGGESTIONS_PER_TYPE = 12;
 
 function getDeduplicationKey({
   type,
@@ -32,7 +32,7 @@ async function collectFindings(
   business: BusinessRow,
   today: LocalDate,
 ): Promise<Finding[]> {
-  const review = { ...ctx, business, today, services: await activeServicesOf(ctx, business.id) };
+  const review = { ...ctx, business, today, services: await listActiveServices(ctx, business.id) };
   return [
     ...(await findNudges(review)),
     ...(await findLowPrices(review)),
@@ -61,7 +61,8 @@ async function rewriteSuggestions(
   const settled = new Set(answered.map(getDeduplicationKey));
   const open = findings.filter((finding) => !settled.has(getDeduplicationKey(finding)));
   const shown = open.filter(
-    (finding) => open.filter(({ type }) => type === finding.type).indexOf(finding) < MOST_OF_A_TYPE,
+    (finding) =>
+      open.filter(({ type }) => type === finding.type).indexOf(finding) < MAX_SUGGESTIONS_PER_TYPE,
   );
   await tx.db.insert(suggestions).values(
     shown.map((finding) => {

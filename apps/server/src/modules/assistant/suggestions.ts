@@ -20,7 +20,7 @@ import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { scheduleReview } from '../businesses/schedule-review';
 import { getToday } from '../businesses/today';
-import { channelTo } from '../messages/conversation';
+import { getChannel } from '../messages/conversation';
 import { postMessage } from '../messages/send';
 import { reviewBusiness, withReviewLock } from './review';
 
@@ -53,7 +53,7 @@ export async function getAssistant(ctx: ProContext): Promise<Output<'getAssistan
 
   const all = (await findSuggestions(ctx, isNew)).map(({ suggestion, client }) => ({
     ...suggestion,
-    channel: channelTo(client),
+    channel: getChannel(client),
     phone: client?.phone ?? null,
   }));
   return {
@@ -79,7 +79,7 @@ async function sendIfCurrent(
     .update(suggestions)
     .set({ status: 'sent', draftText: text })
     .where(eq(suggestions.id, id));
-  if (channelTo(client) !== 'sms')
+  if (getChannel(client) !== 'sms')
     await postMessage(tx, { side: 'pro', business, client }, { id, text, aiDrafted: true });
   await scheduleReview(tx, business);
   return true;

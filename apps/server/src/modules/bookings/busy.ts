@@ -6,7 +6,7 @@ import { bindInstant, defineQuery } from '../../db/prepared';
 import type { Context } from '../../platform/context';
 
 /** A walk-in who is still in the chair needs at least this much longer. */
-const WALK_IN_REMAINS = 15 * MINUTE;
+const MIN_WALK_IN_REMAINING_MS = 15 * MINUTE;
 
 type BusyTime = { businessId: string; isBlock: boolean; start: number; end: number };
 
@@ -17,7 +17,7 @@ export interface Ignored {
   holdsOf?: string;
 }
 
-export function intervalOf({ from, days, timezone }: DateSpan): Interval {
+export function toInterval({ from, days, timezone }: DateSpan): Interval {
   return { start: startOfDay(from, timezone), end: startOfDay(addDays(from, days), timezone) };
 }
 
@@ -60,7 +60,7 @@ export function listBusyTimes(
     ...within,
     businessIds,
     now,
-    earliestWalkInEnd: now + WALK_IN_REMAINS,
+    earliestWalkInEnd: now + MIN_WALK_IN_REMAINING_MS,
     ignoredBookingId: ignored.bookingId ?? null,
     ignoredHolderId: ignored.holdsOf ?? null,
   });

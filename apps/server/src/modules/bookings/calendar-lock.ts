@@ -8,7 +8,7 @@ import { releaseLapsedHolds } from './holds';
  * check availability inside `checkAndWrite`. The exclusion constraint on `bookings` is only a
  * fallback: it does not cover blocks, and without the lock it deadlocks under contention.
  */
-export function takeTime<Ctx extends Context, Result>(
+export function withCalendarLock<Ctx extends Context, Result>(
   ctx: Ctx,
   businessId: string,
   checkAndWrite: (tx: Ctx, business: BusinessRow) => Promise<Result>,

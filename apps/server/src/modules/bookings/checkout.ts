@@ -10,14 +10,14 @@ import type { UserContext } from '../../platform/handlers';
 import { lockUser, requireName } from '../accounts/profile';
 import { recordAnswers } from '../forms/responses';
 import { requireOffered } from './availability';
-import { takeTime } from './calendar-lock';
-import { loadFile } from './file';
-import type { StoredFile } from './file';
+import { loadBookingFile } from './booking-file';
+import type { StoredBookingFile } from './booking-file';
+import { withCalendarLock } from './calendar-lock';
 import { confirmBooking, releaseHold } from './holds';
 import { insertBooking } from './insert';
-import { bookableDeal, loadListing, needsPayment, seekerOf } from './offer';
+import { buildSlotQuery, loadListing, needsPayment, requireBookableDeal } from './offer';
 import type { Listing } from './offer';
-import { accepting, payUrlFor, startPaying } from './paying';
+import { buildAcceptanceChange, openBookingPayPage, startPaying } from './paying';
 import type { StartedPayment } from './paying';
 
 interface Order {
@@ -51,7 +51,7 @@ const selectActiveHolds = defineQuery((db) =>
 /** Throws unless `start` is available. For a repeated request, returns the existing booking's id. */
 async function checkOrder(ctx: UserContext, { listing, start }: Order): Promise<string | null> {
   try {
-    await requireOffered(ctx, seekerOf(ctx, listing), start);
+    await requireOffered(ctx, buildSlotQuery(ctx, listing), start);
     return null;
   } catch (error) {
     const { businessId, id: serviceId } = listing.service;
@@ -73,7 +73,7 @@ async function lockActiveHolds(tx: UserContext): Promise<BookingRow[]> {
   return selectActiveHolds(tx.db).execute({ userId, now: tx.now() });
 }
 
-function isFor(hold: BookingRow, { listing, start, deal }: Order): boolean {
+function matchesOrder(hold: BookingRow, { listing, start, deal }: Order): boolean {
   const { serviceId, servicePriceCents: priceCents, depositCents, policy } = hold;
   const heldDeal = { priceCents, depositCents, policy, needsCard: depositCents === 0 };
   return (
@@ -82,13 +82,13 @@ function isFor(hold: BookingRow, { listing, start, deal }: Order): boolean {
 }
 
 /** The client's hold on this very order, or else a new booking in place of any other with this pro. */
-async function holdFor(tx: UserContext, order: Order): Promise<StoredFile> {
+async function findOrCreateHold(tx: UserContext, order: Order): Promise<StoredBookingFile> {
   const { listing, start, deal } = order;
   const holds = await lockActiveHolds(tx);
   const earlier = holds.find(({ businessId }) => businessId === listing.business.id);
   if (earlier) {
-    const file = await loadFile(tx, earlier.id);
-    if (isFor(earlier, order)) return file;
+    const file = await loadBookingFile(tx, earlier.id);
+    if (matchesOrder(earlier, order)) return file;
     if (isCapturing(file))
       throw new Refusal('too_many_holds', 'Your last payment here is still going through.');
     await releaseHold(tx, file, 'client');
@@ -108,7 +108,7 @@ async function holdFor(tx: UserContext, order: Order): Promise<StoredFile> {
 /** Throws `offer_changed` unless the current deal equals `request.deal`. */
 async function loadOrder(ctx: UserContext, request: Request<'checkout'>): Promise<Order> {
   const listing = await loadListing(ctx, request.serviceId);
-  const deal = bookableDeal(listing, ctx.now());
+  const deal = requireBookableDeal(listing, ctx.now());
   if (!isDeepStrictEqual(deal, request.deal)) throw new Refusal('offer_changed');
   return { listing, deal, start: Date.parse(request.start) };
 }
@@ -123,7 +123,7 @@ export async function checkout(
   // Checking before the lock lets most losers of a race fail without waiting for it.
   const unlockedOrder = await loadOrder(ctx, request);
   await checkOrder(ctx, unlockedOrder);
-  const placed = await takeTime(
+  const placed = await withCalendarLock(
     ctx,
     unlockedOrder.listing.business.id,
     async (tx): Promise<string | StartedPayment> => {
@@ -131,7 +131,7 @@ export async function checkout(
       const order = await loadOrder(tx, request);
       const repeated = await checkOrder(tx, order);
       if (repeated) return repeated;
-      const file = await holdFor(tx, order);
+      const file = await findOrCreateHold(tx, order);
       const intake = file.forms.find(({ kind }) => kind === 'intake');
       if (intake) await recordAnswers(tx, intake, request.intake, tx.user.displayName);
       if (needsPayment(order.deal)) {
@@ -143,7 +143,7 @@ export async function checkout(
         tx,
         file,
         'client',
-        accepting(file, { at: tx.now(), via: 'account', withCard: false }),
+        buildAcceptanceChange(file, { at: tx.now(), via: 'account', withCard: false }),
       );
       return file.booking.id;
     },
@@ -153,6 +153,6 @@ export async function checkout(
   // If the provider is down the hold still stands, and its screen offers another try.
   return {
     bookingId: placed.file.booking.id,
-    payUrl: await payUrlFor(ctx, placed).catch(() => null),
+    payUrl: await openBookingPayPage(ctx, placed).catch(() => null),
   };
 }

@@ -19,13 +19,13 @@ import type {
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
 import { intendCardCharge, recordCash } from '../payments/intents';
+import type { StoredBookingFile } from './booking-file';
 import { listBusyTimes } from './busy';
 import { commitChange } from './commit';
-import type { StoredFile } from './file';
-import { chargeFor } from './paying';
+import { buildBookingCharge } from './paying';
 
 export interface Quoted {
-  file: StoredFile;
+  file: StoredBookingFile;
   command: Command;
   decision: Decision;
   quote: Quote;
@@ -50,9 +50,9 @@ const EVENTS: Record<Command['action'], EventType> = {
   recordCash: 'collecting',
 };
 
-export async function quoteFor(
+export async function buildQuote(
   ctx: Context,
-  file: StoredFile,
+  file: StoredBookingFile,
   command: Command,
   plan: Plan,
 ): Promise<Quoted> {
@@ -65,14 +65,14 @@ export async function quoteFor(
   return { file, command, decision, quote: quoteOf(file, decision, ctx.now()) };
 }
 
-async function collectRest(
+async function collectRemainder(
   tx: Context,
-  file: StoredFile,
+  file: StoredBookingFile,
   { collect }: Decision,
 ): Promise<PaymentRow[]> {
   const amountCents = centsToCollect(file, collect);
   if (amountCents === 0) return [];
-  const charge = chargeFor(file, { kind: nextPaymentKind(file.booking), amountCents });
+  const charge = buildBookingCharge(file, { kind: nextPaymentKind(file.booking), amountCents });
   return [
     collect === 'cash'
       ? await recordCash(tx, charge)
@@ -80,14 +80,18 @@ async function collectRest(
   ];
 }
 
-/** Carries out a quoted command, if its amounts are the ones that the person was shown. */
-export async function carryOut(
+/** Executes a quoted command. Throws unless its amounts equal `shown`. */
+export async function executeCommand(
   tx: Context,
   { file, command, decision, quote }: Quoted,
   { actor, shown, reason = '', requestId }: Confirmation,
-): Promise<StoredFile> {
+): Promise<StoredBookingFile> {
   requireAsQuoted(quote, decision.collect, shown);
-  const payments = await collectRest(tx, withBooking<StoredFile>(file, decision.changes), decision);
+  const payments = await collectRemainder(
+    tx,
+    withBooking<StoredBookingFile>(file, decision.changes),
+    decision,
+  );
 
   const cancellation = command.action === 'cancel' ? { by: command.askedBy, reason } : undefined;
   const isLate = cancellation && quote.status === 'late_cancelled';
@@ -113,7 +117,7 @@ export async function carryOut(
   });
 }
 
-export function recordCheckIn(tx: Context, file: StoredFile): Promise<StoredFile> {
+export function recordCheckIn(tx: Context, file: StoredBookingFile): Promise<StoredBookingFile> {
   return commitChange(tx, file, {
     changes: { status: 'checked_in' },
     events: [{ type: 'checked_in', actor: 'pro' }],

@@ -22,8 +22,8 @@ import { recountClients } from '../clients/recount';
 import { postEntries } from '../ledger/entries';
 import { intendToClose, savePayment } from '../payments/intents';
 import { intendRefund } from '../payments/refunds';
-import { bookingWriter, isCancelled, withPayments } from './file';
-import type { StoredFile } from './file';
+import { bookingWriter, isCancelled, withPayments } from './booking-file';
+import type { StoredBookingFile } from './booking-file';
 import { recordEvents } from './history';
 import { rescheduleReminders } from './reminder-schedule';
 
@@ -36,8 +36,8 @@ export interface Change {
 
 async function storePayments(
   tx: Context,
-  file: StoredFile,
-  settlement: Settlement<StoredFile>,
+  file: StoredBookingFile,
+  settlement: Settlement<StoredBookingFile>,
 ): Promise<void> {
   for (const payment of file.payments) {
     const refundCents = settlement.refunds.get(payment.id);
@@ -48,9 +48,9 @@ async function storePayments(
   for (const paymentId of settlement.unwanted) await intendToClose(tx, paymentId);
 }
 
-function derivedColumns(
+function deriveColumns(
   before: BookingRow,
-  { file, depositStatus }: Settlement<StoredFile>,
+  { file, depositStatus }: Settlement<StoredBookingFile>,
 ): Partial<BookingRow> {
   const { booking, business } = file;
   const isRevised = booking.start !== before.start || isCancelled(booking) !== isCancelled(before);
@@ -67,7 +67,7 @@ function derivedColumns(
 async function scheduleFollowUps(
   tx: Context,
   before: BookingRow,
-  { booking: after, business }: StoredFile,
+  { booking: after, business }: StoredBookingFile,
 ): Promise<void> {
   const bookingId = after.id;
   if (after.heldUntil !== null && after.heldUntil !== before.heldUntil) {
@@ -108,12 +108,12 @@ async function recordOutcome(tx: Context, before: BookingRow, after: BookingRow)
  */
 export async function commitChange(
   tx: Context,
-  before: StoredFile,
+  before: StoredBookingFile,
   { changes = {}, payments = [], events = [] }: Change,
-): Promise<StoredFile> {
+): Promise<StoredBookingFile> {
   const changed = withPayments(withBooking(before, changes), payments);
   const settlement = settle(changed, tx.now());
-  const derived = derivedColumns(before.booking, settlement);
+  const derived = deriveColumns(before.booking, settlement);
   const after = withBooking(settlement.file, derived);
 
   await bookingWriter.update(tx.db, after.booking.id, { ...changes, ...derived });

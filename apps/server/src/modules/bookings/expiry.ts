@@ -10,18 +10,18 @@ import type { Context } from '../../platform/context';
 import { enqueueJob } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
 import { withBusinessLock } from '../businesses/lock';
+import { loadBookingFile } from './booking-file';
 import { commitChange } from './commit';
-import { reconcileNow } from './debt';
-import { loadFile } from './file';
 import { releaseHold } from './holds';
+import { reconcileNow } from './payment-target';
 
-/** Asks the provider one last time, then lets the time go. */
+/** Reconciles an expired hold's payments, and releases the hold if none has confirmed it. */
 export async function endHold(ctx: Context, { bookingId }: JobPayloads['endHold']): Promise<void> {
-  const held = await loadFile(ctx, bookingId);
+  const held = await loadBookingFile(ctx, bookingId);
   if (!isLapsedHold(held, ctx.now())) return;
   await reconcileNow(ctx, held);
   await withBusinessLock(ctx, held.business.id, async (tx) => {
-    const file = await loadFile(tx, bookingId);
+    const file = await loadBookingFile(tx, bookingId);
     if (isLapsedHold(file, tx.now())) await releaseHold(tx, file, 'system');
   });
 }
@@ -31,9 +31,9 @@ export async function chaseOutcome(
   ctx: Context,
   { bookingId }: JobPayloads['chaseOutcome'],
 ): Promise<void> {
-  const { business } = await loadFile(ctx, bookingId);
+  const { business } = await loadBookingFile(ctx, bookingId);
   await withBusinessLock(ctx, business.id, async (tx) => {
-    const file = await loadFile(tx, bookingId);
+    const file = await loadBookingFile(tx, bookingId);
     const { start, outcomeWarnedAt } = file.booking;
     const now = tx.now();
     const detail = { amountCents: balanceOf(file).paidCents };

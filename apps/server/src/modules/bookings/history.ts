@@ -4,12 +4,12 @@ import { bookingEvents } from '../../db/tables/bookings';
 import type { EventRow } from '../../db/tables/bookings';
 import type { Context } from '../../platform/context';
 import { enqueueJobs } from '../../platform/jobs';
-import { clientEmailOf } from './file';
-import type { StoredFile } from './file';
+import { getClientEmail } from './booking-file';
+import type { StoredBookingFile } from './booking-file';
 
 const BOTH: Role[] = ['client', 'pro'];
 
-const AUDIENCES = {
+const RECIPIENTS_BY_EVENT = {
   booked: BOTH,
   moved: BOTH,
   cancelled: BOTH,
@@ -30,27 +30,27 @@ const AUDIENCES = {
   outcome_overdue: ['pro'],
 } satisfies Partial<Record<EventType, Role[]>>;
 
-export type EmailedEvent = keyof typeof AUDIENCES;
+export type EmailedEvent = keyof typeof RECIPIENTS_BY_EVENT;
 
-function audienceOf(
+function listRecipients(
   { type, actor, detail }: EventRow,
   others: EventRow[],
-  { booking }: StoredFile,
+  { booking }: StoredBookingFile,
 ): Role[] {
-  // One email tells it all: the confirmation is the deposit's receipt, and a receipt is the bill.
+  // The confirmation doubles as the deposit's receipt, and a payment's receipt as the bill.
   if (type === 'paid' && others.some((event) => event.type === 'booked')) return [];
   if (type === 'completed' && (detail.amounts?.cardCents || detail.amounts?.cashCents)) return [];
-  // Nobody needs telling of what they just watched happen.
+  // The side that was present has already seen the result.
   if (type === 'paid' && actor !== 'client') return ['client'];
   if (type === 'payment_failed' && actor === 'client') return [];
   if (type === 'booked' && booking.source === 'walk_in') return [];
-  return type in AUDIENCES ? AUDIENCES[type as EmailedEvent] : [];
+  return type in RECIPIENTS_BY_EVENT ? RECIPIENTS_BY_EVENT[type as EmailedEvent] : [];
 }
 
 /** Adds to a booking's history, and queues the emails that tell each side. */
 export async function recordEvents(
   tx: Context,
-  file: StoredFile,
+  file: StoredBookingFile,
   events: BookingEvent[],
 ): Promise<void> {
   if (events.length === 0) return;
@@ -60,8 +60,8 @@ export async function recordEvents(
     .values(events.map((event) => ({ ...event, bookingId, at: tx.now() })))
     .returning();
   const notices = rows.flatMap((event) =>
-    audienceOf(event, rows, file)
-      .filter((to) => to === 'pro' || clientEmailOf(file))
+    listRecipients(event, rows, file)
+      .filter((to) => to === 'pro' || getClientEmail(file))
       .map((to) => ({ payload: { eventId: event.id, to, start, end, sequence } })),
   );
   await enqueueJobs(tx, 'sendNotice', notices);
@@ -76,7 +76,7 @@ export async function wasRequested(
   return (await ctx.db.$count(bookingEvents, same)) > 0;
 }
 
-export function historyOf(ctx: Context, bookingId: string): Promise<EventRow[]> {
+export function listEvents(ctx: Context, bookingId: string): Promise<EventRow[]> {
   return ctx.db
     .select()
     .from(bookingEvents)

@@ -4,18 +4,18 @@ import { bindInstant, defineQuery } from '../../db/prepared';
 import { bookings } from '../../db/tables/bookings';
 import type { Context } from '../../platform/context';
 import { ensureRecordOfAccount } from '../clients/linking';
+import { loadBookingFile } from './booking-file';
+import type { StoredBookingFile } from './booking-file';
 import { commitChange } from './commit';
 import type { Change } from './commit';
-import { loadFile } from './file';
-import type { StoredFile } from './file';
 
 /** Confirms a booking along with `change`. Only now does a new client get a record. */
 export async function confirmBooking(
   tx: Context,
-  file: StoredFile,
+  file: StoredBookingFile,
   actor: Actor,
   change: Change = {},
-): Promise<StoredFile> {
+): Promise<StoredBookingFile> {
   const { business, account } = file;
   const client =
     file.client ?? (account && (await ensureRecordOfAccount(tx, business.id, account)));
@@ -31,7 +31,11 @@ export async function confirmBooking(
   );
 }
 
-export function releaseHold(tx: Context, file: StoredFile, actor: Actor): Promise<StoredFile> {
+export function releaseHold(
+  tx: Context,
+  file: StoredBookingFile,
+  actor: Actor,
+): Promise<StoredBookingFile> {
   return commitChange(tx, file, {
     changes: { status: 'cancelled' },
     events: [{ type: 'released', actor }],
@@ -52,5 +56,5 @@ const selectExpiredHolds = defineQuery((db) =>
 
 export async function releaseLapsedHolds(tx: Context, businessId: string): Promise<void> {
   const expiredHolds = await selectExpiredHolds(tx.db).execute({ businessId, now: tx.now() });
-  for (const { id } of expiredHolds) await releaseHold(tx, await loadFile(tx, id), 'system');
+  for (const { id } of expiredHolds) await releaseHold(tx, await loadBookingFile(tx, id), 'system');
 }

@@ -19,14 +19,14 @@ import { clients } from '../../db/tables/clients';
 import type { ClientRow } from '../../db/tables/clients';
 import type { PublicContext } from '../../platform/handlers';
 import { toProvider } from '../businesses/business';
-import { templatesFor } from '../forms/responses';
-import { methodsFor } from '../payments/providers';
+import { listServiceTemplates } from '../forms/responses';
+import { listPaymentMethods } from '../payments/providers';
 import { computeAvailability } from './availability';
-import type { Seeker } from './availability';
-import { feePolicyOf } from './insert';
-import { timesFrom } from './times';
+import type { SlotQuery } from './availability';
+import { getFeePolicy } from './insert';
+import { computeTimes } from './times';
 
-/** A service, as one viewer meets it. */
+/** A service with its business, and the viewer's client record there. */
 export interface Listing {
   service: ServiceRow;
   business: BusinessRow;
@@ -71,7 +71,10 @@ export function loadListing(ctx: PublicContext, serviceId: string): Promise<List
     .then(only);
 }
 
-export function seekerOf({ user }: PublicContext, { service, business, client }: Listing): Seeker {
+export function buildSlotQuery(
+  { user }: PublicContext,
+  { service, business, client }: Listing,
+): SlotQuery {
   return {
     service,
     business,
@@ -90,21 +93,21 @@ export function computeDeal({ service, business, client }: Listing, now: number)
     clientMarks({ ...client, today: localDate(now, business.timezone) }).isNoShow;
   const depositCents = mustPrepay ? priceCents : depositFor(service);
   const needsCard = depositCents === 0 && priceCents > 0 && business.policy.cardRequired;
-  return { priceCents, depositCents, needsCard, policy: feePolicyOf(business) };
+  return { priceCents, depositCents, needsCard, policy: getFeePolicy(business) };
 }
 
 export function needsPayment({ depositCents, needsCard }: Deal): boolean {
   return depositCents > 0 || needsCard;
 }
 
-export function whyNotOnline(business: BusinessRow, deal: Deal): string | null {
+export function getUnbookableReason(business: BusinessRow, deal: Deal): string | null {
   if (business.payoutsEnabled || !needsPayment(deal)) return null;
   return `Needs a ${deal.needsCard ? 'card' : 'deposit'}, and ${business.name} can't take payments online yet.`;
 }
 
-export function bookableDeal(listing: Listing, now: number): Deal {
+export function requireBookableDeal(listing: Listing, now: number): Deal {
   const deal = computeDeal(listing, now);
-  const reason = whyNotOnline(listing.business, deal);
+  const reason = getUnbookableReason(listing.business, deal);
   if (reason) throw new Refusal('payouts_not_ready', reason);
   return deal;
 }
@@ -113,14 +116,14 @@ export async function getAvailability(
   ctx: PublicContext,
   { serviceId, ...span }: Request<'getAvailability'>,
 ): Promise<Availability> {
-  return computeAvailability(ctx, seekerOf(ctx, await loadListing(ctx, serviceId)), span);
+  return computeAvailability(ctx, buildSlotQuery(ctx, await loadListing(ctx, serviceId)), span);
 }
 
 export async function getOffer(ctx: PublicContext, request: Request<'getOffer'>): Promise<Offer> {
   const listing = await loadListing(ctx, request.serviceId);
   const { service, business } = listing;
-  const deal = bookableDeal(listing, ctx.now());
-  const { start, end } = timesFrom(Date.parse(request.start), service);
+  const deal = requireBookableDeal(listing, ctx.now());
+  const { start, end } = computeTimes(Date.parse(request.start), service);
   return {
     provider: toProvider(ctx, business),
     serviceName: service.name,
@@ -133,7 +136,8 @@ export async function getOffer(ctx: PublicContext, request: Request<'getOffer'>)
       ctx.now(),
     ),
     intake:
-      (await templatesFor(ctx, business, service)).find(({ kind }) => kind === 'intake') ?? null,
-    methods: needsPayment(deal) ? methodsFor(ctx, deal.depositCents) : [],
+      (await listServiceTemplates(ctx, business, service)).find(({ kind }) => kind === 'intake') ??
+      null,
+    methods: needsPayment(deal) ? listPaymentMethods(ctx, deal.depositCents) : [],
   };
 }

@@ -13,9 +13,9 @@ import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
 import { intendApproval, openPayPage } from '../payments/intents';
 import type { Charge, Payer } from '../payments/intents';
+import type { StoredBookingFile } from './booking-file';
 import { commitChange } from './commit';
 import type { Change } from './commit';
-import type { StoredFile } from './file';
 
 const KIND_NAMES: Record<PaymentKind, string> = {
   deposit: 'Deposit',
@@ -26,11 +26,14 @@ const KIND_NAMES: Record<PaymentKind, string> = {
 };
 
 export interface StartedPayment {
-  file: StoredFile;
+  file: StoredBookingFile;
   payment: PaymentRow;
 }
 
-export function chargeFor({ booking, business }: StoredFile, due: AmountDue): Charge {
+export function buildBookingCharge(
+  { booking, business }: StoredBookingFile,
+  due: AmountDue,
+): Charge {
   const date = formatDate(zonedTime(booking.start, business.timezone), 'short');
   return {
     ...due,
@@ -41,25 +44,25 @@ export function chargeFor({ booking, business }: StoredFile, due: AmountDue): Ch
 }
 
 /** The client's acceptance of the policy as the booking now stands. */
-export function accepting(
-  file: StoredFile,
+export function buildAcceptanceChange(
+  file: StoredBookingFile,
   acceptance: Parameters<typeof acceptanceOf>[1],
 ): Required<Pick<Change, 'changes' | 'events'>> {
-  const isNews = file.booking.acceptance === null || file.booking.policyPaused;
-  const events: BookingEvent[] = isNews ? [{ type: 'accepted', actor: 'client' }] : [];
+  const hasChanged = file.booking.acceptance === null || file.booking.policyPaused;
+  const events: BookingEvent[] = hasChanged ? [{ type: 'accepted', actor: 'client' }] : [];
   return { changes: { acceptance: acceptanceOf(file, acceptance), policyPaused: false }, events };
 }
 
 /** Records a payment for what is due. Paying a deposit accepts the policy for that method. */
 export async function startPaying(
   tx: Context,
-  file: StoredFile,
+  file: StoredBookingFile,
   payer: Payer,
 ): Promise<StartedPayment> {
   requireOpen(clientActions(file, tx.now()).pay);
   const payments = await intendApproval(
     tx,
-    chargeFor(file, found(amountDue(file))),
+    buildBookingCharge(file, found(amountDue(file))),
     payer,
     file.payments,
   );
@@ -68,11 +71,14 @@ export async function startPaying(
     via: payer.payerId ? 'account' : 'link',
     withCard: payer.method === 'card',
   } as const;
-  const accepted = isOpen(file.booking) ? accepting(file, acceptance) : {};
+  const accepted = isOpen(file.booking) ? buildAcceptanceChange(file, acceptance) : {};
   return { file: await commitChange(tx, file, { ...accepted, payments }), payment: payments[0] };
 }
 
-export function payUrlFor(ctx: Context, { file, payment }: StartedPayment): Promise<string> {
+export function openBookingPayPage(
+  ctx: Context,
+  { file, payment }: StartedPayment,
+): Promise<string> {
   const { booking, account } = file;
   return openPayPage(ctx, payment, {
     cardTerms: isOpen(booking) ? (booking.acceptance?.cardTerms ?? null) : null,

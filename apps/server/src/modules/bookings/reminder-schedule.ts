@@ -6,7 +6,7 @@ import type { Context } from '../../platform/context';
 import { dequeueJob, enqueueJobs } from '../../platform/jobs';
 
 /** The start that the client should be reminded of, if any. */
-function remindedStart({ status, confirmedAt, start }: BookingRow): number | null {
+function getRemindedStart({ status, confirmedAt, start }: BookingRow): number | null {
   return status === 'booked' && confirmedAt !== null ? start : null;
 }
 
@@ -16,8 +16,8 @@ export async function rescheduleReminders(
   before: BookingRow,
   after: BookingRow,
 ): Promise<void> {
-  const start = remindedStart(after);
-  if (start === remindedStart(before)) return;
+  const start = getRemindedStart(after);
+  if (start === getRemindedStart(before)) return;
 
   const dropped = await tx.db
     .delete(reminders)

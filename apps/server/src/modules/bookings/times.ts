@@ -8,11 +8,11 @@ export interface Length {
 
 export type Times = Pick<BookingRow, 'start' | 'end' | 'busyUntil'>;
 
-export function timesFrom(start: number, { durationMin, bufferMin }: Length): Times {
+export function computeTimes(start: number, { durationMin, bufferMin }: Length): Times {
   const end = start + durationMin * MINUTE;
   return { start, end, busyUntil: end + bufferMin * MINUTE };
 }
 
-export function lengthOf({ start, end, busyUntil }: Times): Length {
+export function getLength({ start, end, busyUntil }: Times): Length {
   return { durationMin: (end - start) / MINUTE, bufferMin: (busyUntil - end) / MINUTE };
 }

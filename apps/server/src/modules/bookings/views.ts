@@ -16,7 +16,7 @@ import { refunds } from '../../db/tables/payments';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Context } from '../../platform/context';
 import { toFormResponse } from '../forms/responses';
-import type { StoredFile } from './file';
+import type { StoredBookingFile } from './booking-file';
 
 export function toBookingSummary(
   booking: BookingRow,
@@ -54,16 +54,16 @@ export function toBookingSummary(
   };
 }
 
-function chargeStatus({ paidAt, stage, failure }: PaymentRow): MoneyMovement['status'] | null {
+function getChargeStatus({ paidAt, stage, failure }: PaymentRow): MoneyMovement['status'] | null {
   if (paidAt !== null) return 'succeeded';
   if (stage === 'capturing') return 'pending';
   return failure && 'failed';
 }
 
 /** Payments that were really tried, and refunds, oldest first. */
-async function movementsOf(
+async function listMoneyMovements(
   ctx: Context,
-  { payments, business }: StoredFile,
+  { payments, business }: StoredBookingFile,
 ): Promise<MoneyMovement[]> {
   const refunded = payments.filter(({ refundedCents }) => refundedCents > 0).map(({ id }) => id);
   const refundRows =
@@ -71,7 +71,7 @@ async function movementsOf(
       ? await ctx.db.select().from(refunds).where(inArray(refunds.paymentId, refunded))
       : [];
   const charges = payments.flatMap((payment) => {
-    const status = payment.amountCents > 0 ? chargeStatus(payment) : null;
+    const status = payment.amountCents > 0 ? getChargeStatus(payment) : null;
     return status ? [{ ...payment, status, at: payment.paidAt ?? payment.createdAt }] : [];
   });
   const returns = payments.flatMap(({ id, method }) =>
@@ -85,7 +85,7 @@ async function movementsOf(
 }
 
 /** The policy as it applies now, with the deposit that is really held or asked for. */
-export function currentTerms(file: StoredFile, now: number): BookingTerms {
+export function getCurrentTerms(file: StoredBookingFile, now: number): BookingTerms {
   const { paidCents, processingCents, owedCents } = balanceOf(file);
   const depositCents = isOpen(file.booking)
     ? paidCents + processingCents + owedCents
@@ -93,11 +93,14 @@ export function currentTerms(file: StoredFile, now: number): BookingTerms {
   return bookingTerms({ ...file, booking: { ...file.booking, depositCents } }, now);
 }
 
-export function hasCardTerms({ booking, card }: StoredFile): boolean {
+export function hasCardTerms({ booking, card }: StoredBookingFile): boolean {
   return Boolean(card && booking.acceptance?.cardTerms);
 }
 
-export async function toBookingDetail(ctx: Context, file: StoredFile): Promise<BookingDetail> {
+export async function toBookingDetail(
+  ctx: Context,
+  file: StoredBookingFile,
+): Promise<BookingDetail> {
   const { booking, business, card, payments } = file;
   const now = ctx.now();
   const { paidCents, processingCents, writtenOffCents } = balanceOf(file);
@@ -106,7 +109,7 @@ export async function toBookingDetail(ctx: Context, file: StoredFile): Promise<B
     ...toBookingSummary(booking, business.timezone, now),
     serviceId: booking.serviceId,
     today: localDate(now, business.timezone),
-    terms: currentTerms(file, now),
+    terms: getCurrentTerms(file, now),
     hasCardTerms: hasCardTerms(file),
     isPolicyAccepted: booking.acceptance !== null,
     policyPaused: booking.policyPaused,
@@ -118,7 +121,7 @@ export async function toBookingDetail(ctx: Context, file: StoredFile): Promise<B
     expectedTaxCents: percentOf(booking.servicePriceCents, business.taxRatePct),
     paymentFailure: isWaiting ? (payments.at(-1)?.failure ?? null) : null,
     forms: file.forms.map((form) => toFormResponse(form, business.timezone)),
-    movements: await movementsOf(ctx, file),
+    movements: await listMoneyMovements(ctx, file),
     cancellation: booking.cancellation,
   };
 }

@@ -9,28 +9,28 @@ import { businesses } from '../../db/tables/businesses';
 import type { BusinessRow } from '../../db/tables/businesses';
 import type { Context } from '../../platform/context';
 import type { ProContext, UserContext } from '../../platform/handlers';
-import { appUrl } from '../../platform/settings';
+import { buildAppUrl } from '../../platform/settings';
 import { requireName } from '../accounts/profile';
-import { deletePhotos, photoUrls, resizePhoto, storePhoto } from '../photos/store';
+import { buildPhotoUrls, deletePhotos, resizePhoto, storePhoto } from '../photos/store';
 import { withBusinessLock } from './lock';
 
-type PublicFace = Pick<
+type PublicFields = Pick<
   BusinessRow,
   'slug' | 'name' | 'trade' | 'address' | 'city' | 'timezone' | 'photoId'
 >;
 
-export function toProvider({ settings }: Context, business: PublicFace): Provider {
+export function toProvider({ settings }: Context, business: PublicFields): Provider {
   const { slug, name, trade, address, city, timezone, photoId } = business;
-  const photo = photoId ? photoUrls(settings, photoId) : null;
+  const photo = photoId ? buildPhotoUrls(settings, photoId) : null;
   return { slug, name, trade, address, city, photo, zoneName: zoneName(timezone) };
 }
 
 function toBusiness(ctx: Context, business: BusinessRow): Business {
-  const bookingUrl = appUrl(ctx.settings, appLinks.provider(business.slug));
+  const bookingUrl = buildAppUrl(ctx.settings, appLinks.provider(business.slug));
   return { ...business, ...toProvider(ctx, business), bookingUrl };
 }
 
-function slugOf(name: string): string {
+function toSlug(name: string): string {
   return (fold(name).match(/[a-z0-9]+/g) ?? ['studio']).join('-').slice(0, 60);
 }
 
@@ -51,7 +51,7 @@ export async function openBusiness(
     openedOn: localDate(ctx.now(), details.timezone),
   };
 
-  for (let slug = slugOf(name); ; slug = `${slugOf(name)}-${randomInt(10, 100_000)}`) {
+  for (let slug = toSlug(name); ; slug = `${toSlug(name)}-${randomInt(10, 100_000)}`) {
     await ctx.db
       .insert(businesses)
       .values({ ...values, slug })
@@ -73,7 +73,7 @@ export function isAtSlug(slug: string): SQL | undefined {
   return and(eq(businesses.slug, slug.toLowerCase()), isNull(businesses.closedAt));
 }
 
-export function businessBySlug(ctx: Context, slug: string): Promise<BusinessRow> {
+export function loadBusinessBySlug(ctx: Context, slug: string): Promise<BusinessRow> {
   return ctx.db.select().from(businesses).where(isAtSlug(slug)).then(only);
 }
 

@@ -12,7 +12,7 @@ import { saveBusiness } from './business';
 import { withBusinessLock } from './lock';
 import { scheduleReview } from './schedule-review';
 
-function onMenu(businessId: string, id?: string): SQL | undefined {
+function matchCurrentServices(businessId: string, id?: string): SQL | undefined {
   return and(
     eq(services.businessId, businessId),
     isNull(services.removedAt),
@@ -20,16 +20,20 @@ function onMenu(businessId: string, id?: string): SQL | undefined {
   );
 }
 
-function servicesOf(ctx: Context, businessId: string): Promise<ServiceRow[]> {
-  return ctx.db.select().from(services).where(onMenu(businessId)).orderBy(services.position);
+function listBusinessServices(ctx: Context, businessId: string): Promise<ServiceRow[]> {
+  return ctx.db
+    .select()
+    .from(services)
+    .where(matchCurrentServices(businessId))
+    .orderBy(services.position);
 }
 
-export async function activeServicesOf(ctx: Context, businessId: string): Promise<ServiceRow[]> {
-  return (await servicesOf(ctx, businessId)).filter(({ active }) => active);
+export async function listActiveServices(ctx: Context, businessId: string): Promise<ServiceRow[]> {
+  return (await listBusinessServices(ctx, businessId)).filter(({ active }) => active);
 }
 
 /** Finds a removed service too, since its bookings can still be moved. */
-export function serviceOf(ctx: Context, businessId: string, id: string): Promise<ServiceRow> {
+export function loadService(ctx: Context, businessId: string, id: string): Promise<ServiceRow> {
   return ctx.db
     .select()
     .from(services)
@@ -38,7 +42,7 @@ export function serviceOf(ctx: Context, businessId: string, id: string): Promise
 }
 
 export function listServices(ctx: ProContext): Promise<Service[]> {
-  return servicesOf(ctx, ctx.business.id);
+  return listBusinessServices(ctx, ctx.business.id);
 }
 
 async function requireOwnForms(tx: Context, service: ServiceRow): Promise<void> {
@@ -59,28 +63,28 @@ async function requireOwnForms(tx: Context, service: ServiceRow): Promise<void> 
 }
 
 /** Writes one service, and keeps the business in Discover exactly while it has an active one. */
-function changeMenu(
+function changeService(
   ctx: ProContext,
   write: (tx: Context) => Promise<ServiceRow[]>,
 ): Promise<ServiceRow> {
   return withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
     const service = only(await write(tx));
-    const menu = await servicesOf(tx, business.id);
+    const currentServices = await listBusinessServices(tx, business.id);
     if (!categoriesOf(business.trade).includes(service.category)) {
       throw Refusal.ofField('category', 'Pick a category for your trade.');
     }
-    if (menu.length > MAX_SERVICES)
+    if (currentServices.length > MAX_SERVICES)
       throw new Refusal('conflict', `You can have up to ${MAX_SERVICES} services.`);
     await requireOwnForms(tx, service);
     await scheduleReview(tx, business);
-    await saveBusiness(tx, business.id, { isListed: menu.some(({ active }) => active) });
+    await saveBusiness(tx, business.id, { isListed: currentServices.some(({ active }) => active) });
     return service;
   });
 }
 
 export function addService(ctx: ProContext, service: ServiceInput): Promise<Service> {
   const values = { ...service, businessId: ctx.business.id, nameKey: fold(service.name) };
-  return changeMenu(ctx, (tx) => tx.db.insert(services).values(values).returning());
+  return changeService(ctx, (tx) => tx.db.insert(services).values(values).returning());
 }
 
 function updateService(
@@ -88,8 +92,12 @@ function updateService(
   id: string,
   changes: Partial<ServiceRow>,
 ): Promise<ServiceRow> {
-  return changeMenu(ctx, (tx) =>
-    tx.db.update(services).set(changes).where(onMenu(ctx.business.id, id)).returning(),
+  return changeService(ctx, (tx) =>
+    tx.db
+      .update(services)
+      .set(changes)
+      .where(matchCurrentServices(ctx.business.id, id))
+      .returning(),
   );
 }
 

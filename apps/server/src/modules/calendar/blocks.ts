@@ -15,15 +15,15 @@ import type { BlockRow } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { findAppointments } from '../appointments/read';
 import { warnOnce } from '../appointments/warnings';
-import { takeTime } from '../bookings/calendar-lock';
-import { clientNameOf } from '../bookings/file';
+import { getClientName } from '../bookings/booking-file';
+import { withCalendarLock } from '../bookings/calendar-lock';
 import { scheduleReview } from '../businesses/schedule-review';
 
 export function toBlock({ id, reason, start, end }: BlockRow, timezone: string): Block {
   return { id, reason, start: zonedTime(start, timezone), end: zonedTime(end, timezone) };
 }
 
-export function blocksDuring(ctx: ProContext, { start, end }: Interval): Promise<BlockRow[]> {
+export function listBlocksDuring(ctx: ProContext, { start, end }: Interval): Promise<BlockRow[]> {
   return ctx.db
     .select()
     .from(blocks)
@@ -33,14 +33,17 @@ export function blocksDuring(ctx: ProContext, { start, end }: Interval): Promise
     .orderBy(blocks.start);
 }
 
-async function clashWarning(tx: ProContext, { start, end }: Interval): Promise<string | false> {
-  const under = await findAppointments(
+async function buildOverlapWarning(
+  tx: ProContext,
+  { start, end }: Interval,
+): Promise<string | false> {
+  const overlapping = await findAppointments(
     tx,
     and(IS_OPEN_BOOKING, lt(bookings.start, end), gt(bookings.end, start)),
   );
-  const lines = under.map(
+  const lines = overlapping.map(
     (row) =>
-      `${clientNameOf(row)}, ${formatDateTime(zonedTime(row.booking.start, tx.business.timezone))}`,
+      `${getClientName(row)}, ${formatDateTime(zonedTime(row.booking.start, tx.business.timezone))}`,
   );
   return (
     lines.length > 0 && ['Blocking this time cancels nothing. Still booked:', ...lines].join('\n')
@@ -58,8 +61,8 @@ export function saveBlock(
   if (end - start > MAX_BLOCK_DAYS * DAY)
     throw Refusal.ofField('endDate', 'A block can last up to a year.');
 
-  return takeTime(ctx, businessId, async (tx) => {
-    warnOnce(confirmed, [await clashWarning(tx, { start, end })]);
+  return withCalendarLock(ctx, businessId, async (tx) => {
+    warnOnce(confirmed, [await buildOverlapWarning(tx, { start, end })]);
     const block = await tx.db
       .insert(blocks)
       .values({ id, businessId, start, end, reason })

@@ -27,11 +27,11 @@ import type { BlockRow } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { findAppointments, toAppointmentSummary } from '../appointments/read';
 import type { AppointmentRow } from '../appointments/read';
-import { intervalOf } from '../bookings/busy';
-import { activeServicesOf } from '../businesses/services';
-import { blocksDuring, toBlock } from './blocks';
+import { toInterval } from '../bookings/busy';
+import { listActiveServices } from '../businesses/services';
+import { listBlocksDuring, toBlock } from './blocks';
 
-const SHORTEST_GAP = 15 * MINUTE;
+const MIN_GAP_MS = 15 * MINUTE;
 
 interface Contents {
   schedules: Schedule[];
@@ -39,7 +39,7 @@ interface Contents {
   blocks: BlockRow[];
 }
 
-export function appointmentsDuring(
+export function listAppointmentsDuring(
   ctx: ProContext,
   { start, end }: Interval,
 ): Promise<AppointmentRow[]> {
@@ -57,7 +57,7 @@ export function appointmentsDuring(
 function toCalendarDay(ctx: ProContext, date: LocalDate, contents: Contents): CalendarDay {
   const { timezone } = ctx.business;
   const span = { timezone, from: date, days: 1 };
-  const day = intervalOf(span);
+  const day = toInterval(span);
   const minuteOf = (instant: number): number =>
     instant >= day.end
       ? MINUTES_PER_DAY
@@ -70,7 +70,7 @@ function toCalendarDay(ctx: ProContext, date: LocalDate, contents: Contents): Ca
   const hours = mergeIntervals(contents.schedules.flatMap((schedule) => openHours(schedule, span)));
   const appointments = contents.appointments.filter(({ booking }) => overlaps(booking, day));
   const blocks = contents.blocks.filter((block) => overlaps(block, day));
-  const past = { start: day.start, end: Math.ceil(ctx.now() / SHORTEST_GAP) * SHORTEST_GAP };
+  const past = { start: day.start, end: Math.ceil(ctx.now() / MIN_GAP_MS) * MIN_GAP_MS };
   const drawn = appointments.map(({ booking }) => ({
     start: booking.start,
     end: isOpen(booking) ? booking.busyUntil : booking.end,
@@ -80,7 +80,7 @@ function toCalendarDay(ctx: ProContext, date: LocalDate, contents: Contents): Ca
     date,
     hours: hours.map(toSpan),
     gaps: subtractIntervals(hours, [past, ...drawn, ...blocks])
-      .filter(({ start, end }) => end - start >= SHORTEST_GAP)
+      .filter(({ start, end }) => end - start >= MIN_GAP_MS)
       .map(toSpan),
     blocks: blocks.map((block) => ({ ...toBlock(block, timezone), ...toSpan(block) })),
     appointments: appointments.map((row) => ({
@@ -97,11 +97,11 @@ export async function getCalendar(
 ): Promise<Output<'getCalendar'>> {
   const { id, timezone } = ctx.business;
   const days = 7;
-  const within = intervalOf({ timezone, from, days });
+  const within = toInterval({ timezone, from, days });
   const [services, appointments, blocks] = await Promise.all([
-    activeServicesOf(ctx, id),
-    appointmentsDuring(ctx, within),
-    blocksDuring(ctx, within),
+    listActiveServices(ctx, id),
+    listAppointmentsDuring(ctx, within),
+    listBlocksDuring(ctx, within),
   ]);
   const contents = { schedules: services.map(({ schedule }) => schedule), appointments, blocks };
   return datesFrom(from, days).map((date) => toCalendarDay(ctx, date, contents));

@@ -6,18 +6,18 @@ import { bookings } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { findAppointments, toAppointmentSummary } from '../appointments/read';
 import type { AppointmentRow } from '../appointments/read';
-import { intervalOf } from '../bookings/busy';
+import { toInterval } from '../bookings/busy';
 import { getToday } from '../businesses/today';
-import { takingsByDay } from '../ledger/entries';
-import { appointmentsDuring } from './days';
+import { sumTakingsByDay } from '../ledger/entries';
+import { listAppointmentsDuring } from './days';
 
 const TAKINGS_DAYS = 7;
-const MOST_LISTED = 30;
+const LIST_LIMIT = 30;
 
 export async function getHome(ctx: ProContext): Promise<Home> {
   const { id, timezone } = ctx.business;
   const today = getToday(ctx);
-  const day = intervalOf({ timezone, from: today, days: 1 });
+  const day = toInterval({ timezone, from: today, days: 1 });
   const weekAgo = addDays(today, 1 - TAKINGS_DAYS);
   const isUnfinished = and(
     IS_OPEN_BOOKING,
@@ -26,10 +26,10 @@ export async function getHome(ctx: ProContext): Promise<Home> {
   );
 
   const [appointments, unfinished, owing, takings] = await Promise.all([
-    appointmentsDuring(ctx, day),
-    findAppointments(ctx, isUnfinished, MOST_LISTED),
-    findAppointments(ctx, IS_OWING_BOOKING, MOST_LISTED),
-    takingsByDay(ctx, id, weekAgo, today),
+    listAppointmentsDuring(ctx, day),
+    findAppointments(ctx, isUnfinished, LIST_LIMIT),
+    findAppointments(ctx, IS_OWING_BOOKING, LIST_LIMIT),
+    sumTakingsByDay(ctx, id, weekAgo, today),
   ]);
   const byDate = new Map(takings.map((row) => [row.date, row]));
   const summaries = (rows: AppointmentRow[]): Home['appointments'] =>

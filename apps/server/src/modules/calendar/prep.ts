@@ -5,7 +5,7 @@ import { bookings } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { listClientForms } from '../appointments/paperwork';
 import { findAppointments, toAppointmentSummary } from '../appointments/read';
-import { notesOf } from '../clients/notes';
+import { listNotes } from '../clients/notes';
 
 const NOTES_SHOWN = 2;
 
@@ -19,7 +19,7 @@ export async function getPrep(ctx: ProContext): Promise<Output<'getPrep'>> {
   if (!next?.client) return { next: null, notes: [], formula: null, intake: null };
 
   const [notes, forms] = await Promise.all([
-    notesOf(ctx, [next.client.id]),
+    listNotes(ctx, [next.client.id]),
     listClientForms(ctx, next.client),
   ]);
   const [formula = null] = notes

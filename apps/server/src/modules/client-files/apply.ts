@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import type { JobPayloads } from '../../platform/jobs';
 import { withBusinessLock } from '../businesses/lock';
 import { linkAccounts } from '../clients/linking';
-import { clientsChanged } from '../clients/records';
+import { notifyClientsChanged } from '../clients/records';
 import { recountClients } from '../clients/recount';
 import { matchPeople } from './match';
 import type { Draft } from './match';
@@ -88,7 +88,7 @@ export async function applyImport(
         .update(clientImports)
         .set({ status: 'done', percent: 100, people: [], ...counts })
         .where(isRunning);
-      await clientsChanged(tx, business);
+      await notifyClientsChanged(tx, business);
     });
   } catch (err) {
     ctx.log.error({ err }, 'import failed, and changed nothing');

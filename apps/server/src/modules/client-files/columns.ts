@@ -25,7 +25,7 @@ const HEADERS: Record<ImportField, RegExp> = {
   id: /^fullchairid$/,
 };
 
-export function fieldOf(header: string): ImportField | null {
+export function detectField(header: string): ImportField | null {
   const key = fold(header.slice(0, 80)).replace(/[^a-z0-9]/g, '');
   return (Object.keys(HEADERS) as ImportField[]).find((field) => HEADERS[field].test(key)) ?? null;
 }

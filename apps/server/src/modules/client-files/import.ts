@@ -8,7 +8,7 @@ import { runInTransaction } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { enqueueJob } from '../../platform/jobs';
 import { getToday } from '../businesses/today';
-import { fieldOf } from './columns';
+import { detectField } from './columns';
 import { matchPeople } from './match';
 import { readPeople } from './read-people';
 import type { Reading } from './read-people';
@@ -19,7 +19,7 @@ async function readFile(
   request: ImportRequest,
 ): Promise<Reading & Pick<ImportPreview, 'columns'>> {
   const table = await readTable(Buffer.from(request.file, 'base64'));
-  const { fields = table.headers.map(fieldOf), dateOrder } = request;
+  const { fields = table.headers.map(detectField), dateOrder } = request;
   const columns = table.headers.map((header, index) => ({
     header: header.slice(0, 60),
     field: fields[index] ?? null,

@@ -21,7 +21,7 @@ interface Matching {
 }
 
 /** A name with an email, a name with a phone, or a name with neither. */
-function identities({
+function listMatchKeys({
   nameKey,
   email,
   phone,
@@ -30,7 +30,7 @@ function identities({
   return contacts.map((contact) => `${nameKey}\n${contact}`);
 }
 
-function fillIn(draft: Draft, person: ImportedPerson): void {
+function mergeIntoDraft(draft: Draft, person: ImportedPerson): void {
   draft.email ??= person.email;
   draft.phone ??= person.phone;
   draft.isBlocked ||= person.isBlocked;
@@ -61,7 +61,7 @@ export async function matchPeople(
 
   const known = new Map<string, Draft>();
   const indexDraft = (draft: Draft): void =>
-    identities(draft).forEach((key) => known.set(key, known.get(key) ?? draft));
+    listMatchKeys(draft).forEach((key) => known.set(key, known.get(key) ?? draft));
   const storedById = new Map<string | null, Draft>(
     rows.map((row) => [row.id, { ...row, notes: [], isNew: false }]),
   );
@@ -85,12 +85,12 @@ export async function matchPeople(
     const clientId = exportedId ? deriveClientId(businessId, exportedId) : randomUUID();
     const match =
       storedById.get(clientId) ??
-      identities(person)
+      listMatchKeys(person)
         .map((key) => known.get(key))
         .find(Boolean);
     const draft = match ?? { ...person, id: clientId, imported: null, notes: [], isNew: true };
     (match ? existing : added).push(person);
-    fillIn(draft, person);
+    mergeIntoDraft(draft, person);
     // Rows of an export were separate records, however alike, and so stay separate.
     if (!person.exportedId) indexDraft(draft);
     drafts.add(draft);

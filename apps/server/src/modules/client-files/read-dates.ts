@@ -4,7 +4,7 @@ import type { DateOrder, ImportPreview, LocalDate } from '@fullchair/domain';
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
-function dateFrom(year = '', month = '', day = ''): LocalDate | null {
+function buildDate(year = '', month = '', day = ''): LocalDate | null {
   const date = `${year.length === 2 ? `20${year}` : year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   // Date would roll February 30 over into March.
   return new Date(date).toJSON()?.startsWith(date) && date > '1950' ? date : null;
@@ -24,14 +24,16 @@ export function readDate(cell: string, order: DateOrder): LocalDate | null {
   const [first, second, third] = numbers;
   const month = String(MONTHS.findIndex((name) => text.includes(name)) + 1);
   if (numbers.length === 2 && month !== '0')
-    return first?.length === 4 ? dateFrom(first, month, second) : dateFrom(second, month, first);
+    return first?.length === 4 ? buildDate(first, month, second) : buildDate(second, month, first);
   if (numbers.length !== 3) return null;
-  if (first?.length === 4) return dateFrom(first, second, third);
-  return order === 'month_first' ? dateFrom(third, first, second) : dateFrom(third, second, first);
+  if (first?.length === 4) return buildDate(first, second, third);
+  return order === 'month_first'
+    ? buildDate(third, first, second)
+    : buildDate(third, second, first);
 }
 
 /** The order that a file's own dates prove, such as by a 17/12. Failing that, a date to ask about. */
-export function dateOrderOf(cells: Iterable<string>): {
+export function detectDateOrder(cells: Iterable<string>): {
   order?: DateOrder;
   ambiguous: ImportPreview['ambiguousDate'];
 } {

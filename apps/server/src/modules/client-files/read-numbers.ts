@@ -1,7 +1,7 @@
 export type DecimalMark = '.' | ',';
 
 /** The decimal mark that a column's own amounts prove, such as by a 310,00. */
-export function decimalMarkOf(cells: string[]): DecimalMark | undefined {
+export function detectDecimalMark(cells: string[]): DecimalMark | undefined {
   const marks = new Set(
     cells.map((cell) => /([.,])\d{1,2}\D{0,5}$/.exec(cell)?.[1]).filter(Boolean),
   );

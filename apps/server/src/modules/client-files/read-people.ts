@@ -8,10 +8,10 @@ import type {
   LocalDate,
 } from '@fullchair/domain';
 import type { ImportedPerson } from '../../db/tables/imports';
-import { unguard } from '../../platform/csv';
+import { unescapeFormula } from '../../platform/csv';
 import { toPhone } from '../clients/contact';
-import { dateOrderOf, readDate } from './read-dates';
-import { decimalMarkOf, readNumber } from './read-numbers';
+import { detectDateOrder, readDate } from './read-dates';
+import { detectDecimalMark, readNumber } from './read-numbers';
 import type { DecimalMark } from './read-numbers';
 import type { Table } from './read-table';
 
@@ -22,9 +22,9 @@ const NOTHING = /^([-–—]+|#?n\/a|null|none|never|nan)$/i;
 const TOTALS =
   /^((grand |sub)?totals?|sum|average)\b[\s:()\d]*(clients|customers|rows)?[\s:()\d]*$/i;
 const YES = /^(y|yes|true|1|x|blocked|banned)$/i;
-const LONGEST_NAME = 80;
-const MOST_VISITS = 100_000;
-const MOST_DOLLARS = 10_000_000;
+const MAX_NAME_LENGTH = 80;
+const MAX_VISITS = 100_000;
+const MAX_DOLLARS = 10_000_000;
 
 interface Conventions {
   fields: (ImportField | null)[];
@@ -39,8 +39,8 @@ export interface Reading {
   ambiguousDate: ImportPreview['ambiguousDate'];
 }
 
-function plain(text: string): string {
-  return unguard(text)
+function normalizeCell(text: string): string {
+  return unescapeFormula(text)
     .replace(/\r\n?/g, '\n')
     .replace(/(?![\n\t])[\p{Cc}\p{Cs}\u200b\ufeff]/gu, '')
     .normalize()
@@ -63,30 +63,30 @@ class RowReader {
     for (const field of fields) {
       this.cells.forEach((cell, index) => {
         const isInField = this.conventions.fields[index] === field;
-        if (isInField && cell && !NOTHING.test(cell)) texts.push(plain(cell));
+        if (isInField && cell && !NOTHING.test(cell)) texts.push(normalizeCell(cell));
       });
     }
     return texts;
   }
 
   first<Value>(
-    wanted: ImportField[],
+    fields: ImportField[],
     read: (text: string) => Value | null,
-    fault: string,
+    problem: string,
   ): Value | null {
-    const texts = this.readCells(...wanted);
+    const texts = this.readCells(...fields);
     for (const text of texts) {
       const value = read(text);
       if (value !== null) return value;
     }
-    if (texts[0]) this.problems.push(`“${[...texts[0]].slice(0, 40).join('')}” ${fault}`);
+    if (texts[0]) this.problems.push(`“${[...texts[0]].slice(0, 40).join('')}” ${problem}`);
     return null;
   }
 
   count(field: ImportField): number | null {
     const whole = (text: string): number | null => {
       const count = readNumber(text);
-      return count !== null && Number.isInteger(count) && count <= MOST_VISITS ? count : null;
+      return count !== null && Number.isInteger(count) && count <= MAX_VISITS ? count : null;
     };
     return this.first([field], whole, 'is not a count');
   }
@@ -94,7 +94,7 @@ class RowReader {
   cents(field: ImportField): number | null {
     const amount = (text: string): number | null => {
       const dollars = readNumber(text, this.conventions.decimalMark);
-      return dollars !== null && dollars <= MOST_DOLLARS ? Math.round(dollars * 100) : null;
+      return dollars !== null && dollars <= MAX_DOLLARS ? Math.round(dollars * 100) : null;
     };
     return this.first([field], amount, 'is not a clear amount of dollars');
   }
@@ -111,7 +111,7 @@ class RowReader {
 }
 
 /** A cell may list several, as Google's "a ::: b" does. */
-function firstListed(read: (text: string) => string | null): (cell: string) => string | null {
+function readFirstListed(read: (text: string) => string | null): (cell: string) => string | null {
   return (cell) =>
     cell
       .slice(0, 500)
@@ -119,7 +119,7 @@ function firstListed(read: (text: string) => string | null): (cell: string) => s
       .reduce<string | null>((value, text) => value ?? read(text.trim()), null);
 }
 
-function historyOf(row: RowReader): ClientHistory | null {
+function readHistory(row: RowReader): ClientHistory | null {
   const dates = [row.date('firstVisit'), row.date('lastVisit')]
     .filter((date) => date !== null)
     .sort();
@@ -149,7 +149,7 @@ function historyOf(row: RowReader): ClientHistory | null {
   };
 }
 
-function personOf(row: RowReader, line: number): ImportedPerson {
+function readPerson(row: RowReader, line: number): ImportedPerson {
   const [whole = '', given = '', family = ''] = [
     row.readCells('name')[0],
     row.readCells('firstName')[0],
@@ -158,19 +158,19 @@ function personOf(row: RowReader, line: number): ImportedPerson {
   // Beside a last name, a column called "Name" may hold only the first.
   const written =
     whole && fold(whole).includes(fold(family)) ? whole : `${given || whole} ${family}`;
-  const name = [...written.replace(/\s+/g, ' ').trim()].slice(0, LONGEST_NAME).join('');
+  const name = [...written.replace(/\s+/g, ' ').trim()].slice(0, MAX_NAME_LENGTH).join('');
   return {
     line,
     name,
     nameKey: fold(name),
     email: row.first(
       ['email'],
-      firstListed((text) => rules.email.safeParse(text).data ?? null),
+      readFirstListed((text) => rules.email.safeParse(text).data ?? null),
       'is not an email address',
     ),
     phone: row.first(
       ['mobile', 'phone'],
-      firstListed((text) => toPhone(text.replace(/(?<=^\d{10,})\.0+$/, ''))),
+      readFirstListed((text) => toPhone(text.replace(/(?<=^\d{10,})\.0+$/, ''))),
       'is not a phone number',
     ),
     notes: row
@@ -178,7 +178,7 @@ function personOf(row: RowReader, line: number): ImportedPerson {
       .flatMap((cell) => cell.split(NOTE_DIVIDER))
       .flatMap((note) => note.match(new RegExp(`[^]{1,${MAX_NOTE_LENGTH}}`, 'gu')) ?? []),
     isBlocked: row.readCells('blocked').some((cell) => YES.test(cell)),
-    history: historyOf(row),
+    history: readHistory(row),
     exportedId: row.readCells('id')[0]?.toLowerCase() ?? null,
   };
 }
@@ -187,22 +187,22 @@ export async function readPeople(
   { rows }: Table,
   asked: Omit<Conventions, 'decimalMark'>,
 ): Promise<Reading> {
-  const column = (...wanted: (ImportField | null)[]): string[] =>
+  const column = (...fields: (ImportField | null)[]): string[] =>
     rows.flatMap(({ cells }) =>
-      cells.filter((_, index) => wanted.includes(asked.fields[index] ?? null)),
+      cells.filter((_, index) => fields.includes(asked.fields[index] ?? null)),
     );
-  const dates = dateOrderOf(column('firstVisit', 'lastVisit'));
+  const dates = detectDateOrder(column('firstVisit', 'lastVisit'));
   const conventions = {
     ...asked,
     dateOrder: dates.order ?? asked.dateOrder,
-    decimalMark: decimalMarkOf(column('spend')),
+    decimalMark: detectDecimalMark(column('spend')),
   };
   const reading: Reading = { people: [], problems: [], ambiguousDate: dates.ambiguous };
 
   for (const { line, cells } of rows) {
     if (line % 500 === 0) await yieldToEventLoop();
     const row = new RowReader(cells, conventions);
-    const person = personOf(row, line);
+    const person = readPerson(row, line);
     const { name, email, phone, exportedId } = person;
     const isAnonymous = !email && !phone && !exportedId;
     const rowLabels = name ? [name] : cells;

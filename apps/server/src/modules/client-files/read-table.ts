@@ -4,7 +4,7 @@ import { ensureString } from 'ensure-string';
 import { Unzip, UnzipInflate } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
-import { fieldOf, isCardColumn } from './columns';
+import { detectField, isCardColumn } from './columns';
 
 // Node 20's own decoder turns Windows-1252's curly quotes into control characters.
 Object.assign(globalThis, { TextDecoder });
@@ -18,48 +18,49 @@ export interface Table {
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN = 30;
 
-function unreadable(): never {
+function throwUnreadable(): never {
   throw Refusal.ofField(
     'file',
     "That file couldn't be read. Save it as CSV or XLSX and try again.",
   );
 }
 
-function tooLarge(limit: string): never {
+function throwTooLarge(limit: string): never {
   throw new Refusal(
     'too_large',
     `Use a file of at most ${limit}. A longer list can be imported in parts.`,
   );
 }
 
-const recognised = (cells: string[]): number =>
-  cells.slice(0, IMPORT_LIMITS.columns).filter(fieldOf).length;
-const filled = (cells: string[]): number => cells.filter((cell) => cell.trim()).length;
+const countKnownHeaders = (cells: string[]): number =>
+  cells.slice(0, IMPORT_LIMITS.columns).filter(detectField).length;
+const countFilledCells = (cells: string[]): number => cells.filter((cell) => cell.trim()).length;
 
 /** How much a row looks like the header: by the names that we know, then by its width. */
-const headerScore = (cells: string[]): number => recognised(cells) * 1000 + filled(cells);
+const scoreHeader = (cells: string[]): number =>
+  countKnownHeaders(cells) * 1000 + countFilledCells(cells);
 
-function bestScore(rows: string[][]): number {
-  return Math.max(0, ...rows.slice(0, HEADER_WITHIN).map(headerScore));
+function getBestHeaderScore(rows: string[][]): number {
+  return Math.max(0, ...rows.slice(0, HEADER_WITHIN).map(scoreHeader));
 }
 
-function best<Option>(options: Option[], score: (option: Option) => number): Option {
-  return options.toSorted((a, b) => score(b) - score(a))[0] ?? unreadable();
+function pickBest<Option>(options: Option[], score: (option: Option) => number): Option {
+  return options.toSorted((a, b) => score(b) - score(a))[0] ?? throwUnreadable();
 }
 
-function csvRows(bytes: Buffer): string[][] {
+function readCsvRows(bytes: Buffer): string[][] {
   const text = ensureString(bytes).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) unreadable();
+  if (text.includes('\0')) throwUnreadable();
   const opening = text.slice(0, 50_000);
-  const delimiter = best(DELIMITERS, (option) =>
-    bestScore(Papa.parse<string[]>(opening, { delimiter: option }).data),
+  const delimiter = pickBest(DELIMITERS, (option) =>
+    getBestHeaderScore(Papa.parse<string[]>(opening, { delimiter: option }).data),
   );
   const { data, errors, meta } = Papa.parse<string[]>(text, {
     delimiter,
     preview: 4 * IMPORT_LIMITS.rows,
   });
   if (meta.truncated && /[\p{L}\d]/u.test(text.slice(meta.cursor)))
-    tooLarge(`${IMPORT_LIMITS.rows.toLocaleString('en-US')} rows`);
+    throwTooLarge(`${IMPORT_LIMITS.rows.toLocaleString('en-US')} rows`);
 
   // An open quote swallows the clients after it, so nothing is read until it is mended.
   const broken = errors.find(({ type }) => type === 'Quotes');
@@ -72,7 +73,7 @@ function csvRows(bytes: Buffer): string[][] {
 }
 
 /** Counts real bytes, since the sizes that an archive states can be false. */
-function requireModestUnpacking(bytes: Buffer): void {
+function checkUnpackedSize(bytes: Buffer): void {
   let unpacked = 0;
   const archive = new Unzip((file) => {
     file.ondata = (_error, chunk) => (unpacked += chunk?.length ?? 0);
@@ -82,39 +83,41 @@ function requireModestUnpacking(bytes: Buffer): void {
   for (let at = 0; at < bytes.length; at += 8192) {
     archive.push(bytes.subarray(at, at + 8192));
     if (unpacked > IMPORT_LIMITS.unpackedMegabytes * 2 ** 20)
-      tooLarge(`${IMPORT_LIMITS.unpackedMegabytes} MB unpacked`);
+      throwTooLarge(`${IMPORT_LIMITS.unpackedMegabytes} MB unpacked`);
   }
 }
 
-function cellText(cell: unknown): string {
+function toCellText(cell: unknown): string {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '';
   return typeof cell === 'number' && !Number.isInteger(cell) ? cell.toFixed(2) : String(cell ?? '');
 }
 
-async function workbookRows(bytes: Buffer): Promise<string[][]> {
+async function readWorkbookRows(bytes: Buffer): Promise<string[][]> {
   try {
-    requireModestUnpacking(bytes);
+    checkUnpackedSize(bytes);
     const sheets = await readWorkbook(bytes);
-    return best(
-      sheets.map(({ data }) => data.map((row) => row.map(cellText))),
-      bestScore,
+    return pickBest(
+      sheets.map(({ data }) => data.map((row) => row.map(toCellText))),
+      getBestHeaderScore,
     );
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    return unreadable();
+    return throwUnreadable();
   }
 }
 
 /** Finds the header and the rows under it. Card columns are dropped here, before anything sees them. */
 export async function readTable(bytes: Buffer): Promise<Table> {
   const isWorkbook = bytes.subarray(0, 4).toString('latin1') === 'PK\x03\x04';
-  const all = isWorkbook ? await workbookRows(bytes) : csvRows(bytes);
-  const top = bestScore(all);
-  const headerAt = all.findIndex((cells) => headerScore(cells) === top);
+  const all = isWorkbook ? await readWorkbookRows(bytes) : readCsvRows(bytes);
+  const top = getBestHeaderScore(all);
+  const headerAt = all.findIndex((cells) => scoreHeader(cells) === top);
   const header = all[headerAt] ?? [];
-  if (filled(header) > IMPORT_LIMITS.columns) tooLarge(`${IMPORT_LIMITS.columns} columns`);
+  if (countFilledCells(header) > IMPORT_LIMITS.columns)
+    throwTooLarge(`${IMPORT_LIMITS.columns} columns`);
 
-  const isHeaderless = recognised(header) === 0 && header.some((cell) => /@|\d{3}/.test(cell));
+  const isHeaderless =
+    countKnownHeaders(header) === 0 && header.some((cell) => /@|\d{3}/.test(cell));
   const names = header
     .slice(0, IMPORT_LIMITS.columns)
     .map((cell, index) => (!isHeaderless && cell.trim()) || `Column ${index + 1}`);
@@ -124,12 +127,12 @@ export async function readTable(bytes: Buffer): Promise<Table> {
     !isHeaderless && header.every((cell, index) => cell === cells[index]);
 
   const rows = all.flatMap((cells, index) =>
-    (isHeaderless || index > headerAt) && filled(cells) > 0 && !isRepeatedHeader(cells)
+    (isHeaderless || index > headerAt) && countFilledCells(cells) > 0 && !isRepeatedHeader(cells)
       ? [{ line: index + 1, cells: pick(cells) }]
       : [],
   );
   if (rows.length > IMPORT_LIMITS.rows)
-    tooLarge(`${IMPORT_LIMITS.rows.toLocaleString('en-US')} rows`);
+    throwTooLarge(`${IMPORT_LIMITS.rows.toLocaleString('en-US')} rows`);
   if (rows.length === 0) throw Refusal.ofField('file', 'That file has no clients in it.');
   return { headers: pick(names), rows };
 }

@@ -11,7 +11,7 @@ export function toPhone(typed: string): string | null {
   return phone?.isPossible() ? phone.number : null;
 }
 
-export function contactOf({ name, phone, email }: ClientInput): Contact {
+export function toContact({ name, phone, email }: ClientInput): Contact {
   const number = toPhone(phone);
   if (phone && !number)
     throw Refusal.ofField('phone', 'Enter a full phone number, or leave it empty.');

@@ -9,13 +9,13 @@ import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { getToday } from '../businesses/today';
 import { findDuplicatePairs } from './duplicates';
-import { notesOf } from './notes';
-import { ownClient } from './records';
+import { listNotes } from './notes';
+import { loadOwnClient } from './records';
 import { toClientSummary } from './summary';
 
-const RHYTHM_VISITS = 8;
+const MAX_VISIT_DATES = 8;
 
-async function spendOf(ctx: Context, client: ClientRow): Promise<ClientDetail['spend']> {
+async function sumSpend(ctx: Context, client: ClientRow): Promise<ClientDetail['spend']> {
   const isSale = eq(entries.kind, 'sale');
   const spend = await ctx.db
     .select({
@@ -32,30 +32,30 @@ async function spendOf(ctx: Context, client: ClientRow): Promise<ClientDetail['s
   return { ...spend, importedCents: client.imported?.totalSpendCents ?? 0 };
 }
 
-async function visitDatesOf(ctx: Context, client: ClientRow): Promise<LocalDate[]> {
+async function listVisitDates(ctx: Context, client: ClientRow): Promise<LocalDate[]> {
   const visits = await ctx.db
     .selectDistinct({ date: bookings.visitDate })
     .from(bookings)
     .where(and(eq(bookings.clientId, client.id), isNotNull(bookings.visitDate)))
     .orderBy(desc(bookings.visitDate))
-    .limit(RHYTHM_VISITS);
+    .limit(MAX_VISIT_DATES);
   const known = [...visits.map(({ date }) => date), client.imported?.lastVisit ?? null];
   return [...new Set(known)]
     .filter((date) => date !== null)
     .sort()
-    .slice(-RHYTHM_VISITS);
+    .slice(-MAX_VISIT_DATES);
 }
 
 export async function getClient(
   ctx: ProContext,
   { id }: Request<'getClient'>,
 ): Promise<ClientDetail> {
-  const client = await ownClient(ctx, id);
+  const client = await loadOwnClient(ctx, id);
   const [spend, visitDates, pairs, notes] = await Promise.all([
-    spendOf(ctx, client),
-    visitDatesOf(ctx, client),
+    sumSpend(ctx, client),
+    listVisitDates(ctx, client),
     findDuplicatePairs(ctx, client.id),
-    notesOf(ctx, [id]),
+    listNotes(ctx, [id]),
   ]);
   const { timezone } = ctx.business;
   const added = localDate(client.createdAt, timezone);

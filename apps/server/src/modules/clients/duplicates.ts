@@ -4,7 +4,7 @@ import { inArray, sql } from 'drizzle-orm';
 import { clients, distinctClients } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
 import { getToday } from '../businesses/today';
-import { changeClients, ownClient } from './records';
+import { changeClients, loadOwnClient } from './records';
 import { toClientSummary } from './summary';
 
 const MAX_PAIRS = 50;
@@ -47,7 +47,7 @@ export function listDuplicates(ctx: ProContext): Promise<Output<'listDuplicates'
 
 export function keepApart(ctx: ProContext, { id, otherId }: Request<'keepApart'>): Promise<void> {
   return changeClients(ctx, async (tx) => {
-    const [one, other] = [await ownClient(tx, id), await ownClient(tx, otherId)];
+    const [one, other] = [await loadOwnClient(tx, id), await loadOwnClient(tx, otherId)];
     const pair =
       one.id < other.id
         ? { oneId: one.id, otherId: other.id }

@@ -37,7 +37,7 @@ export function isLinkedToAccount(clientId: PgColumn, userId: string): SQL {
   return sql`${clientId} in (select id from clients where user_id = ${userId})`;
 }
 
-export function recordOfAccount(
+export function findRecordOfAccount(
   ctx: Context,
   businessId: string,
   userId: string,
@@ -69,6 +69,7 @@ export async function ensureRecordOfAccount(
   user: UserRow,
 ): Promise<ClientRow> {
   return (
-    (await recordOfAccount(tx, businessId, user.id)) ?? addRecordForAccount(tx, businessId, user)
+    (await findRecordOfAccount(tx, businessId, user.id)) ??
+    addRecordForAccount(tx, businessId, user)
   );
 }

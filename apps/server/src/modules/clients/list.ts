@@ -14,7 +14,7 @@ import { isUpcomingBooking } from '../../db/booking-conditions';
 import { clients } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
 import { getToday } from '../businesses/today';
-import { notesOf } from './notes';
+import { listNotes } from './notes';
 import { toClientSummary } from './summary';
 
 const PAGE_SIZE = 50;
@@ -27,7 +27,7 @@ const ORDERS: Record<ClientSort, SQL[]> = {
 };
 
 /** Clients who could be asked back: not blocked, and with no booking ahead. */
-export function isWorthAsking(now: number): SQL | undefined {
+export function isRebookingCandidate(now: number): SQL | undefined {
   return and(
     not(clients.isBlocked),
     sql`not exists (
@@ -35,7 +35,7 @@ export function isWorthAsking(now: number): SQL | undefined {
   );
 }
 
-function filterBy(ctx: ProContext, filter: ClientFilter): SQL | undefined {
+function buildFilter(ctx: ProContext, filter: ClientFilter): SQL | undefined {
   const today = getToday(ctx);
   const recently = addDays(today, -REGULAR_WITHIN_DAYS);
   const isEstablished = gte(clients.completedCount, REGULAR_VISITS);
@@ -43,7 +43,10 @@ function filterBy(ctx: ProContext, filter: ClientFilter): SQL | undefined {
     all: undefined,
     regulars: and(isEstablished, gte(clients.lastVisit, recently)),
     no_shows: gte(clients.noShowCount, NO_SHOW_MARK_COUNT),
-    due_back: and(lte(clients.dueOn, addDays(today, DUE_WITHIN_DAYS)), isWorthAsking(ctx.now())),
+    due_back: and(
+      lte(clients.dueOn, addDays(today, DUE_WITHIN_DAYS)),
+      isRebookingCandidate(ctx.now()),
+    ),
     slipping: and(isEstablished, lt(clients.lastVisit, recently)),
     owing: gt(clients.owedCents, 0),
   }[filter];
@@ -58,7 +61,7 @@ export async function listClients(
   const rows = await ctx.db
     .select()
     .from(clients)
-    .where(and(eq(clients.businessId, ctx.business.id), filterBy(ctx, filter), ...matches))
+    .where(and(eq(clients.businessId, ctx.business.id), buildFilter(ctx, filter), ...matches))
     .orderBy(...ORDERS[sort], clients.nameKey, clients.id)
     .offset(offset)
     .limit(PAGE_SIZE + 1);
@@ -94,7 +97,7 @@ export async function listClientsWithNotes(
   const clientsById = new Map(
     rows.map((row) => [row.id, { ...toClientSummary(row, today), notes: [] as Note[] }]),
   );
-  for (const note of await notesOf(ctx, [...clientsById.keys()]))
+  for (const note of await listNotes(ctx, [...clientsById.keys()]))
     clientsById.get(note.clientId)?.notes.push(note);
   return toPage([...clientsById.values()], offset, SYNC_PAGE_SIZE);
 }

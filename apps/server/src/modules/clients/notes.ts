@@ -5,10 +5,10 @@ import { uuids } from '../../db/columns';
 import { only } from '../../db/rows';
 import { clientNotes } from '../../db/tables/clients';
 import type { ProContext } from '../../platform/handlers';
-import { changeClients, ownClient } from './records';
+import { changeClients, loadOwnClient } from './records';
 
 /** Pinned first, then newest. */
-export async function notesOf(
+export async function listNotes(
   ctx: ProContext,
   clientIds: string[],
 ): Promise<(Note & { clientId: string })[]> {
@@ -25,7 +25,7 @@ export function saveNote(
   { id, noteId, ...note }: Request<'saveNote'>,
 ): Promise<void> {
   return changeClients(ctx, async (tx) => {
-    await ownClient(tx, id);
+    await loadOwnClient(tx, id);
     const isClientNote = eq(clientNotes.clientId, id);
     const stored = await tx.db.select({ id: clientNotes.id }).from(clientNotes).where(isClientNote);
     // A merge or an import can exceed `MAX_NOTES`, so the limit applies to new notes only.
@@ -42,7 +42,7 @@ export function saveNote(
 
 export function removeNote(ctx: ProContext, { id, noteId }: Request<'removeNote'>): Promise<void> {
   return changeClients(ctx, async (tx) => {
-    await ownClient(tx, id);
+    await loadOwnClient(tx, id);
     await tx.db
       .delete(clientNotes)
       .where(and(eq(clientNotes.id, noteId), eq(clientNotes.clientId, id)));

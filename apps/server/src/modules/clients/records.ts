@@ -8,11 +8,11 @@ import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { withBusinessLock } from '../businesses/lock';
 import { scheduleReview } from '../businesses/schedule-review';
-import { contactOf } from './contact';
+import { toContact } from './contact';
 import { linkAccounts } from './linking';
 
 /** The only way to a record by its id, so no pro reaches another's. */
-export function ownClient(ctx: ProContext, id: string): Promise<ClientRow> {
+export function loadOwnClient(ctx: ProContext, id: string): Promise<ClientRow> {
   return ctx.db
     .select()
     .from(clients)
@@ -20,7 +20,7 @@ export function ownClient(ctx: ProContext, id: string): Promise<ClientRow> {
     .then(only);
 }
 
-export async function clientsChanged(tx: Context, business: BusinessRow): Promise<void> {
+export async function notifyClientsChanged(tx: Context, business: BusinessRow): Promise<void> {
   tx.live.publish([business.ownerId], 'bookings');
   await scheduleReview(tx, business);
 }
@@ -30,13 +30,13 @@ export function changeClients<Result>(
   work: (tx: ProContext) => Promise<Result>,
 ): Promise<Result> {
   return withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
-    await clientsChanged(tx, business);
+    await notifyClientsChanged(tx, business);
     return work(tx);
   });
 }
 
 export function addClient(ctx: ProContext, input: ClientInput): Promise<Output<'addClient'>> {
-  const values = { ...contactOf(input), businessId: ctx.business.id, createdAt: ctx.now() };
+  const values = { ...toContact(input), businessId: ctx.business.id, createdAt: ctx.now() };
   return changeClients(ctx, async (tx) => {
     const { id } = await tx.db.insert(clients).values(values).returning().then(only);
     await linkAccounts(tx, eq(clients.id, id));
@@ -49,8 +49,8 @@ export function editClient(
   { id, isBlocked, ...changes }: Request<'editClient'>,
 ): Promise<void> {
   return changeClients(ctx, async (tx) => {
-    const { name, phone, email, userId } = await ownClient(tx, id);
-    const contact = contactOf({ name, phone: phone ?? '', email: email ?? '', ...changes });
+    const { name, phone, email, userId } = await loadOwnClient(tx, id);
+    const contact = toContact({ name, phone: phone ?? '', email: email ?? '', ...changes });
     await tx.db
       .update(clients)
       .set({ ...contact, isBlocked })

@@ -8,10 +8,10 @@ import type { DesignRow } from '../../db/tables/trades';
 import type { ProContext } from '../../platform/handlers';
 import { enqueueJob } from '../../platform/jobs';
 import { withBusinessLock } from '../businesses/lock';
-import { serviceOf } from '../businesses/services';
+import { loadService } from '../businesses/services';
 import { findDesigns } from './read';
 
-function answer(
+function answerDesign(
   ctx: ProContext,
   id: string,
   decide: (tx: ProContext) => Promise<Partial<DesignRow>>,
@@ -34,8 +34,8 @@ export function quoteDesign(
   ctx: ProContext,
   { id, serviceId, reply, depositCents, ...terms }: Request<'quoteDesign'>,
 ): Promise<void> {
-  return answer(ctx, id, async (tx) => {
-    const base = await serviceOf(tx, tx.business.id, serviceId);
+  return answerDesign(ctx, id, async (tx) => {
+    const base = await loadService(tx, tx.business.id, serviceId);
     const quoted = serviceInput.safeParse({
       ...base,
       ...terms,
@@ -63,5 +63,5 @@ export function declineDesign(
   ctx: ProContext,
   { id, reply }: Request<'declineDesign'>,
 ): Promise<void> {
-  return answer(ctx, id, async () => ({ status: 'declined', quoteId: null, reply }));
+  return answerDesign(ctx, id, async () => ({ status: 'declined', quoteId: null, reply }));
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { sendEmail } from '../../platform/email';
 import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
-import { appUrl } from '../../platform/settings';
+import { buildAppUrl } from '../../platform/settings';
 import { loadUser } from '../accounts/profile';
 import { findDesigns } from './read';
 import type { Design } from './read';
@@ -21,11 +21,11 @@ function buildDesignEmail(
       reason: `${business.name} takes design requests through Fullchair`,
       action: {
         label: 'Quote or decline',
-        url: appUrl(settings, appLinks.designRequest(design.id)),
+        url: buildAppUrl(settings, appLinks.designRequest(design.id)),
       },
     };
   }
-  const url = appUrl(settings, appLinks.sentDesign(design.id));
+  const url = buildAppUrl(settings, appLinks.sentDesign(design.id));
   const reason = `you sent ${business.name} a design request through Fullchair`;
   if (!quote)
     return {

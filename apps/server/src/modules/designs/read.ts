@@ -12,9 +12,9 @@ import type { Context } from '../../platform/context';
 import type { ProContext, UserContext } from '../../platform/handlers';
 import { BOOKING_OF_QUOTE } from '../bookings/offer';
 import { toProvider } from '../businesses/business';
-import { privatePhotoUrls } from '../photos/store';
+import { buildPrivatePhotoUrls } from '../photos/store';
 
-const MOST_LISTED = 200;
+const LIST_LIMIT = 200;
 
 export interface Design {
   design: DesignRow;
@@ -39,7 +39,7 @@ export function findDesigns(ctx: Context, matching: SQL | undefined): Promise<De
     .leftJoin(services, eq(services.id, designRequests.quoteId))
     .where(matching)
     .orderBy(desc(eq(designRequests.status, 'new')), desc(designRequests.sentAt))
-    .limit(MOST_LISTED);
+    .limit(LIST_LIMIT);
 }
 
 function toDesignRequest(
@@ -51,7 +51,7 @@ function toDesignRequest(
     bookingId,
     status: bookingId ? 'booked' : design.status,
     sentAt: zonedTime(design.sentAt, business.timezone),
-    photos: design.photoIds.map((id) => privatePhotoUrls(ctx, id)),
+    photos: design.photoIds.map((id) => buildPrivatePhotoUrls(ctx, id)),
     quote: quote && { ...quote, serviceId: quote.id, depositCents: quote.depositValue },
   };
 }

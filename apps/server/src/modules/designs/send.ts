@@ -7,7 +7,7 @@ import { enqueueJob } from '../../platform/jobs';
 import { consumeRateLimit } from '../../platform/rate-limit';
 import type { RateLimit } from '../../platform/rate-limit';
 import { requireName } from '../accounts/profile';
-import { businessBySlug } from '../businesses/business';
+import { loadBusinessBySlug } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { ensureRecordOfAccount } from '../clients/linking';
 import { resizePhoto, storePhoto } from '../photos/store';
@@ -19,7 +19,7 @@ export async function sendDesignRequest(
   { slug, images, ...brief }: Request<'sendDesignRequest'>,
 ): Promise<Output<'sendDesignRequest'>> {
   requireName(ctx.user);
-  const { id: businessId } = await businessBySlug(ctx, slug);
+  const { id: businessId } = await loadBusinessBySlug(ctx, slug);
   await consumeRateLimit(ctx, REQUESTS_PER_USER, ctx.user.id);
   const photos = await Promise.all(images.map(resizePhoto));
 

@@ -6,12 +6,12 @@ import { avg, count, desc, eq } from 'drizzle-orm';
 import { businesses } from '../../db/tables/businesses';
 import type { Context } from '../../platform/context';
 
-const MOST_MATCHES = 8;
-const MOST_SERVED = 5;
-const FARTHEST_CITY_KM = 150;
+const MAX_MATCHES = 8;
+const MAX_SERVED_CITIES = 5;
+const MAX_CITY_DISTANCE_KM = 150;
 
 /** "St. Louis, MO" and "saint louis mo" read alike. */
-function searchKey(text: string): string {
+function toSearchKey(text: string): string {
   return ` ${fold(text.replace(/[.,-]/g, ' '))}`
     .replace(/ saint\b/g, ' st')
     .replace(/ ft\b/g, ' fort');
@@ -22,7 +22,7 @@ const CITIES = worldCities
   .sort((a, b) => b.population - a.population)
   .map(({ name, adminCode, population, featureCode, loc }) => ({
     name: `${name}, ${adminCode}`,
-    key: searchKey(`${name} ${adminCode}`),
+    key: toSearchKey(`${name} ${adminCode}`),
     lng: loc.coordinates[0],
     lat: loc.coordinates[1],
     population,
@@ -37,20 +37,20 @@ export async function searchCities(
   ctx: Context,
   { search }: Request<'searchCities'>,
 ): Promise<City[]> {
-  const words = searchKey(search)
+  const words = toSearchKey(search)
     .split(' ')
     .filter(Boolean)
     .map((word) => ` ${word}`);
   if (words.length === 0) return [];
   return CITIES.filter(({ key }) => words.every((word) => key.includes(word)))
-    .slice(0, MOST_MATCHES)
+    .slice(0, MAX_MATCHES)
     .map((city) => toCity(city, ctx.now()));
 }
 
 export async function nearestCity(ctx: Context, point: Point): Promise<Output<'nearestCity'>> {
   // A big city reaches farther from its centre than a suburb does from its own.
   const [nearest] = CITIES.filter(
-    (city) => !city.isDistrict && distanceKm(point, city) < FARTHEST_CITY_KM,
+    (city) => !city.isDistrict && distanceKm(point, city) < MAX_CITY_DISTANCE_KM,
   )
     .map((city) => ({ city, remoteness: distanceKm(point, city) / city.population ** 0.3 }))
     .sort((a, b) => a.remoteness - b.remoteness);
@@ -74,5 +74,5 @@ export async function citiesWithProviders(
     .orderBy(desc(count()), businesses.city);
   if (lat !== undefined && lng !== undefined)
     served.sort((a, b) => distanceKm({ lat, lng }, a) - distanceKm({ lat, lng }, b));
-  return served.slice(0, MOST_SERVED);
+  return served.slice(0, MAX_SERVED_CITIES);
 }

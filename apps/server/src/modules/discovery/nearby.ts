@@ -26,7 +26,7 @@ export function cellsCovering({ lat, lng }: Point, radiusKm: number): string[] {
   return [''];
 }
 
-function kmFrom({ lat, lng }: Point): SQL<number> {
+function buildDistanceKm({ lat, lng }: Point): SQL<number> {
   return sql`${2 * EARTH_RADIUS_KM} * asin(least(1, sqrt(
     sind((${businesses.lat} - ${lat}) / 2) ^ 2
     + cosd(${lat}) * cosd(${businesses.lat}) * sind((${businesses.lng} - ${lng}) / 2) ^ 2)))`;
@@ -36,25 +36,25 @@ export function isWithin(point: Point, radiusKm: number): SQL | undefined {
   const inCells = cellsCovering(point, radiusKm).map((cell) =>
     like(businesses.geohash, `${cell}%`),
   );
-  return and(eq(businesses.isListed, true), or(...inCells), lte(kmFrom(point), radiusKm));
+  return and(eq(businesses.isListed, true), or(...inCells), lte(buildDistanceKm(point), radiusKm));
 }
 
 /** The nearest listed businesses that match, widening the circle until there are enough. */
-export async function nearestBusinesses(
+export async function findNearestBusinesses(
   ctx: Context,
   point: Point,
   matching: SQL | undefined,
-  wanted: number,
+  limit: number,
 ): Promise<{ id: string; distanceKm: number }[]> {
   let found: { id: string; distanceKm: number }[] = [];
   for (const radiusKm of RADII_KM) {
     found = await ctx.db
-      .select({ id: businesses.id, distanceKm: kmFrom(point).as('km') })
+      .select({ id: businesses.id, distanceKm: buildDistanceKm(point).as('km') })
       .from(businesses)
       .where(and(isWithin(point, radiusKm), matching))
       .orderBy(sql`km`, businesses.id)
-      .limit(wanted);
-    if (found.length === wanted) break;
+      .limit(limit);
+    if (found.length === limit) break;
   }
   return found;
 }

@@ -6,15 +6,15 @@ import type { Listing } from '../bookings/offer';
 
 const STARTS_ON_A_CARD = 3;
 
-/** Most pros are free within days, so only the rest cost a longer look. */
-const LOOKS = [
+/** Most pros are free within days, so only the rest need the later windows. */
+const SEARCH_WINDOWS = [
   { skip: 0, days: 4 },
   { skip: 4, days: 28 },
   { skip: 32, days: 334 },
 ];
 
 /** The first few starts on the first free day, each after the one before would end. */
-function firstFew(starts: number[], { service, business }: Listing): ZonedTime[] {
+function pickFirstStarts(starts: number[], { service, business }: Listing): ZonedTime[] {
   const picked: number[] = [];
   for (const start of starts) {
     const isAnotherDay =
@@ -26,14 +26,14 @@ function firstFew(starts: number[], { service, business }: Listing): ZonedTime[]
 }
 
 /** Next times for many businesses at once, by business id. */
-export async function nextStarts(
+export async function findNextStarts(
   ctx: PublicContext,
   listings: Listing[],
 ): Promise<Map<string, ZonedTime[]>> {
   const now = ctx.now();
   const found = new Map<string, ZonedTime[]>();
 
-  for (const { skip, days } of LOOKS) {
+  for (const { skip, days } of SEARCH_WINDOWS) {
     const waiting = listings.filter(
       ({ business }) => !found.has(business.id) && business.policy.maxAdvanceDays >= skip,
     );
@@ -52,7 +52,7 @@ export async function nextStarts(
       const busy = allBusy.filter(({ businessId }) => businessId === id);
       const from = addDays(localDate(now, timezone), skip);
       const starts = offeredSlots({ ...listing.service, timezone, from, days, busy, now }, policy);
-      if (starts.length > 0) found.set(id, firstFew(starts, listing));
+      if (starts.length > 0) found.set(id, pickFirstStarts(starts, listing));
     }
   }
   return found;

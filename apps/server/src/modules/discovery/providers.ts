@@ -6,12 +6,17 @@ import { only } from '../../db/rows';
 import { businesses, services } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { PublicContext } from '../../platform/handlers';
-import { computeDeal, matchClientOfUser, needsPayment, whyNotOnline } from '../bookings/offer';
+import {
+  computeDeal,
+  getUnbookableReason,
+  matchClientOfUser,
+  needsPayment,
+} from '../bookings/offer';
 import type { Listing } from '../bookings/offer';
 import { isAtSlug, toProvider } from '../businesses/business';
-import { lookbookOf } from '../lookbook/lookbook';
-import { nearestBusinesses } from './nearby';
-import { nextStarts } from './next-starts';
+import { listLookbookItems } from '../lookbook/lookbook';
+import { findNearestBusinesses } from './nearby';
+import { findNextStarts } from './next-starts';
 
 const PAGE_SIZE = 20;
 
@@ -51,7 +56,7 @@ function toOfferedService(listing: Listing, now: number): OfferedService {
   return {
     ...listing.service,
     depositCents: deal.depositCents,
-    closedBecause: whyNotOnline(listing.business, deal),
+    closedBecause: getUnbookableReason(listing.business, deal),
   };
 }
 
@@ -63,7 +68,11 @@ function matchSearchTerm(term: string): SQL {
 }
 
 /** The service for a card: the best match for the search, and one that can be booked if there is one. */
-function featured({ listings }: Menu, terms: string[], now: number): Listing | undefined {
+function pickFeaturedListing(
+  { listings }: Menu,
+  terms: string[],
+  now: number,
+): Listing | undefined {
   const score = (listing: Listing): number =>
     2 * terms.filter((term) => listing.service.nameKey.includes(term)).length +
     Number(toOfferedService(listing, now).closedBecause === null);
@@ -77,7 +86,7 @@ export async function discover(
   const now = ctx.now();
   const terms = searchTerms(search);
   const matching = and(trade && eq(businesses.trade, trade), ...terms.map(matchSearchTerm));
-  const nearest = await nearestBusinesses(ctx, point, matching, offset + PAGE_SIZE + 1);
+  const nearest = await findNearestBusinesses(ctx, point, matching, offset + PAGE_SIZE + 1);
   const page = toPage(nearest.slice(offset), offset, PAGE_SIZE);
 
   const menus = await loadMenus(
@@ -89,13 +98,13 @@ export async function discover(
   );
   const cards = page.items.flatMap(({ id, distanceKm }) => {
     const menu = menus.find(({ business }) => business.id === id);
-    const listing = menu && featured(menu, terms, now);
+    const listing = menu && pickFeaturedListing(menu, terms, now);
     return listing ? [{ listing, distanceKm, service: toOfferedService(listing, now) }] : [];
   });
   const bookable = cards.filter(
     ({ listing, service }) => service.closedBecause === null && !listing.client?.isBlocked,
   );
-  const starts = await nextStarts(
+  const starts = await findNextStarts(
     ctx,
     bookable.map(({ listing }) => listing),
   );
@@ -117,7 +126,7 @@ export async function getProvider(
   return {
     ...toProvider(ctx, business),
     description: business.description,
-    lookbook: await lookbookOf(ctx, business.id),
+    lookbook: await listLookbookItems(ctx, business.id),
     services: listings.map((listing) => {
       const deal = computeDeal(listing, ctx.now());
       return {

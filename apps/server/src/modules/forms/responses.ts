@@ -8,7 +8,7 @@ import { formResponses, formTemplates } from '../../db/tables/forms';
 import type { ResponseRow, TemplateRow } from '../../db/tables/forms';
 import type { Context } from '../../platform/context';
 
-export async function templatesFor(
+export async function listServiceTemplates(
   ctx: Context,
   business: BusinessRow,
   service: ServiceRow,
@@ -48,7 +48,7 @@ export function listResponses(ctx: Context, bookingId: string): Promise<Response
 }
 
 /** The answers to these very questions, or a refusal that names each one that is wrong. */
-function checkedAnswers(form: FormTemplate, filled: FilledForm | undefined): Answers {
+function validateAnswers(form: FormTemplate, filled: FilledForm | undefined): Answers {
   if (filled?.version !== form.version)
     throw new Refusal('offer_changed', 'The questions just changed. Please check them again.');
   const problems = answerProblems(form.fields, filled.answers);
@@ -64,7 +64,7 @@ export async function recordAnswers(
   filled: FilledForm | undefined,
   name: string,
 ): Promise<void> {
-  const answers = checkedAnswers(response, filled);
+  const answers = validateAnswers(response, filled);
   if (isDeepStrictEqual(answers, response.answers)) return;
   const isConsent = response.kind === 'consent';
   if (isConsent && response.answers)

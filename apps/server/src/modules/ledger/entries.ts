@@ -50,7 +50,7 @@ export function sumPostedEntries(ctx: Context, bookingId: string): Promise<Posit
 }
 
 /** What the next transfer would carry. Fees on cash, refunds and disputes can make it negative. */
-export async function payableBalance(ctx: Context, businessId: string): Promise<number> {
+export async function getPayableBalance(ctx: Context, businessId: string): Promise<number> {
   const { cents } = await ctx.db
     .select({ cents: total(ledgerEntries.payableCents) })
     .from(ledgerEntries)
@@ -59,11 +59,15 @@ export async function payableBalance(ctx: Context, businessId: string): Promise<
   return cents;
 }
 
-export function postedBetween(businessId: string, from: LocalDate, to: LocalDate): SQL | undefined {
+export function isPostedBetween(
+  businessId: string,
+  from: LocalDate,
+  to: LocalDate,
+): SQL | undefined {
   return and(eq(ledgerEntries.businessId, businessId), between(ledgerEntries.date, from, to));
 }
 
-export function takingsByDay(
+export function sumTakingsByDay(
   ctx: Context,
   businessId: string,
   from: LocalDate,
@@ -76,6 +80,6 @@ export function takingsByDay(
       tipCents: positionTotals.tipCents,
     })
     .from(ledgerEntries)
-    .where(postedBetween(businessId, from, to))
+    .where(isPostedBetween(businessId, from, to))
     .groupBy(ledgerEntries.date);
 }

@@ -10,9 +10,9 @@ import type { JobPayloads } from '../../platform/jobs';
 import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { syncPayoutAccount } from '../payments/payout-account';
-import { payableBalance, postEntries } from './entries';
+import { getPayableBalance, postEntries } from './entries';
 
-function unsentTransfers(ctx: Context, businessId: string): Promise<TransferRow[]> {
+function listUnsentTransfers(ctx: Context, businessId: string): Promise<TransferRow[]> {
   return ctx.db
     .select()
     .from(transfers)
@@ -20,7 +20,7 @@ function unsentTransfers(ctx: Context, businessId: string): Promise<TransferRow[
     .orderBy(transfers.entryId);
 }
 
-async function send(
+async function sendTransfer(
   ctx: Context,
   accountRef: string,
   { id, attempt, amountCents }: TransferRow,
@@ -51,7 +51,7 @@ export async function transferBalance(
   if (!accountRef || !(await syncPayoutAccount(ctx, { accountRef }))) return;
 
   await withBusinessLock(ctx, businessId, async (tx, business) => {
-    const amountCents = await payableBalance(tx, businessId);
+    const amountCents = await getPayableBalance(tx, businessId);
     if (amountCents <= 0) return;
     const entry = only(await postEntries(tx, business, {}, [transferEntry(amountCents)]));
     await tx.db
@@ -59,8 +59,8 @@ export async function transferBalance(
       .values({ businessId, entryId: entry.id, amountCents, createdAt: tx.now() });
     tx.live.publish([business.ownerId], 'business');
   });
-  for (const transfer of await unsentTransfers(ctx, businessId)) {
-    if (!(await send(ctx, accountRef, transfer))) return;
+  for (const transfer of await listUnsentTransfers(ctx, businessId)) {
+    if (!(await sendTransfer(ctx, accountRef, transfer))) return;
   }
 }
 

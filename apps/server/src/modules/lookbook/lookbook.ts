@@ -7,15 +7,15 @@ import { lookbookItems } from '../../db/tables/trades';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { withBusinessLock } from '../businesses/lock';
-import { deletePhotos, photoUrls, resizePhoto, storePhoto } from '../photos/store';
+import { buildPhotoUrls, deletePhotos, resizePhoto, storePhoto } from '../photos/store';
 
-export async function lookbookOf(ctx: Context, businessId: string): Promise<LookbookItem[]> {
+export async function listLookbookItems(ctx: Context, businessId: string): Promise<LookbookItem[]> {
   const rows = await ctx.db
     .select()
     .from(lookbookItems)
     .where(eq(lookbookItems.businessId, businessId))
     .orderBy(desc(lookbookItems.position));
-  return rows.map((item) => ({ ...item, photo: photoUrls(ctx.settings, item.photoId) }));
+  return rows.map((item) => ({ ...item, photo: buildPhotoUrls(ctx.settings, item.photoId) }));
 }
 
 function isOwn({ business }: ProContext, id: string): SQL | undefined {
@@ -23,7 +23,7 @@ function isOwn({ business }: ProContext, id: string): SQL | undefined {
 }
 
 export function listLookbook(ctx: ProContext): Promise<LookbookItem[]> {
-  return lookbookOf(ctx, ctx.business.id);
+  return listLookbookItems(ctx, ctx.business.id);
 }
 
 export async function addLookbookItem(

@@ -10,15 +10,15 @@ import { messages } from '../../db/tables/messages';
 import type { MessageRow } from '../../db/tables/messages';
 import type { Context } from '../../platform/context';
 import type { ProContext, PublicContext } from '../../platform/handlers';
-import { appUrl } from '../../platform/settings';
+import { buildAppUrl } from '../../platform/settings';
 import { sign, unsign } from '../../platform/signing';
-import { businessBySlug } from '../businesses/business';
-import { recordOfAccount } from '../clients/linking';
-import { ownClient } from '../clients/records';
+import { loadBusinessBySlug } from '../businesses/business';
+import { findRecordOfAccount } from '../clients/linking';
+import { loadOwnClient } from '../clients/records';
 
-const REPLY_LINK_LIFE = 30 * DAY;
+const REPLY_LINK_TTL_MS = 30 * DAY;
 
-/** One pro and one client, from one side. A stranger has no record until they first write. */
+/** One pro and one client, from one side. A new client has no record until their first message. */
 export interface Conversation {
   side: Role;
   business: BusinessRow;
@@ -26,8 +26,8 @@ export interface Conversation {
 }
 
 /** It names a message, not the client, so that it still works after a merge. */
-export function replyLink({ settings }: Context, messageId: string): string {
-  return appUrl(settings, appLinks.thread('link', sign(settings, 'reply', messageId)));
+export function buildReplyLink({ settings }: Context, messageId: string): string {
+  return buildAppUrl(settings, appLinks.thread('link', sign(settings, 'reply', messageId)));
 }
 
 export function findMessage(
@@ -43,32 +43,32 @@ export function findMessage(
     .then(first);
 }
 
-async function byReplyLink(ctx: Context, token: string): Promise<Conversation> {
+async function loadConversationByReplyLink(ctx: Context, token: string): Promise<Conversation> {
   const messageId = found(unsign(ctx.settings, 'reply', token));
   const { message, ...parties } = found(await findMessage(ctx, messageId));
-  if (ctx.now() > message.sentAt + REPLY_LINK_LIFE) throw new Refusal('link_expired');
+  if (ctx.now() > message.sentAt + REPLY_LINK_TTL_MS) throw new Refusal('link_expired');
   return { side: 'client', ...parties };
 }
 
-export async function conversationAt(
+export async function loadConversation(
   ctx: PublicContext,
   { as, ref }: ThreadAddress,
 ): Promise<Conversation> {
-  if (as === 'link') return byReplyLink(ctx, ref);
+  if (as === 'link') return loadConversationByReplyLink(ctx, ref);
   if (!ctx.user) throw new Refusal('signed_out');
   if (as === 'pro') {
     const business = found(ctx.business);
     return {
       side: as,
       business,
-      client: await ownClient(ctx as ProContext, found(fields.id.safeParse(ref).data)),
+      client: await loadOwnClient(ctx as ProContext, found(fields.id.safeParse(ref).data)),
     };
   }
-  const business = await businessBySlug(ctx, ref);
-  return { side: as, business, client: await recordOfAccount(ctx, business.id, ctx.user.id) };
+  const business = await loadBusinessBySlug(ctx, ref);
+  return { side: as, business, client: await findRecordOfAccount(ctx, business.id, ctx.user.id) };
 }
 
-export function channelTo(
+export function getChannel(
   client: Pick<ClientRow, 'userId' | 'email' | 'phone'> | null | undefined,
 ): Channel {
   if (client?.userId) return 'app';
@@ -77,7 +77,7 @@ export function channelTo(
 }
 
 /** Why this side can't send through Fullchair. */
-export function whyClosed({ side, business, client }: Conversation): string | null {
+export function getClosedReason({ side, business, client }: Conversation): string | null {
   if (side === 'client')
     return client?.isBlocked ? `${business.name} isn't taking messages.` : null;
   return {
@@ -85,5 +85,5 @@ export function whyClosed({ side, business, client }: Conversation): string | nu
     email: null,
     sms: 'This client has only a phone number.',
     none: 'Add an email or phone number to message this client.',
-  }[channelTo(client)];
+  }[getChannel(client)];
 }

@@ -6,9 +6,9 @@ import type { Context } from '../../platform/context';
 import { sendEmail } from '../../platform/email';
 import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
-import { appUrl } from '../../platform/settings';
+import { buildAppUrl } from '../../platform/settings';
 import { loadUser } from '../accounts/profile';
-import { findMessage, replyLink } from './conversation';
+import { buildReplyLink, findMessage } from './conversation';
 import { isUnreadBy } from './read';
 
 function describeOptOut({ aiDrafted }: MessageRow, hasAccount: boolean): string | undefined {
@@ -24,7 +24,7 @@ export async function emailMessage(
   const row = await findMessage(ctx, messageId);
   if (!row || row.message.isRead) return;
   const { message, business, client } = row;
-  const reader =
+  const recipient =
     message.sender === 'pro'
       ? ({
           side: 'client',
@@ -34,27 +34,27 @@ export async function emailMessage(
         } as const)
       : ({ side: 'pro', userId: business.ownerId, from: client.name, ref: client.id } as const);
 
-  const account = reader.userId && (await loadUser(ctx, reader.userId));
+  const account = recipient.userId && (await loadUser(ctx, recipient.userId));
   if (account) {
     const earlier = and(
       eq(messages.clientId, client.id),
       lt(messages.position, message.position),
-      isUnreadBy(reader.side),
+      isUnreadBy(recipient.side),
     );
     if (!account.messageEmails || (await ctx.db.$count(messages, earlier)) > 0) return;
   }
   const to = account ? account.email : client.email;
   if (!to) return;
   const content: EmailContent = {
-    heading: `${reader.from} sent you a message`,
+    heading: `${recipient.from} sent you a message`,
     paragraphs: [message.text],
     action: {
       label: 'Reply',
       url: account
-        ? appUrl(ctx.settings, appLinks.thread(reader.side, reader.ref))
-        : replyLink(ctx, messageId),
+        ? buildAppUrl(ctx.settings, appLinks.thread(recipient.side, recipient.ref))
+        : buildReplyLink(ctx, messageId),
     },
-    reason: `${reader.from} messaged you through Fullchair`,
+    reason: `${recipient.from} messaged you through Fullchair`,
     footerNote: describeOptOut(message, Boolean(account)),
   };
   await sendEmail(ctx, { key: messageId, to }, content);

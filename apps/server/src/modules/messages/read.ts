@@ -15,7 +15,7 @@ import type { PublicContext, UserContext } from '../../platform/handlers';
 import { toBookingSummary } from '../bookings/views';
 import { toProvider } from '../businesses/business';
 import { isLinkedToAccount } from '../clients/linking';
-import { channelTo, conversationAt, whyClosed } from './conversation';
+import { getChannel, getClosedReason, loadConversation } from './conversation';
 import type { Conversation } from './conversation';
 
 const PAGE_SIZE = 30;
@@ -33,7 +33,7 @@ function toMessage(message: MessageRow, { side, business }: Conversation): Messa
   };
 }
 
-function otherSide(
+function describeCounterpart(
   ctx: Context,
   { side, business, client }: Conversation,
 ): Pick<Thread, 'name' | 'photo' | 'today'> {
@@ -43,7 +43,7 @@ function otherSide(
 }
 
 /** The booking that the thread was opened from, or else the next one. */
-export async function pinnedBooking(
+export async function findPinnedBooking(
   ctx: Context,
   { client }: Conversation,
   bookingId?: string,
@@ -63,14 +63,14 @@ export async function getThread(
   ctx: PublicContext,
   { bookingId, ...address }: Request<'getThread'>,
 ): Promise<Thread> {
-  const conversation = await conversationAt(ctx, address);
+  const conversation = await loadConversation(ctx, address);
   const { side, business, client } = conversation;
-  const pinned = await pinnedBooking(ctx, conversation, bookingId);
+  const pinned = await findPinnedBooking(ctx, conversation, bookingId);
   return {
-    ...otherSide(ctx, conversation),
-    channel: side === 'pro' ? channelTo(client) : 'app',
+    ...describeCounterpart(ctx, conversation),
+    channel: side === 'pro' ? getChannel(client) : 'app',
     phone: side === 'pro' ? (client?.phone ?? null) : null,
-    closedBecause: whyClosed(conversation),
+    closedBecause: getClosedReason(conversation),
     pinned: pinned ? toBookingSummary(pinned, business.timezone, ctx.now()) : null,
     nudges: client?.nudges ?? true,
   };
@@ -80,7 +80,7 @@ export async function listMessages(
   ctx: PublicContext,
   { before, ...address }: Request<'listMessages'>,
 ): Promise<Output<'listMessages'>> {
-  const conversation = await conversationAt(ctx, address);
+  const conversation = await loadConversation(ctx, address);
   if (!conversation.client) return { messages: [], nextBefore: null };
   const rows = await ctx.db
     .select()
@@ -123,7 +123,7 @@ export async function listThreads(
     .where(isLatestInThread)
     .orderBy(desc(messages.position));
   const threads = rows.map(({ last, unreadCount, ...parties }) => ({
-    ...otherSide(ctx, { side, ...parties }),
+    ...describeCounterpart(ctx, { side, ...parties }),
     ref: side === 'pro' ? parties.client.id : parties.business.slug,
     last: toMessage(last, { side, ...parties }),
     unreadCount,

@@ -11,10 +11,10 @@ import type { RateLimit } from '../../platform/rate-limit';
 import { requireName } from '../accounts/profile';
 import { withBusinessLock } from '../businesses/lock';
 import { ensureRecordOfAccount } from '../clients/linking';
-import { clientsChanged } from '../clients/records';
-import { conversationAt, whyClosed } from './conversation';
+import { notifyClientsChanged } from '../clients/records';
+import { getClosedReason, loadConversation } from './conversation';
 import type { Conversation } from './conversation';
-import { isUnreadBy, pinnedBooking } from './read';
+import { findPinnedBooking, isUnreadBy } from './read';
 
 const UNREAD_EMAIL_AFTER = 10 * MINUTE;
 const MESSAGES_PER_SENDER: RateLimit = { name: 'messages', max: 200, windowMs: HOUR };
@@ -28,7 +28,7 @@ export async function postMessage(
 ): Promise<void> {
   const { side, business } = conversation;
   const client = found(conversation.client);
-  const closed = whyClosed(conversation);
+  const closed = getClosedReason(conversation);
   if (closed) throw new Refusal('conflict', closed);
 
   const posted = await tx.db
@@ -57,22 +57,22 @@ export async function sendMessage(
   ctx: PublicContext,
   { id, text, bookingId, ...address }: Request<'sendMessage'>,
 ): Promise<void> {
-  const { business, client: known } = await conversationAt(ctx, address);
+  const { business, client: known } = await loadConversation(ctx, address);
   await consumeRateLimit(ctx, MESSAGES_PER_SENDER, found(ctx.user ?? known).id);
   await withBusinessLock(ctx, business.id, async (tx) => {
     if (!known) {
       requireName(found(tx.user));
       await ensureRecordOfAccount(tx, business.id, found(tx.user));
-      await clientsChanged(tx, business);
+      await notifyClientsChanged(tx, business);
     }
-    const conversation = await conversationAt(tx, address);
-    const about = bookingId ? await pinnedBooking(tx, conversation, bookingId) : undefined;
+    const conversation = await loadConversation(tx, address);
+    const about = bookingId ? await findPinnedBooking(tx, conversation, bookingId) : undefined;
     await postMessage(tx, conversation, { id, text, bookingId: about?.id });
   });
 }
 
 export async function markRead(ctx: PublicContext, address: Request<'markRead'>): Promise<void> {
-  const { side, client } = await conversationAt(ctx, address);
+  const { side, client } = await loadConversation(ctx, address);
   if (!client) return;
   await ctx.db
     .update(messages)
@@ -85,10 +85,10 @@ export async function setNudges(
   ctx: PublicContext,
   { nudges, ...address }: Request<'setNudges'>,
 ): Promise<void> {
-  const { side, business, client } = await conversationAt(ctx, address);
+  const { side, business, client } = await loadConversation(ctx, address);
   await ctx.db
     .update(clients)
     .set({ nudges })
     .where(eq(clients.id, found(side === 'client' ? client : null).id));
-  await clientsChanged(ctx, business);
+  await notifyClientsChanged(ctx, business);
 }

@@ -37,7 +37,7 @@ export const FIGURES: Record<PeriodFigure, Definition> = {
 };
 
 /** What an entry, or a sum of entries of one kind, adds to a figure. */
-export function figureOf(figure: PeriodFigure, entry: Required<LedgerEntry>): number {
+export function computeFigure(figure: PeriodFigure, entry: Required<LedgerEntry>): number {
   const { kind = entry.kind, adds = [], takes = [] } = FIGURES[figure];
   const sum = (amounts: Amount[]): number => sumOf(amounts, (amount) => entry[amount]);
   return kind === entry.kind ? sum(adds) - sum(takes) : 0;

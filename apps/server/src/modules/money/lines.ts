@@ -22,12 +22,12 @@ import { clients } from '../../db/tables/clients';
 import { ledgerEntries } from '../../db/tables/ledger';
 import { toCsv } from '../../platform/csv';
 import type { ProContext } from '../../platform/handlers';
-import { postedBetween } from '../ledger/entries';
-import { countsToward, figureOf, FIGURES } from './figures';
-import { BOOKING_SUMS, isOnItsWay } from './standing';
+import { isPostedBetween } from '../ledger/entries';
+import { computeFigure, countsToward, FIGURES } from './figures';
+import { BOOKING_SUMS, matchUntransferredEntries } from './standing';
 
 const PAGE_SIZE = 50;
-const MOST_STATEMENT_ROWS = 100_000;
+const MAX_STATEMENT_ROWS = 100_000;
 
 const KIND_NAMES: Record<LedgerKind, string> = {
   sale: 'Sale',
@@ -46,11 +46,11 @@ const about = {
 type Entry = typeof ledgerEntries.$inferSelect & Pick<MoneyLine, 'clientName' | 'serviceName'>;
 type Line = Omit<MoneyLine, 'at'> & { at: number };
 
-function inRange({ business }: ProContext, { from, to }: DateRange): SQL | undefined {
+function matchRange({ business }: ProContext, { from, to }: DateRange): SQL | undefined {
   if (to < from) throw Refusal.ofField('to', 'The period must end on or after its start.');
   if (daysBetween(from, to) >= MAX_STATEMENT_DAYS)
     throw Refusal.ofField('to', 'Pick a period of up to a year.');
-  return postedBetween(business.id, from, to);
+  return isPostedBetween(business.id, from, to);
 }
 
 function findEntries(
@@ -87,12 +87,14 @@ async function findLines(
     return rows.map((row) => ({ ...row, kind: figure, key: row.bookingId }));
   }
   const matching =
-    figure === 'onItsWay' ? await isOnItsWay(ctx) : and(inRange(ctx, range), countsToward(figure));
+    figure === 'onItsWay'
+      ? await matchUntransferredEntries(ctx)
+      : and(matchRange(ctx, range), countsToward(figure));
   const entries = await findEntries(ctx, matching, offset, PAGE_SIZE + 1);
   return entries.map((entry) => ({
     ...entry,
     key: String(entry.id),
-    cents: figure === 'onItsWay' ? entry.payableCents : figureOf(figure, entry),
+    cents: figure === 'onItsWay' ? entry.payableCents : computeFigure(figure, entry),
   }));
 }
 
@@ -109,8 +111,8 @@ export async function listMoneyLines(
 
 export async function getStatement(ctx: ProContext, range: DateRange): Promise<CsvFile> {
   const figures = Object.keys(FIGURES) as PeriodFigure[];
-  const entries = await findEntries(ctx, inRange(ctx, range), 0, MOST_STATEMENT_ROWS + 1);
-  if (entries.length > MOST_STATEMENT_ROWS)
+  const entries = await findEntries(ctx, matchRange(ctx, range), 0, MAX_STATEMENT_ROWS + 1);
+  if (entries.length > MAX_STATEMENT_ROWS)
     throw Refusal.ofField('to', 'That is too many entries for one file. Pick a shorter period.');
 
   const header = [
@@ -130,7 +132,7 @@ export async function getStatement(ctx: ProContext, range: DateRange): Promise<C
       KIND_NAMES[entry.kind],
       entry.clientName,
       entry.serviceName,
-      ...figures.map((figure) => figureOf(figure, entry) / 100),
+      ...figures.map((figure) => computeFigure(figure, entry) / 100),
       entry.bookingId,
     ]);
   return { fileName: `statement-${range.from}-to-${range.to}.csv`, csv: toCsv([header, ...rows]) };

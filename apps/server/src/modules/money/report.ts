@@ -17,11 +17,11 @@ import { ledgerEntries } from '../../db/tables/ledger';
 import { invoices } from '../../db/tables/plans';
 import type { ProContext } from '../../platform/handlers';
 import { getToday } from '../businesses/today';
-import { positionTotals, postedBetween, takingsByDay } from '../ledger/entries';
-import { figureOf } from './figures';
-import { standingFigures } from './standing';
+import { isPostedBetween, positionTotals, sumTakingsByDay } from '../ledger/entries';
+import { computeFigure } from './figures';
+import { getStandingFigures } from './standing';
 
-async function barsOf(
+async function listChartBars(
   ctx: ProContext,
   period: Period,
   { from, to }: DateRange,
@@ -34,14 +34,14 @@ async function barsOf(
         cents: total(ledgerEntries.takingsCents),
       })
       .from(ledgerEntries)
-      .where(postedBetween(id, from, to))
+      .where(isPostedBetween(id, from, to))
       .groupBy(sql`1`);
     return Array.from({ length: 24 }, (_, hour) => ({
       key: clockTime(hour * 60),
       cents: hours.find((row) => row.hour === hour)?.cents ?? 0,
     }));
   }
-  const days = await takingsByDay(ctx, id, from, to);
+  const days = await sumTakingsByDay(ctx, id, from, to);
   const keys =
     period === 'year'
       ? Array.from({ length: 12 }, (_, month) => addMonths(from, month))
@@ -55,7 +55,7 @@ async function barsOf(
 }
 
 /** How many months of Icon fall in the range up to today, counting part of a period by its days. */
-async function iconMonths(ctx: ProContext, { from, to }: DateRange): Promise<number> {
+async function countIconMonths(ctx: ProContext, { from, to }: DateRange): Promise<number> {
   const last = to < getToday(ctx) ? to : getToday(ctx);
   const paid = await ctx.db
     .select()
@@ -76,7 +76,7 @@ async function iconMonths(ctx: ProContext, { from, to }: DateRange): Promise<num
   });
 }
 
-function savingsOnIcon(serviceCents: number, months: number): Money['iconSavings'] {
+function computeIconSavings(serviceCents: number, months: number): Money['iconSavings'] {
   if (serviceCents === 0 && months === 0) return null;
   const against = (plan: Plan): number =>
     planShare(plan, serviceCents) -
@@ -102,14 +102,14 @@ export async function getMoney(
         subscriptionCents: total(subscriptionCents),
       })
       .from(ledgerEntries)
-      .where(postedBetween(ctx.business.id, range.from, range.to))
+      .where(isPostedBetween(ctx.business.id, range.from, range.to))
       .groupBy(kind, plan),
-    barsOf(ctx, period, range),
-    standingFigures(ctx),
-    iconMonths(ctx, range),
+    listChartBars(ctx, period, range),
+    getStandingFigures(ctx),
+    countIconMonths(ctx, range),
   ]);
   const figures = Object.fromEntries(
-    PERIOD_FIGURES.map((figure) => [figure, sumOf(sums, (sum) => figureOf(figure, sum))]),
+    PERIOD_FIGURES.map((figure) => [figure, sumOf(sums, (sum) => computeFigure(figure, sum))]),
   );
   const soldOnIcon = sumOf(sums, (sum) => (sum.plan === 'icon' ? sum.serviceCents : 0));
   return {
@@ -117,6 +117,6 @@ export async function getMoney(
     ...range,
     bars,
     figures: { ...(figures as Record<PeriodFigure, number>), ...standing },
-    iconSavings: savingsOnIcon(soldOnIcon, months),
+    iconSavings: computeIconSavings(soldOnIcon, months),
   };
 }

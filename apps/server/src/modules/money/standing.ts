@@ -20,7 +20,10 @@ export const BOOKING_SUMS: Record<'held' | 'owed', { cents: SQL<number>; where: 
 };
 
 /** The entries since the last transfer that really went, each of which carried the whole balance. */
-export async function isOnItsWay({ db, business }: ProContext): Promise<SQL | undefined> {
+export async function matchUntransferredEntries({
+  db,
+  business,
+}: ProContext): Promise<SQL | undefined> {
   const last = await db
     .select({ id: ledgerEntries.id, date: ledgerEntries.date })
     .from(transfers)
@@ -40,7 +43,7 @@ export async function isOnItsWay({ db, business }: ProContext): Promise<SQL | un
   );
 }
 
-export async function standingFigures(ctx: ProContext): Promise<Record<StandingFigure, number>> {
+export async function getStandingFigures(ctx: ProContext): Promise<Record<StandingFigure, number>> {
   const overBookings = ({
     cents,
     where,
@@ -53,7 +56,7 @@ export async function standingFigures(ctx: ProContext): Promise<Record<StandingF
   const [held, owed, onItsWay] = await Promise.all([
     overBookings(BOOKING_SUMS.held),
     overBookings(BOOKING_SUMS.owed),
-    isOnItsWay(ctx).then((where) =>
+    matchUntransferredEntries(ctx).then((where) =>
       ctx.db
         .select({ cents: total(ledgerEntries.payableCents) })
         .from(ledgerEntries)

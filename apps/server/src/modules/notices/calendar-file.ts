@@ -4,20 +4,20 @@ import { z } from 'zod';
 import type { Email } from '../../interfaces/mail';
 import type { Context } from '../../platform/context';
 import type { Pages } from '../../platform/pages';
-import { clientNameOf, isCancelled } from '../bookings/file';
-import type { StoredFile } from '../bookings/file';
-import { fileByToken } from '../bookings/links';
+import { getClientName, isCancelled } from '../bookings/booking-file';
+import type { StoredBookingFile } from '../bookings/booking-file';
+import { loadBookingFileByToken } from '../bookings/links';
 
-interface Reader {
+interface Recipient {
   side: Role;
   email?: string;
 }
 
 /** One UID for the booking's whole life and a rising sequence, so calendars update it in place. */
-function calendarFile(
+function buildCalendarFile(
   ctx: Context,
-  file: StoredFile,
-  { side, email }: Reader,
+  file: StoredBookingFile,
+  { side, email }: Recipient,
   method: 'REQUEST' | 'CANCEL' | 'PUBLISH',
   isEventCancelled: boolean,
 ): string {
@@ -34,7 +34,7 @@ function calendarFile(
     end: new Date(booking.end),
     summary:
       side === 'pro'
-        ? `${clientNameOf(file)}: ${booking.serviceName}`
+        ? `${getClientName(file)}: ${booking.serviceName}`
         : `${booking.serviceName} at ${business.name}`,
     location: `${business.address}, ${business.city}`,
     status: isEventCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
@@ -44,13 +44,13 @@ function calendarFile(
   return calendar.toString();
 }
 
-export function calendarInvite(
+export function buildCalendarInvite(
   ctx: Context,
-  file: StoredFile,
-  reader: Reader,
+  file: StoredBookingFile,
+  recipient: Recipient,
   method: 'REQUEST' | 'CANCEL',
 ): Email['calendar'] {
-  return { method, content: calendarFile(ctx, file, reader, method, method === 'CANCEL') };
+  return { method, content: buildCalendarFile(ctx, file, recipient, method, method === 'CANCEL') };
 }
 
 export const calendarFilePage: Pages = (app, ctx) => {
@@ -58,12 +58,12 @@ export const calendarFilePage: Pages = (app, ctx) => {
     '/ics/:token',
     { schema: { params: z.object({ token: z.string() }) } },
     async ({ params }, reply) => {
-      const file = await fileByToken(ctx, 'calendar', params.token);
+      const file = await loadBookingFileByToken(ctx, 'calendar', params.token);
       const isEventCancelled = file.booking.confirmedAt === null || isCancelled(file.booking);
       return reply
         .type('text/calendar; charset=utf-8')
         .header('content-disposition', 'attachment; filename="booking.ics"')
-        .send(calendarFile(ctx, file, { side: 'client' }, 'PUBLISH', isEventCancelled));
+        .send(buildCalendarFile(ctx, file, { side: 'client' }, 'PUBLISH', isEventCancelled));
     },
   );
 };

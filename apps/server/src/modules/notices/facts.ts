@@ -9,10 +9,10 @@ import {
 } from '@fullchair/domain';
 import type { Role, Term } from '@fullchair/domain';
 import type { Fact } from '../../platform/layout';
-import type { StoredFile } from '../bookings/file';
-import { currentTerms, hasCardTerms } from '../bookings/views';
+import type { StoredBookingFile } from '../bookings/booking-file';
+import { getCurrentTerms, hasCardTerms } from '../bookings/views';
 
-function listMoneyFacts(file: StoredFile): Fact[] {
+function listMoneyFacts(file: StoredBookingFile): Fact[] {
   const { booking, business } = file;
   const { paidCents, owedCents, writtenOffCents } = balanceOf(file);
   const bill = billOf(booking);
@@ -38,7 +38,7 @@ function listMoneyFacts(file: StoredFile): Fact[] {
     .map(([label, cents]) => [label, formatMoney(cents)]);
 }
 
-export function bookingFacts(file: StoredFile): Fact[] {
+export function listBookingFacts(file: StoredBookingFile): Fact[] {
   const { booking, business } = file;
   return [
     ['Service', booking.serviceName],
@@ -49,14 +49,14 @@ export function bookingFacts(file: StoredFile): Fact[] {
 }
 
 /** The policy that binds the client now. There is none while a move waits to be accepted. */
-export function bindingTerms(file: StoredFile, now: number): Term[] | undefined {
+export function getBindingTerms(file: StoredBookingFile, now: number): Term[] | undefined {
   if (!isOpen(file.booking) || file.booking.policyPaused) return undefined;
-  const { withCard, withoutCard } = currentTerms(file, now);
+  const { withCard, withoutCard } = getCurrentTerms(file, now);
   return hasCardTerms(file) ? withCard : withoutCard;
 }
 
 /** The footer's `reason` in an email about a booking. */
-export function describeEmailReason({ business }: StoredFile, recipient: Role): string {
+export function describeEmailReason({ business }: StoredBookingFile, recipient: Role): string {
   return recipient === 'pro'
     ? `you take bookings for ${business.name} through Fullchair`
     : `${business.name} manages your booking through Fullchair`;

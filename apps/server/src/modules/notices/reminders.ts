@@ -11,16 +11,16 @@ import { sendEmail } from '../../platform/email';
 import type { EmailContent } from '../../platform/email';
 import type { UserContext } from '../../platform/handlers';
 import type { JobPayloads } from '../../platform/jobs';
-import { clientEmailOf, loadFile } from '../bookings/file';
-import type { StoredFile } from '../bookings/file';
-import { bookingLink } from '../bookings/links';
-import { currentTerms } from '../bookings/views';
-import { bindingTerms, bookingFacts, describeEmailReason } from './facts';
+import { getClientEmail, loadBookingFile } from '../bookings/booking-file';
+import type { StoredBookingFile } from '../bookings/booking-file';
+import { buildBookingLink } from '../bookings/links';
+import { getCurrentTerms } from '../bookings/views';
+import { describeEmailReason, getBindingTerms, listBookingFacts } from './facts';
 
 /** Email is skipped only for someone who turned it off and whose phone holds this very reminder. */
-async function isLeftToPhone(
+async function isDeliveredByDevice(
   ctx: Context,
-  { account }: StoredFile,
+  { account }: StoredBookingFile,
   reminderId: string,
 ): Promise<boolean> {
   if (!account || account.reminderEmails) return false;
@@ -32,25 +32,25 @@ async function isLeftToPhone(
   return (await ctx.db.$count(sessions, holding)) > 0;
 }
 
-function cancellationNote(file: StoredFile, now: number): string {
+function describeCancellation(file: StoredBookingFile, now: number): string {
   if (file.booking.policyPaused)
     return "Its time changed, and you haven't accepted that yet, so cancelling is free.";
-  return currentTerms(file, now).isInsideWindow
+  return getCurrentTerms(file, now).isInsideWindow
     ? 'Free cancellation has ended.'
     : 'You can still move or cancel it for free.';
 }
 
-function buildReminderEmail(ctx: Context, file: StoredFile): EmailContent {
+function buildReminderEmail(ctx: Context, file: StoredBookingFile): EmailContent {
   const { booking, business } = file;
   return {
     subject: `Reminder: ${booking.serviceName}, ${formatInZone(booking.start, business.timezone)}`,
     heading: 'See you soon',
     paragraphs: [
-      `Your booking at ${business.name} is coming up. ${cancellationNote(file, ctx.now())}`,
+      `Your booking at ${business.name} is coming up. ${describeCancellation(file, ctx.now())}`,
     ],
-    facts: bookingFacts(file),
-    terms: bindingTerms(file, ctx.now()),
-    action: { label: 'Open your booking', url: bookingLink(ctx, booking.id) },
+    facts: listBookingFacts(file),
+    terms: getBindingTerms(file, ctx.now()),
+    action: { label: 'Open your booking', url: buildBookingLink(ctx, booking.id) },
     reason: describeEmailReason(file, 'client'),
   };
 }
@@ -62,10 +62,10 @@ export async function sendReminder(
   const isThis = eq(reminders.id, reminderId);
   const reminder = await ctx.db.select().from(reminders).where(isThis).then(first);
   if (!reminder) return;
-  const file = await loadFile(ctx, reminder.bookingId);
-  const to = clientEmailOf(file);
+  const file = await loadBookingFile(ctx, reminder.bookingId);
+  const to = getClientEmail(file);
   const isStillAhead = file.booking.status === 'booked' && ctx.now() < file.booking.start;
-  if (to && isStillAhead && !(await isLeftToPhone(ctx, file, reminderId))) {
+  if (to && isStillAhead && !(await isDeliveredByDevice(ctx, file, reminderId))) {
     await sendEmail(ctx, { key: reminderId, to }, buildReminderEmail(ctx, file));
   }
   await ctx.db.delete(reminders).where(isThis);

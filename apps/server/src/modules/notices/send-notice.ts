@@ -7,16 +7,19 @@ import type { Context } from '../../platform/context';
 import { sendEmail } from '../../platform/email';
 import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
-import { appUrl } from '../../platform/settings';
+import { buildAppUrl } from '../../platform/settings';
 import { loadUser } from '../accounts/profile';
-import { clientEmailOf, loadFile } from '../bookings/file';
-import type { StoredFile } from '../bookings/file';
-import { bookingLink } from '../bookings/links';
-import { calendarInvite } from './calendar-file';
-import { bindingTerms, bookingFacts, describeEmailReason } from './facts';
-import { storiesOf } from './stories';
+import { getClientEmail, loadBookingFile } from '../bookings/booking-file';
+import type { StoredBookingFile } from '../bookings/booking-file';
+import { buildBookingLink } from '../bookings/links';
+import { buildCalendarInvite } from './calendar-file';
+import { describeEvent } from './event-texts';
+import { describeEmailReason, getBindingTerms, listBookingFacts } from './facts';
 
-function calendarMethod(type: EventType, { booking }: StoredFile): 'REQUEST' | 'CANCEL' | null {
+function getCalendarMethod(
+  type: EventType,
+  { booking }: StoredBookingFile,
+): 'REQUEST' | 'CANCEL' | null {
   if (type === 'booked' || type === 'moved') return 'REQUEST';
   const isLostTime = type === 'no_show_undone' && booking.status === 'cancelled';
   return type === 'cancelled' || type === 'late_cancelled' || isLostTime ? 'CANCEL' : null;
@@ -32,29 +35,32 @@ export async function sendNotice(
     .from(bookingEvents)
     .where(eq(bookingEvents.id, eventId))
     .then(only);
-  const current = await loadFile(ctx, event.bookingId);
+  const current = await loadBookingFile(ctx, event.bookingId);
   const file = { ...current, booking: { ...current.booking, ...asItWas } };
   const { booking, business } = file;
 
   const email =
-    side === 'pro' ? (await loadUser(ctx, business.ownerId)).email : clientEmailOf(file);
-  const story = storiesOf(event, file)[side];
-  if (!email || !story) return;
+    side === 'pro' ? (await loadUser(ctx, business.ownerId)).email : getClientEmail(file);
+  const eventText = describeEvent(event, file)[side];
+  if (!email || !eventText) return;
 
-  const [heading, ...sentences] = story;
-  const method = calendarMethod(event.type, file);
+  const [heading, ...sentences] = eventText;
+  const method = getCalendarMethod(event.type, file);
   const content: EmailContent = {
     subject: `${heading} · ${booking.serviceName}, ${formatDateTime(zonedTime(booking.start, business.timezone))}`,
     heading,
     paragraphs: [sentences.filter(Boolean).join(' ')],
-    facts: bookingFacts(file),
-    terms: side === 'client' && method === 'REQUEST' ? bindingTerms(file, ctx.now()) : undefined,
+    facts: listBookingFacts(file),
+    terms: side === 'client' && method === 'REQUEST' ? getBindingTerms(file, ctx.now()) : undefined,
     action:
       side === 'pro'
-        ? { label: 'Open the booking', url: appUrl(ctx.settings, appLinks.appointment(booking.id)) }
-        : { label: 'Open your booking', url: bookingLink(ctx, booking.id) },
+        ? {
+            label: 'Open the booking',
+            url: buildAppUrl(ctx.settings, appLinks.appointment(booking.id)),
+          }
+        : { label: 'Open your booking', url: buildBookingLink(ctx, booking.id) },
     reason: describeEmailReason(file, side),
   };
-  const calendar = method ? calendarInvite(ctx, file, { side, email }, method) : undefined;
+  const calendar = method ? buildCalendarInvite(ctx, file, { side, email }, method) : undefined;
   await sendEmail(ctx, { key: `${booking.id}.${eventId}.${side}`, to: email, calendar }, content);
 }

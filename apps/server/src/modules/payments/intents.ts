@@ -9,13 +9,13 @@ import type { Context } from '../../platform/context';
 import { enqueueJob } from '../../platform/jobs';
 import { sign } from '../../platform/signing';
 import { findCustomerRef } from './cards';
-import { nextCheckAt } from './progress';
-import { methodsFor, providerFor, whileWaiting } from './providers';
+import { getNextCheckAt } from './progress';
+import { getPaymentProvider, listPaymentMethods, refuseOnOutage } from './providers';
 
 // A payment is recorded, with the job that follows it up, before any provider hears of it.
 
 /** A page that isn't open by now has failed, and a provider may replay that failure under its key. */
-const OPENING_TAKES = 5 * SECOND;
+const OPEN_PAGE_TIMEOUT_MS = 5 * SECOND;
 
 export type Charge = Pick<
   PaymentRow,
@@ -49,10 +49,10 @@ export function savePayment(
   return paymentWriter.update(ctx.db, id, changes);
 }
 
-export async function followUp(
+export async function scheduleNextCheck(
   ctx: Context,
   payment: PaymentRow,
-  runAt = nextCheckAt(payment, ctx.now()),
+  runAt = getNextCheckAt(payment, ctx.now()),
 ): Promise<PaymentRow> {
   if (runAt !== null) await enqueueJob(ctx, 'applyPayment', { paymentId: payment.id }, runAt);
   return payment;
@@ -86,11 +86,11 @@ export async function intendCardCharge(
     stage: 'capturing',
     chargedCardId,
   });
-  return followUp(tx, payment, tx.now());
+  return scheduleNextCheck(tx, payment, tx.now());
 }
 
 export async function intendToClose(tx: Context, paymentId: string): Promise<PaymentRow> {
-  return followUp(tx, await savePayment(tx, paymentId, { stage: 'closing' }), tx.now());
+  return scheduleNextCheck(tx, await savePayment(tx, paymentId, { stage: 'closing' }), tx.now());
 }
 
 /**
@@ -103,24 +103,24 @@ export async function intendApproval(
   payer: Payer,
   earlier: readonly PaymentRow[],
 ): Promise<[PaymentRow, ...PaymentRow[]]> {
-  if (!methodsFor(tx, charge.amountCents).includes(payer.method)) {
+  if (!listPaymentMethods(tx, charge.amountCents).includes(payer.method)) {
     throw Refusal.ofField('method', 'Pay by card for this one.');
   }
-  const wanted = { ...charge, ...payer };
+  const expected = { ...charge, ...payer };
   const open = earlier.filter(({ stage }) => stage === 'open');
   const same = open.find(
     (payment) =>
       payment.status === 'pending' &&
-      (payment.payUrl !== null || tx.now() < payment.createdAt + OPENING_TAKES) &&
-      Object.entries(wanted).every(
-        ([name, value]) => payment[name as keyof typeof wanted] === value,
+      (payment.payUrl !== null || tx.now() < payment.createdAt + OPEN_PAGE_TIMEOUT_MS) &&
+      Object.entries(expected).every(
+        ([name, value]) => payment[name as keyof typeof expected] === value,
       ),
   );
   const closed: PaymentRow[] = [];
   for (const { id } of open.filter((payment) => payment !== same))
     closed.push(await intendToClose(tx, id));
   return [
-    same ?? (await followUp(tx, await insertPayment(tx, { ...wanted, stage: 'open' }))),
+    same ?? (await scheduleNextCheck(tx, await insertPayment(tx, { ...expected, stage: 'open' }))),
     ...closed,
   ];
 }
@@ -141,7 +141,7 @@ export async function openPayPage(
     customerRef: payerId && method === 'card' ? await findCustomerRef(ctx, payerId) : null,
     returnUrl: `${ctx.settings.PUBLIC_URL}/return/payment/${sign(ctx.settings, 'payment', id)}`,
   };
-  const { ref, url } = await whileWaiting(ctx, providerFor(ctx, method).open(request));
+  const { ref, url } = await refuseOnOutage(ctx, getPaymentProvider(ctx, method).open(request));
   await savePayment(ctx, id, { providerRef: ref, payUrl: url });
   return url;
 }

@@ -7,30 +7,30 @@ import { businesses } from '../../db/tables/businesses';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import type { JobPayloads } from '../../platform/jobs';
-import { backToApp } from '../../platform/pages';
+import { redirectToApp } from '../../platform/pages';
 import type { Pages } from '../../platform/pages';
 import { sign, unsign } from '../../platform/signing';
 import { saveBusiness } from '../businesses/business';
-import { whileWaiting } from './providers';
+import { refuseOnOutage } from './providers';
 
-const SETUP_LINK_LIFE = HOUR;
+const SETUP_LINK_TTL_MS = HOUR;
 const PAYOUTS_PER_PAGE = 20;
 
-/** A trip to the provider's onboarding. The browser has no session, so its URLs carry this, signed. */
-interface Trip extends Request<'startPayoutSetup'> {
+/** The onboarding browser has no session, so its return URLs carry this state, signed. */
+interface OnboardingState extends Request<'startPayoutSetup'> {
   accountRef: string;
   expiresAt: number;
 }
 
-function onboardingUrl(ctx: Context, trip: Trip): Promise<string> {
+function createOnboardingUrl(ctx: Context, state: OnboardingState): Promise<string> {
   const token = sign(
     ctx.settings,
     'payouts',
-    Buffer.from(JSON.stringify(trip)).toString('base64url'),
+    Buffer.from(JSON.stringify(state)).toString('base64url'),
   );
   const returnUrl = `${ctx.settings.PUBLIC_URL}/return/payouts?trip=${token}`;
-  const request = { accountRef: trip.accountRef, returnUrl, refreshUrl: `${returnUrl}&again=1` };
-  return whileWaiting(ctx, ctx.payments.payouts.onboardingUrl(request));
+  const request = { accountRef: state.accountRef, returnUrl, refreshUrl: `${returnUrl}&again=1` };
+  return refuseOnOutage(ctx, ctx.payments.payouts.onboardingUrl(request));
 }
 
 /** Keeps payoutsEnabled true to the provider's account, which can also turn it off again. */
@@ -53,7 +53,7 @@ export async function syncPayoutAccount(
 async function createAccount(ctx: ProContext): Promise<string> {
   const { id, name } = ctx.business;
   const request = { key: id, email: found(ctx.user.email), businessName: name };
-  const payoutAccountId = await whileWaiting(ctx, ctx.payments.payouts.createAccount(request));
+  const payoutAccountId = await refuseOnOutage(ctx, ctx.payments.payouts.createAccount(request));
   await saveBusiness(ctx, id, { payoutAccountId });
   return payoutAccountId;
 }
@@ -64,17 +64,17 @@ export async function startPayoutSetup(
 ): Promise<Output<'startPayoutSetup'>> {
   const accountRef = ctx.business.payoutAccountId ?? (await createAccount(ctx));
   return {
-    url: await onboardingUrl(ctx, {
+    url: await createOnboardingUrl(ctx, {
       ...request,
       accountRef,
-      expiresAt: ctx.now() + SETUP_LINK_LIFE,
+      expiresAt: ctx.now() + SETUP_LINK_TTL_MS,
     }),
   };
 }
 
 export async function syncPayoutSetup(ctx: ProContext): Promise<void> {
   const accountRef = ctx.business.payoutAccountId;
-  if (accountRef) await whileWaiting(ctx, syncPayoutAccount(ctx, { accountRef }));
+  if (accountRef) await refuseOnOutage(ctx, syncPayoutAccount(ctx, { accountRef }));
 }
 
 export async function listPayouts(
@@ -83,7 +83,7 @@ export async function listPayouts(
 ): Promise<Output<'listPayouts'>> {
   const accountRef = ctx.business.payoutAccountId;
   if (!accountRef) return { payouts: [], hasMore: false };
-  return whileWaiting(
+  return refuseOnOutage(
     ctx,
     ctx.payments.payouts.listPayouts({ accountRef, after, limit: PAYOUTS_PER_PAGE }),
   );
@@ -94,14 +94,14 @@ const querystring = z.object({ trip: z.string(), again: z.string().optional() })
 export const payoutReturnPage: Pages = (app, ctx) => {
   app.get('/return/payouts', { schema: { querystring } }, async ({ query }, reply) => {
     const signed = found(unsign(ctx.settings, 'payouts', query.trip));
-    const trip = JSON.parse(Buffer.from(signed, 'base64url').toString()) as Trip;
+    const state = JSON.parse(Buffer.from(signed, 'base64url').toString()) as OnboardingState;
     try {
-      if (query.again && ctx.now() < trip.expiresAt)
-        return await reply.redirect(await onboardingUrl(ctx, trip));
-      await syncPayoutAccount(ctx, trip);
+      if (query.again && ctx.now() < state.expiresAt)
+        return await reply.redirect(await createOnboardingUrl(ctx, state));
+      await syncPayoutAccount(ctx, state);
     } catch (err) {
       ctx.log.error({ err }, 'payout account not read; the app will ask again');
     }
-    return backToApp(reply, ctx.settings, trip.surface, appLinks[trip.returnTo]());
+    return redirectToApp(reply, ctx.settings, state.surface, appLinks[state.returnTo]());
   });
 };

@@ -3,19 +3,19 @@ import type { OnlineMethod, PaymentMethod } from '@fullchair/domain';
 import type { PaymentProvider } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
 
-export function providerFor(ctx: Context, method: PaymentMethod): PaymentProvider {
+export function getPaymentProvider(ctx: Context, method: PaymentMethod): PaymentProvider {
   const provider = method === 'cash' ? null : ctx.payments[method];
   if (!provider) throw new Error(`No provider takes ${method}`);
   return provider;
 }
 
 /** Only a card can be saved with nothing to pay. */
-export function methodsFor(ctx: Context, amountCents: number): OnlineMethod[] {
+export function listPaymentMethods(ctx: Context, amountCents: number): OnlineMethod[] {
   return amountCents === 0 ? ['card'] : ONLINE_METHODS.filter((method) => ctx.payments[method]);
 }
 
-/** For a call that someone is waiting on: an outage is logged, and they are asked to try again. */
-export async function whileWaiting<Result>(ctx: Context, call: Promise<Result>): Promise<Result> {
+/** Awaits a provider `call` made during a request. Logs an error and throws `provider_unavailable`. */
+export async function refuseOnOutage<Result>(ctx: Context, call: Promise<Result>): Promise<Result> {
   try {
     return await call;
   } catch (err) {

@@ -3,18 +3,22 @@ import type { PaymentRow } from '../../db/tables/payments';
 import type { PaymentState } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
 import { withBusinessLock } from '../businesses/lock';
-import { askProvider } from './ask-provider';
-import { followUp, loadPayment, savePayment } from './intents';
-import { advance } from './progress';
+import { loadPayment, savePayment, scheduleNextCheck } from './intents';
+import { computePaymentChanges } from './progress';
+import { syncWithProvider } from './provider-sync';
 
-/** What a payment is for, loaded under the business's lock. */
-interface Debt {
+/** The booking or invoice that a payment is for, loaded under the business's lock. */
+interface PaymentTarget {
   isDue: boolean;
-  /** Carries a change in the payment through to what it is for. */
+  /** Updates the booking or invoice after the payment has changed. */
   apply(after: PaymentRow, state: PaymentState): Promise<unknown>;
 }
 
-export type DebtLoader = (tx: Context, payment: PaymentRow, business: BusinessRow) => Promise<Debt>;
+export type PaymentTargetLoader = (
+  tx: Context,
+  payment: PaymentRow,
+  business: BusinessRow,
+) => Promise<PaymentTarget>;
 
 function isSame(one: PaymentRow, other: PaymentRow): boolean {
   return (
@@ -28,36 +32,36 @@ function isSame(one: PaymentRow, other: PaymentRow): boolean {
 export async function reconcile(
   ctx: Context,
   payment: PaymentRow,
-  loadDebt: DebtLoader,
+  loadTarget: PaymentTargetLoader,
 ): Promise<void> {
   if (payment.method === 'cash') return;
-  const state = await askProvider(ctx, payment);
+  const state = await syncWithProvider(ctx, payment);
 
   const next = await withBusinessLock(ctx, payment.businessId, async (tx, business) => {
     const current = await loadPayment(tx, payment.id);
     // Someone else applied an answer while we waited for ours, which may now be the older one.
     if (!isSame(current, payment)) return current;
 
-    const debt = await loadDebt(tx, current, business);
-    const changes = advance(current, state, debt.isDue, tx.now());
-    const after = await followUp(
+    const target = await loadTarget(tx, current, business);
+    const changes = computePaymentChanges(current, state, target.isDue, tx.now());
+    const after = await scheduleNextCheck(
       tx,
       changes ? await savePayment(tx, current.id, changes) : current,
     );
-    if (changes) await debt.apply(after, state);
+    if (changes) await target.apply(after, state);
     return after.stage !== current.stage && after.stage !== 'settled' ? after : null;
   });
-  if (next) await reconcile(ctx, next, loadDebt);
+  if (next) await reconcile(ctx, next, loadTarget);
 }
 
-/** For someone who is waiting: a failure is only logged, since each payment's job will try again. */
-export async function reconcileQuietly(
+/** Reconciles during a request. An error is only logged, since each payment's job retries. */
+export async function tryReconcile(
   ctx: Context,
   payments: PaymentRow[],
-  loadDebt: DebtLoader,
+  loadTarget: PaymentTargetLoader,
 ): Promise<void> {
   for (const payment of payments) {
-    await reconcile(ctx, payment, loadDebt).catch((err: unknown) =>
+    await reconcile(ctx, payment, loadTarget).catch((err: unknown) =>
       ctx.log.error({ err }, 'payment left to its job'),
     );
   }

@@ -7,12 +7,15 @@ import type { RefundState } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
 import { enqueueJob } from '../../platform/jobs';
 import { savePayment } from './intents';
-import { providerFor } from './providers';
+import { getPaymentProvider } from './providers';
 
 // A bank can send a refund back up to about 30 days after it succeeded.
 const LAST_CHECK_AFTER = 31 * DAY;
 
-async function statusAfterRefunds(tx: Context, payment: PaymentRow): Promise<PaymentRow['status']> {
+async function getStatusAfterRefunds(
+  tx: Context,
+  payment: PaymentRow,
+): Promise<PaymentRow['status']> {
   const { returnedCents } = await tx.db
     .select({ returnedCents: total(refunds.amountCents, eq(refunds.status, 'succeeded')) })
     .from(refunds)
@@ -38,18 +41,18 @@ export async function intendRefund(
     })
     .returning()
     .then(only);
-  const status = await statusAfterRefunds(tx, payment);
+  const status = await getStatusAfterRefunds(tx, payment);
   await savePayment(tx, payment.id, { status, refundedCents: payment.refundedCents + amountCents });
   if (!isCash) await enqueueJob(tx, 'applyRefund', { refundId: refund.id });
 }
 
 /** Null when it isn't time to ask: a retry is still to come, or a dispute holds the money. */
-export async function askAboutRefund(
+export async function syncRefundWithProvider(
   ctx: Context,
   refund: RefundRow,
   payment: PaymentRow,
 ): Promise<RefundState | null> {
-  const provider = providerFor(ctx, payment.method);
+  const provider = getPaymentProvider(ctx, payment.method);
   if (refund.providerRef) return provider.readRefund(refund.providerRef);
   if (!payment.providerRef || payment.disputedCents > 0 || (refund.retryAt ?? 0) > ctx.now())
     return null;
@@ -81,11 +84,12 @@ export async function recordRefundState(
     )
     .returning()
     .then(first);
-  if (after) await savePayment(tx, payment.id, { status: await statusAfterRefunds(tx, payment) });
+  if (after)
+    await savePayment(tx, payment.id, { status: await getStatusAfterRefunds(tx, payment) });
   return after;
 }
 
-export async function followUpRefund(
+export async function scheduleRefundCheck(
   ctx: Context,
   refund: RefundRow,
   payment: PaymentRow,

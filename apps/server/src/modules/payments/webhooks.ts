@@ -9,7 +9,7 @@ import type { Pages } from '../../platform/pages';
 const WEBHOOK_LIMIT_BYTES = 1024 * 1024;
 
 /** The provider's account may carry other business too, so an unknown key is no error. */
-async function isOurs(
+async function isKnownId(
   ctx: Context,
   table: typeof payments | typeof refunds,
   id: string,
@@ -22,9 +22,9 @@ async function queueReread(ctx: Context, event: WebhookEvent): Promise<void> {
   if (event.about === 'account')
     return enqueueJob(ctx, 'syncPayoutAccount', { accountRef: event.accountRef });
   const [id = ''] = event.key.split(':');
-  if (event.about === 'payment' && (await isOurs(ctx, payments, id)))
+  if (event.about === 'payment' && (await isKnownId(ctx, payments, id)))
     await enqueueJob(ctx, 'applyPayment', { paymentId: id });
-  if (event.about === 'refund' && (await isOurs(ctx, refunds, id)))
+  if (event.about === 'refund' && (await isKnownId(ctx, refunds, id)))
     await enqueueJob(ctx, 'applyRefund', { refundId: id });
 }
 

@@ -9,7 +9,7 @@ import { unsign } from '../../platform/signing';
 
 const params = z.object({ ref: z.string(), size: z.enum(['full', 'thumbnail']) });
 
-function signedPhotoId(ctx: Context, token: string): string {
+function verifyPhotoToken(ctx: Context, token: string): string {
   const [id = '', expiresAt] = found(unsign(ctx.settings, 'photo', token)).split('~');
   if (ctx.now() >= Number(expiresAt)) throw new Refusal('link_expired');
   return id;
@@ -22,7 +22,7 @@ export const photoPages: Pages = (app, ctx) => {
     async ({ params: { ref, size } }, reply) => {
       const isPrivate = !fields.id.safeParse(ref).success;
       const isThis = and(
-        eq(photos.id, isPrivate ? signedPhotoId(ctx, ref) : ref),
+        eq(photos.id, isPrivate ? verifyPhotoToken(ctx, ref) : ref),
         eq(photos.isPrivate, isPrivate),
       );
       const { bytes } = await ctx.db

@@ -16,20 +16,20 @@ interface ResizedPhoto {
 const FORMATS = ['jpeg', 'png', 'webp'];
 const LONGEST_SIDE = { full: 1600, thumbnail: 400 };
 
-function notAnImage(): never {
+function throwNotAnImage(): never {
   throw new Refusal('invalid_input', "That file isn't a JPEG, PNG or WebP photo.");
 }
 
 /** Writes the picture afresh, which also drops its location and all other metadata. */
 export async function resizePhoto(base64: string): Promise<ResizedPhoto> {
   const bytes = Buffer.from(base64, 'base64');
-  if (bytes.length === 0) notAnImage();
+  if (bytes.length === 0) throwNotAnImage();
   const image = sharp(bytes, {
     limitInputPixels: false,
     autoOrient: true,
   });
-  const { format, width, height } = await image.metadata().catch(notAnImage);
-  if (!FORMATS.includes(format)) notAnImage();
+  const { format, width, height } = await image.metadata().catch(throwNotAnImage);
+  if (!FORMATS.includes(format)) throwNotAnImage();
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new Refusal('too_large', `Use a photo of at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
   }
@@ -39,7 +39,7 @@ export async function resizePhoto(base64: string): Promise<ResizedPhoto> {
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
       .webp({ effort: 1 })
       .toBuffer()
-      .catch(notAnImage);
+      .catch(throwNotAnImage);
   const [full, thumbnail] = await Promise.all([
     encodeResized(LONGEST_SIDE.full),
     encodeResized(LONGEST_SIDE.thumbnail),
@@ -61,7 +61,7 @@ export async function deletePhotos(ctx: Context, ids: (string | null)[]): Promis
   );
 }
 
-export function photoUrls({ PUBLIC_URL }: Settings, ref: string): Photo {
+export function buildPhotoUrls({ PUBLIC_URL }: Settings, ref: string): Photo {
   return {
     url: `${PUBLIC_URL}/photos/${ref}/full`,
     thumbnailUrl: `${PUBLIC_URL}/photos/${ref}/thumbnail`,
@@ -69,7 +69,7 @@ export function photoUrls({ PUBLIC_URL }: Settings, ref: string): Photo {
 }
 
 /** Good for one to two hours. It changes only on the hour, so that the app's cache still works. */
-export function privatePhotoUrls(ctx: Context, id: string): Photo {
+export function buildPrivatePhotoUrls(ctx: Context, id: string): Photo {
   const expiresAt = (Math.floor(ctx.now() / HOUR) + 2) * HOUR;
-  return photoUrls(ctx.settings, sign(ctx.settings, 'photo', `${id}~${expiresAt}`));
+  return buildPhotoUrls(ctx.settings, sign(ctx.settings, 'photo', `${id}~${expiresAt}`));
 }

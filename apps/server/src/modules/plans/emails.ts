@@ -12,7 +12,7 @@ import type { Context } from '../../platform/context';
 import { sendEmail } from '../../platform/email';
 import type { EmailContent } from '../../platform/email';
 import type { JobPayloads } from '../../platform/jobs';
-import { appUrl } from '../../platform/settings';
+import { buildAppUrl } from '../../platform/settings';
 import { loadUser } from '../accounts/profile';
 import { loadBusiness } from '../businesses/business';
 import { loadInvoice } from './invoices';
@@ -24,7 +24,7 @@ async function emailOwner(
   content: Pick<EmailContent, 'heading' | 'paragraphs' | 'facts'>,
 ): Promise<void> {
   const { email: to } = await loadUser(ctx, ownerId);
-  const action = { label: 'Open your plan', url: appUrl(ctx.settings, appLinks.plan()) };
+  const action = { label: 'Open your plan', url: buildAppUrl(ctx.settings, appLinks.plan()) };
   const reason = 'you chose a Fullchair plan for your business';
   if (to) await sendEmail(ctx, { key, to }, { ...content, action, reason });
 }

@@ -20,7 +20,7 @@ const RETRY_AFTER_DAYS = [1, 3, 7];
 
 export const UNPAID_STATUSES: InvoiceRow['status'][] = ['open', 'lapsed'];
 
-export function subscriptionOf(
+export function findSubscription(
   ctx: Context,
   businessId: string,
 ): Promise<SubscriptionRow | undefined> {
@@ -51,7 +51,10 @@ function isUnpaid(businessId: string): SQL | undefined {
   return and(eq(invoices.businessId, businessId), inArray(invoices.status, UNPAID_STATUSES));
 }
 
-export function unpaidInvoice(ctx: Context, businessId: string): Promise<InvoiceRow | undefined> {
+export function findUnpaidInvoice(
+  ctx: Context,
+  businessId: string,
+): Promise<InvoiceRow | undefined> {
   return ctx.db.select().from(invoices).where(isUnpaid(businessId)).then(first);
 }
 
@@ -65,7 +68,7 @@ export async function voidUnpaidInvoice(tx: Context, businessId: string): Promis
   if (voided.length > 0) await saveBusiness(tx, businessId, { plan: 'foundation' });
 }
 
-export function unsettledPlanPayments(ctx: Context, businessId: string): Promise<PaymentRow[]> {
+export function listUnsettledPlanPayments(ctx: Context, businessId: string): Promise<PaymentRow[]> {
   return ctx.db
     .select()
     .from(payments)
@@ -78,7 +81,13 @@ export function unsettledPlanPayments(ctx: Context, businessId: string): Promise
     );
 }
 
-export function chargeOf({ id, businessId, plan, amountCents, periodStart }: InvoiceRow): Charge {
+export function buildInvoiceCharge({
+  id,
+  businessId,
+  plan,
+  amountCents,
+  periodStart,
+}: InvoiceRow): Charge {
   const description = `Fullchair ${PLAN_NAMES[plan]} from ${formatDate(periodStart, 'full')}`;
   return { businessId, bookingId: null, invoiceId: id, kind: 'plan', amountCents, description };
 }
@@ -102,10 +111,10 @@ export async function reportFailure(tx: Context, invoice: InvoiceRow): Promise<v
 }
 
 export async function chargeInvoice(tx: Context, invoice: InvoiceRow): Promise<void> {
-  const cardId = (await subscriptionOf(tx, invoice.businessId))?.cardId;
+  const cardId = (await findSubscription(tx, invoice.businessId))?.cardId;
   if (!cardId) return reportFailure(tx, invoice);
   await saveInvoice(tx, invoice.id, { nextTryAt: null });
-  await intendCardCharge(tx, chargeOf(invoice), cardId);
+  await intendCardCharge(tx, buildInvoiceCharge(invoice), cardId);
 }
 
 export function issueInvoice(
@@ -136,7 +145,7 @@ export async function recordPaid(
 ): Promise<void> {
   await saveInvoice(tx, id, { status: 'paid', nextTryAt: null });
   // A lapse reset `nextPlan` to Foundation. Any other value is a later choice, which stands.
-  if (status === 'lapsed' && (await subscriptionOf(tx, businessId))?.nextPlan === 'foundation')
+  if (status === 'lapsed' && (await findSubscription(tx, businessId))?.nextPlan === 'foundation')
     await saveSubscription(tx, businessId, { nextPlan: plan });
   const business = await saveBusiness(tx, businessId, { plan });
   await postEntries(tx, business, { plan }, [subscriptionEntry(amountCents)]);

@@ -8,11 +8,16 @@ import { invoices, subscriptions } from '../../db/tables/plans';
 import type { ProContext } from '../../platform/handlers';
 import { withBusinessLock } from '../businesses/lock';
 import { getToday } from '../businesses/today';
-import { positionTotals, postedBetween } from '../ledger/entries';
+import { isPostedBetween, positionTotals } from '../ledger/entries';
 import { intendApproval, openPayPage } from '../payments/intents';
 import type { Charge } from '../payments/intents';
-import { reconcilePlan } from './debt';
-import { chargeOf, UNPAID_STATUSES, unpaidInvoice, unsettledPlanPayments } from './invoices';
+import {
+  buildInvoiceCharge,
+  findUnpaidInvoice,
+  listUnsettledPlanPayments,
+  UNPAID_STATUSES,
+} from './invoices';
+import { reconcilePlan } from './payment-target';
 
 const BILLING_TERMS =
   "Fullchair will charge this card your plan's monthly price at the start of each billing period, and try " +
@@ -37,7 +42,7 @@ export async function getPlanOverview(ctx: ProContext): Promise<PlanOverview> {
     ctx.db
       .select(positionTotals)
       .from(ledgerEntries)
-      .where(postedBetween(id, addDays(today, -29), today))
+      .where(isPostedBetween(id, addDays(today, -29), today))
       .then(only),
   ]);
   const all = rows.map((row) => ({
@@ -67,14 +72,14 @@ export function choosePlan(
 
 export async function payForPlan(
   ctx: ProContext,
-  trip: Request<'payForPlan'>,
+  request: Request<'payForPlan'>,
 ): Promise<Output<'payForPlan'>> {
   const businessId = ctx.business.id;
   await ctx.plans.getPlan(businessId);
   const [payment] = await withBusinessLock(ctx, businessId, async (tx) => {
     const [invoice, payments] = [
-      await unpaidInvoice(tx, businessId),
-      await unsettledPlanPayments(tx, businessId),
+      await findUnpaidInvoice(tx, businessId),
+      await listUnsettledPlanPayments(tx, businessId),
     ];
     if (isCapturing({ payments }))
       throw new Refusal('conflict', 'A payment for your plan is going through now.');
@@ -87,8 +92,8 @@ export async function payForPlan(
     };
     return intendApproval(
       tx,
-      invoice ? chargeOf(invoice) : cardAlone,
-      { ...trip, method: 'card', payerId: tx.user.id },
+      invoice ? buildInvoiceCharge(invoice) : cardAlone,
+      { ...request, method: 'card', payerId: tx.user.id },
       payments,
     );
   });

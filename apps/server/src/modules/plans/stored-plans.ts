@@ -11,17 +11,17 @@ import { enqueueJob } from '../../platform/jobs';
 import type { JobPayloads } from '../../platform/jobs';
 import { saveBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
-import { reconcilePlan } from './debt';
 import {
   chargeInvoice,
+  findSubscription,
   issueInvoice,
+  listUnsettledPlanPayments,
   loadInvoice,
   recordFailure,
   saveSubscription,
-  subscriptionOf,
-  unsettledPlanPayments,
   voidUnpaidInvoice,
 } from './invoices';
+import { reconcilePlan } from './payment-target';
 import { periodOf } from './period';
 
 const NOTICE_DAYS = 3;
@@ -40,7 +40,7 @@ export async function renewPlan(
   { businessId }: JobPayloads['renewPlan'],
 ): Promise<void> {
   await withBusinessLock(ctx, businessId, async (tx, business) => {
-    const subscription = await subscriptionOf(tx, businessId);
+    const subscription = await findSubscription(tx, businessId);
     const period = periodOf(business, tx.now());
     if (!subscription) return;
     await scheduleRenewal(tx, business, period);
@@ -64,7 +64,7 @@ export async function retryInvoice(
     const invoice = await loadInvoice(tx, invoiceId);
     const isCurrent = invoice.periodStart === periodOf(business, tx.now()).start;
     if (!isCurrent || (invoice.nextTryAt ?? Infinity) > tx.now()) return;
-    const isBeingPaid = isCapturing({ payments: await unsettledPlanPayments(tx, businessId) });
+    const isBeingPaid = isCapturing({ payments: await listUnsettledPlanPayments(tx, businessId) });
     await (isBeingPaid
       ? enqueueJob(tx, 'retryInvoice', { invoiceId }, tx.now() + DAY)
       : chargeInvoice(tx, invoice));
@@ -96,7 +96,7 @@ async function writePlan(ctx: Context, businessId: string, nextPlan: Plan): Prom
   await readPlan(ctx, businessId);
   await withBusinessLock(ctx, businessId, async (tx, business) => {
     const period = periodOf(business, tx.now());
-    const isFirstChoice = period.isFirst && !(await subscriptionOf(tx, businessId));
+    const isFirstChoice = period.isFirst && !(await findSubscription(tx, businessId));
     await tx.db
       .insert(subscriptions)
       .values({ businessId, nextPlan, renewsOn: period.end })

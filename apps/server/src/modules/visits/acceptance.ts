@@ -1,16 +1,16 @@
 import type { Context } from '../../platform/context';
-import type { StoredFile } from '../bookings/file';
+import type { StoredBookingFile } from '../bookings/booking-file';
 import { isLink } from '../bookings/links';
-import { accepting } from '../bookings/paying';
+import { buildAcceptanceChange } from '../bookings/paying';
 import { hasCardTerms } from '../bookings/views';
 
 /** Accepts the policy again, with a saved card only if one was agreed to before. */
-export function acceptingAsIs(
+export function buildReacceptanceChange(
   ctx: Context,
-  file: StoredFile,
+  file: StoredBookingFile,
   ref: string,
-): ReturnType<typeof accepting> {
-  return accepting(file, {
+): ReturnType<typeof buildAcceptanceChange> {
+  return buildAcceptanceChange(file, {
     at: ctx.now(),
     via: isLink(ref) ? 'link' : 'account',
     withCard: hasCardTerms(file),

@@ -2,18 +2,18 @@ import { clientActions, isHold, requireOpen } from '@fullchair/domain';
 import type { Output, Plan, Request, Visit } from '@fullchair/domain';
 import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
-import { carryOut, quoteFor } from '../bookings/commands';
+import type { StoredBookingFile } from '../bookings/booking-file';
+import { isCancelled } from '../bookings/booking-file';
+import { buildQuote, executeCommand } from '../bookings/commands';
 import type { Quoted } from '../bookings/commands';
-import type { StoredFile } from '../bookings/file';
-import { isCancelled } from '../bookings/file';
 import { releaseHold } from '../bookings/holds';
 import { loadVisitFile } from '../bookings/links';
 import { withVisitLock } from './lock';
 import { syncVisit } from './pay';
 
-function quoteClientCancel(ctx: Context, file: StoredFile, plan: Plan): Promise<Quoted> {
+function quoteClientCancel(ctx: Context, file: StoredBookingFile, plan: Plan): Promise<Quoted> {
   requireOpen(clientActions(file, ctx.now()).cancel);
-  return quoteFor(ctx, file, { action: 'cancel', askedBy: 'client' }, plan);
+  return buildQuote(ctx, file, { action: 'cancel', askedBy: 'client' }, plan);
 }
 
 export async function quoteVisitCancel(
@@ -38,7 +38,8 @@ export async function cancelVisit(
   await withVisitLock(ctx, ref, async (tx, file) => {
     if (isCancelled(file.booking)) return;
     if (isHold(file.booking)) await releaseHold(tx, file, 'client');
-    else await carryOut(tx, await quoteClientCancel(tx, file, plan), { actor: 'client', shown });
+    else
+      await executeCommand(tx, await quoteClientCancel(tx, file, plan), { actor: 'client', shown });
   });
   return syncVisit(ctx, { ref });
 }

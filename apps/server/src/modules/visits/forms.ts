@@ -1,6 +1,6 @@
 import type { Request } from '@fullchair/domain';
 import type { PublicContext } from '../../platform/handlers';
-import { answerForm } from '../bookings/answering';
+import { answerForm } from '../bookings/answer-form';
 import { withVisitLock } from './lock';
 
 export function answerVisitForm(

@@ -1,6 +1,6 @@
 import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
-import type { StoredFile } from '../bookings/file';
+import type { StoredBookingFile } from '../bookings/booking-file';
 import { loadVisitFile } from '../bookings/links';
 import { withBusinessLock } from '../businesses/lock';
 
@@ -8,7 +8,7 @@ import { withBusinessLock } from '../businesses/lock';
 export async function withVisitLock<Result>(
   ctx: PublicContext,
   ref: string,
-  work: (tx: Context, file: StoredFile) => Promise<Result>,
+  work: (tx: Context, file: StoredBookingFile) => Promise<Result>,
   lock = withBusinessLock,
 ): Promise<Result> {
   const { business } = await loadVisitFile(ctx, ref);

@@ -3,23 +3,26 @@ import type { Availability, BookingTerms, Request, Visit } from '@fullchair/doma
 import type { Context } from '../../platform/context';
 import type { PublicContext } from '../../platform/handlers';
 import { computeAvailability, requireOffered } from '../bookings/availability';
-import type { Seeker } from '../bookings/availability';
-import { takeTime } from '../bookings/calendar-lock';
+import type { SlotQuery } from '../bookings/availability';
+import type { StoredBookingFile } from '../bookings/booking-file';
+import { withCalendarLock } from '../bookings/calendar-lock';
 import { commitChange } from '../bookings/commit';
-import type { StoredFile } from '../bookings/file';
 import { loadVisitFile } from '../bookings/links';
-import { lengthOf, timesFrom } from '../bookings/times';
-import { currentTerms } from '../bookings/views';
-import { serviceOf } from '../businesses/services';
-import { acceptingAsIs } from './acceptance';
+import { computeTimes, getLength } from '../bookings/times';
+import { getCurrentTerms } from '../bookings/views';
+import { loadService } from '../businesses/services';
+import { buildReacceptanceChange } from './acceptance';
 import { withVisitLock } from './lock';
 import { getVisit } from './read';
 
-async function moverOf(ctx: Context, { booking, business, client }: StoredFile): Promise<Seeker> {
-  const { schedule } = await serviceOf(ctx, business.id, booking.serviceId);
+async function buildMoveSlotQuery(
+  ctx: Context,
+  { booking, business, client }: StoredBookingFile,
+): Promise<SlotQuery> {
+  const { schedule } = await loadService(ctx, business.id, booking.serviceId);
   return {
     business,
-    service: { schedule, ...lengthOf(booking) },
+    service: { schedule, ...getLength(booking) },
     horizon: business.policy,
     ignored: { bookingId: booking.id },
     isBlocked: client?.isBlocked ?? false,
@@ -30,14 +33,18 @@ export async function getVisitTimes(
   ctx: PublicContext,
   { ref, ...span }: Request<'getVisitTimes'>,
 ): Promise<Availability> {
-  return computeAvailability(ctx, await moverOf(ctx, await loadVisitFile(ctx, ref)), span);
+  return computeAvailability(
+    ctx,
+    await buildMoveSlotQuery(ctx, await loadVisitFile(ctx, ref)),
+    span,
+  );
 }
 
 export async function previewVisitMove(
   ctx: PublicContext,
   { ref, start }: Request<'previewVisitMove'>,
 ): Promise<BookingTerms> {
-  return currentTerms(
+  return getCurrentTerms(
     withBooking(await loadVisitFile(ctx, ref), { start: Date.parse(start) }),
     ctx.now(),
   );
@@ -48,12 +55,12 @@ export async function moveVisit(
   { ref, ...request }: Request<'moveVisit'>,
 ): Promise<Visit> {
   const start = Date.parse(request.start);
-  const move = async (tx: Context, file: StoredFile): Promise<void> => {
+  const move = async (tx: Context, file: StoredBookingFile): Promise<void> => {
     if (file.booking.start === start) return;
     requireOpen(clientActions(file, tx.now()).move);
-    await requireOffered(tx, await moverOf(tx, file), start);
-    const times = timesFrom(start, lengthOf(file.booking));
-    const accepted = acceptingAsIs(tx, withBooking(file, times), ref);
+    await requireOffered(tx, await buildMoveSlotQuery(tx, file), start);
+    const times = computeTimes(start, getLength(file.booking));
+    const accepted = buildReacceptanceChange(tx, withBooking(file, times), ref);
     await commitChange(tx, file, {
       changes: { ...times, ...accepted.changes },
       events: [
@@ -62,6 +69,6 @@ export async function moveVisit(
       ],
     });
   };
-  await withVisitLock(ctx, ref, move, takeTime);
+  await withVisitLock(ctx, ref, move, withCalendarLock);
   return getVisit(ctx, { ref });
 }

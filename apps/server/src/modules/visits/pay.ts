@@ -1,17 +1,17 @@
 import { clientActions, isOpen, Refusal, requireOpen } from '@fullchair/domain';
 import type { Output, Request, Visit } from '@fullchair/domain';
 import type { PublicContext } from '../../platform/handlers';
+import type { StoredBookingFile } from '../bookings/booking-file';
 import { commitChange } from '../bookings/commit';
-import { reconcileNow } from '../bookings/debt';
-import type { StoredFile } from '../bookings/file';
 import { isLink, loadVisitFile } from '../bookings/links';
-import { payUrlFor, startPaying } from '../bookings/paying';
-import { acceptingAsIs } from './acceptance';
+import { openBookingPayPage, startPaying } from '../bookings/paying';
+import { reconcileNow } from '../bookings/payment-target';
+import { buildReacceptanceChange } from './acceptance';
 import { withVisitLock } from './lock';
 import { getVisit } from './read';
 
 /** The terms name dates, so accepting them counts only for the start that was on screen. */
-function requireSameStart({ booking }: StoredFile, acceptedStart: string | undefined): void {
+function requireSameStart({ booking }: StoredBookingFile, acceptedStart: string | undefined): void {
   if (acceptedStart === undefined)
     throw Refusal.ofField('acceptedStart', 'Accept the policy first.');
   if (Date.parse(acceptedStart) !== booking.start) {
@@ -31,7 +31,7 @@ export async function payVisit(
     if (isOpen(file.booking)) requireSameStart(file, acceptedStart);
     return startPaying(tx, file, { method, surface, payerId });
   });
-  return { payUrl: await payUrlFor(ctx, started) };
+  return { payUrl: await openBookingPayPage(ctx, started) };
 }
 
 export async function syncVisit(ctx: PublicContext, { ref }: Request<'syncVisit'>): Promise<Visit> {
@@ -46,7 +46,7 @@ export async function acceptVisitPolicy(
   await withVisitLock(ctx, ref, async (tx, file) => {
     requireOpen(clientActions(file, tx.now()).acceptPolicy);
     requireSameStart(file, acceptedStart);
-    await commitChange(tx, file, acceptingAsIs(tx, file, ref));
+    await commitChange(tx, file, buildReacceptanceChange(tx, file, ref));
   });
   return getVisit(ctx, { ref });
 }

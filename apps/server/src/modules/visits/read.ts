@@ -9,10 +9,10 @@ import { bookings } from '../../db/tables/bookings';
 import { businesses } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { PublicContext, UserContext } from '../../platform/handlers';
-import { calendarUrl, isLink, loadVisitFile } from '../bookings/links';
+import { buildCalendarUrl, isLink, loadVisitFile } from '../bookings/links';
 import { toBookingDetail, toBookingSummary } from '../bookings/views';
 import { toProvider } from '../businesses/business';
-import { methodsFor } from '../payments/providers';
+import { listPaymentMethods } from '../payments/providers';
 
 const PAGE_SIZE = 25;
 
@@ -24,8 +24,8 @@ export async function getVisit(ctx: PublicContext, { ref }: Request<'getVisit'>)
     ...detail,
     forms: isLink(ref) ? detail.forms.map((form) => ({ ...form, answers: null })) : detail.forms,
     provider: toProvider(ctx, file.business),
-    methods: due ? methodsFor(ctx, due.amountCents) : [],
-    calendarUrl: calendarUrl(ctx, file.booking.id),
+    methods: due ? listPaymentMethods(ctx, due.amountCents) : [],
+    calendarUrl: buildCalendarUrl(ctx, file.booking.id),
     actions: clientActions(file, ctx.now()),
   };
 }

@@ -10,9 +10,9 @@ import { walkIns } from '../../db/tables/trades';
 import type { ProContext } from '../../platform/handlers';
 import { listBusyTimes } from '../bookings/busy';
 import { withBusinessLock } from '../businesses/lock';
-import { serviceOf } from '../businesses/services';
+import { loadService } from '../businesses/services';
 import { getToday } from '../businesses/today';
-import { addClient, ownClient } from '../clients/records';
+import { addClient, loadOwnClient } from '../clients/records';
 
 /** Whoever was still waiting at closing time has gone home. */
 function isWaiting(ctx: ProContext): SQL | undefined {
@@ -67,7 +67,7 @@ async function identify(
   tx: ProContext,
   who: Request<'addWalkIn'>['who'],
 ): Promise<{ name: string; clientId?: string }> {
-  if ('id' in who) return { name: '', clientId: (await ownClient(tx, who.id)).id };
+  if ('id' in who) return { name: '', clientId: (await loadOwnClient(tx, who.id)).id };
   if (!who.saveAsClient) return { name: who.name };
   return { name: '', clientId: (await addClient(tx, { name: who.name, phone: '', email: '' })).id };
 }
@@ -77,7 +77,7 @@ export function addWalkIn(
   { who, serviceId }: Request<'addWalkIn'>,
 ): Promise<void> {
   return changeQueue(ctx, async (tx) => {
-    const { businessId } = await serviceOf(tx, tx.business.id, serviceId);
+    const { businessId } = await loadService(tx, tx.business.id, serviceId);
     const ahead = await tx.db
       .select({ position: walkIns.position })
       .from(walkIns)

@@ -6,24 +6,24 @@ import { walkIns } from '../../db/tables/trades';
 import type { ProContext } from '../../platform/handlers';
 import { warnOnce } from '../appointments/warnings';
 import { listBusyTimes } from '../bookings/busy';
-import { takeTime } from '../bookings/calendar-lock';
+import { withCalendarLock } from '../bookings/calendar-lock';
 import { recordCheckIn } from '../bookings/commands';
 import { confirmBooking } from '../bookings/holds';
 import { insertBooking } from '../bookings/insert';
-import { timesFrom } from '../bookings/times';
-import { serviceOf } from '../businesses/services';
-import { ownClient } from '../clients/records';
+import { computeTimes } from '../bookings/times';
+import { loadService } from '../businesses/services';
+import { loadOwnClient } from '../clients/records';
 
 export function startWalkIn(
   ctx: ProContext,
   { id, confirmed }: Request<'startWalkIn'>,
 ): Promise<void> {
   const isThis = and(eq(walkIns.id, id), eq(walkIns.businessId, ctx.business.id));
-  return takeTime(ctx, ctx.business.id, async (tx, business) => {
+  return withCalendarLock(ctx, ctx.business.id, async (tx, business) => {
     const walkIn = await tx.db.select().from(walkIns).where(isThis).then(only);
     if (walkIn.status !== 'waiting') return;
-    const service = await serviceOf(tx, business.id, walkIn.serviceId);
-    const times = timesFrom(Math.floor(tx.now() / MINUTE) * MINUTE, service);
+    const service = await loadService(tx, business.id, walkIn.serviceId);
+    const times = computeTimes(Math.floor(tx.now() / MINUTE) * MINUTE, service);
 
     const clashes = await listBusyTimes(tx, [business.id], {
       start: times.start,
@@ -37,8 +37,8 @@ export function startWalkIn(
       );
     warnOnce(confirmed, warnings);
 
-    const client = walkIn.clientId ? await ownClient(tx, walkIn.clientId) : null;
-    const particulars = {
+    const client = walkIn.clientId ? await loadOwnClient(tx, walkIn.clientId) : null;
+    const values = {
       ...times,
       source: 'walk_in',
       depositCents: 0,
@@ -46,7 +46,7 @@ export function startWalkIn(
     } as const;
     const file = await confirmBooking(
       tx,
-      await insertBooking(tx, { business, client, account: null }, service, particulars),
+      await insertBooking(tx, { business, client, account: null }, service, values),
       'pro',
     );
     requireOpen(proActions(file, tx.now()).checkIn);

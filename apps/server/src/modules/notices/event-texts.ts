@@ -6,14 +6,14 @@ import {
 } from '@fullchair/domain';
 import type { Amounts, PaymentMethod } from '@fullchair/domain';
 import type { EventRow } from '../../db/tables/bookings';
-import { clientNameOf } from '../bookings/file';
-import type { StoredFile } from '../bookings/file';
+import { getClientName } from '../bookings/booking-file';
+import type { StoredBookingFile } from '../bookings/booking-file';
 import type { EmailedEvent } from '../bookings/history';
 
 type Sentence = string | false | undefined;
 
 /** A heading, then what follows it. */
-type Story = [heading: string, ...sentences: Sentence[]];
+type EventText = [heading: string, ...sentences: Sentence[]];
 
 const BY_METHOD: Record<PaymentMethod, string> = {
   card: 'by card',
@@ -21,7 +21,7 @@ const BY_METHOD: Record<PaymentMethod, string> = {
   cash: 'in cash',
 };
 
-function moneySentences(amounts: Amounts | undefined): Sentence[] {
+function describeAmounts(amounts: Amounts | undefined): Sentence[] {
   if (!amounts) return [];
   const { keptCents, refundCents, cardCents, owedCents } = amounts;
   return [
@@ -34,7 +34,10 @@ function moneySentences(amounts: Amounts | undefined): Sentence[] {
 }
 
 /** What each side is told about an event. */
-export function storiesOf(event: EventRow, file: StoredFile): { client?: Story; pro?: Story } {
+export function describeEvent(
+  event: EventRow,
+  file: StoredBookingFile,
+): { client?: EventText; pro?: EventText } {
   const { booking, business } = file;
   const {
     amountCents = 0,
@@ -43,8 +46,8 @@ export function storiesOf(event: EventRow, file: StoredFile): { client?: Story; 
     reason,
     askedByClient,
   } = event.detail;
-  const [client, shop, amount] = [clientNameOf(file), business.name, formatMoney(amountCents)];
-  const money = moneySentences(event.detail.amounts);
+  const [client, shop, amount] = [getClientName(file), business.name, formatMoney(amountCents)];
+  const money = describeAmounts(event.detail.amounts);
   const why = reason ? `Reason: “${reason}”` : undefined;
   const wasAt = `It was ${formatInZone(movedFrom, business.timezone)}.`;
   const notice = OUTCOME_DEADLINE_DAYS - OUTCOME_WARNING_DAYS;
@@ -56,7 +59,7 @@ export function storiesOf(event: EventRow, file: StoredFile): { client?: Story; 
       ? 'Its time had gone, so the booking is cancelled.'
       : 'The booking stands again.';
 
-  const stories: Record<EmailedEvent, { client?: Story; pro?: Story }> = {
+  const textsByEvent: Record<EmailedEvent, { client?: EventText; pro?: EventText }> = {
     booked: {
       client: [
         "You're booked",
@@ -185,5 +188,5 @@ export function storiesOf(event: EventRow, file: StoredFile): { client?: Story; 
       ],
     },
   };
-  return stories[event.type as EmailedEvent];
+  return textsByEvent[event.type as EmailedEvent];
 }

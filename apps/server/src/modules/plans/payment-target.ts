@@ -1,21 +1,21 @@
 import { isCapturing } from '@fullchair/domain';
 import type { Context } from '../../platform/context';
 import { saveCard } from '../payments/cards';
-import { reconcileQuietly } from '../payments/reconcile';
-import type { DebtLoader } from '../payments/reconcile';
+import { tryReconcile } from '../payments/reconcile';
+import type { PaymentTargetLoader } from '../payments/reconcile';
 import { intendRefund } from '../payments/refunds';
 import {
+  findUnpaidInvoice,
+  listUnsettledPlanPayments,
   recordPaid,
   reportFailure,
   saveSubscription,
-  unpaidInvoice,
-  unsettledPlanPayments,
 } from './invoices';
 
-export const planDebt: DebtLoader = async (tx, payment, business) => {
-  const unpaid = await unpaidInvoice(tx, business.id);
+export const loadPlanTarget: PaymentTargetLoader = async (tx, payment, business) => {
+  const unpaid = await findUnpaidInvoice(tx, business.id);
   const invoice = unpaid?.id === payment.invoiceId ? unpaid : undefined;
-  const isBeingPaid = isCapturing({ payments: await unsettledPlanPayments(tx, business.id) });
+  const isBeingPaid = isCapturing({ payments: await listUnsettledPlanPayments(tx, business.id) });
   return {
     isDue: payment.kind === 'card' || (invoice !== undefined && !isBeingPaid),
     async apply(after, state) {
@@ -36,5 +36,5 @@ export const planDebt: DebtLoader = async (tx, payment, business) => {
 };
 
 export async function reconcilePlan(ctx: Context, businessId: string): Promise<void> {
-  await reconcileQuietly(ctx, await unsettledPlanPayments(ctx, businessId), planDebt);
+  await tryReconcile(ctx, await listUnsettledPlanPayments(ctx, businessId), loadPlanTarget);
 }

@@ -5,7 +5,7 @@ import type { PaymentRow } from '../../db/tables/payments';
 import type { PaymentState } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
 import { savePayment } from './intents';
-import { providerFor } from './providers';
+import { getPaymentProvider } from './providers';
 
 async function chargeSavedCard(ctx: Context, payment: PaymentRow): Promise<PaymentState> {
   const { id: key, amountCents, description, chargedCardId } = payment;
@@ -23,10 +23,10 @@ async function chargeSavedCard(ctx: Context, payment: PaymentRow): Promise<Payme
   return outcome;
 }
 
-/** Does what the payment's stage calls for, and returns where that leaves it. Safe to repeat. */
-export async function askProvider(ctx: Context, payment: PaymentRow): Promise<PaymentState> {
+/** Reads, captures or abandons `payment` by its stage, and returns the provider's state. Idempotent. */
+export async function syncWithProvider(ctx: Context, payment: PaymentRow): Promise<PaymentState> {
   const { id: key, providerRef: ref, stage } = payment;
-  const provider = providerFor(ctx, payment.method);
+  const provider = getPaymentProvider(ctx, payment.method);
 
   if (ref === null) {
     if (stage === 'capturing') return chargeSavedCard(ctx, payment);

@@ -11,14 +11,14 @@ import type { PaymentRow } from '../../db/tables/payments';
 import type { PaymentState } from '../../interfaces/payments';
 import type { Context } from '../../platform/context';
 import { saveCard } from '../payments/cards';
-import { reconcileQuietly } from '../payments/reconcile';
-import type { DebtLoader } from '../payments/reconcile';
+import { tryReconcile } from '../payments/reconcile';
+import type { PaymentTargetLoader } from '../payments/reconcile';
+import { loadBookingFile } from './booking-file';
+import type { StoredBookingFile } from './booking-file';
 import { commitChange } from './commit';
-import { loadFile } from './file';
-import type { StoredFile } from './file';
 import { confirmBooking, releaseHold } from './holds';
 
-function eventsBetween(before: PaymentRow, after: PaymentRow): BookingEvent[] {
+function listTransitionEvents(before: PaymentRow, after: PaymentRow): BookingEvent[] {
   const { amountCents, method, disputeStatus, payUrl } = after;
   const about = { actor: payUrl ? 'client' : 'system', detail: { amountCents, method } } as const;
   const events: BookingEvent[] = [];
@@ -38,11 +38,11 @@ function eventsBetween(before: PaymentRow, after: PaymentRow): BookingEvent[] {
 
 async function applyToBooking(
   tx: Context,
-  held: StoredFile,
+  held: StoredBookingFile,
   before: PaymentRow,
   after: PaymentRow,
   state: PaymentState,
-): Promise<StoredFile> {
+): Promise<StoredBookingFile> {
   // Money that lands after the hold has gone finds a cancelled booking, and so is refunded.
   const isTooLate = isLapsedHold(held, tx.now() - LAST_CHECK_ALLOWANCE);
   const file = isTooLate ? await releaseHold(tx, held, 'system') : held;
@@ -55,22 +55,22 @@ async function applyToBooking(
   const change = {
     changes: card ? { savedCardId: card.id } : {},
     payments: [after],
-    events: eventsBetween(before, after),
+    events: listTransitionEvents(before, after),
   };
   return isNewlyPaid && isHold(file.booking)
     ? confirmBooking(tx, file, 'client', change)
     : commitChange(tx, file, change);
 }
 
-export const bookingDebt: DebtLoader = async (tx, payment) => {
-  const file = await loadFile(tx, found(payment.bookingId));
+export const loadBookingTarget: PaymentTargetLoader = async (tx, payment) => {
+  const file = await loadBookingFile(tx, found(payment.bookingId));
   return {
     isDue: isStillDue(file, payment, tx.now()),
     apply: (after, state) => applyToBooking(tx, file, payment, after, state),
   };
 };
 
-export function reconcileNow(ctx: Context, { payments }: StoredFile): Promise<void> {
+export function reconcileNow(ctx: Context, { payments }: StoredBookingFile): Promise<void> {
   const unsettled = payments.filter(({ stage }) => stage === 'open' || stage === 'capturing');
-  return reconcileQuietly(ctx, unsettled, bookingDebt);
+  return tryReconcile(ctx, unsettled, loadBookingTarget);
 }

@@ -21,7 +21,7 @@ import type { ProContext } from '../../platform/handlers';
 import { listResponses } from '../forms/responses';
 import { sumPostedEntries } from '../ledger/entries';
 
-export interface StoredFile extends BookingFile {
+export interface StoredBookingFile extends BookingFile {
   booking: BookingRow;
   business: BusinessRow;
   client: ClientRow | null;
@@ -33,7 +33,7 @@ export interface StoredFile extends BookingFile {
   forms: ResponseRow[];
 }
 
-export function paperworkOf(
+export function toPaperwork(
   consent?: Pick<ResponseRow, 'signedAt' | 'idCheckedAt'>,
 ): NonNullable<BookingFile['paperwork']> {
   return {
@@ -45,9 +45,9 @@ export function paperworkOf(
 export function withForms(
   { trade }: BusinessRow,
   forms: ResponseRow[],
-): Pick<StoredFile, 'forms' | 'paperwork'> {
+): Pick<StoredBookingFile, 'forms' | 'paperwork'> {
   const consent = forms.find(({ kind }) => kind === 'consent');
-  return { forms, paperwork: needsPaperwork(trade) ? paperworkOf(consent) : null };
+  return { forms, paperwork: needsPaperwork(trade) ? toPaperwork(consent) : null };
 }
 
 export const bookingWriter = defineRowWriter(bookings);
@@ -77,7 +77,7 @@ const selectPayments = defineQuery((db) =>
     .orderBy(payments.position),
 );
 
-export async function loadFile(ctx: Context, id: string): Promise<StoredFile> {
+export async function loadBookingFile(ctx: Context, id: string): Promise<StoredBookingFile> {
   const row = await selectBooking(ctx.db).execute({ id }).then(only);
   return {
     ...row,
@@ -88,25 +88,31 @@ export async function loadFile(ctx: Context, id: string): Promise<StoredFile> {
 }
 
 /** Throws `not_found` unless the booking belongs to the caller's business. */
-export async function loadOwnFile(ctx: ProContext, id: string): Promise<StoredFile> {
-  const file = await loadFile(ctx, id);
+export async function loadOwnBookingFile(ctx: ProContext, id: string): Promise<StoredBookingFile> {
+  const file = await loadBookingFile(ctx, id);
   if (file.business.id !== ctx.business.id) throw new Refusal('not_found');
   return file;
 }
 
-export function withPayments(file: StoredFile, written: readonly PaymentRow[]): StoredFile {
+export function withPayments(
+  file: StoredBookingFile,
+  written: readonly PaymentRow[],
+): StoredBookingFile {
   const byId = new Map([...file.payments, ...written].map((payment) => [payment.id, payment]));
   return { ...file, payments: [...byId.values()] };
 }
 
-export function clientNameOf({ booking, client }: Pick<StoredFile, 'booking' | 'client'>): string {
+export function getClientName({
+  booking,
+  client,
+}: Pick<StoredBookingFile, 'booking' | 'client'>): string {
   return client?.name ?? booking.guestName;
 }
 
-export function clientEmailOf({
+export function getClientEmail({
   account,
   client,
-}: Pick<StoredFile, 'account' | 'client'>): string | null {
+}: Pick<StoredBookingFile, 'account' | 'client'>): string | null {
   return account?.email ?? client?.email ?? null;
 }
 
