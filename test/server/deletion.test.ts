@@ -31,6 +31,7 @@ async function tablesMentioning(...words: string[]) {
 }
 
 test("a client is erased everywhere but a signed consent, and the pro's totals stand", async () => {
+  const otherCards = structuredClone(world.gateway.records.cards);
   const pro = await newPro(world, { business: { trade: 'tattoo_artist' } });
   const client = await newClient(world, 'Quillon Vexley', 'qv.private@example.com');
   await importFile(
@@ -98,7 +99,7 @@ test("a client is erased everywhere but a signed consent, and the pro's totals s
     await chargedCents(world, later),
     world.gateway.records.cards,
     await world.query('select id from photos'),
-  ]).toEqual([30_00, 0, {}, []]);
+  ]).toEqual([30_00, 0, otherCards, []]);
   expect((await pro.api.getMoney({ period: 'year' })).figures).toEqual(before.figures);
   expect((await pro.api.listClients({})).items).toMatchObject([
     { name: 'Deleted client', totalSpendCents: 90_00 },

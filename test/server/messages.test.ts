@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { DAY, MINUTE } from '@fullchair/domain';
 import { createServer } from '@fullchair/server/server';
 import { io } from 'socket.io-client';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { getLastPathSegment } from '../support/bookings';
 import { newClient, newPro, uniqueEmail } from '../support/people';
 import { world } from './world';
@@ -97,9 +97,13 @@ test('live updates cross server processes, reach only those concerned, and end w
   const { pro, say } = await chatting();
   const stranger = await newPro(world);
   const second = await createServer(world.parts);
+  onTestFinished(second.close);
   const url = await second.listen();
-  const connect = (token: string) =>
-    io(url, { transports: ['websocket'], auth: { token }, forceNew: true });
+  const connect = (token: string) => {
+    const socket = io(url, { transports: ['websocket'], auth: { token }, forceNew: true });
+    onTestFinished(() => void socket.close());
+    return socket;
+  };
   const [own, others, forged] = [connect(pro.token), connect(stranger.token), connect('guess')];
   const heard: string[] = [];
   own.on('changed', (topic) => heard.push(`own ${topic}`));
@@ -114,6 +118,4 @@ test('live updates cross server processes, reach only those concerned, and end w
   await stranger.api.updateMe({ nudges: false });
   await vi.waitFor(() => expect(heard.sort()).toEqual(['other account', 'own messages']), 10_000);
   await Promise.all([once(own as never, 'disconnect'), pro.api.signOut({ everywhere: true })]);
-  others.close();
-  await second.close();
 });

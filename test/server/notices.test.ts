@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@fullchair/domain';
 import { createServer } from '@fullchair/server/server';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { book, booked, cancelAsClient } from '../support/bookings';
 import { at, newClient, newPro } from '../support/people';
 import { world } from './world';
@@ -75,8 +75,8 @@ test('after an hour with no worker, two workers send each reminder once', async 
   await cancelAsClient(clients[3]!, clients[3]!.ref);
 
   const second = await createServer(world.parts);
+  onTestFinished(second.close);
   await Promise.all([world.runJobs(), second.runDueJobs()]);
-  await second.close();
   expect(clients.map((client) => remindersTo(client).length)).toEqual([1, 1, 1, 0]);
 });
 

@@ -4,7 +4,7 @@ import { storedPlans } from '@fullchair/server/modules/plans/stored-plans';
 import { createServer } from '@fullchair/server/server';
 import { daily } from '@fullchair/server/workflows/daily';
 import Papa from 'papaparse';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { localPlans } from '../../dev/local-plans';
 import type { Approval } from '../fake-gateway';
 import {
@@ -119,6 +119,7 @@ describe('billing', () => {
   test('charges once when two workers and a request all renew at once', async () => {
     const pro = await subscribed('icon');
     const second = await createServer(world.parts);
+    onTestFinished(second.close);
     world.setClock(RENEWAL);
     await Promise.all([
       world.runJobs(),
@@ -126,7 +127,6 @@ describe('billing', () => {
       second.ctx.plans.getPlan(pro.business.id),
       pro.api.getPlanOverview({}),
     ]);
-    await second.close();
     expect(await billedCents(pro)).toBe(2 * 89_99);
   });
 

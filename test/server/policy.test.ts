@@ -139,12 +139,14 @@ describe('a client cancels', () => {
     world.gateway.switches.refunds = 'succeeded';
     await world.passTo(Date.now() + 4 * HOUR);
     expect([await refundStatus(), await chargedCents(world, id)]).toEqual(['succeeded', 0]);
-    expect(
-      world.mailbox
-        .to(client)
-        .slice(2)
-        .map(({ subject }) => subject.split(' · ')[0]),
-    ).toEqual(['Your refund is delayed', '$20.00 refunded']);
+    const headings = world.mailbox.to(client).map(({ subject }) => subject.split(' · ')[0]);
+    // The first three were due at the same instant, and such jobs run in any order.
+    expect([...headings.slice(0, 3).sort(), ...headings.slice(3)]).toEqual([
+      "You're booked",
+      'Your booking is cancelled',
+      'Your refund is delayed',
+      '$20.00 refunded',
+    ]);
   });
 
   test('and a refund that the bank sends back weeks later is sent again', async () => {
