@@ -108,6 +108,27 @@ test('a draft is not sent once its time has been taken', async () => {
   ]);
 });
 
+test('a draft that says "tomorrow" is not sent the next day', async () => {
+  const { pro } = await withRegular(20);
+  const [gap] = await suggested(pro, 'gap');
+  world.setClock(at('00:05', TOMORROW));
+
+  await expect(pro.api.sendSuggestion({ id: gap!.id, text: gap!.draftText })).rejects.toThrow(
+    'nothing was sent',
+  );
+});
+
+test('two drafts for one gap can be sent one after the other', async () => {
+  const { pro } = await withRegular(20);
+  const { id } = await pro.api.addClient({ name: 'Kim Lee', phone: '', email: 'kim@example.com' });
+  await visits(pro, id, [42, 21]);
+  const drafts = await suggested(pro, 'gap');
+
+  for (const draft of drafts) await pro.api.sendSuggestion({ id: draft.id, text: draft.draftText });
+
+  expect((await pro.api.listThreads({ as: 'pro' })).items).toHaveLength(2);
+});
+
 test('a dismissed suggestion does not return for the same cause', async () => {
   const { pro } = await withRegular(40);
   await pro.api.dismissSuggestion({ id: (await suggested(pro, 'lapsed'))[0]!.id });

@@ -29,7 +29,7 @@ const MAX_DRAFTS_PER_GAP = 3;
 type FreeStarts = (service: ServiceRow | undefined) => number[];
 
 /** Lists due clients, most recent visit first, except those opted out or recently sent a draft. */
-async function listDueClients(review: Review): Promise<Candidate[]> {
+async function listDueClients(review: Review, clientId?: string): Promise<Candidate[]> {
   const { business, services, today } = review;
   const rows = await review.db
     .select({
@@ -43,6 +43,7 @@ async function listDueClients(review: Review): Promise<Candidate[]> {
     .where(
       and(
         eq(clients.businessId, business.id),
+        clientId ? eq(clients.id, clientId) : undefined,
         lte(clients.dueOn, addDays(today, DUE_WITHIN_DAYS)),
         isRebookingCandidate(review.now()),
         sql`not exists (select from suggestions where client_id = clients.id and status = 'sent'
@@ -94,9 +95,10 @@ function fillGaps(
   });
 }
 
-export async function findNudges(review: Review): Promise<Finding[]> {
+/** `clientId` limits the findings to that client's. */
+export async function findNudges(review: Review, clientId?: string): Promise<Finding[]> {
   const { business, services, today } = review;
-  const candidates = await listDueClients(review);
+  const candidates = await listDueClients(review, clientId);
   if (candidates.length === 0) return [];
 
   const span = { timezone: business.timezone, from: addDays(today, 1), days: DAYS_AHEAD };

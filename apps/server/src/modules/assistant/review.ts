@@ -27,12 +27,12 @@ function getDeduplicationKey({
   return `${type} ${cause} ${clientId ?? ''}`;
 }
 
-async function collectFindings(
-  ctx: Context,
-  business: BusinessRow,
-  today: LocalDate,
-): Promise<Finding[]> {
-  const review = { ...ctx, business, today, services: await listActiveServices(ctx, business.id) };
+export async function loadReview(ctx: Context, business: BusinessRow): Promise<Review> {
+  const today = localDate(ctx.now(), business.timezone);
+  return { ...ctx, business, today, services: await listActiveServices(ctx, business.id) };
+}
+
+async function collectFindings(review: Review): Promise<Finding[]> {
   return [
     ...(await findNudges(review)),
     ...(await findLowPrices(review)),
@@ -103,10 +103,10 @@ export function reviewBusiness(
   return withReviewLock(ctx, businessId, async (tx) => {
     const business = await loadBusiness(tx, businessId);
     if (business.completedBookingCount < ASSISTANT_AFTER_BOOKINGS || business.closedAt) return;
-    const today = localDate(tx.now(), business.timezone);
-    const findings = await collectFindings(tx, business, today);
+    const review = await loadReview(tx, business);
+    const findings = await collectFindings(review);
     await withBusinessLock(tx, businessId, (lockedTx) =>
-      rewriteSuggestions(lockedTx, business, findings, today),
+      rewriteSuggestions(lockedTx, business, findings, review.today),
     );
   });
 }

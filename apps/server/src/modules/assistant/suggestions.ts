@@ -6,7 +6,7 @@ import {
   SUGGESTION_TYPES,
   zonedTime,
 } from '@fullchair/domain';
-import type { Output, Request } from '@fullchair/domain';
+import type { Output, Request, ZonedTime } from '@fullchair/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { first, only } from '../../db/rows';
@@ -22,7 +22,8 @@ import { scheduleReview } from '../businesses/schedule-review';
 import { getToday } from '../businesses/today';
 import { getChannel } from '../messages/conversation';
 import { postMessage } from '../messages/send';
-import { reviewBusiness, withReviewLock } from './review';
+import { findNudges } from './nudges';
+import { loadReview, reviewBusiness, withReviewLock } from './review';
 
 function findSuggestions(
   ctx: ProContext,
@@ -65,15 +66,41 @@ export async function getAssistant(ctx: ProContext): Promise<Output<'getAssistan
   };
 }
 
-/** Reviews again, then sends the suggestion if it still exists. Returns whether it has been sent. */
+async function isStartAvailable(
+  ctx: PublicContext,
+  serviceId: string,
+  start: ZonedTime,
+): Promise<boolean> {
+  const { days } = await getAvailability(ctx, { serviceId, from: dateOf(start), days: 1 });
+  return days.some(({ starts }) => starts.includes(start));
+}
+
+/** Checks that the draft's cause still holds for its client, and that the time it names is free. */
+async function isDraftCurrent(tx: ProContext, draft: SuggestionRow): Promise<boolean> {
+  const findings = await findNudges(await loadReview(tx, tx.business), found(draft.clientId));
+  if (!findings.some(({ type, cause }) => type === draft.type && cause === draft.cause))
+    return false;
+  if (draft.slotStart === null) return true;
+  if (!findings.some(({ serviceId }) => serviceId === draft.serviceId)) return false;
+  return isStartAvailable(
+    tx,
+    found(draft.serviceId),
+    zonedTime(draft.slotStart, tx.business.timezone),
+  );
+}
+
+/** Returns whether the suggestion has been sent. A stale one is withdrawn instead. */
 async function sendIfCurrent(
   tx: ProContext,
   { id, text }: Request<'sendSuggestion'>,
 ): Promise<boolean> {
   const { business } = tx;
-  await reviewBusiness(tx, { businessId: business.id });
   const { suggestion, client } = first(await findSuggestions(tx, eq(suggestions.id, id))) ?? {};
   if (!suggestion || !client || suggestion.status !== 'new') return suggestion?.status === 'sent';
+  if (!(await isDraftCurrent(tx, suggestion))) {
+    await reviewBusiness(tx, { businessId: business.id });
+    return false;
+  }
 
   await tx.db
     .update(suggestions)
@@ -127,6 +154,5 @@ export async function getSuggestedTime(
   const { slug, timezone } = await loadBusiness(ctx, suggestion.businessId);
   const serviceId = found(suggestion.serviceId);
   const start = zonedTime(found(suggestion.slotStart), timezone);
-  const { days } = await getAvailability(ctx, { serviceId, from: dateOf(start), days: 1 });
-  return { slug, serviceId, start, isAvailable: days.some(({ starts }) => starts.includes(start)) };
+  return { slug, serviceId, start, isAvailable: await isStartAvailable(ctx, serviceId, start) };
 }
