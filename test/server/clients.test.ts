@@ -318,3 +318,15 @@ test("a record's totals always equal a recount of its history", async () => {
     { seed: 2027, numRuns: 12 },
   );
 });
+
+test('a client kept apart from a merged record is not suggested as a duplicate again', async () => {
+  const [pro, email] = [await newPro(world), uniqueEmail('family')];
+  const keptId = await add(pro, 'Renée Dubé', { email });
+  const removedId = await add(pro, 'Renee D', { email });
+  const relativeId = await add(pro, 'Léo Dubé', { email });
+  await pro.api.keepApart({ id: removedId, otherId: relativeId });
+
+  await pro.api.mergeClients({ id: keptId, otherId: removedId });
+
+  expect(await pro.api.listDuplicates({})).toEqual([]);
+});

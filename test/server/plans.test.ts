@@ -292,3 +292,17 @@ test("Money, its lists, the statement and the bookings' breakdowns agree to the 
   });
   expect(figures.transfers + figures.onItsWay + figures.cash).toBe(sum(breakdowns));
 });
+
+test('the takings list shows a deposit and its balance as one sale', async () => {
+  const { pro, id } = await booked(world);
+  world.setClock(at('11:00'));
+  await complete(pro, id, { collect: 'saved_card', tipCents: 10_00 });
+
+  const { items } = await pro.api.listMoneyLines({
+    figure: 'takings',
+    from: '2027-02-02',
+    to: '2027-02-02',
+  });
+
+  expect(items).toMatchObject([{ bookingId: id, kind: 'sale', cents: 70_00 }]);
+});

@@ -8,6 +8,7 @@ import { messages } from '../db/tables/messages';
 import { suggestions } from '../db/tables/suggestions';
 import { designRequests, walkIns } from '../db/tables/trades';
 import { getToday } from '../modules/businesses/today';
+import { copyDistinctPairs } from '../modules/clients/duplicates';
 import { changeClients, loadOwnClient } from '../modules/clients/records';
 import { recountClients } from '../modules/clients/recount';
 import { toClientSummary } from '../modules/clients/summary';
@@ -82,6 +83,7 @@ export function mergeClients(ctx: ProContext, request: Request<'mergeClients'>):
       await tx.db
         .insert(clientNotes)
         .values({ clientId, text: `Merged with ${extra}`, at: tx.now() });
+    await copyDistinctPairs(tx, pair.other.id, clientId);
     await tx.db.delete(clients).where(eq(clients.id, pair.other.id));
     await tx.db.update(clients).set(result).where(eq(clients.id, clientId));
     await recountClients(tx, [clientId]);

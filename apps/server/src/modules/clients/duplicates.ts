@@ -55,3 +55,17 @@ export function keepApart(ctx: ProContext, { id, otherId }: Request<'keepApart'>
     await tx.db.insert(distinctClients).values(pair).onConflictDoNothing();
   });
 }
+
+/** Keeps `toId` apart from every client that `fromId` was kept apart from. */
+export async function copyDistinctPairs(
+  tx: ProContext,
+  fromId: string,
+  toId: string,
+): Promise<void> {
+  await tx.db.execute(sql`
+    insert into distinct_clients (one_id, other_id)
+    select least(id, ${toId}), greatest(id, ${toId})
+    from distinct_clients, unnest(array[one_id, other_id]) as id
+    where ${fromId} in (one_id, other_id) and id not in (${fromId}, ${toId})
+    on conflict do nothing`);
+}

@@ -1,4 +1,5 @@
 import {
+  dateOf,
   daysBetween,
   MAX_STATEMENT_DAYS,
   Refusal,
@@ -98,6 +99,22 @@ async function findLines(
   }));
 }
 
+/** A deposit and its balance are two ledger entries, which would read as the same sale twice. */
+function mergeAdjacentLines(lines: MoneyLine[]): MoneyLine[] {
+  const merged: MoneyLine[] = [];
+  for (const line of lines) {
+    const previous = merged.at(-1);
+    const isSameEvent =
+      previous?.bookingId === line.bookingId &&
+      previous.kind === line.kind &&
+      (line.kind === 'sale' || line.kind === 'policy_fee') &&
+      dateOf(previous.at) === dateOf(line.at);
+    if (isSameEvent) previous.cents += line.cents;
+    else merged.push({ ...line });
+  }
+  return merged;
+}
+
 export async function listMoneyLines(
   ctx: ProContext,
   request: Request<'listMoneyLines'>,
@@ -106,7 +123,8 @@ export async function listMoneyLines(
     ...line,
     at: zonedTime(line.at, ctx.business.timezone),
   }));
-  return toPage(lines, request.offset, PAGE_SIZE);
+  const page = toPage(lines, request.offset, PAGE_SIZE);
+  return { ...page, items: mergeAdjacentLines(page.items) };
 }
 
 export async function getStatement(ctx: ProContext, range: DateRange): Promise<CsvFile> {
