@@ -63,12 +63,20 @@ interface LoadedProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Shows a query's data, and until there is some, its loading, offline or failed state. */
-export function Loaded<Data>({ query, isInline, children }: LoadedProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+/** The loading, offline or failed state of a query that has no data. */
+export function QueryFallback({
+  query,
+  isInline,
+}: Omit<LoadedProps<unknown>, 'children'>): ReactNode {
   return (
     <View className={isInline ? '' : 'flex-1 px-6 pt-1'}>
       <Waiting query={query} isInline={isInline} />
     </View>
   );
+}
+
+/** Shows a query's data, and until there is some, its loading, offline or failed state. */
+export function Loaded<Data>({ query, isInline, children }: LoadedProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  return <QueryFallback query={query} isInline={isInline} />;
 }

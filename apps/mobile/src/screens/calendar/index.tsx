@@ -20,7 +20,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { optionsFrom } from '@/components/chips';
 import { DayCell } from '@/components/day-cell';
 import { Eyebrow } from '@/components/eyebrow';
-import { Loaded } from '@/components/loaded';
+import { Loaded, QueryFallback } from '@/components/loaded';
 import { MenuButton, MenuSheet } from '@/components/menu';
 import type { MenuItem } from '@/components/menu';
 import { NoServices } from '@/components/no-services';
@@ -189,7 +189,7 @@ export function CalendarScreen(): ReactNode {
     <CalendarContent now={now} />
   ) : (
     <Screen title={t('calendar.title')}>
-      <Loaded query={home}>{() => null}</Loaded>
+      <QueryFallback query={home} />
     </Screen>
   );
 }

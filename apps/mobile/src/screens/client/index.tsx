@@ -56,13 +56,13 @@ function Contact({ client: { phone, email } }: { client: ClientSummary }): React
   );
 }
 
-function Dossier({ client }: { client: ClientDetail }): ReactNode {
+function ClientPanes({ client }: { client: ClientDetail }): ReactNode {
   const { t } = useTranslation();
   const {
     id,
     owedCents,
     notes,
-    possibleDuplicates: [twin],
+    possibleDuplicates: [duplicate],
   } = client;
   const [pane, setPane] = useState<keyof typeof PANES>('bookings');
   const counts = {
@@ -81,12 +81,12 @@ function Dossier({ client }: { client: ClientDetail }): ReactNode {
           title={t('booking.amountOwed', { amount: formatMoney(owedCents) })}
         />
       )}
-      {twin && (
+      {duplicate && (
         <Notice
           tint="waiting"
           icon="git-merge-outline"
-          title={t('clients.sameAs', { name: twin.name })}
-          onPress={() => router.push(paths.mergeClients(id, twin.id))}
+          title={t('clients.sameAs', { name: duplicate.name })}
+          onPress={() => router.push(paths.mergeClients(id, duplicate.id))}
         />
       )}
       <Rhythm client={client} />
@@ -132,7 +132,7 @@ export function ClientScreen(): ReactNode {
             <Body>
               <Overview client={client} since={full?.since} />
               <Contact client={client} />
-              {full ? <Dossier client={full} /> : <Notes client={client} />}
+              {full ? <ClientPanes client={full} /> : <Notes client={client} />}
             </Body>
             <Footer>
               <View className="flex-row flex-wrap gap-3">

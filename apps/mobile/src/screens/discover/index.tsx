@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CitySearch } from '@/components/city-search';
 import { Eyebrow } from '@/components/eyebrow';
-import { Skeleton } from '@/components/loaded';
+import { QueryFallback } from '@/components/loaded';
 import { Body, Screen } from '@/components/screen';
 import { Hint } from '@/components/text';
 import { useElapsed } from '@/hooks/common/use-elapsed';
@@ -37,8 +37,8 @@ export function DiscoverScreen(): ReactNode {
         <Results place={place} />
       ) : (
         <Body>
-          {isLocating ? (
-            <Skeleton />
+          {isLocating || own.isError || own.isPaused ? (
+            <QueryFallback isInline query={own} />
           ) : (
             <CitySearch onPick={pickCity}>
               <Hint>{t('discover.noLocation')}</Hint>

@@ -15,19 +15,19 @@ import { useMe } from '@/hooks/services/account/use-me';
 import { useBusiness, useBusinessNow, useHome } from '@/hooks/services/business/use-business';
 import { combineQueries } from '@/lib/loadable';
 import { partOfDay } from '@/lib/when';
-import { LooseEnds, Today } from './_components/agenda';
+import { PastAppointments, Today } from './_components/agenda';
 import { AssistantCard, SetupBanners } from './_components/banners';
-import { NailDesk } from './_components/nail-desk';
+import { NailModule } from './_components/nail-module';
 import { PrepNotes } from './_components/prep-notes';
 import { TakingsCard } from './_components/takings-card';
-import { TattooDesk } from './_components/tattoo-desk';
+import { TattooModule } from './_components/tattoo-module';
 import { WalkInQueue } from './_components/walk-in-queue';
 
 const TRADE_MODULES: Partial<Record<Trade, () => ReactNode>> = {
   barber: WalkInQueue,
-  nail_tech: NailDesk,
+  nail_tech: NailModule,
   hairstylist: PrepNotes,
-  tattoo_artist: TattooDesk,
+  tattoo_artist: TattooModule,
 };
 
 function HomeContent({ home, business }: { home: Home; business: Business }): ReactNode {
@@ -41,7 +41,7 @@ function HomeContent({ home, business }: { home: Home; business: Business }): Re
         <View className="mt-1.5 gap-5">
           {TradeModule && <TradeModule />}
           <Today home={home} />
-          <LooseEnds home={home} />
+          <PastAppointments home={home} />
           <PasskeyOffer />
         </View>
       </View>

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Loaded } from '@/components/loaded';
+import { QueryFallback } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { useMe } from '@/hooks/services/account/use-me';
 import { useBusiness } from '@/hooks/services/business/use-business';
@@ -19,7 +19,7 @@ function LaterSteps(): ReactNode {
     <Current business={business.data} />
   ) : (
     <Screen onBack={null}>
-      <Loaded query={business}>{() => null}</Loaded>
+      <QueryFallback query={business} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Loaded } from '@/components/loaded';
+import { QueryFallback } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { QuestionHost } from '@/components/sheet/question-host';
 import { ThemeScope } from '@/components/theme-scope';
@@ -70,7 +70,7 @@ export function Shell(): ReactNode {
           {isReady &&
             (token && !me.data ? (
               <Screen onBack={null}>
-                <Loaded query={me}>{() => null}</Loaded>
+                <QueryFallback query={me} />
               </Screen>
             ) : (
               <Guards me={me.data} />

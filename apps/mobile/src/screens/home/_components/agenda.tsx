@@ -41,7 +41,7 @@ export function Today({ home: { appointments } }: { home: Home }): ReactNode {
   );
 }
 
-export function LooseEnds({
+export function PastAppointments({
   home: { appointments, unfinished, owing },
 }: {
   home: Home;

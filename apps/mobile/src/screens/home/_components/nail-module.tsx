@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
+import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { MoneyField, NumberField } from '@/components/number-field';
 import { PhotoGrid } from '@/components/photo-grid';
@@ -59,11 +60,11 @@ function TipEstimator({ usualPriceCents }: { usualPriceCents: number }): ReactNo
   );
 }
 
-export function NailDesk(): ReactNode {
+export function NailModule(): ReactNode {
   const { t } = useTranslation();
   const next = useHome().data?.appointments.find(isOpen);
   const [service] = useServices().data ?? [];
-  const { data: lookbook } = useApiQuery('listLookbook', {});
+
   const openLookbook = (): void => router.push('/lookbook');
   return (
     <>
@@ -72,16 +73,21 @@ export function NailDesk(): ReactNode {
         title={t('lookbook.title')}
         action={<TextButton label={t('common.edit')} onPress={openLookbook} />}
       >
-        {lookbook?.length === 0 && (
-          <Notice
-            tint="muted"
-            icon="images-outline"
-            title={t('lookbook.empty')}
-            detail={t('lookbook.emptyDetail')}
-            onPress={openLookbook}
-          />
-        )}
-        <PhotoGrid pictures={lookbook?.slice(0, 3) ?? []} />
+        <Loaded isInline query={useApiQuery('listLookbook', {})}>
+          {(items) =>
+            items.length > 0 ? (
+              <PhotoGrid pictures={items.slice(0, 3)} />
+            ) : (
+              <Notice
+                tint="muted"
+                icon="images-outline"
+                title={t('lookbook.empty')}
+                detail={t('lookbook.emptyDetail')}
+                onPress={openLookbook}
+              />
+            )
+          }
+        </Loaded>
       </Section>
     </>
   );
