@@ -1,5 +1,5 @@
 import { percentOf } from '../money/cents';
-import { isLateCancel } from '../policy/policy-fees';
+import { getLateCancelFeePct, isLateCancel } from '../policy/policy-fees';
 import { policyTerms, savedCardTerms } from '../policy/wording';
 import type { Term } from '../policy/wording';
 import { isHold } from './hold';
@@ -46,7 +46,7 @@ export function acceptanceOf(
     start,
     terms: withCard ? terms.withCard : terms.withoutCard,
     cardTerms: withCard ? terms.cardTerms : null,
-    lateCancelFeeCents: percentOf(servicePriceCents, policy.lateCancelFeePct),
+    lateCancelFeeCents: percentOf(servicePriceCents, getLateCancelFeePct(policy)),
     noShowFeeCents: percentOf(servicePriceCents, policy.noShowFeePct),
   };
 }
@@ -58,8 +58,8 @@ export function isInsideWindow(booking: BookingRecord, now: number): boolean {
 }
 
 export function lateCancelFee(booking: BookingRecord, now: number): number {
-  const { servicePriceCents, policy } = booking;
-  return isInsideWindow(booking, now) ? percentOf(servicePriceCents, policy.lateCancelFeePct) : 0;
+  if (!isInsideWindow(booking, now)) return 0;
+  return percentOf(booking.servicePriceCents, getLateCancelFeePct(booking.policy));
 }
 
 export function noShowFee({ servicePriceCents, policy, policyPaused }: BookingRecord): number {

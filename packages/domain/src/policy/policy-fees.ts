@@ -28,6 +28,11 @@ export function isLateCancel(cancel: {
   return cancel.now > freeCancelUntil(cancel.start, cancel.cancelWindowHours);
 }
 
+/** A policy with no window states no late-cancel fee, so none applies even after the start. */
+export function getLateCancelFeePct(policy: FeePolicy): number {
+  return policy.cancelWindowHours > 0 ? policy.lateCancelFeePct : 0;
+}
+
 export function splitPolicyFee(fee: {
   priceCents: number;
   feePct: number;
@@ -52,6 +57,5 @@ export function unsecuredFeeCents(
   service: { priceCents: number; depositCents: number },
 ): number {
   if (policy.cardRequired || service.depositCents > 0) return 0;
-  const latePct = policy.cancelWindowHours > 0 ? policy.lateCancelFeePct : 0;
-  return percentOf(service.priceCents, Math.max(latePct, policy.noShowFeePct));
+  return percentOf(service.priceCents, Math.max(getLateCancelFeePct(policy), policy.noShowFeePct));
 }
