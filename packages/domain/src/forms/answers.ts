@@ -34,7 +34,8 @@ export function typedSignature(answer: string): string | null {
 }
 
 function answerProblem(field: FormField, answer: string): string | null {
-  if (answer.trim() === '') {
+  const typedName = field.type === 'signature' ? typedSignature(answer) : null;
+  if ((typedName ?? answer).trim() === '') {
     if (!field.required) return null;
     return field.type === 'signature' ? 'Please sign here.' : 'Please answer this.';
   }
@@ -42,7 +43,7 @@ function answerProblem(field: FormField, answer: string): string | null {
     return answer.length > MAX_ANSWER_LENGTH ? 'Use at most 2,000 characters.' : null;
   if (field.type !== 'signature')
     return optionsOf(field).includes(answer) ? null : 'Pick one of the answers.';
-  if (typedSignature(answer)) return null;
+  if (typedName) return null;
   // A tap is no signature: it takes at least one line.
   return /^M\d{1,3} \d{1,3}([ML]\d{1,3} \d{1,3})*$/.test(answer) && answer.includes('L')
     ? null
