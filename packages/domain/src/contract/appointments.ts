@@ -83,7 +83,7 @@ const quote = z.object({
 export const confirmed = z.string().max(50_000).default('');
 
 const oneAppointment = { access: 'pro', topics: ['bookings'], params: byId } as const;
-const REFUSALS = ['not_found', 'action_closed', 'needs_confirmation'] as const;
+const ACTION_REFUSALS = ['not_found', 'action_closed', 'needs_confirmation'] as const;
 
 export const appointmentRoutes = {
   addAppointment: {
@@ -120,7 +120,7 @@ export const appointmentRoutes = {
     summary: 'Check the client in',
     input: z.object({ confirmed }),
     output: appointment,
-    refusals: REFUSALS,
+    refusals: ACTION_REFUSALS,
   },
   moveAppointment: {
     ...oneAppointment,
@@ -129,7 +129,7 @@ export const appointmentRoutes = {
     summary: 'Move the booking, with its deposit',
     input: z.object({ date, time, confirmed }),
     output: appointment,
-    refusals: [...REFUSALS, 'slot_taken'],
+    refusals: [...ACTION_REFUSALS, 'slot_taken'],
   },
   quoteCommand: {
     ...oneAppointment,
@@ -154,7 +154,7 @@ export const appointmentRoutes = {
       confirmed,
     }),
     output: appointment,
-    refusals: [...REFUSALS, 'amount_changed'],
+    refusals: [...ACTION_REFUSALS, 'amount_changed'],
   },
 } as const satisfies Record<string, Route>;
 

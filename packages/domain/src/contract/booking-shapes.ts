@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ACTORS } from '../booking/events';
 import {
   BOOKING_STATUSES,
   DEPOSIT_STATUSES,
@@ -9,7 +10,7 @@ import {
 } from '../booking/records';
 import { PLANS } from '../plans/plans';
 import { terms } from './discovery';
-import { cents, day, id, zoned } from './fields';
+import { cardSummary, cents, day, id, zoned } from './fields';
 import { formResponse } from './form-shapes';
 
 export const onlineMethod = z.enum(ONLINE_METHODS);
@@ -86,7 +87,7 @@ export const bookingDetail = bookingSummary.extend({
   hasCardTerms: z.boolean(),
   isPolicyAccepted: z.boolean(),
   policyPaused: z.boolean(),
-  card: z.object({ brand: z.string(), last4: z.string() }).nullable(),
+  card: cardSummary.nullable(),
   bill: parts,
   paidCents: cents,
   processingCents: cents,
@@ -97,9 +98,7 @@ export const bookingDetail = bookingSummary.extend({
   paymentFailure: z.enum(['declined', 'authentication_required']).nullable(),
   forms: z.array(formResponse),
   movements: z.array(moneyMovement),
-  cancellation: z
-    .object({ by: z.enum(['client', 'pro', 'system']), reason: z.string() })
-    .nullable(),
+  cancellation: z.object({ by: z.enum(ACTORS), reason: z.string() }).nullable(),
 });
 
 export type BookingSummary = z.infer<typeof bookingSummary>;

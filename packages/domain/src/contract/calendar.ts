@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { appointmentSummary, confirmed } from './appointments';
 import { availability, dateSpan } from './discovery';
-import { byId, cents, date, day, done, id, line, time, zoned } from './fields';
+import { byId, cents, date, day, done, endTime, id, line, time, zoned } from './fields';
 import type { Route } from './route';
 
 export const MAX_BLOCK_DAYS = 366;
@@ -23,7 +23,7 @@ const blockInput = z.object({
   startDate: date,
   startTime: time,
   endDate: date,
-  endTime: z.union([time, z.literal('24:00')]),
+  endTime,
   reason: line(80),
   confirmed,
 });

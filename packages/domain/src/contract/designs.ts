@@ -14,13 +14,15 @@ export const designBrief = z.object({
   sizeCm: wholeNumber(1, 200),
 });
 
+const reply = paragraph(1000);
+
 export const designQuote = z
   .object({
     priceCents: price,
     depositCents: price,
     durationMin,
     serviceId: id,
-    reply: paragraph(1000),
+    reply,
   })
   .superRefine(({ priceCents, depositCents }, context) => {
     const message =
@@ -93,6 +95,6 @@ export const designRoutes = {
     ...answering,
     path: '/business/designs/:id/decline',
     summary: 'Decline a request, or withdraw its quote',
-    input: z.object({ reply: paragraph(1000) }),
+    input: z.object({ reply }),
   },
 } as const satisfies Record<string, Route>;

@@ -47,6 +47,7 @@ export const email = z
 
 export const date = z.iso.date('Enter a real date.').refine(isThisCentury, THIS_CENTURY);
 export const time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time.');
+export const endTime = z.union([time, z.literal('24:00')]);
 export const start = z.iso.datetime({ offset: true }).refine(isThisCentury, THIS_CENTURY);
 
 export const price = z
@@ -67,6 +68,8 @@ export const day = z.string().meta({ format: 'date', description: "In the busine
 export const zoned = z
   .string()
   .meta({ format: 'date-time', description: "With the business's offset" });
+
+export const cardSummary = z.object({ brand: z.string(), last4: z.string() });
 
 export const offset = inQuery(wholeNumber(0, 100_000)).default(0);
 

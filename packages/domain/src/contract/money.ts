@@ -30,13 +30,14 @@ export type PeriodFigure = (typeof PERIOD_FIGURES)[number];
 export type StandingFigure = (typeof STANDING_FIGURES)[number];
 export type Figure = PeriodFigure | StandingFigure;
 
+const figure = z.enum([...PERIOD_FIGURES, ...STANDING_FIGURES]);
 const range = z.object({ from: date, to: date });
 
 const money = z.object({
   today: day,
   from: day,
   to: day,
-  figures: z.record(z.enum([...PERIOD_FIGURES, ...STANDING_FIGURES]), cents),
+  figures: z.record(figure, cents),
   /** Takings by hour ("09:00") for a day, by month (its first date) for a year, and else by date. */
   bars: z.array(z.object({ key: z.string(), cents })),
   /** What Icon saved against each other plan in the period. Null if none of it was on Icon. */
@@ -75,7 +76,7 @@ export const moneyRoutes = {
     ...report,
     path: '/business/money/lines',
     summary: 'The entries behind one figure, newest first',
-    input: range.extend({ figure: z.enum([...PERIOD_FIGURES, ...STANDING_FIGURES]), offset }),
+    input: range.extend({ figure, offset }),
     output: pageOf(moneyLine),
   },
   getStatement: {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { id } from './fields';
 
 export const MAX_PHOTO_MEGABYTES = 5;
 export const MAX_PHOTO_MEGAPIXELS = 25;
@@ -16,7 +17,7 @@ export const photoUpload = z
 
 export const photo = z.object({ url: z.string(), thumbnailUrl: z.string() });
 
-export const lookbookItem = z.object({ id: z.uuid(), photo, caption: z.string() });
+export const lookbookItem = z.object({ id, photo, caption: z.string() });
 
 export type LookbookItem = z.infer<typeof lookbookItem>;
 export type Photo = z.infer<typeof photo>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PLANS } from '../plans/plans';
-import { cents, day, done, id, surface } from './fields';
+import { cardSummary, cents, day, done, id, surface } from './fields';
 import type { Route } from './route';
 
 const plan = z.enum(PLANS);
@@ -29,7 +29,7 @@ const planOverview = z.object({
   period: z.object({ start: day, end: day }),
   /** Whether the next choice would be the first, which starts at once. */
   isFirstChoice: z.boolean(),
-  card: z.object({ brand: z.string(), last4: z.string() }).nullable(),
+  card: cardSummary.nullable(),
   invoices: z.array(invoice),
   unpaid: invoice.nullable(),
   last30Days: z.object({ serviceCents: cents, processingFeeCents: cents }),

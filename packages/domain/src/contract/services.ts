@@ -4,7 +4,7 @@ import { depositFor } from '../money/deposit';
 import { WEEKDAYS, windowsProblem } from '../slots/schedule';
 import { minutesOf } from '../time/dates';
 import { CATEGORIES } from '../trades';
-import { byId, done, id, line, price, time, wholeNumber } from './fields';
+import { byId, done, endTime, id, line, price, time, wholeNumber } from './fields';
 import type { Route } from './route';
 
 export const MAX_SERVICES = 100;
@@ -13,7 +13,7 @@ export const DURATION_MINUTES = { min: 15, max: 480, step: 5 };
 export const BUFFER_MINUTES = { min: 0, max: 120, step: 5 };
 
 const dayWindows = z
-  .array(z.object({ start: time, end: z.union([time, z.literal('24:00')]) }))
+  .array(z.object({ start: time, end: endTime }))
   .max(MAX_WINDOWS_PER_DAY, { abort: true })
   .superRefine((windows, context) => {
     const message = windowsProblem(windows);

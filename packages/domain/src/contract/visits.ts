@@ -33,7 +33,7 @@ export type VisitSummary = z.infer<typeof visitSummary>;
 export type Visit = z.infer<typeof visit>;
 
 const oneVisit = { access: 'public', topics: ['bookings'], params: byRef } as const;
-const REFUSALS = ['not_found', 'link_expired', 'action_closed'] as const;
+const ACTION_REFUSALS = ['not_found', 'link_expired', 'action_closed'] as const;
 
 export const visitRoutes = {
   listVisits: {
@@ -74,7 +74,7 @@ export const visitRoutes = {
       surface,
     }),
     output: z.object({ payUrl: z.string() }),
-    refusals: [...REFUSALS, 'amount_changed', 'offer_changed', 'provider_unavailable'],
+    refusals: [...ACTION_REFUSALS, 'amount_changed', 'offer_changed', 'provider_unavailable'],
   },
   acceptVisitPolicy: {
     ...oneVisit,
@@ -83,7 +83,7 @@ export const visitRoutes = {
     summary: "Accept the policy for the booking's time",
     input: z.object({ acceptedStart: start }),
     output: visit,
-    refusals: [...REFUSALS, 'offer_changed'],
+    refusals: [...ACTION_REFUSALS, 'offer_changed'],
   },
   quoteVisitCancel: {
     ...oneVisit,
@@ -91,7 +91,7 @@ export const visitRoutes = {
     path: '/bookings/:ref/cancellation',
     summary: 'What cancelling now would refund, keep and charge',
     output: z.object({ isLate: z.boolean(), feeCents: cents, amounts }),
-    refusals: REFUSALS,
+    refusals: ACTION_REFUSALS,
   },
   cancelVisit: {
     ...oneVisit,
@@ -100,7 +100,7 @@ export const visitRoutes = {
     summary: 'Cancel for the amounts shown. A repeat changes nothing',
     input: z.object({ shown: amounts }),
     output: visit,
-    refusals: [...REFUSALS, 'amount_changed'],
+    refusals: [...ACTION_REFUSALS, 'amount_changed'],
   },
   getVisitTimes: {
     ...oneVisit,
@@ -127,6 +127,6 @@ export const visitRoutes = {
     summary: 'Move the booking, with its deposit',
     input: z.object({ start }),
     output: visit,
-    refusals: [...REFUSALS, 'slot_taken', 'time_not_offered'],
+    refusals: [...ACTION_REFUSALS, 'slot_taken', 'time_not_offered'],
   },
 } as const satisfies Record<string, Route>;

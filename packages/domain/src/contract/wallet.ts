@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { byId, cents, day, done, id, line, surface } from './fields';
+import { byId, cardSummary, cents, day, done, id, line, surface } from './fields';
 import type { Route } from './route';
 
 const savedCard = z.object({
   id,
-  brand: z.string(),
-  last4: z.string(),
+  ...cardSummary.shape,
   expMonth: z.number(),
   expYear: z.number(),
   /** What stops it from being removed. */
