@@ -41,11 +41,3 @@ export function isUnderpriced(
     priceCents * 100 < market.medianCents * PRICING.belowPct
   );
 }
-
-/** "3 weeks" or "10 days", as a person would round it. */
-export function formatInterval(days: number): string {
-  const weekCount = Math.round(days / 7);
-  const isNearWholeWeeks = Math.abs(days - 7 * weekCount) <= days / 10;
-  if (weekCount >= 2 && isNearWholeWeeks) return `${weekCount} weeks`;
-  return Math.round(days) <= 1 ? 'day' : `${Math.round(days)} days`;
-}

@@ -58,3 +58,11 @@ export function formatHours(hours: number): string {
   if (hours > 48 && hours % 24 === 0) return `${hours / 24} days`;
   return hours === 1 ? '1 hour' : `${hours} hours`;
 }
+
+/** "3 weeks" or "10 days", as a person would round it. */
+export function formatInterval(days: number): string {
+  const weekCount = Math.round(days / 7);
+  const isNearWholeWeeks = Math.abs(days - 7 * weekCount) <= days / 10;
+  if (weekCount >= 2 && isNearWholeWeeks) return `${weekCount} weeks`;
+  return Math.round(days) <= 1 ? 'day' : `${Math.round(days)} days`;
+}
