@@ -16,15 +16,23 @@ const FAULT_PROBABILITIES = {
 };
 const MAX_GATEWAY_LATENCY_MS = 30;
 const MAX_WEBHOOK_DELAY_MS = 1500;
+const ATTEMPT_SEPARATOR = '#';
 
 type RandomFault = keyof typeof FAULT_PROBABILITIES;
 type Fault = RandomFault | 'killedProcess' | 'terminatedConnections';
 
+/** Returns the idempotency key that the server sent, without any suffix for the attempt. */
+export function getOriginalKey(key: string) {
+  return key.split(ATTEMPT_SEPARATOR)[0];
+}
+
 export class FaultInjector {
-  isEnabled = true;
-  /** Gives each card charge and refund attempt a new idempotency key, so a retry repeats it. */
+  /** Whether random faults are injected. */
+  isEnabled = false;
+  /** Makes the server retry each card charge and refund, and the gateway repeat it. */
   disablesIdempotency = false;
   readonly counts: Partial<Record<Fault, number>> = {};
+  private readonly attemptedKeys = new Set<string>();
   private readonly world: World;
   private readonly random: Random;
 
@@ -43,11 +51,23 @@ export class FaultInjector {
     return isInjected;
   }
 
+  /** Gives each attempt its own key, and drops the first response so that a retry is certain. */
+  private async invokeWithoutIdempotency(call: GatewayCall) {
+    const request = call.argument as { key: string };
+    const isFirstAttempt = !this.attemptedKeys.has(request.key);
+    this.attemptedKeys.add(request.key);
+    const argument = { ...request, key: request.key + ATTEMPT_SEPARATOR + randomUUID() };
+    const result = await invokeGateway(this.world.gateway, { ...call, argument });
+    if (isFirstAttempt) throw new Error(`Timeout after ${call.method}`);
+    return result;
+  }
+
   async callGateway(call: GatewayCall) {
     if (this.shouldInject('gatewayTimeoutBefore')) throw new Error(`Timeout before ${call.method}`);
     const losesKey = this.disablesIdempotency && ['chargeSaved', 'refund'].includes(call.method);
-    const argument = losesKey ? { ...(call.argument as object), key: randomUUID() } : call.argument;
-    const result = await invokeGateway(this.world.gateway, { ...call, argument });
+    const result = losesKey
+      ? await this.invokeWithoutIdempotency(call)
+      : await invokeGateway(this.world.gateway, call);
     await sleep(this.random.nextInt(MAX_GATEWAY_LATENCY_MS));
     if (this.shouldInject('gatewayTimeoutAfter')) throw new Error(`Timeout after ${call.method}`);
     return result;

@@ -2,7 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, Refusal } from '@fullchair/domain';
 import { setClockTime } from '../../dev/clock';
 import { startInbox } from '../../dev/inbox';
+import { createHttpApi } from '../../dev/support/http-api';
 import { createRandom } from '../../dev/support/random';
+import { book, cancelAsClient } from '../support/bookings';
 import { at, everyDay, newClient, newPro } from '../support/people';
 import { createWorld } from '../support/world';
 import type { World } from '../support/world';
@@ -13,6 +15,7 @@ import { settlePendingPayments, WEIGHTED_OPERATIONS } from './operations';
 import type { StressContext } from './operations';
 
 const APPLICATION_NAME = 'stress-server';
+const START_DATE = '2027-01-26';
 const PRO_COUNT = 8;
 const CLIENT_COUNT = 40;
 const CONCURRENCY = 8;
@@ -35,12 +38,28 @@ async function seedUsers(world: World) {
   );
   const clients = await Promise.all(Array.from({ length: CLIENT_COUNT }, () => newClient(world)));
   await world.query("update sessions set expires_at = '2099-01-01'");
-  setClockTime(Date.parse(at('12:00', '2027-01-26')));
+  setClockTime(Date.parse(at('12:00', START_DATE)));
   return { pros, clients };
+}
+
+/**
+ * Cancels a booking late, which charges its saved card, and returns the booking's id. The random
+ * operations depend on how the processes interleave, so a short run of them may charge no card.
+ */
+async function chargeLateCancelFee({
+  world,
+  cluster,
+  pros: [pro],
+  clients: [client],
+}: StressContext) {
+  const bookingId = await book(world, client, pro, { start: at('15:00', START_DATE) });
+  await cancelAsClient({ api: createHttpApi(cluster.servers[0].origin, client.token) }, bookingId);
+  return bookingId;
 }
 
 /** Runs the operations, with a process kill and a connection loss alternating between batches. */
 async function runOperations(context: StressContext, operationCount: number) {
+  context.faults.isEnabled = true;
   const outcomes = { succeeded: 0, rejected: 0, failed: 0 };
   const overlaps: string[] = [];
   let startedCount = 0;
@@ -119,12 +138,14 @@ export async function runStress({
       ...(await seedUsers(world)),
     };
     await Promise.all([cluster.addServer(), cluster.addServer()]);
+    const chargedBookingId = await chargeLateCancelFee(context);
     const { outcomes, overlaps } = await runOperations(context, operationCount);
     await drainPendingWork(context);
     const ledgerRows = await world.query(
       'select kind, count(*)::int from ledger_entries group by kind',
     );
     return {
+      chargedBookingId,
       outcomes,
       faults: faults.counts,
       ledgerEntries: Object.fromEntries(ledgerRows.map(({ kind, count }) => [kind, count])),

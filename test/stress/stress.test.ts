@@ -19,12 +19,18 @@ test(
   'the invariants fail when idempotency keys are disabled',
   { timeout: TIMEOUT_MS },
   async () => {
-    const { violations } = await runStress({
+    const { violations, chargedBookingId } = await runStress({
       operationCount: 300,
       seed: 1,
       disablesIdempotency: true,
     });
 
     expect(violations).toContainEqual(expect.stringMatching(/gateway \d+ cents, ledger/));
+    // A $30 fee: the $20 deposit, and $10 charged at least twice.
+    expect(violations).toContainEqual(
+      expect.stringMatching(
+        new RegExp(`^booking ${chargedBookingId}: charged \\d+ cents, limit 3000$`),
+      ),
+    );
   },
 );
