@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { firstName, fold, found, starterForm, WEEKDAYS } from '@fullchair/domain';
+import { firstName, fold, starterForm, WEEKDAYS } from '@fullchair/domain';
 import type { Api, Business, Category, Service } from '@fullchair/domain';
-import { approvePayment } from '../support/user-actions';
+import { approvePayment, enablePayouts } from '../support/user-actions';
 import { readImageBase64 } from './context';
 import type { SeedContext } from './context';
 import { DEMO_CITY } from './fixtures';
@@ -66,11 +66,7 @@ async function seedPhotos(api: Api, pro: DemoPro): Promise<void> {
 }
 
 async function seedBilling(context: SeedContext, api: Api, { plan }: DemoPro): Promise<void> {
-  await api.startPayoutSetup({ surface: 'web', returnTo: 'payouts' });
-  const { payoutAccountId } = await api.getBusiness({});
-  context.gateway.setAccountReady(found(payoutAccountId), true);
-  await api.syncPayoutSetup({});
-
+  await enablePayouts(context, { api });
   await api.choosePlan({ plan });
   if (plan === 'foundation') return;
   const { payUrl } = await api.payForPlan({ surface: 'web', returnTo: 'plan' });

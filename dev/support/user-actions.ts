@@ -61,6 +61,17 @@ export async function checkOut(
   });
 }
 
+/** Completes the payout provider's onboarding in the fake gateway. */
+export async function enablePayouts(
+  { gateway }: PaymentEnvironment,
+  { api }: ApiUser,
+): Promise<void> {
+  await api.startPayoutSetup({ surface: 'web', returnTo: 'payouts' });
+  const { payoutAccountId } = await api.getBusiness({});
+  gateway.setAccountReady(found(payoutAccountId), true);
+  await api.syncPayoutSetup({});
+}
+
 export function followReturnUrl(
   { server, gateway }: PaymentEnvironment,
   payUrl: string | null,
@@ -70,12 +81,12 @@ export function followReturnUrl(
 
 /** Approves the payment at `payUrl` in the fake gateway, then requests its return URL. */
 export function approvePayment(
-  venue: PaymentEnvironment,
+  environment: PaymentEnvironment,
   payUrl: string | null,
   approval?: Approval,
 ): Promise<LightMyRequestResponse> {
-  venue.gateway.approve(getLastPathSegment(payUrl), approval);
-  return followReturnUrl(venue, payUrl);
+  environment.gateway.approve(getLastPathSegment(payUrl), approval);
+  return followReturnUrl(environment, payUrl);
 }
 
 /** Retries `call` with the message of a `needs_confirmation` error as `confirmed`. */

@@ -12,6 +12,7 @@ import type {
   User,
   Visit,
 } from '@fullchair/domain';
+import { GEL_SET } from '../support/services';
 
 /** Every sample record has this id, so any `[id]` path parameter resolves. */
 export const SAMPLE_ID = '00000000-0000-4000-8000-000000000001';
@@ -56,18 +57,9 @@ export const BUSINESS: Business = {
 };
 
 export const SERVICE: Service = {
+  ...GEL_SET,
   id: SAMPLE_ID,
-  name: 'Gel set',
-  category: 'gel',
-  durationMin: 60,
-  bufferMin: 0,
-  priceCents: 60_00,
-  depositType: 'fixed',
-  depositValue: 20_00,
   schedule: { 2: [{ start: '10:00', end: '12:00' }] },
-  formTemplateId: null,
-  consentTemplateId: null,
-  active: true,
 };
 
 export const CLIENT: ClientSummary = {

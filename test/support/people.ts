@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import {
-  categoriesOf,
-  DEFAULT_POLICY,
-  fold,
-  instantOf,
-  WEEKDAYS,
-  zonedTime,
-} from '@fullchair/domain';
+import { categoriesOf, DEFAULT_POLICY, fold, instantOf, zonedTime } from '@fullchair/domain';
 import type { Input, Plan, Policy, ServiceInput } from '@fullchair/domain';
+import { enablePayouts } from '../../dev/support/user-actions';
+import { GEL_SET } from './services';
 import type { World } from './world';
+
+export { everyDay, GEL_SET } from './services';
 
 export const NEW_YORK = {
   city: 'New York City, NY',
@@ -24,27 +21,9 @@ export function at(time: string, date = '2027-02-02') {
 
 export const THE_WEEK_BEFORE = at('12:00', '2027-01-26');
 
-export function everyDay(start: string, end: string) {
-  return Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, [{ start, end }]]));
-}
-
 export function uniqueEmail(name: string) {
   return `${fold(name).replace(/\W+/g, '.')}.${randomUUID().slice(0, 8)}@example.com`;
 }
-
-export const GEL_SET: ServiceInput = {
-  name: 'Gel set',
-  category: 'gel',
-  durationMin: 60,
-  bufferMin: 0,
-  priceCents: 60_00,
-  depositType: 'fixed',
-  depositValue: 20_00,
-  schedule: everyDay('08:00', '20:00'),
-  formTemplateId: null,
-  consentTemplateId: null,
-  active: true,
-};
 
 export async function newClient(world: World, name = 'Rina Kato', email = uniqueEmail('client')) {
   const person = await world.signIn(email);
@@ -76,11 +55,7 @@ export async function newBusiness(
     ...details,
   });
   if (policy) await api.updatePolicy({ ...DEFAULT_POLICY, ...policy });
-  if (payouts) {
-    await api.startPayoutSetup({ surface: 'web', returnTo: 'payouts' });
-    world.gateway.setAccountReady((await api.getBusiness({})).payoutAccountId!, true);
-    await api.syncPayoutSetup({});
-  }
+  if (payouts) await enablePayouts(world, person);
   const business = await api.getBusiness({});
   if (plan) await world.query('update businesses set plan = $1 where id = $2', [plan, business.id]);
   return { ...person, business };
