@@ -1,3 +1,5 @@
+import { sumOf } from '@fullchair/domain';
+import type { OnlineMethod } from '@fullchair/domain';
 import type {
   CardProvider,
   ChargeOutcome,
@@ -6,7 +8,7 @@ import type {
   WebhookEvent,
 } from '@fullchair/server/interfaces/payments';
 import { lookUp, overTheWire } from './records';
-import type { FakeCard, FakeMethod, FakePayment, FakeState } from './records';
+import type { FakeCard, FakePayment, FakeState } from './records';
 
 export const SIGNATURE_HEADERS = { 'fake-signature': 'genuine' };
 
@@ -47,12 +49,13 @@ function recordOnce({ records }: FakeState, payment: NewPayment): FakePayment {
 }
 
 export function refundedCents({ records }: FakeState, paymentRef: string): number {
-  return Object.values(records.refunds)
-    .filter((refund) => refund.paymentRef === paymentRef && refund.status !== 'failed')
-    .reduce((sum, refund) => sum + refund.amountCents, 0);
+  const refunds = Object.values(records.refunds).filter(
+    (refund) => refund.paymentRef === paymentRef && refund.status !== 'failed',
+  );
+  return sumOf(refunds, ({ amountCents }) => amountCents);
 }
 
-export function fakeProvider(state: FakeState, method: FakeMethod): PaymentProvider {
+export function fakeProvider(state: FakeState, method: OnlineMethod): PaymentProvider {
   const { payments, refunds } = state.records;
   return {
     open: ({ key, amountCents, description, customerRef, cardTerms, returnUrl }) =>

@@ -1,3 +1,4 @@
+import { sumOf } from '@fullchair/domain';
 import type {
   Dispute,
   Payments,
@@ -88,6 +89,10 @@ export class FakeGateway implements FakeState {
   keptCents(ref: string): number {
     const payment = lookUp(this.records.payments, ref);
     return payment.status === 'succeeded' ? payment.amountCents - refundedCents(this, ref) : 0;
+  }
+
+  getTotalKeptCents(): number {
+    return sumOf(Object.keys(this.records.payments), (ref) => this.keptCents(ref));
   }
 
   webhook(event: WebhookEvent): WebhookDelivery {

@@ -1,8 +1,9 @@
+import { DAY } from '@fullchair/domain';
 import type { Payout, PayoutProvider } from '@fullchair/server/interfaces/payments';
 import { lookUp, overTheWire } from './records';
 import type { FakeState, FakeTransfer } from './records';
 
-const TIME_TO_BANK_MS = 2 * 24 * 60 * 60 * 1000;
+const TIME_TO_BANK_MS = 2 * DAY;
 
 function payoutOf({ ref, amountCents, sentAt }: FakeTransfer): Payout {
   const arrival = sentAt + TIME_TO_BANK_MS;

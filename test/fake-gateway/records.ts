@@ -1,11 +1,10 @@
+import type { OnlineMethod } from '@fullchair/domain';
 import type {
   CardDetails,
   Dispute,
   PaymentState,
   RefundState,
 } from '@fullchair/server/interfaces/payments';
-
-export type FakeMethod = 'card' | 'paypal';
 
 /** How the gateway answers when it is asked to move money. */
 export type FakeResult = 'succeeded' | 'failed' | 'pending';
@@ -18,7 +17,7 @@ export interface FakeCard extends CardDetails {
 export interface FakePayment {
   ref: string;
   key: string;
-  method: FakeMethod;
+  method: OnlineMethod;
   amountCents: number;
   description: string;
   customerRef: string | null;

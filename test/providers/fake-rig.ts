@@ -1,10 +1,10 @@
+import { sumOf } from '@fullchair/domain';
 import type { PaymentProvider } from '@fullchair/server/interfaces/payments';
 import { assert } from 'vitest';
 import { FakeGateway } from '../fake-gateway';
 import { lookUp } from '../fake-gateway/records';
 import type { FakeSwitches } from '../fake-gateway/records';
 import type { CardRig, Outage, Rig } from './contract/rig';
-import { sum } from './sum';
 
 const OUTAGES: Record<Outage, FakeSwitches['outage']> = {
   none: 'none',
@@ -43,7 +43,7 @@ function rigAround<Provider extends PaymentProvider>(
       settleRefund: (ref, result) => gateway.settleRefund(ref, result),
       dispute: (ref, status) => gateway.dispute(ref, status),
       inquire: () => {},
-      takenCents: () => sum(Object.keys(records.payments), (ref) => gateway.keptCents(ref)),
+      takenCents: () => gateway.getTotalKeptCents(),
     },
     webhooks: {
       aboutPayment,
@@ -74,7 +74,7 @@ export async function startFakeCard(): Promise<CardRig> {
       setReady: (accountRef, isReady) => gateway.setAccountReady(accountRef, isReady),
       setFunded: (isFunded) => (gateway.switches.transfers = isFunded ? 'sent' : 'refused'),
       transferredCents: () =>
-        sum(Object.values(gateway.records.transfers), ({ amountCents }) => amountCents),
+        sumOf(Object.values(gateway.records.transfers), ({ amountCents }) => amountCents),
     },
     webhooks: {
       ...rig.webhooks,

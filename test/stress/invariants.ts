@@ -89,10 +89,9 @@ async function findBookingMismatches({ query, gateway }: World) {
 
 /** The platform's gateway balance must equal held deposits, payable balances, fees and subscriptions. */
 async function findBalanceMismatch({ query, gateway }: World) {
-  const { payments, transfers } = gateway.records;
-  const collectedCents = sumOf(Object.keys(payments), (ref) => gateway.keptCents(ref));
+  const transfers = Object.values(gateway.records.transfers);
   const gatewayCents =
-    collectedCents - sumOf(Object.values(transfers), ({ amountCents }) => amountCents);
+    gateway.getTotalKeptCents() - sumOf(transfers, ({ amountCents }) => amountCents);
   const [{ ledgerCents, heldCents }] = await query(LEDGER_TOTALS_SQL);
   const expectedCents = ledgerCents + heldCents;
   return gatewayCents === expectedCents

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { sumOf } from '@fullchair/domain';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { getClockOffset, setClockTime } from '../../dev/clock';
@@ -37,15 +36,11 @@ afterAll(async () => {
   inbox.close();
 });
 
-function getGatewayTotalCents() {
-  return sumOf(Object.keys(world.gateway.records.payments), (ref) => world.gateway.keptCents(ref));
-}
-
 /** Races one checkout per client across both servers. Each winner pays its deposit. */
 async function raceCheckouts(times: string[]) {
   const { service } = await newPro(world);
   const clients = await Promise.all(Array.from({ length: CLIENT_COUNT }, () => newClient(world)));
-  const initialCents = getGatewayTotalCents();
+  const initialCents = world.gateway.getTotalKeptCents();
   const results = await Promise.allSettled(
     clients.map(async ({ token }, index) => {
       const api = createHttpApi(servers[index % servers.length].origin, token);
@@ -64,7 +59,7 @@ async function raceCheckouts(times: string[]) {
   return {
     winnerCount: CLIENT_COUNT - errorCodes.length,
     errorCodes: [...new Set(errorCodes)],
-    chargedCents: getGatewayTotalCents() - initialCents,
+    chargedCents: world.gateway.getTotalKeptCents() - initialCents,
   };
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dateOf, timeOf } from '@fullchair/domain';
+import { dateOf, sumOf, timeOf } from '@fullchair/domain';
 import type { Api, Command, Input, OnlineMethod } from '@fullchair/domain';
 import {
   approvePayment,
@@ -93,12 +93,14 @@ export function paymentsOf(world: World, bookingId: string) {
   return world.query('select * from payments where booking_id = $1 order by position', [bookingId]);
 }
 
-/** What the client is out of pocket, by the gateway's own books. */
+/** The booking's charges less its refunds, according to the gateway's records. */
 export async function chargedCents(world: World, bookingId: string) {
-  const online = (await paymentsOf(world, bookingId)).filter(
-    ({ id }) => world.gateway.records.payments[`pay_${id}`],
+  const { gateway } = world;
+  const paymentIds = (await paymentsOf(world, bookingId)).map(({ id }) => id);
+  const charges = Object.values(gateway.records.payments).filter(({ key }) =>
+    paymentIds.includes(key),
   );
-  return online.reduce((sum, { id }) => sum + world.gateway.keptCents(`pay_${id}`), 0);
+  return sumOf(charges, ({ ref }) => gateway.keptCents(ref));
 }
 
 export async function payableCents(world: World, pro: { business: { id: string } }) {

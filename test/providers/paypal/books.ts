@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { sumOf } from '@fullchair/domain';
 import { assert } from 'vitest';
 import type { Approval } from '../../fake-gateway';
 import type { RefundPolicy } from '../contract/rig';
-import { sum } from '../sum';
 
 export interface Money {
   currency_code: string;
@@ -57,7 +57,7 @@ export function centsOf({ amount }: Labelled) {
 export function keptCents({ capture, refunds }: Order) {
   if (!capture || capture.status === 'PENDING' || capture.status === 'DECLINED') return 0;
   const standing = refunds.filter(({ status }) => status !== 'FAILED');
-  return centsOf(capture) - sum(standing, centsOf);
+  return centsOf(capture) - sumOf(standing, centsOf);
 }
 
 /** What the stand-in for PayPal knows. */

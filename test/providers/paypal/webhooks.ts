@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { DAY } from '@fullchair/domain';
 import { z } from 'zod';
 import { lookUp } from '../../fake-gateway/records';
 import type { Webhooks } from '../contract/rig';
@@ -9,8 +10,6 @@ import type { PayPalBooks } from './books';
 import { MALFORMED, orderBody } from './wire';
 
 export const WEBHOOK_ID = '0LOOPBACK0';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const verification = z.object({
   auth_algo: z.string(),
@@ -43,7 +42,7 @@ export function signed(
   // Indented, so that an event which is parsed and written out again no longer matches.
   const rawBody = JSON.stringify({ id: `WH-${newId()}`, event_type: type, resource }, null, 2);
   const id = randomUUID();
-  const time = new Date(Date.now() - ageDays * DAY_MS).toISOString();
+  const time = new Date(Date.now() - ageDays * DAY).toISOString();
   const headers = {
     'paypal-auth-algo': 'SHA256withRSA',
     'paypal-cert-url': 'https://api.paypal.invalid/v1/notifications/certs/CERT-1',

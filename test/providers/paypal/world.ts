@@ -1,6 +1,6 @@
+import { sumOf } from '@fullchair/domain';
 import { lookUp } from '../../fake-gateway/records';
 import type { World } from '../contract/rig';
-import { sum } from '../sum';
 import { keptCents, newId } from './books';
 import type { Dispute, PayPalBooks } from './books';
 
@@ -48,6 +48,6 @@ export function paypalWorld(books: PayPalBooks): World {
       fileDispute(books, ref, 'CHARGEBACK', OUTCOMES[status]);
     },
     inquire: (ref) => fileDispute(books, ref, 'INQUIRY'),
-    takenCents: () => sum(Object.values(books.orders), keptCents),
+    takenCents: () => sumOf(Object.values(books.orders), keptCents),
   };
 }

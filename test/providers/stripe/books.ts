@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { sumOf } from '@fullchair/domain';
 import type Stripe from 'stripe';
 import type { Approval } from '../../fake-gateway';
 import type { RefundPolicy } from '../contract/rig';
-import { sum } from '../sum';
 
 /** Some fields of one of the SDK's types. `Links` hold ids until a caller has them expanded. */
 type Row<
@@ -92,6 +92,6 @@ export class StripeBooks {
     const refunds = this.all('refund').filter(
       (refund) => refund.payment_intent === intent.id && refund.status !== 'failed',
     );
-    return intent.amount - sum(refunds, ({ amount }) => amount);
+    return intent.amount - sumOf(refunds, ({ amount }) => amount);
   }
 }

@@ -1,11 +1,10 @@
+import { DAY, SECOND } from '@fullchair/domain';
 import { z } from 'zod';
 import { ok } from '../loopback';
 import type { Routes } from '../loopback';
 import { newId } from './books';
 import type { StripeBooks } from './books';
 import { fieldsUnder, formOf, invalid, list } from './wire';
-
-const TWO_DAYS_IN_SECONDS = 2 * 24 * 60 * 60;
 
 const expressRecipient = z.object({
   contact_email: z.email(),
@@ -72,7 +71,7 @@ export function connectRoutes(books: StripeBooks): Routes {
         object: 'payout',
         amount,
         status: 'in_transit',
-        arrival_date: Math.floor(Date.now() / 1000) + TWO_DAYS_IN_SECONDS,
+        arrival_date: Math.floor((Date.now() + 2 * DAY) / SECOND),
       });
       return ok(
         books.add({

@@ -1,10 +1,10 @@
+import { sumOf } from '@fullchair/domain';
 import { createStripe } from '@fullchair/server/adapters/stripe/index';
 import type Stripe from 'stripe';
 import { onTestFinished } from 'vitest';
 import type { CardRig } from '../contract/rig';
 import { Loopback } from '../loopback';
 import type { Dialect } from '../loopback';
-import { sum } from '../sum';
 import { StripeBooks } from './books';
 import { connectRoutes, recipientWho } from './connect-routes';
 import { paymentRoutes } from './payment-routes';
@@ -54,7 +54,7 @@ export async function startStripe(patience: Pick<Stripe.StripeConfig, 'timeout'>
         account.configuration = recipientWho({ receive: isReady, payOut: isReady });
       },
       setFunded: (isFunded) => (books.isFunded = isFunded),
-      transferredCents: () => sum(books.all('transfer'), ({ amount }) => amount),
+      transferredCents: () => sumOf(books.all('transfer'), ({ amount }) => amount),
     },
   };
   return { ...rig, line, books };

@@ -1,7 +1,7 @@
+import { sumOf } from '@fullchair/domain';
 import type Stripe from 'stripe';
 import { lookUp } from '../../fake-gateway/records';
 import type { World } from '../contract/rig';
-import { sum } from '../sum';
 import { newId } from './books';
 import type { Session, StripeBooks } from './books';
 import { addIntent, applyBankAnswer, DECLINE } from './intents';
@@ -82,6 +82,6 @@ export function stripeWorld(books: StripeBooks): World {
       fileDispute(books, ref, { id, status: status === 'open' ? 'needs_response' : status });
     },
     inquire: (ref) => fileDispute(books, ref, { status: 'warning_needs_response' }),
-    takenCents: () => sum(books.all('payment_intent'), (intent) => books.keptCents(intent)),
+    takenCents: () => sumOf(books.all('payment_intent'), (intent) => books.keptCents(intent)),
   };
 }
