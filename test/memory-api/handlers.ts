@@ -97,9 +97,10 @@ export function createHandlers(initialResponses: FixedResponses): RouteHandlers 
 
   function checkout(request: Request<'checkout'>): Output<'checkout'> {
     const { start, end, methods } = getOffer(request);
+    const { bufferMin } = findService(request.serviceId);
     if (!listStarts(request.serviceId, dateOf(start)).includes(start))
       throw new Refusal('slot_taken');
-    busy.push({ start: Date.parse(start), end: Date.parse(end) });
+    busy.push({ start: Date.parse(start), end: Date.parse(end) + bufferMin * MINUTE });
     return {
       bookingId: responses.getVisit.id,
       payUrl: methods.length > 0 ? responses.payVisit.payUrl : null,
