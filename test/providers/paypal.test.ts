@@ -99,11 +99,12 @@ describe("PayPal's answers that settle nothing", () => {
     await expect(rig.provider.refund(request)).rejects.toThrow('PayPal');
   });
 
-  it('gives up on silence without a retry', async () => {
+  it('times out without a retry', async () => {
     const rig = await startPayPal({ timeout: 300 });
     rig.line.fallSilent();
     await expect(rig.provider.read('ANY')).rejects.toThrow('timeout');
-    expect(rig.line.calls).toHaveLength(1);
+    // Requests are counted at the client, since one can time out before the server has read it.
+    expect(rig.sendRequest).toHaveBeenCalledTimes(1);
   });
 });
 

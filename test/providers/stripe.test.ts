@@ -1,4 +1,5 @@
-import { assert, describe, expect, it } from 'vitest';
+import Stripe from 'stripe';
+import { assert, describe, expect, it, vi } from 'vitest';
 import { lookUp } from '../fake-gateway/records';
 import { cardProviderContract } from './contract';
 import {
@@ -101,11 +102,14 @@ describe("Stripe's idempotency", () => {
     expect(rig.world.takenCents()).toBe(PRICE);
   });
 
-  it('gives up on silence after one retry', async () => {
-    const rig = await startStripe({ timeout: 300 });
+  it('times out after one retry', async () => {
+    // Requests are counted at the client, since one can time out before the server has read it.
+    const httpClient = Stripe.createNodeHttpClient();
+    const makeRequest = vi.spyOn(httpClient, 'makeRequest');
+    const rig = await startStripe({ timeout: 300, httpClient });
     rig.line.fallSilent();
     await expect(rig.provider.read('cs_test_any')).rejects.toThrow('timeout');
-    expect(rig.line.calls).toHaveLength(2);
+    expect(makeRequest).toHaveBeenCalledTimes(2);
   });
 });
 

@@ -1,7 +1,7 @@
 import { createPayPal } from '@fullchair/server/adapters/paypal/index';
 import axios from 'axios';
 import type { AxiosAdapter } from 'axios';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { Loopback, ok } from '../loopback';
 import type { Dialect } from '../loopback';
 import { newId, PayPalBooks } from './books';
@@ -64,9 +64,17 @@ export async function startPayPal(patience: { timeout?: number } = {}) {
   const line = new Loopback(paypalDialect(books));
   const port = await line.start();
   onTestFinished(() => line.stop());
+  const sendRequest = vi.fn(toLoopback(port));
   const provider = createPayPal(
     { ...ACCOUNT, webhookId: WEBHOOK_ID },
-    { ...patience, unstable_httpClientOptions: { adapter: toLoopback(port) } },
+    { ...patience, unstable_httpClientOptions: { adapter: sendRequest } },
   );
-  return { provider, line, books, world: paypalWorld(books), webhooks: paypalWebhooks(books) };
+  return {
+    provider,
+    sendRequest,
+    line,
+    books,
+    world: paypalWorld(books),
+    webhooks: paypalWebhooks(books),
+  };
 }

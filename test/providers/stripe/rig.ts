@@ -33,7 +33,9 @@ function stripeDialect(books: StripeBooks): Dialect {
   };
 }
 
-export async function startStripe(patience: Pick<Stripe.StripeConfig, 'timeout'> = {}) {
+export async function startStripe(
+  patience: Pick<Stripe.StripeConfig, 'timeout' | 'httpClient'> = {},
+) {
   const books = new StripeBooks();
   const line = new Loopback(stripeDialect(books));
   const port = await line.start();
