@@ -7,7 +7,7 @@ import type {
   PaymentState,
   WebhookEvent,
 } from '@fullchair/server/interfaces/payments';
-import { lookUp, overTheWire } from './records';
+import { lookUp, simulateRequest } from './records';
 import type { FakeCard, FakePayment, FakeState } from './records';
 
 export const SIGNATURE_HEADERS = { 'fake-signature': 'genuine' };
@@ -59,7 +59,7 @@ export function fakeProvider(state: FakeState, method: OnlineMethod): PaymentPro
   const { payments, refunds } = state.records;
   return {
     open: ({ key, amountCents, description, customerRef, cardTerms, returnUrl }) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         const { ref } = recordOnce(state, {
           key,
           method,
@@ -73,13 +73,13 @@ export function fakeProvider(state: FakeState, method: OnlineMethod): PaymentPro
       }),
 
     read: (ref) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         const payment = lookUp(payments, ref);
         return isOpen(payment.status) ? { status: payment.status } : outcomeOf(payment);
       }),
 
     capture: ({ ref }) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         const payment = lookUp(payments, ref);
         if (isOpen(payment.status)) {
           finish(payment, payment.status === 'approved' ? payment.onCapture : 'failed');
@@ -88,14 +88,14 @@ export function fakeProvider(state: FakeState, method: OnlineMethod): PaymentPro
       }),
 
     abandon: (ref) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         const payment = lookUp(payments, ref);
         if (isOpen(payment.status)) payment.status = 'closed';
         return outcomeOf(payment);
       }),
 
     refund: ({ key, paymentRef, amountCents }) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         const payment = lookUp(payments, paymentRef);
         const ref = `refund_${key}`;
         const isCovered =
@@ -106,7 +106,8 @@ export function fakeProvider(state: FakeState, method: OnlineMethod): PaymentPro
         return { ref, status: refunds[ref].status };
       }),
 
-    readRefund: (ref) => overTheWire(state, () => ({ ref, status: lookUp(refunds, ref).status })),
+    readRefund: (ref) =>
+      simulateRequest(state, () => ({ ref, status: lookUp(refunds, ref).status })),
 
     verifyWebhook: async ({ headers, rawBody }) =>
       headers['fake-signature'] === SIGNATURE_HEADERS['fake-signature']
@@ -121,7 +122,7 @@ export function fakeCardProvider(state: FakeState): CardProvider {
     ...fakeProvider(state, 'card'),
 
     chargeSaved: ({ card: { ref: cardRef, customerRef }, ...charge }) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         const payment = recordOnce(state, {
           ...charge,
           method: 'card',
@@ -141,7 +142,7 @@ export function fakeCardProvider(state: FakeState): CardProvider {
       }),
 
     forget: (cardRef) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         delete cards[cardRef];
       }),
   };

@@ -22,8 +22,8 @@ export interface Approval {
 }
 
 /**
- * Stands in for Stripe and PayPal. `payments` is what the server sees; the methods play the payer,
- * the bank and the provider.
+ * Stands in for Stripe and PayPal. `payments` is what the server sees; the methods simulate the
+ * payer, the bank and the provider.
  */
 export class FakeGateway implements FakeState {
   readonly switches: FakeSwitches = { refunds: 'succeeded', transfers: 'sent', outage: 'none' };
@@ -85,7 +85,7 @@ export class FakeGateway implements FakeState {
     lookUp(this.records.accounts, accountRef).ready = ready;
   }
 
-  /** What the payer is out of pocket on one payment. */
+  /** One payment's captured amount, less its refunds. */
   keptCents(ref: string): number {
     const payment = lookUp(this.records.payments, ref);
     return payment.status === 'succeeded' ? payment.amountCents - refundedCents(this, ref) : 0;

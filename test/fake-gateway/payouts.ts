@@ -1,6 +1,6 @@
 import { DAY } from '@fullchair/domain';
 import type { Payout, PayoutProvider } from '@fullchair/server/interfaces/payments';
-import { lookUp, overTheWire } from './records';
+import { lookUp, simulateRequest } from './records';
 import type { FakeState, FakeTransfer } from './records';
 
 const TIME_TO_BANK_MS = 2 * DAY;
@@ -19,22 +19,22 @@ export function fakePayoutProvider(state: FakeState): PayoutProvider {
   const { accounts, transfers } = state.records;
   return {
     createAccount: ({ key, businessName }) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         const ref = `account_${key}`;
         accounts[ref] ??= { businessName, ready: false };
         return ref;
       }),
 
     onboardingUrl: ({ accountRef, ...urls }) =>
-      overTheWire(
+      simulateRequest(
         state,
         () => `${state.pagesUrl}/onboard/${accountRef}?${new URLSearchParams(urls)}`,
       ),
 
-    isReady: (accountRef) => overTheWire(state, () => lookUp(accounts, accountRef).ready),
+    isReady: (accountRef) => simulateRequest(state, () => lookUp(accounts, accountRef).ready),
 
     transfer: ({ key, accountRef, amountCents }) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         const ref = `transfer_${key}`;
         if (!transfers[ref] && state.switches.transfers === 'refused') {
           return { status: 'refused', reason: 'balance_insufficient' };
@@ -44,7 +44,7 @@ export function fakePayoutProvider(state: FakeState): PayoutProvider {
       }),
 
     listPayouts: ({ accountRef, limit, after }) =>
-      overTheWire(state, () => {
+      simulateRequest(state, () => {
         const newestFirst = Object.values(transfers)
           .filter((transfer) => transfer.accountRef === accountRef)
           .map(payoutOf)

@@ -45,7 +45,7 @@ export interface FakeTransfer {
   sentAt: number;
 }
 
-/** The gateway's own books, by ref. Plain JSON, so that they can be saved and loaded. */
+/** The gateway's records, by ref. Plain JSON, so that they can be saved and loaded. */
 export interface FakeRecords {
   payments: Record<string, FakePayment>;
   refunds: Record<string, FakeRefund>;
@@ -79,8 +79,11 @@ export function lookUp<Row>(rows: Record<string, Row>, ref: string): Row {
   return row;
 }
 
-/** Runs one call to the gateway over a line that may be down. */
-export async function overTheWire<Result>(state: FakeState, call: () => Result): Promise<Result> {
+/** Runs `call`, and throws before or after it if `switches.outage` is set. */
+export async function simulateRequest<Result>(
+  state: FakeState,
+  call: () => Result,
+): Promise<Result> {
   if (state.switches.outage === 'before') throw new Error('The fake gateway is unreachable');
   const result = call();
   if (state.switches.outage === 'after') throw new Error("The fake gateway's reply was lost");

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { IncomingHttpHeaders, IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import type { Line, Outage } from './contract/rig';
+import type { Network, Outage } from './contract/harness';
 
 export interface Call {
   method: string;
@@ -23,39 +23,39 @@ export interface Reply {
 /** Keyed like "GET /things/:id". */
 export type Routes = Record<string, (call: Call, id: string) => Reply>;
 
-/** What sets one provider's server apart from another's. */
-export interface Dialect {
+/** The behaviour that differs between providers' APIs. */
+export interface ProviderApi {
   routes: Routes;
   keyHeader: string;
   isWrite(call: Call): boolean;
-  /** The answer to a caller with the wrong credentials. */
-  turnAway(call: Call): Reply | null;
+  /** Returns the error reply for invalid credentials, and otherwise null. */
+  checkCredentials(call: Call): Reply | null;
   failure(status: number): Reply;
   /** Whether a repeat of the key gets this reply again. */
-  remembers(reply: Reply): boolean;
+  isCacheable(reply: Reply): boolean;
   /** The answer to a remembered key with other parameters, where that is an error. */
   keyMismatch?: Reply;
 }
 
-const REFUSED_AT_THE_DOOR: Partial<Record<Outage, number>> = { throttled: 429, down: 503 };
+const OUTAGE_STATUS_CODES: Partial<Record<Outage, number>> = { throttled: 429, down: 503 };
 
 export function ok(body: unknown, status = 200): Reply {
   return { status, body };
 }
 
-/** A provider's API on 127.0.0.1, with its idempotency keys and its bad days. */
-export class Loopback implements Line {
+/** A provider's API on 127.0.0.1, with idempotency keys and injectable outages. */
+export class Loopback implements Network {
   readonly calls: Call[] = [];
   private readonly server = createServer((request, response) => void this.serve(request, response));
-  private readonly remembered = new Map<string, { body: string; reply: Reply }>();
-  private readonly dialect: Dialect;
+  private readonly repliesByKey = new Map<string, { body: string; reply: Reply }>();
+  private readonly api: ProviderApi;
   private outage: Outage = 'none';
-  private isSilent = false;
+  private isUnresponsive = false;
   private readonly interruptions: (() => Promise<Reply | undefined>)[] = [];
   private fault: unknown;
 
-  constructor(dialect: Dialect) {
-    this.dialect = dialect;
+  constructor(api: ProviderApi) {
+    this.api = api;
   }
 
   async start() {
@@ -74,12 +74,12 @@ export class Loopback implements Line {
     this.outage = outage;
   }
 
-  fallSilent() {
-    this.isSilent = true;
+  stopResponding() {
+    this.isUnresponsive = true;
   }
 
   forgetKeys() {
-    this.remembered.clear();
+    this.repliesByKey.clear();
   }
 
   beforeNextWrite(action: () => unknown) {
@@ -95,11 +95,11 @@ export class Loopback implements Line {
     const { pathname: path, searchParams: query } = new URL(url, 'http://127.0.0.1');
     const call = { method, path, query, headers, body: await text(request) };
     this.calls.push(call);
-    if (this.isSilent) return;
+    if (this.isUnresponsive) return;
     try {
       const { status, body = '', headers: extra } = await this.answer(call);
       response.writeHead(status, { 'content-type': 'application/json', ...extra });
-      if (this.outage === 'lost' && this.dialect.isWrite(call)) {
+      if (this.outage === 'lost' && this.api.isWrite(call)) {
         response.write('{', () => response.destroy());
       } else {
         response.end(typeof body === 'string' ? body : JSON.stringify(body));
@@ -111,34 +111,34 @@ export class Loopback implements Line {
   }
 
   private async answer(call: Call): Promise<Reply> {
-    const { dialect } = this;
-    const scripted = dialect.isWrite(call) && (await this.interruptions.shift()?.());
+    const { api } = this;
+    const scripted = api.isWrite(call) && (await this.interruptions.shift()?.());
     if (scripted) return scripted;
-    const refusedWith = REFUSED_AT_THE_DOOR[this.outage];
-    const refusal = refusedWith ? dialect.failure(refusedWith) : dialect.turnAway(call);
+    const refusedWith = OUTAGE_STATUS_CODES[this.outage];
+    const refusal = refusedWith ? api.failure(refusedWith) : api.checkCredentials(call);
     if (refusal) return refusal;
-    if (!dialect.isWrite(call)) return this.route(call);
+    if (!api.isWrite(call)) return this.route(call);
     const reply = this.writeOnce(call);
     return this.outage === 'garbled' ? ok('{"id": "') : reply;
   }
 
   private writeOnce(call: Call): Reply {
-    const { dialect } = this;
-    const key = call.headers[dialect.keyHeader]?.toString();
-    const earlier = key && this.remembered.get(key);
-    if (earlier) return (earlier.body !== call.body && dialect.keyMismatch) || earlier.reply;
+    const { api } = this;
+    const key = call.headers[api.keyHeader]?.toString();
+    const earlier = key && this.repliesByKey.get(key);
+    if (earlier) return (earlier.body !== call.body && api.keyMismatch) || earlier.reply;
     const result = structuredClone(this.route(call));
-    const reply = this.outage === 'crashed' ? dialect.failure(500) : result;
-    if (key && dialect.remembers(reply)) this.remembered.set(key, { body: call.body, reply });
+    const reply = this.outage === 'crashed' ? api.failure(500) : result;
+    if (key && api.isCacheable(reply)) this.repliesByKey.set(key, { body: call.body, reply });
     return reply;
   }
 
   private route(call: Call): Reply {
-    const wanted = `${call.method} ${call.path}`;
-    for (const [pattern, handle] of Object.entries(this.dialect.routes)) {
-      const match = new RegExp(`^${pattern.replace(':id', '([^/]+)')}$`).exec(wanted);
+    const requestLine = `${call.method} ${call.path}`;
+    for (const [pattern, handle] of Object.entries(this.api.routes)) {
+      const match = new RegExp(`^${pattern.replace(':id', '([^/]+)')}$`).exec(requestLine);
       if (match) return handle(call, match[1] ?? '');
     }
-    throw new Error(`The stand-in has no route for ${wanted}`);
+    throw new Error(`The stand-in has no route for ${requestLine}`);
   }
 }

@@ -12,62 +12,70 @@ import {
   refundOf,
 } from './contract/steps';
 import { ok } from './loopback';
-import { startPayPal, TOKEN_PATH } from './paypal/rig';
+import { startPayPal, TOKEN_PATH } from './paypal/harness';
+import { paypalError, unprocessable } from './paypal/http';
+import { fileDispute } from './paypal/simulator';
 import { signed } from './paypal/webhooks';
-import { paypalError, unprocessable } from './paypal/wire';
-import { fileDispute } from './paypal/world';
 
 describe('the PayPal adapter', () => providerContract(startPayPal));
 
 describe("PayPal's orders", () => {
   it('accepts the older name of the approval link', async () => {
-    const rig = await startPayPal();
+    const harness = await startPayPal();
     const url = 'https://paypal.invalid/approve';
-    rig.line.answerNextWrite(ok({ id: 'A1', links: [{ rel: 'approve', href: url }] }));
-    expect(await rig.provider.open(openRequest())).toEqual({ ref: 'A1', url });
+    harness.network.answerNextWrite(ok({ id: 'A1', links: [{ rel: 'approve', href: url }] }));
+    expect(await harness.provider.open(openRequest())).toEqual({ ref: 'A1', url });
   });
 
   it('reads an order that PayPal has dropped as abandoned', async () => {
-    const rig = await startPayPal();
-    const payment = await approved(rig);
-    delete rig.books.orders[payment.ref];
-    expect(await rig.provider.read(payment.ref)).toEqual({ status: 'closed', reason: 'abandoned' });
-    expect(await rig.provider.capture(payment)).toMatchObject({ status: 'closed' });
+    const harness = await startPayPal();
+    const payment = await approved(harness);
+    delete harness.store.orders[payment.ref];
+    expect(await harness.provider.read(payment.ref)).toEqual({
+      status: 'closed',
+      reason: 'abandoned',
+    });
+    expect(await harness.provider.capture(payment)).toMatchObject({ status: 'closed' });
   });
 
   it('does not take a completed order with a declined capture for a payment', async () => {
-    const rig = await startPayPal();
-    const payment = await approved(rig);
+    const harness = await startPayPal();
+    const payment = await approved(harness);
     const payments = { captures: [{ id: 'C1', status: 'DECLINED' }] };
-    rig.line.answerNextWrite(ok({ status: 'COMPLETED', purchase_units: [{ payments }] }, 201));
-    expect(await rig.provider.capture(payment)).toEqual({ status: 'closed', reason: 'declined' });
+    harness.network.answerNextWrite(
+      ok({ status: 'COMPLETED', purchase_units: [{ payments }] }, 201),
+    );
+    expect(await harness.provider.capture(payment)).toEqual({
+      status: 'closed',
+      reason: 'declined',
+    });
   });
 
   it('closes a payment for which PayPal wants the payer back', async () => {
-    const rig = await startPayPal();
-    const payment = await approved(rig);
-    rig.line.answerNextWrite(unprocessable('PAYER_ACTION_REQUIRED'));
-    expect(await rig.provider.capture(payment)).toEqual({
+    const harness = await startPayPal();
+    const payment = await approved(harness);
+    harness.network.answerNextWrite(unprocessable('PAYER_ACTION_REQUIRED'));
+    expect(await harness.provider.capture(payment)).toEqual({
       status: 'closed',
       reason: 'authentication_required',
     });
   });
 
   it('reads the order when told that it was captured already', async () => {
-    const rig = await startPayPal();
-    const payment = await approved(rig);
-    rig.line.beforeNextWrite(async () => {
-      await rig.provider.capture(payment);
-      rig.line.forgetKeys();
+    const harness = await startPayPal();
+    const payment = await approved(harness);
+    harness.network.beforeNextWrite(async () => {
+      await harness.provider.capture(payment);
+      harness.network.forgetKeys();
     });
-    expect(await rig.provider.capture(payment)).toMatchObject({ status: 'succeeded' });
+    expect(await harness.provider.capture(payment)).toMatchObject({ status: 'succeeded' });
   });
 
   it('abandons an order that PayPal will not let it mark', async () => {
-    const rig = await startPayPal();
-    const { ref } = await opened(rig);
-    rig.line.answerNextWrite(unprocessable('NOT_PATCHABLE'));
-    expect(await rig.provider.abandon(ref)).toEqual({ status: 'closed', reason: 'abandoned' });
+    const harness = await startPayPal();
+    const { ref } = await opened(harness);
+    harness.network.answerNextWrite(unprocessable('NOT_PATCHABLE'));
+    expect(await harness.provider.abandon(ref)).toEqual({ status: 'closed', reason: 'abandoned' });
   });
 });
 
@@ -84,27 +92,27 @@ describe("PayPal's answers that settle nothing", () => {
   it.each([...undecided, ['an unseen capture', unprocessable('ORDER_ALREADY_CAPTURED')] as const])(
     'leaves a capture unknown after %s',
     async (_name, reply) => {
-      const rig = await startPayPal();
-      const payment = await approved(rig);
-      rig.line.answerNextWrite(reply);
-      await expect(rig.provider.capture(payment)).rejects.toThrow('PayPal');
-      expect(await rig.provider.capture(payment)).toMatchObject({ status: 'succeeded' });
+      const harness = await startPayPal();
+      const payment = await approved(harness);
+      harness.network.answerNextWrite(reply);
+      await expect(harness.provider.capture(payment)).rejects.toThrow('PayPal');
+      expect(await harness.provider.capture(payment)).toMatchObject({ status: 'succeeded' });
     },
   );
 
   it.each(undecided)('leaves a refund unknown after %s', async (_name, reply) => {
-    const rig = await startPayPal();
-    const request = refundOf(await paid(rig));
-    rig.line.answerNextWrite(reply);
-    await expect(rig.provider.refund(request)).rejects.toThrow('PayPal');
+    const harness = await startPayPal();
+    const request = refundOf(await paid(harness));
+    harness.network.answerNextWrite(reply);
+    await expect(harness.provider.refund(request)).rejects.toThrow('PayPal');
   });
 
   it('times out without a retry', async () => {
-    const rig = await startPayPal({ timeout: 300 });
-    rig.line.fallSilent();
-    await expect(rig.provider.read('ANY')).rejects.toThrow('timeout');
+    const harness = await startPayPal({ timeout: 300 });
+    harness.network.stopResponding();
+    await expect(harness.provider.read('ANY')).rejects.toThrow('timeout');
     // Requests are counted at the client, since one can time out before the server has read it.
-    expect(rig.sendRequest).toHaveBeenCalledTimes(1);
+    expect(harness.sendRequest).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -113,32 +121,32 @@ describe("PayPal's access token", () => {
     [32_400, 1],
     [30, 3],
   ])('with a life of %i seconds is fetched %i times for three calls', async (life, fetches) => {
-    const rig = await startPayPal();
-    rig.books.tokenLifeSeconds = life;
-    await paid(rig);
-    expect(rig.line.calls.filter(({ path }) => path === TOKEN_PATH)).toHaveLength(fetches);
+    const harness = await startPayPal();
+    harness.store.tokenLifeSeconds = life;
+    await paid(harness);
+    expect(harness.network.calls.filter(({ path }) => path === TOKEN_PATH)).toHaveLength(fetches);
   });
 
   it('is fetched again after a fetch has failed', async () => {
-    const rig = await startPayPal();
-    await failDuring(rig, 'down', () => opened(rig));
-    await expect(opened(rig)).resolves.toHaveProperty('ref');
+    const harness = await startPayPal();
+    await failDuring(harness, 'down', () => opened(harness));
+    await expect(opened(harness)).resolves.toHaveProperty('ref');
   });
 
   it('is replaced once PayPal has revoked it', async () => {
-    const rig = await startPayPal();
-    const { ref } = await opened(rig);
-    rig.books.tokens.clear();
-    await expect(rig.provider.read(ref)).rejects.toThrow('401');
-    expect(await rig.provider.read(ref)).toEqual({ status: 'awaiting' });
+    const harness = await startPayPal();
+    const { ref } = await opened(harness);
+    harness.store.tokens.clear();
+    await expect(harness.provider.read(ref)).rejects.toThrow('401');
+    expect(await harness.provider.read(ref)).toEqual({ status: 'awaiting' });
   });
 
   it.each(['down', 'lost', 'crashed', 'garbled'] as const)(
     'stays out of the error, as does the secret (%s)',
     async (outage) => {
-      const rig = await startPayPal();
-      rig.line.setOutage(outage);
-      const error: unknown = await opened(rig).catch((thrown: unknown) => thrown);
+      const harness = await startPayPal();
+      harness.network.setOutage(outage);
+      const error: unknown = await opened(harness).catch((thrown: unknown) => thrown);
       expect(error).toBeInstanceOf(Error);
       expect(inspect(error, { depth: null })).not.toMatch(/Basic |Bearer /);
     },
@@ -155,27 +163,27 @@ describe("PayPal's disputes", () => {
     ['INQUIRY', 'RESOLVED_BUYER_FAVOUR', { status: 'lost', amountCents: 500 }],
     ['INQUIRY', 'CANCELED_BY_BUYER', null],
   ] as const)('reads a %s ending in %s as %j', async (stage, code, dispute) => {
-    const rig = await startPayPal();
-    const { ref } = await paid(rig);
-    fileDispute(rig.books, ref, stage, { outcome_code: code, amount_refunded: partly });
-    expect(await rig.provider.read(ref)).toMatchObject({ dispute });
+    const harness = await startPayPal();
+    const { ref } = await paid(harness);
+    fileDispute(harness.store, ref, stage, { outcome_code: code, amount_refunded: partly });
+    expect(await harness.provider.read(ref)).toMatchObject({ dispute });
   });
 
   it('does not count an inquiry that our own refund settled', async () => {
-    const rig = await startPayPal();
-    const payment = await paid(rig);
-    await rig.provider.refund(refundOf(payment, PRICE));
-    fileDispute(rig.books, payment.ref, 'INQUIRY', { outcome_code: 'RESOLVED_BUYER_FAVOUR' });
-    expect(await rig.provider.read(payment.ref)).toMatchObject({ dispute: null });
+    const harness = await startPayPal();
+    const payment = await paid(harness);
+    await harness.provider.refund(refundOf(payment, PRICE));
+    fileDispute(harness.store, payment.ref, 'INQUIRY', { outcome_code: 'RESOLVED_BUYER_FAVOUR' });
+    expect(await harness.provider.read(payment.ref)).toMatchObject({ dispute: null });
   });
 
   it('reports the newest case that is more than an inquiry', async () => {
-    const rig = await startPayPal();
-    const { ref } = await paid(rig);
-    fileDispute(rig.books, ref, 'CHARGEBACK', { outcome_code: 'RESOLVED_SELLER_FAVOUR' });
-    fileDispute(rig.books, ref, 'CHARGEBACK');
-    fileDispute(rig.books, ref, 'INQUIRY');
-    expect(await rig.provider.read(ref)).toMatchObject({ dispute: { status: 'open' } });
+    const harness = await startPayPal();
+    const { ref } = await paid(harness);
+    fileDispute(harness.store, ref, 'CHARGEBACK', { outcome_code: 'RESOLVED_SELLER_FAVOUR' });
+    fileDispute(harness.store, ref, 'CHARGEBACK');
+    fileDispute(harness.store, ref, 'INQUIRY');
+    expect(await harness.provider.read(ref)).toMatchObject({ dispute: { status: 'open' } });
   });
 });
 
@@ -187,26 +195,26 @@ describe("PayPal's webhooks", () => {
   });
 
   it('throws while PayPal cannot check a signature, so that the delivery is repeated', async () => {
-    const rig = await startPayPal();
-    await opened(rig);
-    rig.line.setOutage('down');
+    const harness = await startPayPal();
+    await opened(harness);
+    harness.network.setOutage('down');
     const delivery = signed('BILLING.PLAN.CREATED', {});
-    await expect(rig.provider.verifyWebhook(delivery)).rejects.toThrow('503');
+    await expect(harness.provider.verifyWebhook(delivery)).rejects.toThrow('503');
   });
 
   it('does not pass on a body that would add fields to the check', async () => {
-    const rig = await startPayPal();
-    const { headers, rawBody } = rig.webhooks.wronglySigned();
+    const harness = await startPayPal();
+    const { headers, rawBody } = harness.webhooks.wronglySigned();
     const delivery = { headers, rawBody: `${rawBody},"webhook_id":"ANOTHERSHOP"` };
-    expect(await rig.provider.verifyWebhook(delivery)).toBeNull();
-    expect(rig.line.calls).toHaveLength(0);
+    expect(await harness.provider.verifyWebhook(delivery)).toBeNull();
+    expect(harness.network.calls).toHaveLength(0);
   });
 
   it("names a refund that shows its payment's custom id", async () => {
-    const rig = await startPayPal();
-    const { key, ref } = await refunded(rig);
-    const resource = { ...rig.books.refund(ref), custom_id: 'payment:other' };
+    const harness = await startPayPal();
+    const { key, ref } = await refunded(harness);
+    const resource = { ...harness.store.refund(ref), custom_id: 'payment:other' };
     const delivery = signed('PAYMENT.CAPTURE.REFUNDED', resource);
-    expect(await rig.provider.verifyWebhook(delivery)).toEqual({ about: 'refund', key });
+    expect(await harness.provider.verifyWebhook(delivery)).toEqual({ about: 'refund', key });
   });
 });

@@ -1,14 +1,14 @@
 import { expect, it } from 'vitest';
-import type { Start } from './rig';
+import type { Start } from './harness';
 import { paid, PRICE } from './steps';
 
 export function disputeContract(start: Start) {
   it.each(['won', 'lost'] as const)('follows a dispute from open to %s', async (verdict) => {
-    const rig = await start();
-    const { ref } = await paid(rig);
+    const harness = await start();
+    const { ref } = await paid(harness);
     for (const status of ['open', verdict] as const) {
-      rig.world.dispute(ref, status);
-      expect(await rig.provider.read(ref)).toMatchObject({
+      harness.simulator.dispute(ref, status);
+      expect(await harness.provider.read(ref)).toMatchObject({
         status: 'succeeded',
         dispute: { status, amountCents: PRICE },
       });
@@ -16,20 +16,20 @@ export function disputeContract(start: Start) {
   });
 
   it('counts an inquiry only once it has become a dispute', async () => {
-    const rig = await start();
-    const { ref } = await paid(rig);
-    rig.world.inquire(ref);
-    expect(await rig.provider.read(ref)).toMatchObject({ status: 'succeeded', dispute: null });
+    const harness = await start();
+    const { ref } = await paid(harness);
+    harness.simulator.inquire(ref);
+    expect(await harness.provider.read(ref)).toMatchObject({ status: 'succeeded', dispute: null });
 
-    rig.world.dispute(ref, 'open');
-    expect(await rig.provider.read(ref)).toMatchObject({ dispute: { status: 'open' } });
+    harness.simulator.dispute(ref, 'open');
+    expect(await harness.provider.read(ref)).toMatchObject({ dispute: { status: 'open' } });
   });
 
   it("keeps one payment's dispute off another", async () => {
-    const rig = await start();
-    const [disputed, questioned] = [await paid(rig), await paid(rig)];
-    rig.world.inquire(questioned.ref);
-    rig.world.dispute(disputed.ref, 'open');
-    expect(await rig.provider.read(questioned.ref)).toMatchObject({ dispute: null });
+    const harness = await start();
+    const [disputed, questioned] = [await paid(harness), await paid(harness)];
+    harness.simulator.inquire(questioned.ref);
+    harness.simulator.dispute(disputed.ref, 'open');
+    expect(await harness.provider.read(questioned.ref)).toMatchObject({ dispute: null });
   });
 }

@@ -1,10 +1,10 @@
 import { describe } from 'vitest';
 import { disputeContract } from './disputes';
+import type { CardHarness, Start } from './harness';
 import { outageContract } from './outages';
 import { paymentContract } from './payments';
 import { payoutContract } from './payouts';
 import { refundContract } from './refunds';
-import type { CardRig, Start } from './rig';
 import { savedCardContract } from './saved-cards';
 import { webhookContract } from './webhooks';
 
@@ -17,7 +17,7 @@ export function providerContract(start: Start) {
   describe('webhooks', () => webhookContract(start));
 }
 
-export function cardProviderContract(start: Start<CardRig>) {
+export function cardProviderContract(start: Start<CardHarness>) {
   providerContract(start);
   describe('saved cards', () => savedCardContract(start));
   describe('payouts', () => payoutContract(start));

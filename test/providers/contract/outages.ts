@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { OUTAGES_AFTER, OUTAGES_BEFORE } from './rig';
-import type { Rig, Start } from './rig';
+import { OUTAGES_AFTER, OUTAGES_BEFORE } from './harness';
+import type { Harness, Start } from './harness';
 import { approved, failDuring, openRequest, paid, PRICE, refunded, refundOf } from './steps';
 
 interface MoneyMove {
@@ -12,9 +12,9 @@ interface MoneyMove {
 }
 
 /** However a call fails, it throws, and repeating it leaves the money moved exactly once. */
-export function movesMoneyOnce<Started extends Rig>(
+export function movesMoneyOnce<Started extends Harness>(
   start: Start<Started>,
-  prepare: (rig: Started) => Promise<MoneyMove>,
+  prepare: (harness: Started) => Promise<MoneyMove>,
 ) {
   const cases = [
     ...OUTAGES_BEFORE.map((outage) => ({ outage, hasMoved: false, key: 'remembered' })),
@@ -23,22 +23,22 @@ export function movesMoneyOnce<Started extends Rig>(
     ),
   ];
   it.each(cases)('moves money once: $outage, key $key', async ({ outage, hasMoved, key }) => {
-    const rig = await start();
-    const { send, success, cents, movedCents } = await prepare(rig);
-    rig.line.beforeNextWrite(() => rig.line.setOutage(outage));
+    const harness = await start();
+    const { send, success, cents, movedCents } = await prepare(harness);
+    harness.network.beforeNextWrite(() => harness.network.setOutage(outage));
     await expect(send()).rejects.toThrow();
     expect(movedCents()).toBe(hasMoved ? cents : 0);
 
-    rig.line.setOutage('none');
-    if (key === 'forgotten') rig.line.forgetKeys();
+    harness.network.setOutage('none');
+    if (key === 'forgotten') harness.network.forgetKeys();
     expect(await send()).toMatchObject(success);
     expect(movedCents()).toBe(cents);
   });
 
   it('moves money once when two processes race', async () => {
-    const rig = await start();
-    const { send, success, cents, movedCents } = await prepare(rig);
-    rig.line.beforeNextWrite(send);
+    const harness = await start();
+    const { send, success, cents, movedCents } = await prepare(harness);
+    harness.network.beforeNextWrite(send);
     expect(await send()).toMatchObject(success);
     expect(movedCents()).toBe(cents);
   });
@@ -46,43 +46,43 @@ export function movesMoneyOnce<Started extends Rig>(
 
 export function outageContract(start: Start) {
   describe('capture', () =>
-    movesMoneyOnce(start, async (rig) => {
-      const payment = await approved(rig);
+    movesMoneyOnce(start, async (harness) => {
+      const payment = await approved(harness);
       return {
-        send: () => rig.provider.capture(payment),
+        send: () => harness.provider.capture(payment),
         success: { status: 'succeeded' },
         cents: PRICE,
-        movedCents: () => rig.world.takenCents(),
+        movedCents: () => harness.simulator.takenCents(),
       };
     }));
 
   describe('refund', () =>
-    movesMoneyOnce(start, async (rig) => {
-      const request = refundOf(await paid(rig));
+    movesMoneyOnce(start, async (harness) => {
+      const request = refundOf(await paid(harness));
       return {
-        send: () => rig.provider.refund(request),
+        send: () => harness.provider.refund(request),
         success: { status: 'succeeded' },
         cents: request.amountCents,
-        movedCents: () => PRICE - rig.world.takenCents(),
+        movedCents: () => PRICE - harness.simulator.takenCents(),
       };
     }));
 
   it.each(OUTAGES_BEFORE)('never takes being %s for an answer', async (outage) => {
-    const rig = await start();
-    const refund = await refunded(rig);
-    const { ref } = await approved(rig);
-    await failDuring(rig, outage, () => rig.provider.open(openRequest()));
-    await failDuring(rig, outage, () => rig.provider.read(ref));
-    await failDuring(rig, outage, () => rig.provider.abandon(ref));
-    await failDuring(rig, outage, () => rig.provider.readRefund(refund.ref));
-    expect(await rig.provider.read(ref)).toEqual({ status: 'approved' });
+    const harness = await start();
+    const refund = await refunded(harness);
+    const { ref } = await approved(harness);
+    await failDuring(harness, outage, () => harness.provider.open(openRequest()));
+    await failDuring(harness, outage, () => harness.provider.read(ref));
+    await failDuring(harness, outage, () => harness.provider.abandon(ref));
+    await failDuring(harness, outage, () => harness.provider.readRefund(refund.ref));
+    expect(await harness.provider.read(ref)).toEqual({ status: 'approved' });
   });
 
   it('opens the page on a second try after the first reply was lost', async () => {
-    const rig = await start();
+    const harness = await start();
     const request = openRequest();
-    await failDuring(rig, 'lost', () => rig.provider.open(request));
-    const { ref } = await rig.provider.open(request);
-    expect(await rig.provider.read(ref)).toEqual({ status: 'awaiting' });
+    await failDuring(harness, 'lost', () => harness.provider.open(request));
+    const { ref } = await harness.provider.open(request);
+    expect(await harness.provider.read(ref)).toEqual({ status: 'awaiting' });
   });
 }

@@ -1,46 +1,46 @@
 import { expect, it } from 'vitest';
-import type { Start } from './rig';
+import type { Start } from './harness';
 import { approved, paid, PRICE, refunded, refundOf } from './steps';
 
 export function refundContract(start: Start) {
   it('refunds in parts, up to what was paid', async () => {
-    const rig = await start();
-    const payment = await paid(rig);
+    const harness = await start();
+    const payment = await paid(harness);
     const refund = async (cents: number) =>
-      (await rig.provider.refund(refundOf(payment, cents))).status;
+      (await harness.provider.refund(refundOf(payment, cents))).status;
 
     expect([await refund(505), await refund(505)]).toEqual(['succeeded', 'succeeded']);
-    expect(await rig.provider.read(payment.ref)).toMatchObject({ status: 'succeeded' });
+    expect(await harness.provider.read(payment.ref)).toMatchObject({ status: 'succeeded' });
     expect(await refund(990)).toBe('failed');
-    expect(rig.world.takenCents()).toBe(989);
+    expect(harness.simulator.takenCents()).toBe(989);
     expect(await refund(989)).toBe('succeeded');
-    expect(rig.world.takenCents()).toBe(0);
-    expect(await rig.provider.read(payment.ref)).toMatchObject({ status: 'succeeded' });
+    expect(harness.simulator.takenCents()).toBe(0);
+    expect(await harness.provider.read(payment.ref)).toMatchObject({ status: 'succeeded' });
   });
 
   it('answers a repeated full refund with the first one', async () => {
-    const rig = await start();
-    const request = refundOf(await paid(rig), PRICE);
-    const first = await rig.provider.refund(request);
-    rig.line.forgetKeys();
-    expect(await rig.provider.refund(request)).toEqual({ ref: first.ref, status: 'succeeded' });
+    const harness = await start();
+    const request = refundOf(await paid(harness), PRICE);
+    const first = await harness.provider.refund(request);
+    harness.network.forgetKeys();
+    expect(await harness.provider.refund(request)).toEqual({ ref: first.ref, status: 'succeeded' });
   });
 
   it('refuses to refund what was never captured', async () => {
-    const rig = await start();
-    const payment = await approved(rig);
-    expect(await rig.provider.refund(refundOf(payment))).toMatchObject({ status: 'failed' });
+    const harness = await start();
+    const payment = await approved(harness);
+    expect(await harness.provider.refund(refundOf(payment))).toMatchObject({ status: 'failed' });
   });
 
   it('reports a refusal, and refunds later under a new key', async () => {
-    const rig = await start();
-    const payment = await paid(rig);
-    rig.world.setRefundPolicy('refused');
-    expect(await rig.provider.refund(refundOf(payment))).toMatchObject({ status: 'failed' });
-    expect(rig.world.takenCents()).toBe(PRICE);
+    const harness = await start();
+    const payment = await paid(harness);
+    harness.simulator.setRefundPolicy('refused');
+    expect(await harness.provider.refund(refundOf(payment))).toMatchObject({ status: 'failed' });
+    expect(harness.simulator.takenCents()).toBe(PRICE);
 
-    rig.world.setRefundPolicy('succeeded');
-    expect(await rig.provider.refund(refundOf(payment))).toMatchObject({ status: 'succeeded' });
+    harness.simulator.setRefundPolicy('succeeded');
+    expect(await harness.provider.refund(refundOf(payment))).toMatchObject({ status: 'succeeded' });
   });
 
   it.each([
@@ -48,13 +48,13 @@ export function refundContract(start: Start) {
     ['pending', 'failed', PRICE],
     ['succeeded', 'failed', PRICE],
   ] as const)('follows a refund from %s to %s', async (first, last, cents) => {
-    const rig = await start();
-    rig.world.setRefundPolicy(first);
-    const { ref, status } = await refunded(rig);
+    const harness = await start();
+    harness.simulator.setRefundPolicy(first);
+    const { ref, status } = await refunded(harness);
     expect(status).toBe(first);
 
-    rig.world.settleRefund(ref, last);
-    expect(await rig.provider.readRefund(ref)).toEqual({ ref, status: last });
-    expect(rig.world.takenCents()).toBe(cents);
+    harness.simulator.settleRefund(ref, last);
+    expect(await harness.provider.readRefund(ref)).toEqual({ ref, status: last });
+    expect(harness.simulator.takenCents()).toBe(cents);
   });
 }

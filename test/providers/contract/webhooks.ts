@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import type { Start } from './rig';
-import { expectAllToMean, paid, refunded } from './steps';
+import type { Start } from './harness';
+import { expectWebhookEvent, paid, refunded } from './steps';
 
 export function webhookContract(start: Start) {
   it('believes no delivery that is unsigned, wrongly signed or stale', async () => {
@@ -16,26 +16,32 @@ export function webhookContract(start: Start) {
   });
 
   it('names a payment by the key that opened it', async () => {
-    const rig = await start();
-    const { key, ref } = await paid(rig);
-    await expectAllToMean(rig, rig.webhooks.aboutPayment(ref), { about: 'payment', key });
+    const harness = await start();
+    const { key, ref } = await paid(harness);
+    await expectWebhookEvent(harness, harness.webhooks.aboutPayment(ref), {
+      about: 'payment',
+      key,
+    });
   });
 
   it('names the payment that a dispute is about', async () => {
-    const rig = await start();
-    const { key, ref } = await paid(rig);
-    rig.world.dispute(ref, 'open');
-    await expectAllToMean(rig, rig.webhooks.aboutDispute(ref), { about: 'payment', key });
+    const harness = await start();
+    const { key, ref } = await paid(harness);
+    harness.simulator.dispute(ref, 'open');
+    await expectWebhookEvent(harness, harness.webhooks.aboutDispute(ref), {
+      about: 'payment',
+      key,
+    });
   });
 
   it('names a refund by its own key', async () => {
-    const rig = await start();
-    const { key, ref } = await refunded(rig);
-    await expectAllToMean(rig, rig.webhooks.aboutRefund(ref), { about: 'refund', key });
+    const harness = await start();
+    const { key, ref } = await refunded(harness);
+    await expectWebhookEvent(harness, harness.webhooks.aboutRefund(ref), { about: 'refund', key });
   });
 
   it('makes nothing of other events', async () => {
-    const rig = await start();
-    await expectAllToMean(rig, rig.webhooks.unrelated(), { about: 'nothing' });
+    const harness = await start();
+    await expectWebhookEvent(harness, harness.webhooks.unrelated(), { about: 'nothing' });
   });
 }

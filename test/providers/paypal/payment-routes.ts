@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { ok } from '../loopback';
 import type { Call, Reply, Routes } from '../loopback';
-import { centsOf, keptCents, newId } from './books';
-import type { Order, PayPalBooks, Refund } from './books';
-import { MALFORMED, NOT_FOUND, orderBody, unprocessable, written } from './wire';
+import { MALFORMED, NOT_FOUND, orderBody, unprocessable, written } from './http';
+import { centsOf, keptCents, newId } from './store';
+import type { Order, PayPalStore, Refund } from './store';
 
 const label = z.string().min(1).max(127);
 const labelled = z.object({
@@ -45,33 +45,33 @@ function capture(call: Call, order: Order): Reply {
   return written(call, orderBody(order));
 }
 
-export function paymentRoutes(books: PayPalBooks): Routes {
+export function paymentRoutes(store: PayPalStore): Routes {
   type Handle = (call: Call, order: Order) => Reply;
   const finding =
     (find: (id: string) => Order | undefined) => (handle: Handle) => (call: Call, id: string) => {
       const order = find(id);
       return order ? handle(call, order) : NOT_FOUND;
     };
-  const byOrder = finding((id) => books.orders[id]);
-  const byCapture = finding((id) => books.orderCapturedAs(id));
+  const byOrder = finding((id) => store.orders[id]);
+  const byCapture = finding((id) => store.orderCapturedAs(id));
 
   function create(call: Call): Reply {
     const unit = newOrder.safeParse(JSON.parse(call.body)).data?.purchase_units[0];
     if (!unit) return MALFORMED;
     const id = newId();
-    books.orders[id] = { id, status: 'PAYER_ACTION_REQUIRED', unit, refunds: [], disputes: [] };
-    return written(call, orderBody(books.orders[id]));
+    store.orders[id] = { id, status: 'PAYER_ACTION_REQUIRED', unit, refunds: [], disputes: [] };
+    return written(call, orderBody(store.orders[id]));
   }
 
   function refund(call: Call, order: Order): Reply {
     const request = labelled.parse(JSON.parse(call.body));
-    if (books.refundPolicy === 'refused') return unprocessable('REFUND_FAILED_INSUFFICIENT_FUNDS');
+    if (store.refundPolicy === 'refused') return unprocessable('REFUND_FAILED_INSUFFICIENT_FUNDS');
     if (keptCents(order) === 0) return unprocessable('CAPTURE_FULLY_REFUNDED');
     if (centsOf(request) > keptCents(order)) return unprocessable('REFUND_AMOUNT_EXCEEDED');
-    const status = books.refundPolicy === 'pending' ? 'PENDING' : 'COMPLETED';
+    const status = store.refundPolicy === 'pending' ? 'PENDING' : 'COMPLETED';
     const made: Refund = { ...request, id: newId(), status };
     order.refunds.push(made);
-    books.captureOf(order.id).status = keptCents(order) > 0 ? 'PARTIALLY_REFUNDED' : 'REFUNDED';
+    store.captureOf(order.id).status = keptCents(order) > 0 ? 'PARTIALLY_REFUNDED' : 'REFUNDED';
     return written(call, made);
   }
 
@@ -83,15 +83,15 @@ export function paymentRoutes(books: PayPalBooks): Routes {
 
     'GET /v2/payments/captures/:id': byCapture((_call, order) => ok(order.capture)),
     'POST /v2/payments/captures/:id/refund': byCapture(refund),
-    'GET /v2/payments/refunds/:id': (_call, id) => ok(books.refund(id)),
+    'GET /v2/payments/refunds/:id': (_call, id) => ok(store.refund(id)),
 
     // The list holds summaries, without outcomes.
     'GET /v1/customer/disputes': ({ query }) => {
-      const disputes = books.orderCapturedAs(query.get('disputed_transaction_id'))?.disputes ?? [];
+      const disputes = store.orderCapturedAs(query.get('disputed_transaction_id'))?.disputes ?? [];
       return ok({ items: disputes.map(({ dispute_id, status }) => ({ dispute_id, status })) });
     },
     'GET /v1/customer/disputes/:id': (_call, id) => {
-      const disputes = Object.values(books.orders).flatMap((order) => order.disputes);
+      const disputes = Object.values(store.orders).flatMap((order) => order.disputes);
       return ok(disputes.find((dispute) => dispute.dispute_id === id));
     },
   };

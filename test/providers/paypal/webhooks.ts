@@ -2,12 +2,12 @@ import { createHash, randomUUID } from 'node:crypto';
 import { DAY } from '@fullchair/domain';
 import { z } from 'zod';
 import { lookUp } from '../../fake-gateway/records';
-import type { Webhooks } from '../contract/rig';
+import type { Webhooks } from '../contract/harness';
 import { ok } from '../loopback';
 import type { Call } from '../loopback';
-import { newId } from './books';
-import type { PayPalBooks } from './books';
-import { MALFORMED, orderBody } from './wire';
+import { MALFORMED, orderBody } from './http';
+import { newId } from './store';
+import type { PayPalStore } from './store';
 
 export const WEBHOOK_ID = '0LOOPBACK0';
 
@@ -57,22 +57,22 @@ function events(family: string, names: string[], resource: unknown) {
   return names.map((name) => signed(`${family}.${name}`, resource));
 }
 
-export function paypalWebhooks(books: PayPalBooks): Webhooks {
+export function paypalWebhooks(store: PayPalStore): Webhooks {
   return {
     aboutPayment(ref) {
-      const order = orderBody(lookUp(books.orders, ref));
-      const capture = books.captureOf(ref);
+      const order = orderBody(lookUp(store.orders, ref));
+      const capture = store.captureOf(ref);
       return [
         ...events('CHECKOUT', ['ORDER.APPROVED', 'PAYMENT-APPROVAL.REVERSED'], order),
         ...events('PAYMENT.CAPTURE', ['COMPLETED', 'PENDING', 'DECLINED', 'DENIED'], capture),
       ];
     },
     aboutDispute(ref) {
-      const [dispute] = lookUp(books.orders, ref).disputes;
+      const [dispute] = lookUp(store.orders, ref).disputes;
       return events('CUSTOMER.DISPUTE', ['CREATED', 'UPDATED', 'RESOLVED'], dispute);
     },
     aboutRefund: (ref) =>
-      events('PAYMENT', ['CAPTURE.REFUNDED', 'REFUND.PENDING', 'REFUND.FAILED'], books.refund(ref)),
+      events('PAYMENT', ['CAPTURE.REFUNDED', 'REFUND.PENDING', 'REFUND.FAILED'], store.refund(ref)),
     unrelated: () => [
       signed('BILLING.PLAN.CREATED', { id: newId() }),
       signed('PAYMENT.CAPTURE.COMPLETED', { id: newId(), custom_id: 'gift-card-17' }),

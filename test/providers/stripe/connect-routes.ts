@@ -2,9 +2,9 @@ import { DAY, SECOND } from '@fullchair/domain';
 import { z } from 'zod';
 import { ok } from '../loopback';
 import type { Routes } from '../loopback';
-import { newId } from './books';
-import type { StripeBooks } from './books';
-import { fieldsUnder, formOf, invalid, list } from './wire';
+import { fieldsUnder, formOf, invalid, list } from './http';
+import { newId } from './store';
+import type { StripeStore } from './store';
 
 const expressRecipient = z.object({
   contact_email: z.email(),
@@ -27,7 +27,7 @@ const onboardingLink = z.object({
   }),
 });
 
-export function recipientWho(can: { receive: boolean; payOut: boolean }) {
+export function buildRecipientConfiguration(can: { receive: boolean; payOut: boolean }) {
   const capability = (isActive: boolean) => ({
     status: isActive ? ('active' as const) : ('restricted' as const),
     status_details: [],
@@ -36,12 +36,12 @@ export function recipientWho(can: { receive: boolean; payOut: boolean }) {
   return { recipient: { applied: true, capabilities: { stripe_balance: balance } } };
 }
 
-export function connectRoutes(books: StripeBooks): Routes {
+export function connectRoutes(store: StripeStore): Routes {
   return {
     'POST /v2/core/accounts': ({ body }) => {
       if (!expressRecipient.safeParse(JSON.parse(body)).success) return invalid('invalid_fields');
-      const configuration = recipientWho({ receive: false, payOut: false });
-      const { id, object } = books.add({
+      const configuration = buildRecipientConfiguration({ receive: false, payOut: false });
+      const { id, object } = store.add({
         id: newId('acct'),
         object: 'v2.core.account',
         configuration,
@@ -49,7 +49,7 @@ export function connectRoutes(books: StripeBooks): Routes {
       return ok({ id, object });
     },
     'GET /v2/core/accounts/:id': ({ query }, id) => {
-      const account = books.get('v2.core.account', id);
+      const account = store.get('v2.core.account', id);
       const isIncluded = [...query.values()].includes('configuration.recipient');
       return ok(isIncluded ? account : { ...account, configuration: null });
     },
@@ -60,13 +60,13 @@ export function connectRoutes(books: StripeBooks): Routes {
       return ok({ object: 'v2.core.account_link', url, ...link });
     },
 
-    'GET /v1/transfers': (call) => list(call, books.all('transfer')),
+    'GET /v1/transfers': (call) => list(call, store.all('transfer')),
     'POST /v1/transfers': (call) => {
-      if (!books.isFunded) return invalid('balance_insufficient');
+      if (!store.isFunded) return invalid('balance_insufficient');
       const form = formOf(call);
-      const { id: destination } = books.get('v2.core.account', form.get('destination'));
+      const { id: destination } = store.get('v2.core.account', form.get('destination'));
       const amount = Number(form.get('amount'));
-      (books.payouts[destination] ??= []).unshift({
+      (store.payouts[destination] ??= []).unshift({
         id: newId('po'),
         object: 'payout',
         amount,
@@ -74,7 +74,7 @@ export function connectRoutes(books: StripeBooks): Routes {
         arrival_date: Math.floor((Date.now() + 2 * DAY) / SECOND),
       });
       return ok(
-        books.add({
+        store.add({
           id: newId('tr'),
           object: 'transfer',
           amount,
@@ -86,6 +86,6 @@ export function connectRoutes(books: StripeBooks): Routes {
     },
 
     'GET /v1/payouts': (call) =>
-      list(call, books.payouts[String(call.headers['stripe-account'])] ?? []),
+      list(call, store.payouts[String(call.headers['stripe-account'])] ?? []),
   };
 }

@@ -1,6 +1,6 @@
 import type { Approval } from '../../fake-gateway';
-import { newId } from './books';
-import type { PaymentIntent, StripeBooks } from './books';
+import { newId } from './store';
+import type { PaymentIntent, StripeStore } from './store';
 
 export const DECLINE = {
   type: 'card_error',
@@ -10,15 +10,15 @@ export const DECLINE = {
 
 const AUTHENTICATE = { type: 'card_error', code: 'authentication_required' } as const;
 
-export function addIntent(books: StripeBooks, fields: Pick<PaymentIntent, 'amount' | 'metadata'>) {
-  return books.add<PaymentIntent>({
+export function addIntent(store: StripeStore, fields: Pick<PaymentIntent, 'amount' | 'metadata'>) {
+  return store.add<PaymentIntent>({
     id: newId('pi'),
     object: 'payment_intent',
     status: 'requires_payment_method',
     customer: null,
     payment_method: null,
     last_payment_error: null,
-    latest_charge: books.add({ id: newId('ch'), object: 'charge', disputed: false }).id,
+    latest_charge: store.add({ id: newId('ch'), object: 'charge', disputed: false }).id,
     ...fields,
   });
 }

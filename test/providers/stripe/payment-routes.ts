@@ -1,9 +1,9 @@
 import { ok } from '../loopback';
 import type { Call, Routes } from '../loopback';
-import { newId } from './books';
-import type { PaymentIntent, StripeBooks } from './books';
+import { fieldsUnder, formOf, invalid, list, show, stripeError } from './http';
 import { addIntent, applyBankAnswer } from './intents';
-import { fieldsUnder, formOf, invalid, list, show, stripeError } from './wire';
+import { newId } from './store';
+import type { PaymentIntent, StripeStore } from './store';
 
 const UNEXPECTED_STATE = invalid('payment_intent_unexpected_state');
 
@@ -19,12 +19,12 @@ function breaksSessionRules(form: URLSearchParams) {
   return !fitsMode || namesTwoCustomers || message.length > 1200;
 }
 
-function createSession(books: StripeBooks, form: URLSearchParams) {
+function createSession(store: StripeStore, form: URLSearchParams) {
   const id = newId('cs_test');
-  books.sessionForms[id] = form;
+  store.sessionForms[id] = form;
   const setup =
     form.get('mode') === 'setup'
-      ? books.add({
+      ? store.add({
           id: newId('seti'),
           object: 'setup_intent',
           status: 'requires_payment_method',
@@ -34,7 +34,7 @@ function createSession(books: StripeBooks, form: URLSearchParams) {
           last_setup_error: null,
         })
       : null;
-  return books.add({
+  return store.add({
     id,
     object: 'checkout.session',
     status: 'open',
@@ -46,66 +46,66 @@ function createSession(books: StripeBooks, form: URLSearchParams) {
   });
 }
 
-export function paymentRoutes(books: StripeBooks): Routes {
-  function askBank(call: Call, intent: PaymentIntent, occasion: 'onCapture' | 'later') {
-    applyBankAnswer(intent, books.banks[intent.payment_method ?? '']?.[occasion]);
+export function paymentRoutes(store: StripeStore): Routes {
+  function chargeIntent(call: Call, intent: PaymentIntent, occasion: 'onCapture' | 'later') {
+    applyBankAnswer(intent, store.banks[intent.payment_method ?? '']?.[occasion]);
     return intent.last_payment_error
       ? stripeError(402, 'card_error', { ...intent.last_payment_error, payment_intent: intent })
-      : show(books, call, intent);
+      : show(store, call, intent);
   }
 
   return {
     'POST /v1/checkout/sessions': (call) =>
-      breaksSessionRules(formOf(call)) ? invalid() : ok(createSession(books, formOf(call))),
+      breaksSessionRules(formOf(call)) ? invalid() : ok(createSession(store, formOf(call))),
     'GET /v1/checkout/sessions/:id': (call, id) =>
-      show(books, call, books.get('checkout.session', id)),
+      show(store, call, store.get('checkout.session', id)),
     'POST /v1/checkout/sessions/:id/expire': (_call, id) => {
-      const session = books.get('checkout.session', id);
+      const session = store.get('checkout.session', id);
       if (session.status !== 'open') return invalid();
-      if (session.payment_intent) books.intentOf(id).status = 'canceled';
+      if (session.payment_intent) store.intentOf(id).status = 'canceled';
       return ok(Object.assign(session, { status: 'expired', url: null }));
     },
 
-    'GET /v1/payment_intents': (call) => list(call, books.all('payment_intent')),
-    'GET /v1/payment_intents/:id': (call, id) => show(books, call, books.get('payment_intent', id)),
+    'GET /v1/payment_intents': (call) => list(call, store.all('payment_intent')),
+    'GET /v1/payment_intents/:id': (call, id) => show(store, call, store.get('payment_intent', id)),
     'POST /v1/payment_intents': (call) => {
       const form = formOf(call);
-      const { id, customer } = books.get('payment_method', form.get('payment_method'));
+      const { id, customer } = store.get('payment_method', form.get('payment_method'));
       const isOffSession = form.get('confirm') === 'true' && form.get('off_session') === 'true';
       if (!isOffSession || !customer || customer !== form.get('customer')) return invalid();
       const amount = Number(form.get('amount'));
-      const intent = addIntent(books, { amount, metadata: fieldsUnder(form, 'metadata') });
-      return askBank(call, Object.assign(intent, { customer, payment_method: id }), 'later');
+      const intent = addIntent(store, { amount, metadata: fieldsUnder(form, 'metadata') });
+      return chargeIntent(call, Object.assign(intent, { customer, payment_method: id }), 'later');
     },
     'POST /v1/payment_intents/:id/capture': (call, id) => {
-      const intent = books.get('payment_intent', id);
+      const intent = store.get('payment_intent', id);
       if (intent.status !== 'requires_capture') return UNEXPECTED_STATE;
-      return askBank(call, intent, 'onCapture');
+      return chargeIntent(call, intent, 'onCapture');
     },
     'POST /v1/payment_intents/:id/cancel': (_call, id) => {
-      const intent = books.get('payment_intent', id);
+      const intent = store.get('payment_intent', id);
       if (intent.status !== 'requires_capture') return UNEXPECTED_STATE;
       return ok(Object.assign(intent, { status: 'canceled' }));
     },
 
     'POST /v1/payment_methods/:id/detach': (_call, id) => {
-      const method = books.get('payment_method', id);
+      const method = store.get('payment_method', id);
       return method.customer ? ok(Object.assign(method, { customer: null })) : invalid();
     },
 
-    'GET /v1/refunds': (call) => list(call, books.all('refund')),
-    'GET /v1/refunds/:id': (_call, id) => ok(books.get('refund', id)),
+    'GET /v1/refunds': (call) => list(call, store.all('refund')),
+    'GET /v1/refunds/:id': (_call, id) => ok(store.get('refund', id)),
     'POST /v1/refunds': (call) => {
       const form = formOf(call);
-      const intent = books.get('payment_intent', form.get('payment_intent'));
+      const intent = store.get('payment_intent', form.get('payment_intent'));
       const amount = Number(form.get('amount'));
-      if (books.refundPolicy === 'refused') return invalid('charge_not_refundable');
-      if (amount > books.keptCents(intent)) return invalid('amount_too_large');
+      if (store.refundPolicy === 'refused') return invalid('charge_not_refundable');
+      if (amount > store.keptCents(intent)) return invalid('amount_too_large');
       return ok(
-        books.add({
+        store.add({
           id: newId('re'),
           object: 'refund',
-          status: books.refundPolicy,
+          status: store.refundPolicy,
           amount,
           metadata: fieldsUnder(form, 'metadata'),
           payment_intent: intent.id,
@@ -113,6 +113,6 @@ export function paymentRoutes(books: StripeBooks): Routes {
       );
     },
 
-    'GET /v1/disputes': (call) => list(call, books.all('dispute')),
+    'GET /v1/disputes': (call) => list(call, store.all('dispute')),
   };
 }

@@ -1,8 +1,8 @@
 import Stripe from 'stripe';
-import type { CardRig } from '../contract/rig';
-import { newId } from './books';
-import type { StripeBooks } from './books';
+import type { CardHarness } from '../contract/harness';
 import { addIntent } from './intents';
+import { newId } from './store';
+import type { StripeStore } from './store';
 
 export const SECRETS = { platform: 'whsec_platform', connect: 'whsec_connect', thin: 'whsec_thin' };
 
@@ -32,17 +32,17 @@ function thin(
   return signed({ object: 'v2.core.event', type, related_object: related }, SECRETS.thin);
 }
 
-export function stripeWebhooks(books: StripeBooks): CardRig['webhooks'] {
+export function stripeWebhooks(store: StripeStore): CardHarness['webhooks'] {
   const newCustomer = snapshot('customer.created', { id: newId('cus'), object: 'customer' });
   return {
     aboutPayment(ref) {
-      const session = ref.startsWith('cs_') ? books.get('checkout.session', ref) : null;
+      const session = ref.startsWith('cs_') ? store.get('checkout.session', ref) : null;
       const aboutIntent = session?.setup_intent
-        ? onPlatform(books.get('setup_intent', session.setup_intent), [
+        ? onPlatform(store.get('setup_intent', session.setup_intent), [
             'setup_intent.succeeded',
             'setup_intent.setup_failed',
           ])
-        : onPlatform(books.intentOf(ref), [
+        : onPlatform(store.intentOf(ref), [
             'payment_intent.amount_capturable_updated',
             'payment_intent.processing',
             'payment_intent.succeeded',
@@ -56,7 +56,7 @@ export function stripeWebhooks(books: StripeBooks): CardRig['webhooks'] {
       ];
     },
     aboutDispute: (ref) =>
-      onPlatform(books.disputesOf(ref)[0], [
+      onPlatform(store.disputesOf(ref)[0], [
         'charge.dispute.created',
         'charge.dispute.updated',
         'charge.dispute.closed',
@@ -64,7 +64,7 @@ export function stripeWebhooks(books: StripeBooks): CardRig['webhooks'] {
         'charge.dispute.funds_reinstated',
       ]),
     aboutRefund: (ref) =>
-      onPlatform(books.get('refund', ref), ['refund.created', 'refund.updated', 'refund.failed']),
+      onPlatform(store.get('refund', ref), ['refund.created', 'refund.updated', 'refund.failed']),
     aboutAccount(id) {
       const account = { id, type: 'v2.core.account' };
       return [
@@ -75,7 +75,7 @@ export function stripeWebhooks(books: StripeBooks): CardRig['webhooks'] {
       ];
     },
     unrelated() {
-      const notOurs = addIntent(books, { amount: 100, metadata: {} });
+      const notOurs = addIntent(store, { amount: 100, metadata: {} });
       return [
         signed(newCustomer, SECRETS.platform),
         ...onPlatform(notOurs, ['payment_intent.succeeded']),

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { sumOf } from '@fullchair/domain';
 import { assert } from 'vitest';
 import type { Approval } from '../../fake-gateway';
-import type { RefundPolicy } from '../contract/rig';
+import type { RefundPolicy } from '../contract/harness';
 
 export interface Money {
   currency_code: string;
@@ -60,8 +60,8 @@ export function keptCents({ capture, refunds }: Order) {
   return centsOf(capture) - sumOf(standing, centsOf);
 }
 
-/** What the stand-in for PayPal knows. */
-export class PayPalBooks {
+/** The records of the stand-in for PayPal. */
+export class PayPalStore {
   readonly orders: Record<string, Order> = {};
   readonly tokens = new Set<string>();
   tokenLifeSeconds = 32_400;

@@ -1,8 +1,8 @@
 import { sumOf } from '@fullchair/domain';
 import { lookUp } from '../../fake-gateway/records';
-import type { World } from '../contract/rig';
-import { keptCents, newId } from './books';
-import type { Dispute, PayPalBooks } from './books';
+import type { Simulator } from '../contract/harness';
+import { keptCents, newId } from './store';
+import type { Dispute, PayPalStore } from './store';
 
 const OUTCOMES = {
   open: undefined,
@@ -11,13 +11,13 @@ const OUTCOMES = {
 };
 
 export function fileDispute(
-  books: PayPalBooks,
+  store: PayPalStore,
   ref: string,
   stage: Dispute['dispute_life_cycle_stage'],
   outcome?: Dispute['dispute_outcome'],
 ) {
-  const capture = books.captureOf(ref);
-  lookUp(books.orders, ref).disputes.unshift({
+  const capture = store.captureOf(ref);
+  lookUp(store.orders, ref).disputes.unshift({
     dispute_id: `PP-D-${newId()}`,
     status: outcome ? 'RESOLVED' : 'UNDER_REVIEW',
     dispute_life_cycle_stage: stage,
@@ -27,27 +27,27 @@ export function fileDispute(
   });
 }
 
-export function paypalWorld(books: PayPalBooks): World {
+export function createPayPalSimulator(store: PayPalStore): Simulator {
   return {
     // PayPal's page takes an approval whatever we have done to close it.
     approve(ref, { onCapture } = {}) {
-      const order = lookUp(books.orders, ref);
+      const order = lookUp(store.orders, ref);
       if (order.status !== 'COMPLETED') Object.assign(order, { status: 'APPROVED', onCapture });
     },
     // A decline on PayPal's page leaves no trace on the order.
     decline: () => {},
     settle(ref, result) {
-      books.captureOf(ref).status = result === 'succeeded' ? 'COMPLETED' : 'DECLINED';
+      store.captureOf(ref).status = result === 'succeeded' ? 'COMPLETED' : 'DECLINED';
     },
-    setRefundPolicy: (policy) => (books.refundPolicy = policy),
+    setRefundPolicy: (policy) => (store.refundPolicy = policy),
     settleRefund(ref, result) {
-      books.refund(ref).status = result === 'succeeded' ? 'COMPLETED' : 'FAILED';
+      store.refund(ref).status = result === 'succeeded' ? 'COMPLETED' : 'FAILED';
     },
     dispute(ref, status) {
-      lookUp(books.orders, ref).disputes = [];
-      fileDispute(books, ref, 'CHARGEBACK', OUTCOMES[status]);
+      lookUp(store.orders, ref).disputes = [];
+      fileDispute(store, ref, 'CHARGEBACK', OUTCOMES[status]);
     },
-    inquire: (ref) => fileDispute(books, ref, 'INQUIRY'),
-    takenCents: () => sumOf(Object.values(books.orders), keptCents),
+    inquire: (ref) => fileDispute(store, ref, 'INQUIRY'),
+    takenCents: () => sumOf(Object.values(store.orders), keptCents),
   };
 }

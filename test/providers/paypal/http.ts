@@ -1,6 +1,6 @@
 import { ok } from '../loopback';
 import type { Call, Reply } from '../loopback';
-import type { Order } from './books';
+import type { Order } from './store';
 
 export function paypalError(status: number, name: string, issue?: string): Reply {
   const details = issue ? [{ issue }] : undefined;

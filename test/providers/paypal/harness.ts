@@ -3,12 +3,12 @@ import axios from 'axios';
 import type { AxiosAdapter } from 'axios';
 import { onTestFinished, vi } from 'vitest';
 import { Loopback, ok } from '../loopback';
-import type { Dialect } from '../loopback';
-import { newId, PayPalBooks } from './books';
+import type { ProviderApi } from '../loopback';
+import { paypalError } from './http';
 import { paymentRoutes } from './payment-routes';
+import { createPayPalSimulator } from './simulator';
+import { newId, PayPalStore } from './store';
 import { paypalWebhooks, verifySignature, WEBHOOK_ID } from './webhooks';
-import { paypalError } from './wire';
-import { paypalWorld } from './world';
 
 export const TOKEN_PATH = '/v1/oauth2/token';
 
@@ -18,35 +18,35 @@ const ACCOUNT = {
   environment: 'sandbox',
 } as const;
 
-function paypalDialect(books: PayPalBooks): Dialect {
+function createPayPalApi(store: PayPalStore): ProviderApi {
   return {
     routes: {
-      ...paymentRoutes(books),
+      ...paymentRoutes(store),
       'POST /v1/notifications/verify-webhook-signature': verifySignature,
       [`POST ${TOKEN_PATH}`]: () => {
         const token = newId();
-        books.tokens.add(token);
+        store.tokens.add(token);
         return ok({
           access_token: token,
           token_type: 'Bearer',
-          expires_in: books.tokenLifeSeconds,
+          expires_in: store.tokenLifeSeconds,
         });
       },
     },
     keyHeader: 'paypal-request-id',
     isWrite: ({ method, path }) => method !== 'GET' && path.startsWith('/v2/'),
-    turnAway({ path, headers: { authorization } }) {
+    checkCredentials({ path, headers: { authorization } }) {
       const isKnown =
         path === TOKEN_PATH
           ? authorization === `Basic ${btoa(`${ACCOUNT.clientId}:${ACCOUNT.clientSecret}`)}`
-          : [...books.tokens].some((token) => authorization === `Bearer ${token}`);
+          : [...store.tokens].some((token) => authorization === `Bearer ${token}`);
       return isKnown ? null : paypalError(401, 'AUTHENTICATION_FAILURE');
     },
     failure: (status) =>
       status === 503
         ? { status, body: '<html>Service Unavailable</html>' }
         : paypalError(status, status === 429 ? 'RATE_LIMIT_REACHED' : 'INTERNAL_SERVER_ERROR'),
-    remembers: ({ status }) => status < 300,
+    isCacheable: ({ status }) => status < 300,
   };
 }
 
@@ -59,22 +59,22 @@ function toLoopback(port: number): AxiosAdapter {
   };
 }
 
-export async function startPayPal(patience: { timeout?: number } = {}) {
-  const books = new PayPalBooks();
-  const line = new Loopback(paypalDialect(books));
-  const port = await line.start();
-  onTestFinished(() => line.stop());
+export async function startPayPal(sdkOptions: { timeout?: number } = {}) {
+  const store = new PayPalStore();
+  const network = new Loopback(createPayPalApi(store));
+  const port = await network.start();
+  onTestFinished(() => network.stop());
   const sendRequest = vi.fn(toLoopback(port));
   const provider = createPayPal(
     { ...ACCOUNT, webhookId: WEBHOOK_ID },
-    { ...patience, unstable_httpClientOptions: { adapter: sendRequest } },
+    { ...sdkOptions, unstable_httpClientOptions: { adapter: sendRequest } },
   );
   return {
     provider,
     sendRequest,
-    line,
-    books,
-    world: paypalWorld(books),
-    webhooks: paypalWebhooks(books),
+    network,
+    store,
+    simulator: createPayPalSimulator(store),
+    webhooks: paypalWebhooks(store),
   };
 }

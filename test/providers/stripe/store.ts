@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sumOf } from '@fullchair/domain';
 import type Stripe from 'stripe';
 import type { Approval } from '../../fake-gateway';
-import type { RefundPolicy } from '../contract/rig';
+import type { RefundPolicy } from '../contract/harness';
 
 /** Some fields of one of the SDK's types. `Links` hold ids until a caller has them expanded. */
 type Row<
@@ -42,14 +42,14 @@ export type Resource =
   | Row<Stripe.V2.Core.Account, 'configuration'>;
 
 type Kind = Resource['object'];
-type OfKind<Wanted extends Kind> = Extract<Resource, { object: Wanted }>;
+type OfKind<Selected extends Kind> = Extract<Resource, { object: Selected }>;
 
 export function newId(prefix: string) {
   return `${prefix}_${randomUUID().replaceAll('-', '')}`;
 }
 
-/** What the stand-in for Stripe knows. */
-export class StripeBooks {
+/** The records of the stand-in for Stripe. */
+export class StripeStore {
   readonly resources = new Map<string, Resource>();
   /** What each Checkout Session was created with. */
   readonly sessionForms: Record<string, URLSearchParams> = {};
@@ -66,13 +66,13 @@ export class StripeBooks {
   }
 
   /** Newest first. */
-  all<Wanted extends Kind>(kind: Wanted) {
+  all<Selected extends Kind>(kind: Selected) {
     return [...this.resources.values()]
-      .filter((resource): resource is OfKind<Wanted> => resource.object === kind)
+      .filter((resource): resource is OfKind<Selected> => resource.object === kind)
       .reverse();
   }
 
-  get<Wanted extends Kind>(kind: Wanted, id: string | null) {
+  get<Selected extends Kind>(kind: Selected, id: string | null) {
     const found = this.all(kind).find((resource) => resource.id === id);
     if (!found) throw new Error(`The stand-in has no ${kind} ${id}`);
     return found;

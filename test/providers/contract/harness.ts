@@ -16,8 +16,8 @@ export type Outage = 'none' | (typeof OUTAGES_BEFORE)[number] | (typeof OUTAGES_
 export type RefundPolicy = 'succeeded' | 'pending' | 'refused';
 export type Settlement = 'succeeded' | 'failed';
 
-/** What lies between us and the provider's books. */
-export interface Line {
+/** Injects failures and races into requests to the provider. */
+export interface Network {
   setOutage(outage: Outage): void;
   /** As happens after a day at Stripe, and after hours or weeks at PayPal. */
   forgetKeys(): void;
@@ -25,8 +25,8 @@ export interface Line {
   beforeNextWrite(action: () => unknown): void;
 }
 
-/** Plays the payer, the bank and the provider's staff. */
-export interface World {
+/** Simulates what the payer, the bank and the provider do outside our API calls. */
+export interface Simulator {
   approve(ref: string, approval?: Approval): void;
   decline(ref: string): void;
   settle(ref: string, result: Settlement): void;
@@ -35,7 +35,7 @@ export interface World {
   dispute(ref: string, status: Dispute['status']): void;
   /** The payer questions a payment, and no funds are withdrawn. */
   inquire(ref: string): void;
-  /** What all payers together are out of pocket. */
+  /** All captured payments, less refunds. */
   takenCents(): number;
 }
 
@@ -49,14 +49,14 @@ export interface Webhooks {
   stale(): WebhookDelivery;
 }
 
-export interface Rig<Provider extends PaymentProvider = PaymentProvider> {
+export interface Harness<Provider extends PaymentProvider = PaymentProvider> {
   provider: Provider;
-  line: Line;
-  world: World;
+  network: Network;
+  simulator: Simulator;
   webhooks: Webhooks;
 }
 
-export interface CardRig extends Rig<CardProvider> {
+export interface CardHarness extends Harness<CardProvider> {
   payouts: PayoutProvider;
   connect: {
     setReady(accountRef: string, isReady: boolean): void;
@@ -67,4 +67,4 @@ export interface CardRig extends Rig<CardProvider> {
 }
 
 /** Called inside a test, and cleans up when that test ends. */
-export type Start<Started extends Rig = Rig> = () => Promise<Started>;
+export type Start<Started extends Harness = Harness> = () => Promise<Started>;

@@ -4,7 +4,7 @@ import { assert } from 'vitest';
 import { FakeGateway } from '../fake-gateway';
 import { lookUp } from '../fake-gateway/records';
 import type { FakeSwitches } from '../fake-gateway/records';
-import type { CardRig, Outage, Rig } from './contract/rig';
+import type { CardHarness, Harness, Outage } from './contract/harness';
 
 const OUTAGES: Record<Outage, FakeSwitches['outage']> = {
   none: 'none',
@@ -15,10 +15,10 @@ const OUTAGES: Record<Outage, FakeSwitches['outage']> = {
   garbled: 'after',
 };
 
-function rigAround<Provider extends PaymentProvider>(
+function createHarness<Provider extends PaymentProvider>(
   gateway: FakeGateway,
   provider: Provider,
-): Rig<Provider> {
+): Harness<Provider> {
   const { records, switches } = gateway;
   const aboutPayment = (ref: string) => [
     gateway.webhook({ about: 'payment', key: lookUp(records.payments, ref).key }),
@@ -30,12 +30,12 @@ function rigAround<Provider extends PaymentProvider>(
   // The fake never forgets a key, has no inquiries, and puts no time in its signatures.
   return {
     provider,
-    line: {
+    network: {
       setOutage: (outage) => (switches.outage = OUTAGES[outage]),
       forgetKeys: () => {},
       beforeNextWrite: (action) => action(),
     },
-    world: {
+    simulator: {
       approve: (ref, approval) => gateway.approve(ref, approval),
       decline: (ref) => gateway.decline(ref),
       settle: (ref, result) => gateway.settle(ref, result),
@@ -58,17 +58,17 @@ function rigAround<Provider extends PaymentProvider>(
   };
 }
 
-export async function startFakePayPal(): Promise<Rig> {
+export async function startFakePayPal(): Promise<Harness> {
   const gateway = new FakeGateway();
   assert(gateway.payments.paypal);
-  return rigAround(gateway, gateway.payments.paypal);
+  return createHarness(gateway, gateway.payments.paypal);
 }
 
-export async function startFakeCard(): Promise<CardRig> {
+export async function startFakeCard(): Promise<CardHarness> {
   const gateway = new FakeGateway();
-  const rig = rigAround(gateway, gateway.payments.card);
+  const harness = createHarness(gateway, gateway.payments.card);
   return {
-    ...rig,
+    ...harness,
     payouts: gateway.payments.payouts,
     connect: {
       setReady: (accountRef, isReady) => gateway.setAccountReady(accountRef, isReady),
@@ -77,7 +77,7 @@ export async function startFakeCard(): Promise<CardRig> {
         sumOf(Object.values(gateway.records.transfers), ({ amountCents }) => amountCents),
     },
     webhooks: {
-      ...rig.webhooks,
+      ...harness.webhooks,
       aboutAccount: (accountRef) => [gateway.webhook({ about: 'account', accountRef })],
     },
   };

@@ -1,6 +1,6 @@
 import { ok } from '../loopback';
 import type { Call, Reply } from '../loopback';
-import type { Resource, StripeBooks } from './books';
+import type { Resource, StripeStore } from './store';
 
 /** Version 1 of the API takes form fields named like `metadata[name]`, in the query or the body. */
 export function formOf({ method, query, body }: Call) {
@@ -23,17 +23,17 @@ export function invalid(code?: string) {
   return stripeError(400, 'invalid_request_error', { code });
 }
 
-function expand(books: StripeBooks, resource: object, [field, ...deeper]: string[]): object {
+function expand(store: StripeStore, resource: object, [field, ...deeper]: string[]): object {
   if (!field) return resource;
   const link: unknown = Reflect.get(resource, field);
   if (link === undefined) throw new Error(`${field} cannot be expanded`);
-  const child = typeof link === 'string' ? books.resources.get(link) : link;
-  return { ...resource, [field]: child ? expand(books, child, deeper) : null };
+  const child = typeof link === 'string' ? store.resources.get(link) : link;
+  return { ...resource, [field]: child ? expand(store, child, deeper) : null };
 }
 
-export function show(books: StripeBooks, call: Call, resource: Resource) {
+export function show(store: StripeStore, call: Call, resource: Resource) {
   const paths = Object.values(fieldsUnder(formOf(call), 'expand'));
-  return ok(paths.reduce<object>((shown, path) => expand(books, shown, path.split('.')), resource));
+  return ok(paths.reduce<object>((shown, path) => expand(store, shown, path.split('.')), resource));
 }
 
 /** Every query field that is not about paging is a filter. */
