@@ -1,5 +1,6 @@
 import { formatMoney, percentOf, shareOf } from '../money/cents';
 import { coveredBy, NO_PARTS, subtractParts, totalOf } from '../money/parts';
+import type { Parts } from '../money/parts';
 import type { Plan } from '../plans/plans';
 import { Refusal } from '../refusals';
 import { balanceOf, billOf, originalBill } from './balance';
@@ -53,17 +54,32 @@ function chargingFee(file: BookingFile, changes: Partial<BookingRecord>, now: nu
   return { changes, collect: canCharge ? 'saved_card' : 'link' };
 }
 
+/** Returns `booking.credited` with the last `unpaidCents` of the bill added. */
+function creditUnpaid(booking: BookingRecord, unpaidCents: number): Parts {
+  const bill = billOf(booking);
+  return subtractParts(originalBill(booking), coveredBy(bill, totalOf(bill) - unpaidCents));
+}
+
 function refundChanges(
-  booking: BookingRecord,
+  file: BookingFile,
   refund: { serviceCents: number; tipCents: number },
 ): Partial<BookingRecord> {
-  const { credited, billedCents } = booking;
+  const { booking } = file;
+  const { billedCents } = booking;
   const bill = billOf(booking);
   if (refund.serviceCents + refund.tipCents === 0) {
     throw Refusal.ofField('serviceCents', 'Enter an amount to refund.');
   }
-  const serviceCents =
-    credited.serviceCents + atMost('serviceCents', refund.serviceCents, bill.serviceCents);
+  // A written-off remainder is credited first, or it would be deducted from the refund.
+  const credited = creditUnpaid(booking, balanceOf(file).writtenOffCents);
+  const serviceCents = Math.min(
+    billedCents,
+    credited.serviceCents + atMost('serviceCents', refund.serviceCents, bill.serviceCents),
+  );
+  const tipCents = Math.min(
+    booking.tipCents,
+    credited.tipCents + atMost('tipCents', refund.tipCents, bill.tipCents),
+  );
   return {
     credited: {
       serviceCents,
@@ -71,7 +87,7 @@ function refundChanges(
         serviceCents === 0
           ? credited.taxCents
           : Math.max(credited.taxCents, shareOf(booking.taxCents, serviceCents, billedCents)),
-      tipCents: credited.tipCents + atMost('tipCents', refund.tipCents, bill.tipCents),
+      tipCents,
     },
   };
 }
@@ -79,9 +95,7 @@ function refundChanges(
 function forgiveChanges(file: BookingFile): Partial<BookingRecord> {
   const { booking } = file;
   if (isOpen(booking)) return { depositCents: 0 };
-  const bill = billOf(booking);
-  const remaining = coveredBy(bill, totalOf(bill) - balanceOf(file).owedCents);
-  return { credited: subtractParts(originalBill(booking), remaining) };
+  return { credited: creditUnpaid(booking, balanceOf(file).owedCents) };
 }
 
 /** What a command does to a booking. Whether it is allowed is for `proActions` or `clientActions`. */
@@ -119,7 +133,7 @@ export function decide(file: BookingFile, command: Command, at: Circumstances): 
       return only({ credited: { ...NO_PARTS, serviceCents: waivedCents } });
     }
     case 'refund':
-      return only(refundChanges(booking, command));
+      return only(refundChanges(file, command));
     case 'forgive':
       return only(forgiveChanges(file));
     case 'chargeCard':

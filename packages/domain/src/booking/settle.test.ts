@@ -22,6 +22,52 @@ const start = Date.parse('2027-02-02T15:00:00Z');
 const cents = fc.oneof(fc.nat(150_00), fc.nat(120));
 const percent = fc.nat(100);
 
+function buildFile(
+  terms: Record<'price' | 'deposit' | 'late' | 'noShow' | 'tax', number>,
+): BookingFile {
+  const business = {
+    name: 'Gloss',
+    timezone: 'America/New_York',
+    taxRatePct: terms.tax,
+    payoutsEnabled: true,
+  };
+  const agreed = {
+    start,
+    servicePriceCents: terms.price,
+    depositCents: Math.min(terms.deposit, terms.price),
+    policy: { cancelWindowHours: 24, lateCancelFeePct: terms.late, noShowFeePct: terms.noShow },
+  };
+  const acceptance = acceptanceOf(
+    { booking: agreed, business },
+    { at: 0, via: 'account', withCard: true },
+  );
+  const unbilled = {
+    outcomeAt: null,
+    plan: null,
+    billedCents: 0,
+    tipCents: 0,
+    taxCents: 0,
+    credited: NO_PARTS,
+  };
+  return {
+    booking: {
+      ...agreed,
+      ...unbilled,
+      status: 'booked',
+      end: start + HOUR,
+      confirmedAt: 0,
+      holdExpiresAt: null,
+      acceptance,
+      policyPaused: false,
+    },
+    business,
+    payments: [],
+    card: { brand: 'Visa', last4: '4242' },
+    posted: NO_POSITION,
+    paperwork: null,
+  };
+}
+
 const files = fc
   .record({
     price: cents,
@@ -30,49 +76,7 @@ const files = fc
     noShow: percent,
     tax: fc.constantFrom(0, 8.875),
   })
-  .map((terms): BookingFile => {
-    const business = {
-      name: 'Gloss',
-      timezone: 'America/New_York',
-      taxRatePct: terms.tax,
-      payoutsEnabled: true,
-    };
-    const agreed = {
-      start,
-      servicePriceCents: terms.price,
-      depositCents: Math.min(terms.deposit, terms.price),
-      policy: { cancelWindowHours: 24, lateCancelFeePct: terms.late, noShowFeePct: terms.noShow },
-    };
-    const acceptance = acceptanceOf(
-      { booking: agreed, business },
-      { at: 0, via: 'account', withCard: true },
-    );
-    const unbilled = {
-      outcomeAt: null,
-      plan: null,
-      billedCents: 0,
-      tipCents: 0,
-      taxCents: 0,
-      credited: NO_PARTS,
-    };
-    return {
-      booking: {
-        ...agreed,
-        ...unbilled,
-        status: 'booked',
-        end: start + HOUR,
-        confirmedAt: 0,
-        holdExpiresAt: null,
-        acceptance,
-        policyPaused: false,
-      },
-      business,
-      payments: [],
-      card: { brand: 'Visa', last4: '4242' },
-      posted: NO_POSITION,
-      paperwork: null,
-    };
-  });
+  .map(buildFile);
 
 const commands = fc.oneof<fc.Arbitrary<Command>[]>(
   fc.record({
@@ -100,7 +104,7 @@ const steps = fc.oneof(
 
 type Step = typeof steps extends fc.Arbitrary<infer Value> ? Value : never;
 
-function adding(
+function addPayment(
   file: BookingFile,
   payment: Pick<PaymentRecord, 'method' | 'kind' | 'amountCents'>,
   now: number,
@@ -113,13 +117,13 @@ function adding(
   return payment.amountCents === 0 ? file : { ...file, payments: [...file.payments, added] };
 }
 
-function changing(
+function updatePayment(
   file: BookingFile,
-  among: readonly PaymentRecord[],
-  pick: number,
+  candidates: readonly PaymentRecord[],
+  index: number,
   change: (payment: PaymentRecord) => Partial<PaymentRecord>,
 ) {
-  const picked = among[pick % among.length];
+  const picked = candidates[index % candidates.length];
   return {
     ...file,
     payments: file.payments.map((payment) =>
@@ -128,9 +132,9 @@ function changing(
   };
 }
 
-function take(file: BookingFile, step: Step, now: number): BookingFile {
+function applyStep(file: BookingFile, step: Step, now: number): BookingFile {
   if ('approve' in step)
-    return adding(
+    return addPayment(
       file,
       { kind: 'deposit', amountCents: 0, ...amountDue(file), method: step.approve },
       now,
@@ -138,14 +142,14 @@ function take(file: BookingFile, step: Step, now: number): BookingFile {
   if ('resolve' in step) {
     // A payment that was given up on can still turn out to have been captured.
     const unpaid = file.payments.filter(({ paidAt }) => paidAt === null);
-    return changing(file, unpaid, step.resolve, () => ({
+    return updatePayment(file, unpaid, step.resolve, () => ({
       stage: 'settled',
       paidAt: step.succeeds ? now : null,
     }));
   }
   if ('dispute' in step) {
     const online = collectedPayments(file).filter(({ method }) => method !== 'cash');
-    return changing(file, online, step.dispute, ({ amountCents }) => ({
+    return updatePayment(file, online, step.dispute, ({ amountCents }) => ({
       disputedCents: step.isWon ? 0 : amountCents,
     }));
   }
@@ -155,7 +159,7 @@ function take(file: BookingFile, step: Step, now: number): BookingFile {
     const { amounts } = quoteOf(file, decision, now);
     const decided = withBooking(file, decision.changes);
     const method = decision.collect === 'cash' ? 'cash' : 'card';
-    const collecting = adding(
+    const collecting = addPayment(
       decided,
       {
         method,
@@ -216,7 +220,7 @@ test('every cent is accounted for after any run of payments, cash, refunds, disp
       const ledger: LedgerEntry[] = [];
       run.reduce((file, step, index) => {
         const now = start + HOUR + index;
-        const settlement = settle(take(file, step, now), now);
+        const settlement = settle(applyStep(file, step, now), now);
         ledger.push(...settlement.entries);
         expectEveryCentAccountedFor(settlement.file, ledger);
         expect(sumOf([...settlement.feesByPayment.values()], totalFees)).toBe(
@@ -234,3 +238,28 @@ test('every cent is accounted for after any run of payments, cash, refunds, disp
   );
   expect([...kindsSeen].sort()).toEqual(['dispute', 'policy_fee', 'refund', 'sale']);
 }, 60_000);
+
+test.each([
+  [5_00, 5_00],
+  [20, 20],
+  [20_30, 20_00],
+])(
+  'with 30 cents of $20.30 written off, a refund of %i cents returns %i',
+  (serviceCents, expectedCents) => {
+    const at = { now: start + HOUR, plan: 'icon', isTimeFree: false } as const;
+    const booked = addPayment(
+      buildFile({ price: 20_30, deposit: 20_00, late: 50, noShow: 100, tax: 0 }),
+      { method: 'cash', kind: 'deposit', amountCents: 20_00 },
+      start,
+    );
+    const completed = withBooking(booked, {
+      status: 'completed',
+      billedCents: 20_30,
+      plan: at.plan,
+    });
+
+    const decision = decide(completed, { action: 'refund', serviceCents, tipCents: 0 }, at);
+
+    expect(quoteOf(completed, decision, at.now).amounts.refundCents).toBe(expectedCents);
+  },
+);
