@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, Refusal } from '@fullchair/domain';
+import { HOUR, MINUTE, Refusal } from '@fullchair/domain';
 import { setClockTime } from '../../dev/clock';
 import { startInbox } from '../../dev/inbox';
 import { createHttpApi } from '../../dev/support/http-api';
@@ -96,6 +96,15 @@ async function runOperations(context: StressContext, operationCount: number) {
   return { outcomes, overlaps };
 }
 
+/** Includes jobs due within a minute, so that none starts while the invariants are being read. */
+async function countPendingWork(world: World) {
+  const dueJobs = await world.query(
+    'select from graphile_worker.jobs where attempts = 0 and run_at <= $1',
+    [new Date(Date.now() + MINUTE)],
+  );
+  return dueJobs.length + (await findPendingRows(world)).length;
+}
+
 /** The quiet period: with faults off, advances the clock until the workers have nothing pending. */
 async function drainPendingWork(context: StressContext) {
   context.faults.isEnabled = false;
@@ -105,7 +114,7 @@ async function drainPendingWork(context: StressContext) {
     await settlePendingPayments(context);
     await context.cluster.advanceClock(HOUR);
     await sleep(DRAIN_ROUND_MS);
-    const pendingCount = (await findPendingRows(context.world)).length;
+    const pendingCount = await countPendingWork(context.world);
     roundsWithoutProgress = pendingCount < lowestPendingCount ? 0 : roundsWithoutProgress + 1;
     lowestPendingCount = Math.min(lowestPendingCount, pendingCount);
   }
