@@ -2,7 +2,7 @@ import { Pool } from 'pg';
 import type { FakeRecords } from '../test/fake-gateway/records';
 
 /** In-memory state that must survive a restart to stay consistent with the database. */
-export interface DevState {
+interface DevState {
   isSeeding: boolean;
   clockOffsetMs: number;
   gateway: FakeRecords;

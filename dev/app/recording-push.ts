@@ -1,6 +1,6 @@
 import type { PlannedNotification, Push } from '@/interfaces/push';
 
-export interface RecordingPush extends Push {
+interface RecordingPush extends Push {
   isPermissionGranted: boolean;
   notifications: PlannedNotification[];
 }

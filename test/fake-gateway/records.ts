@@ -30,7 +30,7 @@ export interface FakePayment {
   dispute: Dispute | null;
 }
 
-export interface FakeRefund {
+interface FakeRefund {
   ref: string;
   key: string;
   paymentRef: string;

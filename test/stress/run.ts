@@ -24,7 +24,7 @@ const OPERATIONS_PER_OUTAGE = 100;
 const DRAIN_ROUND_MS = 1500;
 const MAX_ROUNDS_WITHOUT_PROGRESS = 16;
 
-export interface StressOptions {
+interface StressOptions {
   operationCount: number;
   seed: number;
   disablesIdempotency?: boolean;

@@ -14,7 +14,7 @@ import { dropDatabase, ensureDatabase, siblingDatabase } from '../../dev/support
 import { directApi } from '../../dev/support/direct-api';
 import { FakeGateway } from '../fake-gateway';
 
-export function testSettings(databaseUrl: string, port = 0) {
+function testSettings(databaseUrl: string, port = 0) {
   return serverSettings.parse({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: `http://localhost:${port || 4000}`,

@@ -1,5 +1,5 @@
 /** Each trade's service categories. Prices are compared only within one trade and category. */
-export const CATEGORIES_BY_TRADE = {
+const CATEGORIES_BY_TRADE = {
   barber: ['haircut', 'beard', 'cut_and_beard', 'shave', 'kids', 'other'],
   hairstylist: ['haircut', 'color', 'highlights', 'styling', 'braids', 'treatment', 'other'],
   nail_tech: ['manicure', 'gel', 'extensions', 'pedicure', 'nail_art', 'other'],

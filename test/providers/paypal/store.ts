@@ -10,13 +10,13 @@ export interface Money {
 }
 
 /** What a purchase unit, its capture and a refund have in common. */
-export interface Labelled {
+interface Labelled {
   amount: Money;
   invoice_id?: string;
   custom_id?: string;
 }
 
-export interface Capture extends Labelled {
+interface Capture extends Labelled {
   id: string;
   status: 'COMPLETED' | 'PENDING' | 'DECLINED' | 'PARTIALLY_REFUNDED' | 'REFUNDED';
 }

@@ -9,7 +9,7 @@ export interface DayTotal {
   cents: number;
 }
 
-export interface ForecastBasis {
+interface ForecastBasis {
   month: DateRange;
   /** Past months to learn from. Each counts only bookings made after its standpoint. */
   pastMonths: (DateRange & { standpoint: LocalDate })[];

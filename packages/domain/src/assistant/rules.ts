@@ -7,8 +7,8 @@ import { daysBetween, MINUTE } from '../time/dates';
 import type { LocalDate } from '../time/dates';
 
 export const ASSISTANT_AFTER_BOOKINGS = 5;
-export const LAPSED_AFTER_DAYS = 14;
-export const SHORTEST_GAP_MINUTES = 30;
+const LAPSED_AFTER_DAYS = 14;
+const SHORTEST_GAP_MINUTES = 30;
 export const PRICING = { belowPct: 85, withinKm: 25, fewestComparisons: 5 };
 
 export function isLapsed(client: VisitHistory, today: LocalDate): boolean {

@@ -10,7 +10,7 @@ import type { BookingFile } from './records';
 import { onlinePaymentObstacle, savedCardObstacle } from './saved-card';
 import { isInsideWindow, lateCancelFee, noShowFee } from './terms';
 
-export const NO_SHOW_AFTER_MINUTES = 15;
+const NO_SHOW_AFTER_MINUTES = 15;
 
 export const PRO_ACTIONS = [
   'checkIn',
@@ -28,8 +28,8 @@ export const PRO_ACTIONS = [
 ] as const;
 export const CLIENT_ACTIONS = ['pay', 'acceptPolicy', 'move', 'cancel'] as const;
 
-export type ProAction = (typeof PRO_ACTIONS)[number];
-export type ClientAction = (typeof CLIENT_ACTIONS)[number];
+type ProAction = (typeof PRO_ACTIONS)[number];
+type ClientAction = (typeof CLIENT_ACTIONS)[number];
 
 export interface ActionState {
   /** Null when the action is open. */
@@ -39,7 +39,7 @@ export interface ActionState {
 }
 
 /** An action that makes no sense for the booking is left out. One that must wait says why. */
-export type Actions<Name extends string> = Partial<Record<Name, ActionState>>;
+type Actions<Name extends string> = Partial<Record<Name, ActionState>>;
 
 function action(amountCents = 0, closedBecause: string | null = null): ActionState {
   return { amountCents, closedBecause };

@@ -6,7 +6,7 @@ import { isOpen } from './records';
 import type { BookingFile, BookingRecord, PaymentKind, PaymentRecord } from './records';
 
 /** Where a client stands on one booking. */
-export interface Balance {
+interface Balance {
   /** Collected, less refunds. */
   paidCents: number;
   /** Being taken right now. */

@@ -23,7 +23,7 @@ export type Command =
   | { action: 'refund'; serviceCents: number; tipCents: number }
   | { action: 'undoNoShow' | 'chargeCard' | 'recordCash' | 'forgive' };
 
-export interface Circumstances {
+interface Circumstances {
   now: number;
   plan: Plan;
   /** Whether a no-show's time could be given back to it. */

@@ -14,7 +14,7 @@ export interface VisitHistory {
   datedVisitCount?: number;
 }
 
-export interface ClientMarks {
+interface ClientMarks {
   isRegular: boolean;
   isNoShow: boolean;
   avgIntervalDays: number | null;

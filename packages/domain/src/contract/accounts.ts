@@ -13,7 +13,7 @@ const preferences = z.object({
   nudges: z.boolean(),
 });
 
-export const user = z.object({
+const user = z.object({
   id,
   email: z.string(),
   /** Empty until a new user gives it. */

@@ -38,7 +38,7 @@ const historyLine = z.object({
   reason: z.string().optional(),
 });
 
-export const appointment = bookingDetail.extend({
+const appointment = bookingDetail.extend({
   ...whoIsComing,
   zoneName: z.string(),
   payLink: z.string(),

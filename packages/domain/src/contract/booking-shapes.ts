@@ -18,7 +18,7 @@ export const bookingStatus = z.enum(BOOKING_STATUSES);
 
 export const parts = z.object({ serviceCents: cents, taxCents: cents, tipCents: cents });
 
-export const fees = z.object({
+const fees = z.object({
   processingFeeCents: cents,
   platformFeeCents: cents,
   commissionCents: cents,

@@ -46,7 +46,7 @@ export const feePolicy = z.object({
   noShowFeePct: wholeNumber(0, 100),
 });
 
-export const MAX_REMINDERS = 4;
+const MAX_REMINDERS = 4;
 
 export const policy = feePolicy.extend({
   reminderLeadHours: z

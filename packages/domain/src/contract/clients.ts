@@ -19,7 +19,7 @@ export const MAX_NOTES = 500;
 export type ClientFilter = (typeof CLIENT_FILTERS)[number];
 export type ClientSort = (typeof CLIENT_SORTS)[number];
 
-export const noteInput = z.object({
+const noteInput = z.object({
   text: paragraph(MAX_NOTE_LENGTH).min(1, 'Write something first.'),
   isPinned: z.boolean(),
   isFormula: z.boolean(),

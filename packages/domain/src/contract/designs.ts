@@ -6,7 +6,7 @@ import type { Route } from './route';
 import { depositProblem, durationMin } from './services';
 
 export const MAX_DESIGN_PHOTOS = 4;
-export const DESIGN_STATUSES = ['new', 'quoted', 'booked', 'declined'] as const;
+const DESIGN_STATUSES = ['new', 'quoted', 'booked', 'declined'] as const;
 
 export const designBrief = z.object({
   description: paragraph(2000).min(1, 'Describe your idea.'),

@@ -63,7 +63,7 @@ const providerProfile = provider.extend({
   services: z.array(offeredService.extend({ terms })),
 });
 
-export const AVAILABILITY_DAYS = 31;
+const AVAILABILITY_DAYS = 31;
 
 export const dateSpan = z.object({
   from: date.optional().meta({ description: 'Today if left out' }),

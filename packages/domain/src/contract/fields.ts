@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatPrice } from '../money/cents';
 
-export const MAX_PRICE_CENTS = 20_000_00;
+const MAX_PRICE_CENTS = 20_000_00;
 
 /** Refuses what PostgreSQL can't store, and what could break a mail header. */
 export function line(max: number): z.ZodString {

@@ -3,7 +3,7 @@ import { FIELD_TYPES, FORM_KINDS, MAX_SIGNATURE_LENGTH } from '../forms/answers'
 import { id, line, paragraph, zoned } from './fields';
 
 export const MAX_FORM_FIELDS = 40;
-export const MAX_CHOICES = 12;
+const MAX_CHOICES = 12;
 
 const fieldId = z.string().regex(/^q[\w-]{1,40}$/);
 

@@ -54,7 +54,7 @@ export type Input<Name extends RouteName> = RouteInput<Contract[Name]>;
 export type Request<Name extends RouteName> = RouteRequest<Contract[Name]>;
 export type Output<Name extends RouteName> = RouteOutput<Contract[Name]>;
 
-export interface HttpRequest {
+interface HttpRequest {
   method: Route['method'];
   url: string;
   query?: object;

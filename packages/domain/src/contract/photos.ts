@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id } from './fields';
 
-export const MAX_PHOTO_MEGABYTES = 5;
+const MAX_PHOTO_MEGABYTES = 5;
 export const MAX_PHOTO_MEGAPIXELS = 25;
 
 export function base64Length(megabytes: number): number {

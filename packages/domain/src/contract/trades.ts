@@ -26,7 +26,7 @@ export type WalkIn = z.infer<typeof walkIn>;
 const queue = { access: 'pro', topics: ['bookings'] } as const;
 const lookbook = { access: 'pro', topics: ['business'] } as const;
 
-export const caption = line(120);
+const caption = line(120);
 
 export const tradeRoutes = {
   getQueue: {

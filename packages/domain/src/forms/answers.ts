@@ -1,6 +1,6 @@
 export const FORM_KINDS = ['intake', 'consent'] as const;
 export const FIELD_TYPES = ['text', 'yes_no', 'choice', 'signature'] as const;
-export const YES_NO = ['Yes', 'No'];
+const YES_NO = ['Yes', 'No'];
 
 /** A signature is SVG path data in a box of this size. */
 export const SIGNATURE_BOX = { width: 600, height: 240 };

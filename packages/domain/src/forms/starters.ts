@@ -3,7 +3,7 @@ import type { FieldType, FormField, FormKind } from './answers';
 
 type Question = [type: FieldType, label: string, options?: string[]];
 
-export interface StarterForm {
+interface StarterForm {
   kind: FormKind;
   name: string;
   intro: string;

@@ -1,6 +1,6 @@
 import { percentOf } from './cents';
 
-export interface DepositRule {
+interface DepositRule {
   priceCents: number;
   depositType: 'fixed' | 'percent';
   /** Cents when fixed, else a whole percentage. */

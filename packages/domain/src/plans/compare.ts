@@ -2,7 +2,7 @@ import { feesFor } from '../money/fees';
 import { PLAN_RATES, PLANS } from './plans';
 import type { Plan } from './plans';
 
-export interface MonthOfSales {
+interface MonthOfSales {
   serviceCents: number;
   /** The same on every plan. If left out, everything is taken as paid by card. */
   processingFeeCents?: number;

@@ -2,7 +2,7 @@ export const PLANS = ['foundation', 'momentum', 'icon'] as const;
 
 export type Plan = (typeof PLANS)[number];
 
-export interface PlanRates {
+interface PlanRates {
   monthlyCents: number;
   commissionPct: number;
   platformFeePct: number;

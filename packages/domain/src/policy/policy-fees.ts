@@ -8,7 +8,7 @@ export interface FeePolicy {
   noShowFeePct: number;
 }
 
-export interface FeeSplit {
+interface FeeSplit {
   feeCents: number;
   keptCents: number;
   refundCents: number;

@@ -17,7 +17,7 @@ const DATE_STYLES = {
   year: 'YYYY',
 } as const;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export function formatDate(date: LocalDate | ZonedTime, style: DateStyle = 'day'): string {
   return wallClock(date).format(DATE_STYLES[style]);
