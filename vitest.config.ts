@@ -16,6 +16,7 @@ export default defineConfig({
           include: ['packages/domain/**/*.test.ts'],
           env: { TZ },
           isolate: false,
+          ...TIMEOUTS,
         },
       })),
       ...ZONES.slice(1, 3).map((TZ) => ({

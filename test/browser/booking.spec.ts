@@ -1,5 +1,6 @@
 import { appLinks } from '@fullchair/domain';
-import { at, everyDay, newClient, newPro } from '../support/people';
+import { at, newClient, newPro } from '../support/people';
+import { everyDay } from '../support/services';
 import { expect, test } from './support/fixtures';
 import { LOCATED_IN_NEW_YORK, submitCheckout, submitEmailCode } from './support/flows';
 

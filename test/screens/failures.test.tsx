@@ -55,3 +55,14 @@ test('intake answers survive a checkout conflict', async () => {
 
   expect(await screen.findByLabelText('Allergies')).toHaveDisplayValue('Latex');
 });
+
+test('a choice that is too long is reported, not shortened', async () => {
+  renderApp('pro', '/forms/intake');
+  await pressControl('button', 'Add');
+  fireEvent.changeText(await screen.findByLabelText('Question'), 'Which finish?');
+  await pressControl('radio', 'Choice');
+  fireEvent.changeText(await screen.findByLabelText('Answers, one on each line'), `Matte\n${'a'.repeat(81)}`);
+  await pressControl('button', 'Done');
+
+  await expectText('Use at most 80 characters.');
+});

@@ -2,8 +2,9 @@ import { addDays, MINUTE } from '@fullchair/domain';
 import type { SuggestionType } from '@fullchair/domain';
 import { expect, test } from 'vitest';
 import { bookByHand, complete, getLastPathSegment } from '../support/bookings';
-import { at, everyDay, newClient, newPro, THE_WEEK_BEFORE } from '../support/people';
+import { at, newClient, newPro, THE_WEEK_BEFORE } from '../support/people';
 import type { Pro, ProOptions } from '../support/people';
+import { everyDay } from '../support/services';
 import { world } from './world';
 
 const TODAY = '2027-01-26';

@@ -4,7 +4,8 @@ import { cellsCovering } from '@fullchair/server/modules/discovery/nearby';
 import fc from 'fast-check';
 import geohash from 'ngeohash';
 import { expect, test } from 'vitest';
-import { at, GEL_SET, newBusiness, newPro } from '../support/people';
+import { at, newBusiness, newPro } from '../support/people';
+import { GEL_SET } from '../support/services';
 import { world } from './world';
 
 const namesNear = async (search: Parameters<typeof world.guest.discover>[0]) =>

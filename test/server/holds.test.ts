@@ -11,8 +11,9 @@ import {
   paymentsOf,
   startsOn,
 } from '../support/bookings';
-import { at, GEL_SET, newClient, newPro, THE_WEEK_BEFORE } from '../support/people';
+import { at, newClient, newPro, THE_WEEK_BEFORE } from '../support/people';
 import type { ProOptions } from '../support/people';
+import { GEL_SET } from '../support/services';
 import { world } from './world';
 
 const after = (minutes: number) => Date.parse(THE_WEEK_BEFORE) + minutes * MINUTE;

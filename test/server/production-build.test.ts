@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { dropDatabase, ensureDatabase, siblingDatabase } from '../../dev/support/databases';
-import { findFreePort } from '../../dev/support/ports';
+import { findFreePort } from '../support/ports';
 
 // These tests run the output of `npm run build`.
 const BUILD_DIRECTORY = 'apps/server/dist';

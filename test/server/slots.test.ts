@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { formatDateTime } from '@fullchair/domain';
 import { expect, test } from 'vitest';
 import { book, booked, checkOut, confirmWarning, startsOn } from '../support/bookings';
-import { at, everyDay, GEL_SET, newClient, newPro } from '../support/people';
+import { at, newClient, newPro } from '../support/people';
+import { everyDay, GEL_SET } from '../support/services';
 import { world } from './world';
 
 const TUESDAY = { startDate: '2027-02-02', endDate: '2027-02-02', reason: 'Errand' };

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { WebhookEvent } from '@fullchair/server/interfaces/payments';
-import type { Random } from '../../dev/support/random';
 import { invokeGateway } from '../server-process';
 import type { GatewayCall } from '../server-process/protocol';
+import type { Random } from '../support/random';
 import type { World } from '../support/world';
 import type { Cluster } from './cluster';
 

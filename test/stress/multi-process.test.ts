@@ -5,11 +5,11 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { getClockOffset, setClockTime } from '../../dev/clock';
 import { startInbox } from '../../dev/inbox';
 import type { SmtpInbox } from '../../dev/inbox';
-import { createHttpApi } from '../../dev/support/http-api';
 import { world } from '../server/world';
 import { invokeGateway, startServerProcess } from '../server-process';
 import type { ServerProcess } from '../server-process';
 import { booked, checkOut, getLastPathSegment } from '../support/bookings';
+import { createHttpApi } from '../support/http-api';
 import { at, newClient, newPro, THE_WEEK_BEFORE } from '../support/people';
 import { findOverlaps } from './invariants';
 

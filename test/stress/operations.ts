@@ -1,8 +1,6 @@
 import { dateOf, HOUR, PLANS, timeOf, zonedTime } from '@fullchair/domain';
 import type { Command } from '@fullchair/domain';
 import { enqueueJob } from '@fullchair/server/platform/jobs';
-import { createHttpApi } from '../../dev/support/http-api';
-import type { Random } from '../../dev/support/random';
 import {
   cancelAsClient,
   checkOut,
@@ -10,8 +8,10 @@ import {
   getLastPathSegment,
   runQuotedCommand,
 } from '../../dev/support/user-actions';
+import { createHttpApi } from '../support/http-api';
 import { NEW_YORK } from '../support/people';
 import type { Client, Pro } from '../support/people';
+import type { Random } from '../support/random';
 import type { World } from '../support/world';
 import type { Cluster } from './cluster';
 import type { FaultInjector } from './faults';

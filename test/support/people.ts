@@ -5,8 +5,6 @@ import { enablePayouts } from '../../dev/support/user-actions';
 import { GEL_SET } from './services';
 import type { World } from './world';
 
-export { everyDay, GEL_SET } from './services';
-
 export const NEW_YORK = {
   city: 'New York City, NY',
   lat: 40.7143,

@@ -68,5 +68,5 @@ export * from './time/zones';
 export * from './trades';
 export * from './walk-ins/waits';
 export * as fields from './contract/fields';
-export { toPage } from './contract/fields';
+export { MAX_LENGTHS, toPage } from './contract/fields';
 export type { Page, Surface } from './contract/fields';

@@ -27,5 +27,5 @@ export function buildStorageState(origin: string, token: string | undefined) {
 export async function setOffline(page: Page, isOffline: boolean) {
   await page.context().setOffline(isOffline);
   // Chromium reports the change with this event, but its headless shell does not.
-  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+  await page.evaluate(`navigator.connection.dispatchEvent(new Event('change'))`);
 }

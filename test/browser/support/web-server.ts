@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { findFreePort } from '../../../dev/support/ports';
 import { serveGatewayPages } from '../../fake-gateway/pages';
+import { findFreePort } from '../../support/ports';
 import { createWorld } from '../../support/world';
 
 const WEB_ROOT = fileURLToPath(new URL('../../../apps/mobile/dist', import.meta.url));

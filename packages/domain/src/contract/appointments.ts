@@ -13,7 +13,7 @@ import {
   parts,
 } from './booking-shapes';
 import { clientInput, clientSummary } from './client-shapes';
-import { byId, cents, date, id, line, price, time, zoned } from './fields';
+import { byId, cents, date, id, line, MAX_LENGTHS, price, time, zoned } from './fields';
 import type { Route } from './route';
 
 // An appointment is a booking as its pro sees it.
@@ -150,7 +150,7 @@ export const appointmentRoutes = {
       requestId: id,
       command,
       shown: amounts,
-      reason: line(200).default(''),
+      reason: line(MAX_LENGTHS.commandReason).default(''),
       confirmed,
     }),
     output: appointment,

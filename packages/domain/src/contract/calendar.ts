@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { appointmentSummary, confirmed } from './appointments';
 import { availability, dateSpan } from './discovery';
-import { byId, cents, date, day, done, endTime, id, line, time, zoned } from './fields';
+import {
+  byId,
+  cents,
+  date,
+  day,
+  done,
+  endTime,
+  id,
+  line,
+  MAX_LENGTHS,
+  time,
+  zoned,
+} from './fields';
 import type { Route } from './route';
 
 export const MAX_BLOCK_DAYS = 366;
@@ -24,7 +36,7 @@ const blockInput = z.object({
   startTime: time,
   endDate: date,
   endTime,
-  reason: line(80),
+  reason: line(MAX_LENGTHS.blockReason),
   confirmed,
 });
 

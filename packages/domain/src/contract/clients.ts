@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { bookingSummary, parts } from './booking-shapes';
 import { clientInput, clientSummary } from './client-shapes';
-import { byId, cents, day, done, id, line, offset, pageOf, paragraph, zoned } from './fields';
+import {
+  byId,
+  cents,
+  day,
+  done,
+  id,
+  line,
+  MAX_LENGTHS,
+  offset,
+  pageOf,
+  paragraph,
+  zoned,
+} from './fields';
 import type { Route } from './route';
 
 export const CLIENT_FILTERS = [
@@ -73,7 +85,7 @@ export const clientRoutes = {
     access: 'pro',
     topics: ['bookings'],
     input: z.object({
-      search: line(80).default(''),
+      search: line(MAX_LENGTHS.search).default(''),
       filter: z.enum(CLIENT_FILTERS).default('all'),
       sort: z.enum(CLIENT_SORTS).default('name'),
       offset,

@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { bySlug, provider } from './discovery';
-import { byId, cents, done, id, line, paragraph, price, wholeNumber, zoned } from './fields';
+import {
+  byId,
+  cents,
+  done,
+  id,
+  line,
+  MAX_LENGTHS,
+  paragraph,
+  price,
+  wholeNumber,
+  zoned,
+} from './fields';
 import { photo, PHOTO_BODY_LIMIT_BYTES, photoUpload } from './photos';
 import type { Route } from './route';
 import { depositProblem, durationMin } from './services';
@@ -14,7 +25,7 @@ export const designBrief = z.object({
   sizeCm: wholeNumber(1, 200),
 });
 
-const reply = paragraph(1000);
+const reply = paragraph(MAX_LENGTHS.designReply);
 
 export const designQuote = z
   .object({

@@ -8,6 +8,7 @@ import {
   id,
   inQuery,
   line,
+  MAX_LENGTHS,
   offset,
   pageOf,
   pointInQuery,
@@ -93,7 +94,7 @@ export const discoveryRoutes = {
     summary: 'US cities by name, largest first',
     access: 'public',
     topics: ['places'],
-    input: z.object({ search: line(80) }),
+    input: z.object({ search: line(MAX_LENGTHS.search) }),
     output: z.array(city),
   },
   nearestCity: {
@@ -120,7 +121,11 @@ export const discoveryRoutes = {
     summary: 'Pros within 50 miles, nearest first, with their next times',
     access: 'public',
     topics: ['business', 'bookings'],
-    input: pointInQuery.extend({ trade: trade.optional(), search: line(80).default(''), offset }),
+    input: pointInQuery.extend({
+      trade: trade.optional(),
+      search: line(MAX_LENGTHS.search).default(''),
+      offset,
+    }),
     output: pageOf(providerCard),
   },
   getProvider: {

@@ -4,6 +4,16 @@ import { formatPrice } from '../money/cents';
 const MAX_PRICE_CENTS = 20_000_00;
 
 /** Refuses what PostgreSQL can't store, and what could break a mail header. */
+/** Limits that a text input enforces as well as its schema. */
+export const MAX_LENGTHS = {
+  personName: 80,
+  search: 80,
+  caption: 120,
+  blockReason: 80,
+  commandReason: 200,
+  designReply: 1000,
+};
+
 export function line(max: number): z.ZodString {
   return z
     .string()
@@ -37,7 +47,7 @@ export const id = z.uuid();
 export const byId = z.object({ id });
 export const done = z.object({});
 
-export const personName = line(80).min(1, 'Enter a name.');
+export const personName = line(MAX_LENGTHS.personName).min(1, 'Enter a name.');
 export const email = z
   .string()
   .trim()

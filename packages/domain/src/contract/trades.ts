@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { appointmentSummary, confirmed } from './appointments';
 import { note } from './clients';
-import { byId, done, id, line, personName } from './fields';
+import { byId, done, id, line, MAX_LENGTHS, personName } from './fields';
 import { formResponse } from './form-shapes';
 import { lookbookItem, PHOTO_BODY_LIMIT_BYTES, photoUpload } from './photos';
 import type { Route } from './route';
@@ -26,7 +26,7 @@ export type WalkIn = z.infer<typeof walkIn>;
 const queue = { access: 'pro', topics: ['bookings'] } as const;
 const lookbook = { access: 'pro', topics: ['business'] } as const;
 
-const caption = line(120);
+const caption = line(MAX_LENGTHS.caption);
 
 export const tradeRoutes = {
   getQueue: {

@@ -1,3 +1,4 @@
+import { MAX_LENGTHS } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +26,7 @@ export function SearchField({
         onChangeText={onChange}
         autoFocus={autoFocus}
         autoCorrect={false}
-        maxLength={80}
+        maxLength={MAX_LENGTHS.search}
         enterKeyHint="search"
       />
       {value !== '' && (

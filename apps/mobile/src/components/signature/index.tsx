@@ -1,4 +1,5 @@
 import {
+  MAX_LENGTHS,
   MAX_SIGNATURE_LENGTH,
   SIGNATURE_BOX,
   TYPED_SIGNATURE,
@@ -99,7 +100,7 @@ export function SignatureField(field: Bound<string> & { label: string }): ReactN
           value={typed}
           onChange={(name) => onChange(TYPED_SIGNATURE + name)}
           hint={t('forms.typedHint')}
-          maxLength={80}
+          maxLength={MAX_LENGTHS.personName}
         />
       )}
       <View className="flex-row justify-between">

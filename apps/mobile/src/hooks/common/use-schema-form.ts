@@ -40,7 +40,10 @@ export function useSchemaForm<Values extends FieldValues>(
     isDirty,
     problem: Object.keys(errors).length > 0 ? t('common.checkFields') : undefined,
     field(name) {
-      const error = get(errors, name) as FieldError | undefined;
+      // A list's errors are an array, by item.
+      const error = [get(errors, name) as FieldError | FieldError[] | undefined]
+        .flat()
+        .find(Boolean);
       return {
         value: get(values, name),
         error: error?.message ?? error?.root?.message,

@@ -1,3 +1,4 @@
+import { MAX_LENGTHS } from '@fullchair/domain';
 import type { LookbookItem } from '@fullchair/domain';
 import { Image } from 'expo-image';
 import { useState } from 'react';
@@ -58,7 +59,7 @@ function ItemSheet({
       />
       <TextField
         label={t('lookbook.caption')}
-        maxLength={120}
+        maxLength={MAX_LENGTHS.caption}
         value={caption}
         onChange={setCaption}
       />

@@ -12,7 +12,7 @@ import { loadBusiness } from '../businesses/business';
 import { withBusinessLock } from '../businesses/lock';
 import { listActiveServices } from '../businesses/services';
 import { isLinkedToAccount } from '../clients/linking';
-import type { Finding } from './findings';
+import type { Finding, Review } from './findings';
 import { findForecast } from './forecast';
 import { findNudges } from './nudges';
 import { findLowPrices } from './pricing';

@@ -2,6 +2,7 @@ import {
   firstName,
   formatDate,
   formatPrice,
+  MAX_LENGTHS,
   NO_SHOW_MARK_COUNT,
   percentOf,
 } from '@fullchair/domain';
@@ -107,7 +108,7 @@ export function CancelSheet(props: SheetFor): ReactNode {
       {askedBy === 'client' && fields}
       <TextField
         label={t('appointment.reason')}
-        maxLength={200}
+        maxLength={MAX_LENGTHS.commandReason}
         value={reason}
         onChange={setReason}
       />

@@ -1,4 +1,4 @@
-import { addDays, dateOf, timeOf } from '@fullchair/domain';
+import { addDays, dateOf, MAX_LENGTHS, timeOf } from '@fullchair/domain';
 import type { Block, Input } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -66,7 +66,7 @@ export function BlockSheet({
     >
       <TextField
         label={t('calendar.reason')}
-        maxLength={80}
+        maxLength={MAX_LENGTHS.blockReason}
         value={block.reason}
         onChange={(reason) => change({ reason })}
       />

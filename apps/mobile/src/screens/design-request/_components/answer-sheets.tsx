@@ -1,4 +1,4 @@
-import { designQuote, DURATION_MINUTES } from '@fullchair/domain';
+import { designQuote, DURATION_MINUTES, MAX_LENGTHS } from '@fullchair/domain';
 import type { DesignRequest, Service } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -87,7 +87,7 @@ export function DeclineSheet({ design: { id }, onClose }: AnswerProps): ReactNod
       <TextField
         multiline
         label={t('designs.note')}
-        maxLength={1000}
+        maxLength={MAX_LENGTHS.designReply}
         value={reply}
         onChange={setReply}
       />

@@ -32,7 +32,7 @@ export function QuestionSheet({
     options.onChange(
       text
         .split('\n')
-        .map((line) => line.trim().slice(0, 80))
+        .map((line) => line.trim())
         .filter(Boolean),
     );
   };

@@ -1,4 +1,4 @@
-import { found } from '@fullchair/domain';
+import { found, MAX_LENGTHS } from '@fullchair/domain';
 import type { ClientSummary } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -45,7 +45,7 @@ export function AddWalkInSheet({ onClose }: { onClose(): void }): ReactNode {
         hint={client && formatVisitCounts(client)}
         autoFocus
         autoCapitalize="words"
-        maxLength={80}
+        maxLength={MAX_LENGTHS.personName}
         value={name}
         onChange={setName}
       />
