@@ -25,7 +25,14 @@ const CITY = { ...BUSINESS, name: BUSINESS.city };
 const SESSION = { token: 'session-token', user: USER };
 const CHALLENGE = { challengeId: id, options: {} };
 const CSV_FILE = { fileName: 'export.csv', csv: 'Name\r\nRina Kato' };
-const FULL_REFUND = { keptCents: 0, refundCents: 20_00, cardCents: 0, cashCents: 0, owedCents: 0 };
+const FULL_REFUND = {
+  keptCents: 0,
+  refundCents: 20_00,
+  cashRefundCents: 0,
+  cardCents: 0,
+  cashCents: 0,
+  owedCents: 0,
+};
 const ZERO_FIGURES = Object.fromEntries(
   [...PERIOD_FIGURES, ...STANDING_FIGURES].map((figure) => [figure, 0]),
 ) as Money['figures'];
@@ -184,6 +191,7 @@ export const SAMPLE_RESPONSES: FixedResponses = {
   listClientForms: [],
   previewMerge: { merged: CLIENT, newlyVisibleBookings: null },
   mergeClients: {},
+  removeClient: {},
   unlinkClient: {},
   previewImport: { columns: [], ambiguousDate: null, added: [], existing: [], problems: [] },
   startImport: { id },
@@ -198,6 +206,7 @@ export const SAMPLE_RESPONSES: FixedResponses = {
     card: VISIT.card,
     invoices: [],
     unpaid: null,
+    paymentFailure: null,
     last30Days: { serviceCents: 12_400_00, processingFeeCents: 186_00 },
   },
   choosePlan: {},

@@ -19,7 +19,14 @@ import { at, newClient, newPro } from '../support/people';
 import { world } from './world';
 
 const START = Date.parse(at('10:00'));
-const NOTHING = { keptCents: 0, refundCents: 0, cardCents: 0, cashCents: 0, owedCents: 0 };
+const NOTHING = {
+  keptCents: 0,
+  refundCents: 0,
+  cashRefundCents: 0,
+  cardCents: 0,
+  cashCents: 0,
+  owedCents: 0,
+};
 
 describe('a client cancels', () => {
   test.each([

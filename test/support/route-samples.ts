@@ -13,7 +13,14 @@ export const PRIVATE_MARKER = 'Confidential';
 type RouteInputs = { [Name in RouteName]?: Input<Name> };
 
 const TATTOO_ARTIST = { business: { trade: 'tattoo_artist' } } as const;
-const ZERO_AMOUNTS = { keptCents: 0, refundCents: 0, cardCents: 0, cashCents: 0, owedCents: 0 };
+const ZERO_AMOUNTS = {
+  keptCents: 0,
+  refundCents: 0,
+  cashRefundCents: 0,
+  cardCents: 0,
+  cashCents: 0,
+  owedCents: 0,
+};
 const CSV_FILE = base64(`Name\n${PRIVATE_MARKER} Import`);
 
 /** Creates a pro and a client who own one record of every kind. */
@@ -153,6 +160,7 @@ function buildOwnerOnlyInputs(records: Records): RouteInputs {
     keepApart: clientPair,
     previewMerge: clientPair,
     mergeClients: clientPair,
+    removeClient: { id: clientId },
     unlinkClient: { id: clientId },
     getImport: { id: records.importId },
     saveForm: { id: pro.business.id, ...starterForm('tattoo_artist', 'consent') },

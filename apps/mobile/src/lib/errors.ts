@@ -12,3 +12,9 @@ export function describeError(error: unknown): string {
   if (!(error instanceof NoAnswer)) return t('common.failed');
   return error.reason === 'timeout' ? t('common.timedOut') : t('common.offline');
 }
+
+/** Returns the server's message for `field`, at any depth of the request. */
+export function findFieldError(error: unknown, field: string): string | undefined {
+  const messages = Object.entries((error instanceof Refusal && error.fields) || {});
+  return messages.find(([path]) => path.split('.').at(-1) === field)?.[1];
+}

@@ -7,7 +7,7 @@ import {
   matchesDeviceZone,
   timeOf,
 } from '@fullchair/domain';
-import type { LocalDate, ZonedTime } from '@fullchair/domain';
+import type { DateRange, LocalDate, ZonedTime } from '@fullchair/domain';
 import { t } from 'i18next';
 import { joinWithDots } from './text';
 
@@ -19,6 +19,10 @@ export function dayName(date: LocalDate, today: LocalDate): string {
   if (ahead === -1) return t('common.yesterday');
   if (ahead > 1 && ahead < 7) return formatDate(date, 'weekday');
   return formatDate(date, Math.abs(ahead) > 300 ? 'full' : 'short');
+}
+
+export function formatDateRange({ from, to }: DateRange): string {
+  return `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;
 }
 
 export function dayAndTime(time: ZonedTime, today: LocalDate): string {

@@ -4,18 +4,13 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { bookings } from '../db/tables/bookings';
 import { clientNotes, clients } from '../db/tables/clients';
 import type { ClientRow } from '../db/tables/clients';
-import { messages } from '../db/tables/messages';
-import { suggestions } from '../db/tables/suggestions';
-import { designRequests, walkIns } from '../db/tables/trades';
 import { getToday } from '../modules/businesses/today';
 import { copyDistinctPairs } from '../modules/clients/duplicates';
 import { changeClients, loadOwnClient } from '../modules/clients/records';
 import { recountClients } from '../modules/clients/recount';
 import { toClientSummary } from '../modules/clients/summary';
 import type { ProContext } from '../platform/handlers';
-
-/** Every table with a `clientId` column. */
-const CLIENT_TABLES = [bookings, clientNotes, designRequests, messages, suggestions, walkIns];
+import { HISTORY_TABLES, PRIVATE_TABLES } from './client-tables';
 
 interface Pair {
   kept: ClientRow;
@@ -75,7 +70,7 @@ export function mergeClients(ctx: ProContext, request: Request<'mergeClients'>):
     const pair = await loadPair(tx, request);
     const result = mergeRecords(pair);
     const clientId = result.id;
-    for (const table of CLIENT_TABLES)
+    for (const table of [...HISTORY_TABLES, ...PRIVATE_TABLES])
       await tx.db.update(table).set({ clientId }).where(eq(table.clientId, pair.other.id));
 
     const extra = listDiscardedValues(pair).join(', ');

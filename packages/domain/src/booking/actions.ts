@@ -14,6 +14,7 @@ const NO_SHOW_AFTER_MINUTES = 15;
 
 export const PRO_ACTIONS = [
   'checkIn',
+  'undoCheckIn',
   'complete',
   'move',
   'cancel',
@@ -84,6 +85,8 @@ export function proActions(file: BookingFile, now: number): Actions<ProAction> {
     actions.complete = action(0, missingPaperwork(file));
     actions.cancel = action(lateCancelFee(booking, now));
   }
+  if (booking.status === 'checked_in' && booking.source !== 'walk_in')
+    actions.undoCheckIn = action();
   if (booking.status === 'no_show') actions.undoNoShow = action();
   if (feeCents > 0) actions.reduceFee = action(feeCents);
   if (booking.status === 'completed' && paidCents > 0) actions.refund = refundAction(file);

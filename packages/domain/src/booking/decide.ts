@@ -21,7 +21,7 @@ export type Command =
   | { action: 'markNoShow'; feeCents?: number }
   | { action: 'reduceFee'; feeCents: number }
   | { action: 'refund'; serviceCents: number; tipCents: number }
-  | { action: 'undoNoShow' | 'chargeCard' | 'recordCash' | 'forgive' };
+  | { action: 'undoCheckIn' | 'undoNoShow' | 'chargeCard' | 'recordCash' | 'forgive' };
 
 interface Circumstances {
   now: number;
@@ -121,6 +121,8 @@ export function decide(file: BookingFile, command: Command, at: Circumstances): 
       const feeCents = feeOf(noShowFee(booking), command.feeCents);
       return chargingFee(file, outcome('no_show', feeCents, at), at.now);
     }
+    case 'undoCheckIn':
+      return only({ status: 'booked' });
     case 'undoNoShow':
       return only(
         at.isTimeFree

@@ -9,6 +9,7 @@ export const EVENT_TYPES = [
   'accepted',
   'moved',
   'checked_in',
+  'check_in_undone',
   'completed',
   'cancelled',
   'late_cancelled',

@@ -18,6 +18,8 @@ export interface Amounts {
   /** Of what was paid before. */
   keptCents: number;
   refundCents: number;
+  /** The part of `refundCents` that was paid in cash, which the pro returns by hand. */
+  cashRefundCents: number;
   cardCents: number;
   cashCents: number;
   owedCents: number;
@@ -78,6 +80,9 @@ export function quoteOf(before: BookingFile, { changes, collect }: Decision, now
     amounts: {
       keptCents: Math.min(balance.paidCents, totalOf(bill)),
       refundCents: sumOf([...refunds.values()], (cents) => cents),
+      cashRefundCents: sumOf(file.payments, ({ id, method }) =>
+        method === 'cash' ? (refunds.get(id) ?? 0) : 0,
+      ),
       cardCents: collect === 'saved_card' ? collected : 0,
       cashCents: collect === 'cash' ? collected : 0,
       owedCents: collect === 'link' ? balance.owedCents : 0,

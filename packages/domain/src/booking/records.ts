@@ -51,6 +51,7 @@ export interface Acceptance {
 
 export interface BookingRecord {
   status: BookingStatus;
+  source: (typeof BOOKING_SOURCES)[number];
   start: number;
   end: number;
   servicePriceCents: number;

@@ -59,6 +59,7 @@ function buildFile(
       holdExpiresAt: null,
       acceptance,
       policyPaused: false,
+      source: 'online',
     },
     business,
     payments: [],

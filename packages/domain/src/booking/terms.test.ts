@@ -19,6 +19,7 @@ function buildBooking(cancelWindowHours: number): BookingRecord {
     holdExpiresAt: null,
     acceptance: null,
     policyPaused: false,
+    source: 'online',
     outcomeAt: null,
     plan: null,
     billedCents: 0,

@@ -13,7 +13,7 @@ import {
   parts,
 } from './booking-shapes';
 import { clientInput, clientSummary } from './client-shapes';
-import { byId, cents, date, id, line, MAX_LENGTHS, price, time, zoned } from './fields';
+import { byId, cents, confirmed, date, id, line, MAX_LENGTHS, price, time, zoned } from './fields';
 import type { Route } from './route';
 
 // An appointment is a booking as its pro sees it.
@@ -67,7 +67,9 @@ const command = z.discriminatedUnion('action', [
   z.object({ action: z.literal('markNoShow'), feeCents: price.optional() }),
   z.object({ action: z.literal('reduceFee'), feeCents: price }),
   z.object({ action: z.literal('refund'), serviceCents: price, tipCents: price }),
-  z.object({ action: z.enum(['undoNoShow', 'chargeCard', 'recordCash', 'forgive']) }),
+  z.object({
+    action: z.enum(['undoCheckIn', 'undoNoShow', 'chargeCard', 'recordCash', 'forgive']),
+  }),
 ]);
 
 const quote = z.object({
@@ -78,9 +80,6 @@ const quote = z.object({
   breakdown: breakdown.nullable(),
   obstacles: z.record(z.enum(COLLECTION_WAYS), z.string().nullable()),
 });
-
-/** The `needs_confirmation` warning that the pro said yes to. If it has changed, they are asked again. */
-export const confirmed = z.string().max(50_000).default('');
 
 const oneAppointment = { access: 'pro', topics: ['bookings'], params: byId } as const;
 const ACTION_REFUSALS = ['not_found', 'action_closed', 'needs_confirmation'] as const;

@@ -14,6 +14,7 @@ import { cardSummary, cents, day, id, zoned } from './fields';
 import { formResponse } from './form-shapes';
 
 export const onlineMethod = z.enum(ONLINE_METHODS);
+export const paymentFailure = z.enum(['declined', 'authentication_required']).nullable();
 export const bookingStatus = z.enum(BOOKING_STATUSES);
 
 export const parts = z.object({ serviceCents: cents, taxCents: cents, tipCents: cents });
@@ -36,6 +37,7 @@ export const breakdown = z.object({
 export const amounts = z.object({
   keptCents: cents,
   refundCents: cents,
+  cashRefundCents: cents,
   cardCents: cents,
   cashCents: cents,
   owedCents: cents,
@@ -95,7 +97,7 @@ export const bookingDetail = bookingSummary.extend({
   /** The tax on the booked price, at the business's current rate. */
   expectedTaxCents: cents,
   /** Why the latest payment failed, if nothing was paid since. */
-  paymentFailure: z.enum(['declined', 'authentication_required']).nullable(),
+  paymentFailure,
   forms: z.array(formResponse),
   movements: z.array(moneyMovement),
   cancellation: z.object({ by: z.enum(ACTORS), reason: z.string() }).nullable(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TIMEZONES } from '../time/zones';
 import { TRADES } from '../trades';
-import { id, latitude, line, longitude, paragraph, wholeNumber } from './fields';
+import { confirmed, id, latitude, line, longitude, paragraph, wholeNumber } from './fields';
 import { photo, PHOTO_BODY_LIMIT_BYTES, photoUpload } from './photos';
 import type { Route } from './route';
 
@@ -19,11 +19,13 @@ export const businessDetails = z.object({
 
 const TAX_RANGE = 'Enter a rate from 0 to 30, with at most three decimals.';
 
-export const taxRatePct = z
+const taxRatePct = z
   .number(TAX_RANGE)
   .min(0, TAX_RANGE)
   .max(30, TAX_RANGE)
   .multipleOf(0.001, TAX_RANGE);
+
+export const businessSettings = businessDetails.extend({ trade, taxRatePct });
 
 const business = z.object({
   id,
@@ -48,16 +50,21 @@ export const feePolicy = z.object({
 
 const MAX_REMINDERS = 4;
 
-export const policy = feePolicy.extend({
-  reminderLeadHours: z
-    .array(wholeNumber(1, 336))
-    .max(MAX_REMINDERS, `Pick at most ${MAX_REMINDERS} reminders.`)
-    .refine((hours) => new Set(hours).size === hours.length, 'Pick each reminder once.'),
-  minNoticeHours: wholeNumber(0, 336),
-  maxAdvanceDays: wholeNumber(1, 365),
-  cardRequired: z.boolean(),
-  prepayAfterNoShows: z.boolean(),
-});
+export const policy = feePolicy
+  .extend({
+    reminderLeadHours: z
+      .array(wholeNumber(1, 336))
+      .max(MAX_REMINDERS, `Pick at most ${MAX_REMINDERS} reminders.`)
+      .refine((hours) => new Set(hours).size === hours.length, 'Pick each reminder once.'),
+    minNoticeHours: wholeNumber(0, 336),
+    maxAdvanceDays: wholeNumber(1, 365),
+    cardRequired: z.boolean(),
+    prepayAfterNoShows: z.boolean(),
+  })
+  .refine(({ minNoticeHours, maxAdvanceDays }) => minNoticeHours < 24 * maxAdvanceDays, {
+    path: ['minNoticeHours'],
+    error: 'Make this shorter than how far ahead clients can book.',
+  });
 
 export type Policy = z.infer<typeof policy>;
 
@@ -94,11 +101,12 @@ export const businessRoutes = {
   updateBusiness: {
     method: 'PATCH',
     path: '/business',
-    summary: "Change the business's details or tax rate",
+    summary: "Change the business's details, trade or tax rate",
     access: 'pro',
     topics: ['business', 'bookings'],
-    input: businessDetails.extend({ taxRatePct }).partial(),
+    input: businessSettings.partial().extend({ confirmed }),
     output: business,
+    refusals: ['needs_confirmation'],
   },
   setBusinessPhoto: {
     method: 'PUT',

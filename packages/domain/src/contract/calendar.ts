@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { appointmentSummary, confirmed } from './appointments';
+import { appointmentSummary } from './appointments';
 import { availability, dateSpan } from './discovery';
 import {
   byId,
   cents,
+  confirmed,
   date,
   day,
   done,

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { cents, day, email, id, line, personName } from './fields';
+import { cents, day, email, id, INVALID_EMAIL, line, personName } from './fields';
 
 export const clientInput = z.object({
   name: personName,
   phone: line(40),
-  email: z.union([z.string().trim().length(0), email], 'Enter a valid email address.'),
+  email: z.union([z.string().trim().length(0, INVALID_EMAIL), email], INVALID_EMAIL),
 });
 
 /** A client wherever the pro meets them. No response to a client may hold one. */

@@ -190,6 +190,14 @@ export const clientHistoryRoutes = {
     output: done,
     refusals: ['not_found', 'conflict'],
   },
+  removeClient: {
+    ...oneClient,
+    method: 'DELETE',
+    path: '/business/clients/:id',
+    summary: 'Delete a record that has no bookings, messages or requests, with its notes',
+    output: done,
+    refusals: ['not_found', 'conflict'],
+  },
   unlinkClient: {
     ...oneClient,
     method: 'DELETE',

@@ -3,7 +3,6 @@ import { formatPrice } from '../money/cents';
 
 const MAX_PRICE_CENTS = 20_000_00;
 
-/** Refuses what PostgreSQL can't store, and what could break a mail header. */
 /** Limits that a text input enforces as well as its schema. */
 export const MAX_LENGTHS = {
   personName: 80,
@@ -14,6 +13,7 @@ export const MAX_LENGTHS = {
   designReply: 1000,
 };
 
+/** Refuses what PostgreSQL can't store, and what could break a mail header. */
 export function line(max: number): z.ZodString {
   return z
     .string()
@@ -48,12 +48,13 @@ export const byId = z.object({ id });
 export const done = z.object({});
 
 export const personName = line(MAX_LENGTHS.personName).min(1, 'Enter a name.');
+export const INVALID_EMAIL = 'Enter a valid email address.';
 export const email = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254)
-  .pipe(z.email('Enter a valid email address.'));
+  .max(254, INVALID_EMAIL)
+  .pipe(z.email(INVALID_EMAIL));
 
 export const date = z.iso.date('Enter a real date.').refine(isThisCentury, THIS_CENTURY);
 export const time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time.');
@@ -98,3 +99,6 @@ export interface Page<Item> {
 export function toPage<Item>(rows: Item[], from: number, size: number): Page<Item> {
   return { items: rows.slice(0, size), nextOffset: rows.length > size ? from + size : null };
 }
+
+/** The `needs_confirmation` warning that the pro said yes to. If it has changed, they are asked again. */
+export const confirmed = z.string().max(50_000).default('');

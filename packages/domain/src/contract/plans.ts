@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PLANS } from '../plans/plans';
+import { paymentFailure } from './booking-shapes';
 import { cardSummary, cents, day, done, id, surface } from './fields';
 import type { Route } from './route';
 
@@ -32,6 +33,8 @@ const planOverview = z.object({
   card: cardSummary.nullable(),
   invoices: z.array(invoice),
   unpaid: invoice.nullable(),
+  /** Why the latest plan payment failed, if it was made in the last hour. */
+  paymentFailure,
   last30Days: z.object({ serviceCents: cents, processingFeeCents: cents }),
 });
 

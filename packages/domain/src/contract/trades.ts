@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { appointmentSummary, confirmed } from './appointments';
+import { appointmentSummary } from './appointments';
 import { note } from './clients';
-import { byId, done, id, line, MAX_LENGTHS, personName } from './fields';
+import { byId, confirmed, done, id, line, MAX_LENGTHS, personName } from './fields';
 import { formResponse } from './form-shapes';
 import { lookbookItem, PHOTO_BODY_LIMIT_BYTES, photoUpload } from './photos';
 import type { Route } from './route';

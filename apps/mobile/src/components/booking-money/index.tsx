@@ -79,7 +79,11 @@ function MovementRow({
       trailing={
         <RowAmount
           cents={isRefund ? -amountCents : amountCents}
-          note={t(`names.${isRefund ? 'refundStatus' : 'chargeStatus'}.${status}`)}
+          note={
+            isRefund && method === 'cash'
+              ? t('booking.byHand')
+              : t(`names.${isRefund ? 'refundStatus' : 'chargeStatus'}.${status}`)
+          }
         />
       }
     />

@@ -21,6 +21,13 @@ export function feeLines(breakdown: Breakdown): AmountLine[] {
   ];
 }
 
+export function listRefundLines({ refundCents, cashRefundCents }: Amounts): AmountLine[] {
+  return [
+    unlessZero(t('booking.refunded'), refundCents - cashRefundCents),
+    unlessZero(t('booking.cashBack'), cashRefundCents),
+  ];
+}
+
 /** What a change does to the client's money. */
 export function amountLines(amounts: Amounts, card: BookingDetail['card']): AmountLine[] {
   return [
@@ -28,7 +35,7 @@ export function amountLines(amounts: Amounts, card: BookingDetail['card']): Amou
     unlessZero(t('booking.chargedTo', { card: formatCard(card) }), amounts.cardCents),
     unlessZero(t('booking.inCash'), amounts.cashCents),
     unlessZero(t('booking.toPayByLink'), amounts.owedCents),
-    unlessZero(t('booking.refunded'), amounts.refundCents),
+    ...listRefundLines(amounts),
   ];
 }
 

@@ -5,7 +5,11 @@ import { TextField } from '@/components/text-field';
 import type { TextFieldProps } from '@/components/text-field';
 import type { Bound } from '@/hooks/common/use-schema-form';
 
-type NumberFieldProps = Omit<TextFieldProps, keyof Bound<string>> & Bound<number>;
+type NumberFieldProps = Omit<TextFieldProps, keyof Bound<string>> &
+  Bound<number> & {
+    /** An empty field means 0. */
+    isOptional?: boolean;
+  };
 
 interface Notation {
   read(typed: string): number;
@@ -16,11 +20,13 @@ interface Notation {
 function NotatedField({
   value,
   onChange,
-  read,
+  read: readNumber,
   write,
+  isOptional,
   ...field
 }: NumberFieldProps & Notation): ReactNode {
   const [typed, setTyped] = useState('');
+  const read = (text: string): number => (isOptional && text.trim() === '' ? 0 : readNumber(text));
   const change = (text: string): void => {
     setTyped(text);
     onChange(read(text));
@@ -29,6 +35,7 @@ function NotatedField({
     <TextField
       inputMode="decimal"
       selectTextOnFocus
+      placeholder={isOptional ? '0' : undefined}
       {...field}
       value={Object.is(read(typed), value) ? typed : write(value)}
       onChange={change}

@@ -12,7 +12,7 @@ interface Removal {
   onConfirmed(): void;
 }
 
-async function confirmRemoval({ label, consequence, onConfirmed }: Removal): Promise<void> {
+export async function confirmRemoval({ label, consequence, onConfirmed }: Removal): Promise<void> {
   const isConfirmed = await ask({
     title: `${label}?`,
     message: consequence ?? t('common.cannotUndo'),

@@ -6,7 +6,7 @@ import {
   formatPrice,
   needsPaperwork,
 } from '@fullchair/domain';
-import type { Business, FormKind, Service, ServiceInput, Trade } from '@fullchair/domain';
+import type { Business, FormKind, Service, ServiceInput } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipField, optionsFrom, toRecordOptions } from '@/components/chips';
@@ -21,10 +21,10 @@ import type { SchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { HoursEditor, USUAL_HOURS } from './hours-editor';
 
-export function blankService(trade: Trade, like?: Service): ServiceInput {
+export function createBlankService(like?: Service): ServiceInput {
   return {
     name: '',
-    category: categoriesOf(trade)[0],
+    category: 'other',
     durationMin: 60,
     bufferMin: 0,
     priceCents: NaN,
@@ -58,6 +58,7 @@ function Deposit({ form, business }: ServiceFieldsProps): ReactNode {
     : t('services.needsPayouts');
   const field = {
     ...amount,
+    isOptional: true,
     label: t('services.depositAmount'),
     hint: cents > 0 ? paidNow : t('services.noDepositHint'),
   };

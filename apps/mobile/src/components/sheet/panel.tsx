@@ -92,7 +92,7 @@ export function SheetPanel({
         <ThemeScope className="w-full max-w-column shrink self-center rounded-t-[28px] bg-raised">
           <SheetHeader title={title} onClose={onClose} />
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-6 pb-1">
+            <View className="gap-4 px-6 py-1">
               {detail ? <Text tone="muted">{detail}</Text> : null}
               {children}
             </View>

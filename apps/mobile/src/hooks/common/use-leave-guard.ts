@@ -12,7 +12,9 @@ export function useLeaveGuard(
   const isSaved = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSaved.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (!isSaved.current && !(await askToDiscard())) return;
+    // `source` defaults to this screen, which a parent navigator could not find to replace.
+    navigation.dispatch({ source: undefined, ...data.action });
   });
   return (path, go = goBack) => {
     isSaved.current = true;

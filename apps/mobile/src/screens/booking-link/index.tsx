@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Loaded } from '@/components/loaded';
+import { PayoutsNotice } from '@/components/payouts-notice';
 import { Portrait } from '@/components/portrait';
 import { Body, Screen } from '@/components/screen';
 import { ShareableLink } from '@/components/shareable-link';
@@ -18,6 +19,7 @@ export function BookingLinkScreen(): ReactNode {
       <Loaded query={useBusiness()}>
         {(business) => (
           <Body>
+            <PayoutsNotice />
             <View className="items-center gap-2">
               <Portrait of={business} size={76} />
               <Text variant="title" className="text-center">

@@ -1,15 +1,16 @@
-import { businessDetails, taxRatePct } from '@fullchair/domain';
+import { businessSettings, TRADES } from '@fullchair/domain';
 import type { Business } from '@fullchair/domain';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { BusinessFields } from '@/components/business-fields';
+import { optionsFrom } from '@/components/chips';
 import { Loaded } from '@/components/loaded';
 import { NumberField } from '@/components/number-field';
 import { Portrait } from '@/components/portrait';
 import { Body, Footer, Screen } from '@/components/screen';
+import { SelectField } from '@/components/select-field';
 import { SubmitButton } from '@/components/submit-button';
 import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
 import { usePhotoSources } from '@/hooks/common/use-photo-sources';
@@ -44,22 +45,24 @@ function BusinessPhoto({ business }: { business: Business }): ReactNode {
 
 function DetailsForm({ business }: { business: Business }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(businessDetails, business);
-  const [tax, setTax] = useState(business.taxRatePct);
-  const leave = useLeaveGuard(form.isDirty || tax !== business.taxRatePct);
+  const form = useSchemaForm(businessSettings, business);
+  const leave = useLeaveGuard(form.isDirty);
   const save = useApiMutation('updateBusiness', { onSuccess: () => leave('/business') });
   return (
     <>
       <Body>
         <BusinessPhoto business={business} />
         <BusinessFields form={form} />
+        <SelectField
+          label={t('business.trade')}
+          options={optionsFrom(TRADES, (trade) => t(`names.trade.${trade}`))}
+          {...form.field('trade')}
+        />
         <NumberField
           label={t('business.taxRate')}
           suffix="%"
           hint={t('business.taxHint')}
-          error={taxRatePct.safeParse(tax).error?.issues[0]?.message}
-          value={tax}
-          onChange={setTax}
+          {...form.field('taxRatePct')}
         />
       </Body>
       <Footer>
@@ -67,7 +70,7 @@ function DetailsForm({ business }: { business: Business }): ReactNode {
           label={t('common.save')}
           mutation={save}
           form={form}
-          onSubmit={(details) => save.mutateAsync({ ...details, taxRatePct: tax })}
+          onSubmit={save.mutateAsync}
         />
       </Footer>
     </>

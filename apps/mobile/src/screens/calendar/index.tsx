@@ -7,7 +7,10 @@ import {
   formatDate,
   matchesDeviceZone,
   MINUTE,
+  MINUTES_PER_DAY,
+  minutesOf,
   startOfWeek,
+  timeOf,
 } from '@fullchair/domain';
 import type { LocalDate, ZonedTime } from '@fullchair/domain';
 import { randomUUID } from 'expo-crypto';
@@ -24,6 +27,7 @@ import { Loaded, QueryFallback } from '@/components/loaded';
 import { MenuButton, MenuSheet } from '@/components/menu';
 import type { MenuItem } from '@/components/menu';
 import { NoServices } from '@/components/no-services';
+import { Pager } from '@/components/pager';
 import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
@@ -35,13 +39,22 @@ import {
 } from '@/hooks/services/business/use-business';
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
 import { joinWithDots } from '@/lib/text';
+import { formatDateRange } from '@/lib/when';
 import { BlockSheet, draftOf } from './_components/block-sheet';
 import type { BlockDraft } from './_components/block-sheet';
+import { roundUpToQuarter } from './_components/grid-layout';
 import { MonthSheet } from './_components/month-sheet';
 import { TimeGrid } from './_components/time-grid';
 import type { Gap } from './_components/time-grid';
 
 const SWIPE_DISTANCE = 60;
+
+/** The hour that the add button starts from: noon, or the next quarter hour on the current day. */
+function getDefaultGap(date: LocalDate, now: ZonedTime): Gap {
+  const nextMin = Math.min(roundUpToQuarter(minutesOf(timeOf(now))), MINUTES_PER_DAY - 60);
+  const startMin = date === dateOf(now) ? nextMin : 12 * 60;
+  return { date, startMin, endMin: startMin + 60 };
+}
 
 function CalendarContent({ now }: { now: ZonedTime }): ReactNode {
   const { t } = useTranslation();
@@ -117,7 +130,7 @@ function CalendarContent({ now }: { now: ZonedTime }): ReactNode {
       <MenuButton
         icon="add"
         title={t('common.add')}
-        items={getGapMenuItems({ date, startMin: 12 * 60, endMin: 13 * 60 })}
+        items={getGapMenuItems(getDefaultGap(date, now))}
       />
     </View>
   );
@@ -130,6 +143,14 @@ function CalendarContent({ now }: { now: ZonedTime }): ReactNode {
     >
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} className="flex-1">
+          {isWeek && (
+            <View className="px-6 pb-2">
+              <Pager
+                title={formatDateRange({ from, to: addDays(from, 6) })}
+                onStep={(by) => setDate(addDays(date, 7 * by))}
+              />
+            </View>
+          )}
           <View
             role="radiogroup"
             aria-label={t('common.date')}

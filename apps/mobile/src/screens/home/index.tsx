@@ -35,7 +35,7 @@ function HomeContent({ home, business }: { home: Home; business: Business }): Re
   return (
     <Body container={business.trade === 'barber' ? ScrollViewContainer : undefined}>
       <View className="gap-2.5">
-        <SetupBanners business={business} />
+        <SetupBanners />
         {(!TradeModule || business.trade === 'barber') && <TakingsCard home={home} />}
         <AssistantCard />
         <View className="mt-1.5 gap-5">

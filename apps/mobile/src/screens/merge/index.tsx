@@ -1,6 +1,7 @@
 import { formatPhone, formatPrice } from '@fullchair/domain';
 import type { ClientSummary } from '@fullchair/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
@@ -13,6 +14,7 @@ import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Hint } from '@/components/text';
+import { TextButton } from '@/components/text-button';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { describeError } from '@/lib/errors';
@@ -40,9 +42,13 @@ function RecordLine({ client }: { client: ClientSummary }): ReactNode {
 
 export function MergeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id, otherId } = useLocalSearchParams<{ id: string; otherId: string }>();
+  const opened = useLocalSearchParams<{ id: string; otherId: string }>();
+  const [{ id, otherId }, setPair] = useState(opened);
   const leave = (): void => goBack(paths.client(id));
-  const merge = useApiMutation('mergeClients', { onSuccess: leave });
+  const merge = useApiMutation('mergeClients', {
+    // After a swap, the screen behind this one may show the record that was merged away.
+    onSuccess: () => (id === opened.id ? leave() : router.dismissTo('/clients')),
+  });
   const keepApart = useApiMutation('keepApart', { onSuccess: leave });
   const { data: preview, error } = useApiQuery('previewMerge', { id, otherId });
   return (
@@ -66,6 +72,11 @@ export function MergeScreen(): ReactNode {
                   <RowCard>
                     <RecordLine client={preview.merged} />
                   </RowCard>
+                  <TextButton
+                    icon="swap-vertical"
+                    label={t('clients.keepInstead', { name: pair[1].name })}
+                    onPress={() => setPair({ id: otherId, otherId: id })}
+                  />
                   <Hint>{t('clients.mergeNote')}</Hint>
                   {preview.newlyVisibleBookings !== null && (
                     <Notice

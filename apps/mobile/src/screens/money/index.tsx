@@ -33,7 +33,7 @@ function IconSavings({ savings }: { savings: NonNullable<Money['iconSavings']> }
       tint="brand"
       icon="ribbon-outline"
       title={against('foundation')}
-      detail={against('momentum')}
+      detail={t('money.savingsDetail', { comparison: against('momentum') })}
       onPress={() => router.push(appLinks.plan())}
     />
   );

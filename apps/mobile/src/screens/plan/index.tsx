@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
+import { PaymentFailureNotice } from '@/components/payment-failure-notice';
 import { PlanCards } from '@/components/plan-cards';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Hint, Text } from '@/components/text';
@@ -27,7 +28,7 @@ function Plans({ overview }: { overview: PlanOverview }): ReactNode {
   const renews = plan === nextPlan && plan !== 'foundation';
 
   async function cancel(): Promise<void> {
-    const message = t('plan.cancelDetail');
+    const message = t('plan.cancelDetail', { date });
     if (
       await ask({
         title: t('plan.cancelTitle'),
@@ -44,12 +45,14 @@ function Plans({ overview }: { overview: PlanOverview }): ReactNode {
         <Text tone="muted" className="-mb-2">
           {renews ? t('plan.renews', { name, date }) : t('plan.current', { name })}
         </Text>
-        {unpaid && <UnpaidNotice invoice={unpaid} />}
+        <PaymentFailureNotice failure={overview.paymentFailure} detail={t('plan.tryAnotherCard')} />
+        {unpaid && <UnpaidNotice invoice={unpaid} hasCard={overview.card !== null} />}
         {nextPlan !== plan && nextPlan !== unpaid?.plan && (
           <Notice
             tint="waiting"
             icon="time-outline"
             title={t('plan.waiting', { name: nextName, date })}
+            detail={nextPlan === 'foundation' || overview.card ? undefined : t('plan.needsCard')}
           >
             <ActionButton
               isSmall

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/loaded';
 import { RemoveButton } from '@/components/remove-button';
 import { Body, Footer, Screen } from '@/components/screen';
-import { blankService, ServiceFields } from '@/components/service-fields';
+import { createBlankService, ServiceFields } from '@/components/service-fields';
 import { SubmitButton } from '@/components/submit-button';
 import { SwitchRow } from '@/components/toggles';
 import { useLeaveGuard } from '@/hooks/common/use-leave-guard';
@@ -25,10 +25,7 @@ function Editor({
   business: Business;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(
-    serviceInput,
-    service ?? blankService(business.trade, services.at(-1)),
-  );
+  const form = useSchemaForm(serviceInput, service ?? createBlankService(services.at(-1)));
   const leave = useLeaveGuard(form.isDirty);
   const done = { onSuccess: () => leave('/services') };
   const [add, edit, remove] = [

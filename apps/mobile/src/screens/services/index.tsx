@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
+import { PayoutsNotice } from '@/components/payouts-notice';
 import { Row, RowAmount } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { useServices } from '@/hooks/services/business/use-business';
@@ -19,6 +20,7 @@ export function ServicesScreen(): ReactNode {
       <Loaded query={useServices()}>
         {(services) => (
           <Body>
+            <PayoutsNotice />
             <RowCard>
               {services.map((service) => (
                 <Row

@@ -58,6 +58,9 @@ export const payments = pgTable(
     index('payments_unsettled')
       .on(table.businessId)
       .where(sql`stage <> 'settled'`),
+    index('payments_for_plan')
+      .on(table.businessId)
+      .where(sql`booking_id is null`),
     index('payments_on_card')
       .on(table.chargedCardId)
       .where(sql`charged_card_id is not null`),

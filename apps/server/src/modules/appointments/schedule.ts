@@ -58,7 +58,12 @@ export async function addAppointment(
       ? computeDeal({ service, business, client }, tx.now()).depositCents
       : 0;
     if (depositCents > 0 && !business.payoutsEnabled) throw new Refusal('payouts_not_ready');
-    await checkManualTime(tx, { times, schedule: service.schedule, confirmed });
+    await checkManualTime(tx, {
+      times,
+      schedule: service.schedule,
+      confirmed,
+      isClientBlocked: client.isBlocked,
+    });
 
     await insertBooking(tx, { business, client, account: null }, service, {
       id,

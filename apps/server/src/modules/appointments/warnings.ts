@@ -1,5 +1,6 @@
 import {
   contains,
+  DAY,
   formatDate,
   isBeforeBookedDay,
   localDate,
@@ -31,12 +32,13 @@ interface ManualTime {
   schedule: Schedule;
   confirmed: string;
   movingId?: string;
+  isClientBlocked?: boolean;
 }
 
 /** A pro may pick any time after a warning, except one that another booking has. */
 export async function checkManualTime(
   tx: ProContext,
-  { times, schedule, confirmed, movingId }: ManualTime,
+  { times, schedule, confirmed, movingId, isClientBlocked = false }: ManualTime,
 ): Promise<void> {
   const { id, timezone } = tx.business;
   const requested = { start: times.start, end: times.busyUntil };
@@ -50,7 +52,10 @@ export async function checkManualTime(
     times.start,
   );
   warnOnce(confirmed, [
+    isClientBlocked && 'You have blocked this client.',
     times.start < tx.now() && 'That time has passed.',
+    times.start > tx.now() + 365 * DAY &&
+      `It's over a year away, on ${formatDate(day.from, 'full')}.`,
     !isInHours && "It's outside this service's hours.",
     isInHours && !isOnGrid && "It's off your 15-minute grid.",
     clashes.length > 0 && 'It overlaps time that you blocked.',

@@ -42,6 +42,7 @@ const EVENTS: Record<Command['action'], EventType> = {
   complete: 'completed',
   cancel: 'cancelled',
   markNoShow: 'no_show',
+  undoCheckIn: 'check_in_undone',
   undoNoShow: 'no_show_undone',
   reduceFee: 'fee_reduced',
   refund: 'refunded',

@@ -96,15 +96,15 @@ export async function saveBusiness(
   return business;
 }
 
-export function updateBusiness(
-  ctx: ProContext,
-  changes: Request<'updateBusiness'>,
+/** `business` must have been read under its lock. */
+export async function saveDetails(
+  tx: Context,
+  business: BusinessRow,
+  changes: Partial<BusinessRow>,
 ): Promise<Business> {
-  return withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
-    const { id, name, lat, lng } = { ...business, ...changes };
-    const derived = { nameKey: fold(name), geohash: geohash.encode(lat, lng) };
-    return toBusiness(tx, await saveBusiness(tx, id, { ...changes, ...derived }));
-  });
+  const { id, name, lat, lng } = { ...business, ...changes };
+  const derived = { nameKey: fold(name), geohash: geohash.encode(lat, lng) };
+  return toBusiness(tx, await saveBusiness(tx, id, { ...changes, ...derived }));
 }
 
 export async function setBusinessPhoto(

@@ -1,2 +1,2 @@
-export { getBusiness, getPolicy, setBusinessPhoto, updateBusiness, updatePolicy } from './business';
+export { getBusiness, getPolicy, setBusinessPhoto, updatePolicy } from './business';
 export { addService, editService, listServices, removeService } from './services';

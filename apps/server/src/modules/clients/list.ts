@@ -47,7 +47,7 @@ function buildFilter(ctx: ProContext, filter: ClientFilter): SQL | undefined {
       lte(clients.dueOn, addDays(today, DUE_WITHIN_DAYS)),
       isRebookingCandidate(ctx.now()),
     ),
-    slipping: and(isEstablished, lt(clients.lastVisit, recently)),
+    slipping: and(isEstablished, lt(clients.lastVisit, recently), not(clients.isBlocked)),
     owing: gt(clients.owedCents, 0),
   }[filter];
 }

@@ -21,12 +21,24 @@ const BY_METHOD: Record<PaymentMethod, string> = {
   cash: 'in cash',
 };
 
+function describeRefund({
+  refundCents = 0,
+  cashRefundCents = 0,
+}: Partial<Amounts> = {}): Sentence[] {
+  const onlineCents = refundCents - cashRefundCents;
+  return [
+    onlineCents > 0 && `${formatMoney(onlineCents)} is being refunded.`,
+    cashRefundCents > 0 &&
+      `${formatMoney(cashRefundCents)} was paid in cash, and is handed back in person.`,
+  ];
+}
+
 function describeAmounts(amounts: Amounts | undefined): Sentence[] {
   if (!amounts) return [];
-  const { keptCents, refundCents, cardCents, owedCents } = amounts;
+  const { keptCents, cardCents, owedCents } = amounts;
   return [
     keptCents > 0 && `${formatMoney(keptCents)} of what was paid is kept.`,
-    refundCents > 0 && `${formatMoney(refundCents)} is being refunded.`,
+    ...describeRefund(amounts),
     cardCents > 0 && `${formatMoney(cardCents)} goes on the saved card.`,
     owedCents > 0 && `${formatMoney(owedCents)} is left to pay.`,
     keptCents + cardCents + owedCents === 0 && 'There is no fee.',
@@ -51,9 +63,7 @@ export function describeEvent(
   const why = reason ? `Reason: “${reason}”` : undefined;
   const wasAt = `It was ${formatInZone(movedFrom, business.timezone)}.`;
   const notice = OUTCOME_DEADLINE_DAYS - OUTCOME_WARNING_DAYS;
-  const refunded = event.detail.amounts?.refundCents
-    ? `${formatMoney(event.detail.amounts.refundCents)} is being refunded.`
-    : undefined;
+  const refunded = describeRefund(event.detail.amounts);
   const afterUndo =
     booking.status === 'cancelled'
       ? 'Its time had gone, so the booking is cancelled.'
@@ -111,8 +121,8 @@ export function describeEvent(
       pro: [`${client} was a no-show`, ...money],
     },
     no_show_undone: {
-      client: ['Your no-show was taken back', afterUndo, refunded],
-      pro: [`You undid ${client}'s no-show`, afterUndo, refunded],
+      client: ['Your no-show was taken back', afterUndo, ...refunded],
+      pro: [`You undid ${client}'s no-show`, afterUndo, ...refunded],
     },
     fee_reduced: {
       client: [amountCents === 0 ? 'Your fee was waived' : `Your fee is now ${amount}`, ...money],

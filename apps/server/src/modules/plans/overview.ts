@@ -1,9 +1,10 @@
-import { addDays, isCapturing, localDate, Refusal } from '@fullchair/domain';
+import { addDays, HOUR, isCapturing, localDate, Refusal } from '@fullchair/domain';
 import type { Output, PlanOverview, Request } from '@fullchair/domain';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull } from 'drizzle-orm';
 import { first, only } from '../../db/rows';
 import { savedCards } from '../../db/tables/cards';
 import { ledgerEntries } from '../../db/tables/ledger';
+import { payments } from '../../db/tables/payments';
 import { invoices, subscriptions } from '../../db/tables/plans';
 import type { ProContext } from '../../platform/handlers';
 import { withBusinessLock } from '../businesses/lock';
@@ -22,6 +23,26 @@ import { reconcilePlan } from './payment-target';
 const BILLING_TERMS =
   "Fullchair will charge this card your plan's monthly price at the start of each billing period, and try " +
   'again up to three times if that fails. You can change or cancel the plan in the app at any time, for free.';
+
+async function findRecentFailure({
+  db,
+  business,
+  now,
+}: ProContext): Promise<PlanOverview['paymentFailure']> {
+  const latest = await db
+    .select()
+    .from(payments)
+    .where(
+      and(
+        eq(payments.businessId, business.id),
+        isNull(payments.bookingId),
+        gt(payments.createdAt, now() - HOUR),
+      ),
+    )
+    .orderBy(desc(payments.position))
+    .then(first);
+  return latest?.paidAt === null ? latest.failure : null;
+}
 
 export async function getPlanOverview(ctx: ProContext): Promise<PlanOverview> {
   const { id, timezone } = ctx.business;
@@ -52,6 +73,7 @@ export async function getPlanOverview(ctx: ProContext): Promise<PlanOverview> {
   return {
     ...status,
     card: card ?? null,
+    paymentFailure: await findRecentFailure(ctx),
     invoices: all,
     unpaid: all.find((invoice) => UNPAID_STATUSES.includes(invoice.status)) ?? null,
     last30Days: {
@@ -77,11 +99,9 @@ export async function payForPlan(
   const businessId = ctx.business.id;
   await ctx.plans.getPlan(businessId);
   const [payment] = await withBusinessLock(ctx, businessId, async (tx) => {
-    const [invoice, payments] = [
-      await findUnpaidInvoice(tx, businessId),
-      await listUnsettledPlanPayments(tx, businessId),
-    ];
-    if (isCapturing({ payments }))
+    const invoice = await findUnpaidInvoice(tx, businessId);
+    const unsettled = await listUnsettledPlanPayments(tx, businessId);
+    if (isCapturing({ payments: unsettled }))
       throw new Refusal('conflict', 'A payment for your plan is going through now.');
     const cardAlone: Charge = {
       businessId,
@@ -94,7 +114,7 @@ export async function payForPlan(
       tx,
       invoice ? buildInvoiceCharge(invoice) : cardAlone,
       { ...request, method: 'card', payerId: tx.user.id },
-      payments,
+      unsettled,
     );
   });
   return {

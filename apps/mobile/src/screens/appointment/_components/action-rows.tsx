@@ -19,7 +19,13 @@ import {
   RecordCashSheet,
   RefundSheet,
 } from './money-sheets';
-import { CancelSheet, NoShowSheet, ReduceFeeSheet, UndoNoShowSheet } from './policy-sheets';
+import {
+  CancelSheet,
+  NoShowSheet,
+  ReduceFeeSheet,
+  UndoCheckInSheet,
+  UndoNoShowSheet,
+} from './policy-sheets';
 
 interface Choice {
   title: string;
@@ -128,6 +134,12 @@ export function OtherActions({ appointment }: { appointment: Appointment }): Rea
       icon: 'heart-half-outline',
       state: actions.reduceFee,
       opens: ReduceFeeSheet,
+    },
+    {
+      title: t('appointment.undoCheckIn'),
+      icon: 'arrow-undo-outline',
+      state: actions.undoCheckIn,
+      opens: UndoCheckInSheet,
     },
     {
       title: t('appointment.undoNoShow'),

@@ -1,35 +1,30 @@
-import { formatMoney, totalOf } from '@fullchair/domain';
-import type { Amounts, Appointment, Command, Quote } from '@fullchair/domain';
+import { isOpen, totalOf } from '@fullchair/domain';
+import type { Appointment, Command, Quote } from '@fullchair/domain';
 import { t } from 'i18next';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/action-button';
 import { AmountList, unlessZero } from '@/components/amounts';
 import { amountLines, feeLines } from '@/components/breakdown';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Sheet } from '@/components/sheet';
+import type { QuotedCommand } from '@/hooks/services/appointments/use-command';
 import { useCommand } from '@/hooks/services/appointments/use-command';
-import { describeError } from '@/lib/errors';
+import { formatCommandLabel } from '@/lib/command-label';
 
 export interface SheetFor {
   appointment: Appointment;
   onClose(): void;
 }
 
-interface CommandSheetProps extends SheetFor, PropsWithChildren {
+interface CommandSheetProps extends SheetFor {
   command: Command;
   title: string;
   detail?: string | ((quote: Quote) => string);
   /** The button's words. What it charges or refunds is added to them. */
   verb: string;
   reason?: string;
-}
-
-function labelFor(verb: string, { cardCents = 0, refundCents = 0 }: Partial<Amounts> = {}): string {
-  if (cardCents > 0) return t('appointment.andCharge', { verb, amount: formatMoney(cardCents) });
-  return refundCents > 0
-    ? t('appointment.andRefund', { verb, amount: formatMoney(refundCents) })
-    : verb;
+  children?(getFieldError: QuotedCommand['getFieldError']): ReactNode;
 }
 
 /** Shows exactly what a command does to the money, and runs it for those amounts. */
@@ -43,19 +38,33 @@ export function CommandSheet({
   onClose,
   children,
 }: CommandSheetProps): ReactNode {
-  const { quote, problem, isReady, mutation, run } = useCommand(appointment.id, command, onClose);
+  const { quote, problem, getFieldError, isQuoting, mutation, run } = useCommand(
+    appointment.id,
+    command,
+    onClose,
+  );
   const breakdown = quote && totalOf(quote.bill) > 0 ? quote.breakdown : null;
   const receives = quote?.amounts.owedCents
     ? t('appointment.onceItIsPaid')
     : t('booking.youReceive');
 
+  const lines = quote
+    ? [
+        ...amountLines(quote.amounts, appointment.card),
+        unlessZero(t('booking.writtenOff'), quote.writtenOffCents),
+        ...(breakdown ? feeLines(breakdown) : []),
+      ]
+    : [];
+  // Nothing is earned until the booking has an outcome.
+  const hasOutcome = quote !== undefined && !isOpen(quote);
+
   const footer = (
     <>
       <ActionButton
-        label={labelFor(verb, quote?.amounts)}
+        label={formatCommandLabel(verb, quote?.amounts)}
         mutation={mutation}
-        isBusy={!isReady && !problem}
-        closedBecause={problem && describeError(problem)}
+        isBusy={isQuoting}
+        closedBecause={problem}
         onPress={() => run(reason)}
       />
       <Button look="quiet" label={t('common.notNow')} onPress={onClose} />
@@ -69,16 +78,12 @@ export function CommandSheet({
       footer={footer}
       onClose={onClose}
     >
-      {children}
-      {quote && (
+      {children?.(getFieldError)}
+      {(hasOutcome || lines.some(Boolean)) && (
         <Card isFilled>
           <AmountList
-            lines={[
-              ...amountLines(quote.amounts, appointment.card),
-              unlessZero(t('booking.writtenOff'), quote.writtenOffCents),
-              ...(breakdown ? feeLines(breakdown) : []),
-            ]}
-            total={[receives, breakdown?.proceedsCents ?? 0]}
+            lines={lines}
+            total={hasOutcome && [receives, breakdown?.proceedsCents ?? 0]}
           />
         </Card>
       )}

@@ -1,4 +1,5 @@
-import { formatMoney } from '@fullchair/domain';
+import { formatMoney, isOpen } from '@fullchair/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,40 +10,47 @@ import { MoneyField } from '@/components/number-field';
 import { ShareableLink } from '@/components/shareable-link';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { pathOf } from '@/lib/navigation';
 import { shareText } from '@/lib/sharing';
 import { CommandSheet } from './command-sheet';
 import type { SheetFor } from './command-sheet';
 
 export function RefundSheet(props: SheetFor): ReactNode {
   const { t } = useTranslation();
-  const { bill, movements } = props.appointment;
+  const { bill } = props.appointment;
   const [serviceCents, setService] = useState(bill.serviceCents);
   const [tipCents, setTip] = useState(bill.tipCents);
-  const hasCash = movements.some(({ method }) => method === 'cash');
+
   return (
     <CommandSheet
       {...props}
       command={{ action: 'refund', serviceCents, tipCents }}
       title={t('appointment.refund')}
-      detail={hasCash ? t('appointment.refundCash') : t('appointment.refundDetail')}
+      detail={t('appointment.refundDetail')}
       verb={t('common.confirm')}
     >
-      <View className="flex-row gap-3">
-        <MoneyField
-          className="flex-1"
-          label={t('appointment.ofService')}
-          value={serviceCents}
-          onChange={setService}
-        />
-        {bill.tipCents > 0 && (
+      {(getFieldError) => (
+        <View className="flex-row gap-3">
           <MoneyField
             className="flex-1"
-            label={t('appointment.ofTip')}
-            value={tipCents}
-            onChange={setTip}
+            label={t('appointment.ofService')}
+            isOptional
+            error={getFieldError('serviceCents')}
+            value={serviceCents}
+            onChange={setService}
           />
-        )}
-      </View>
+          {bill.tipCents > 0 && (
+            <MoneyField
+              className="flex-1"
+              label={t('appointment.ofTip')}
+              isOptional
+              error={getFieldError('tipCents')}
+              value={tipCents}
+              onChange={setTip}
+            />
+          )}
+        </View>
+      )}
     </CommandSheet>
   );
 }
@@ -87,9 +95,21 @@ export function ForgiveSheet(props: SheetFor): ReactNode {
 
 export function LinkSheet({ appointment, onClose }: SheetFor): ReactNode {
   const { t } = useTranslation();
+  const { payLink, owedCents } = appointment;
+  const payHere = (): void => {
+    onClose();
+    router.push(pathOf(payLink));
+  };
   return (
-    <Sheet title={t('appointment.link')} detail={t('appointment.linkDetail')} onClose={onClose}>
-      <ShareableLink url={appointment.payLink} />
+    <Sheet
+      title={t('appointment.link')}
+      detail={isOpen(appointment) ? t('appointment.linkDetail') : t('appointment.payLinkDetail')}
+      footer={
+        owedCents > 0 && <Button look="quiet" label={t('appointment.payHere')} onPress={payHere} />
+      }
+      onClose={onClose}
+    >
+      <ShareableLink url={payLink} />
     </Sheet>
   );
 }

@@ -14,6 +14,7 @@ import { Chips, optionsFrom } from '@/components/chips';
 import type { Option } from '@/components/chips';
 import { MoneyField } from '@/components/number-field';
 import { TextField } from '@/components/text-field';
+import type { QuotedCommand } from '@/hooks/services/appointments/use-command';
 import { CommandSheet } from './command-sheet';
 import type { SheetFor } from './command-sheet';
 
@@ -25,38 +26,40 @@ type FeeChoice = (typeof FEE_CHOICES)[number];
 function useFeeChoice(
   fullCents: number,
   choices: readonly [FeeChoice, ...FeeChoice[]] = FEE_CHOICES,
-): { feeCents: number; fields: ReactNode } {
+): { feeCents: number; renderFields(getFieldError: QuotedCommand['getFieldError']): ReactNode } {
   const { t } = useTranslation();
   const [choice, setChoice] = useState(choices[0]);
   const [reducedCents, setReduced] = useState(percentOf(fullCents, 50));
   return {
     feeCents: { full: fullCents, reduce: reducedCents, waive: 0 }[choice],
-    fields: fullCents > 0 && (
-      <>
-        <Chips
-          layout="fill"
-          label={t('appointment.fee')}
-          options={optionsFrom(choices, (option) => t(`names.feeChoice.${option}`))}
-          value={choice}
-          onChange={setChoice}
-        />
-        {choice === 'reduce' && (
-          <MoneyField
-            label={t('appointment.reducedFee')}
-            hint={t('appointment.fullFeeIs', { amount: formatPrice(fullCents) })}
-            value={reducedCents}
-            onChange={setReduced}
+    renderFields: (getFieldError) =>
+      fullCents > 0 && (
+        <>
+          <Chips
+            layout="fill"
+            label={t('appointment.fee')}
+            options={optionsFrom(choices, (option) => t(`names.feeChoice.${option}`))}
+            value={choice}
+            onChange={setChoice}
           />
-        )}
-      </>
-    ),
+          {choice === 'reduce' && (
+            <MoneyField
+              label={t('appointment.reducedFee')}
+              hint={t('appointment.fullFeeIs', { amount: formatPrice(fullCents) })}
+              error={getFieldError('feeCents')}
+              value={reducedCents}
+              onChange={setReduced}
+            />
+          )}
+        </>
+      ),
   };
 }
 
 export function NoShowSheet(props: SheetFor): ReactNode {
   const { t } = useTranslation();
   const { actions, acceptance, policyPaused, client, clientName } = props.appointment;
-  const { feeCents, fields } = useFeeChoice(actions.markNoShow?.amountCents ?? 0);
+  const { feeCents, renderFields } = useFeeChoice(actions.markNoShow?.amountCents ?? 0);
   const name = firstName(clientName);
   const standing = [
     acceptance
@@ -74,7 +77,7 @@ export function NoShowSheet(props: SheetFor): ReactNode {
       detail={policyPaused ? t('appointment.paused', { name }) : standing.join(' ')}
       verb={t('appointment.markNoShow')}
     >
-      {fields}
+      {renderFields}
     </CommandSheet>
   );
 }
@@ -84,7 +87,7 @@ export function CancelSheet(props: SheetFor): ReactNode {
   const { actions, clientName } = props.appointment;
   const [askedBy, setAskedBy] = useState<Role>('pro');
   const [reason, setReason] = useState('');
-  const { feeCents, fields } = useFeeChoice(actions.cancel?.amountCents ?? 0);
+  const { feeCents, renderFields } = useFeeChoice(actions.cancel?.amountCents ?? 0);
   const options: Option<Role>[] = [
     { value: 'pro', label: t('appointment.iCannot') },
     { value: 'client', label: t('appointment.theyAsked', { name: firstName(clientName) }) },
@@ -98,27 +101,31 @@ export function CancelSheet(props: SheetFor): ReactNode {
       verb={t('booking.cancel')}
       reason={reason}
     >
-      <Chips
-        layout="fill"
-        label={t('appointment.whose')}
-        options={options}
-        value={askedBy}
-        onChange={setAskedBy}
-      />
-      {askedBy === 'client' && fields}
-      <TextField
-        label={t('appointment.reason')}
-        maxLength={MAX_LENGTHS.commandReason}
-        value={reason}
-        onChange={setReason}
-      />
+      {(getFieldError) => (
+        <>
+          <Chips
+            layout="fill"
+            label={t('appointment.whose')}
+            options={options}
+            value={askedBy}
+            onChange={setAskedBy}
+          />
+          {askedBy === 'client' && renderFields(getFieldError)}
+          <TextField
+            label={t('appointment.reason')}
+            maxLength={MAX_LENGTHS.commandReason}
+            value={reason}
+            onChange={setReason}
+          />
+        </>
+      )}
     </CommandSheet>
   );
 }
 
 export function ReduceFeeSheet(props: SheetFor): ReactNode {
   const { t } = useTranslation();
-  const { feeCents, fields } = useFeeChoice(props.appointment.bill.serviceCents, [
+  const { feeCents, renderFields } = useFeeChoice(props.appointment.bill.serviceCents, [
     'waive',
     'reduce',
   ]);
@@ -129,7 +136,7 @@ export function ReduceFeeSheet(props: SheetFor): ReactNode {
       title={t('appointment.reduceFee')}
       verb={t(`names.feeChoice.${feeCents === 0 ? 'waive' : 'reduce'}`)}
     >
-      {fields}
+      {renderFields}
     </CommandSheet>
   );
 }
@@ -141,9 +148,25 @@ export function UndoNoShowSheet(props: SheetFor): ReactNode {
       {...props}
       command={{ action: 'undoNoShow' }}
       title={t('appointment.undoNoShow')}
-      detail={({ status }) =>
-        status === 'booked' ? t('appointment.bookedAgain') : t('appointment.timeGone')
-      }
+      detail={({ status, amounts }) => {
+        if (status !== 'booked') return t('appointment.timeGone');
+        return props.appointment.paidCents > amounts.refundCents
+          ? t('appointment.bookedAgain')
+          : t('appointment.bookedAgainUnpaid');
+      }}
+      verb={t('common.undo')}
+    />
+  );
+}
+
+export function UndoCheckInSheet(props: SheetFor): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <CommandSheet
+      {...props}
+      command={{ action: 'undoCheckIn' }}
+      title={t('appointment.undoCheckIn')}
+      detail={t('appointment.undoCheckInDetail')}
       verb={t('common.undo')}
     />
   );

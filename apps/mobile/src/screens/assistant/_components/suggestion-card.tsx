@@ -115,7 +115,9 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): Reac
           />
         </View>
       )}
-      {weeks && <BarChart bars={weeks} caption={t('assistant.legend')} />}
+      {weeks?.some(({ cents, likelyCents }) => cents + likelyCents > 0) && (
+        <BarChart bars={weeks} caption={t('assistant.legend')} />
+      )}
     </Card>
   );
 }

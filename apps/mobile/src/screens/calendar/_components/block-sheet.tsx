@@ -1,4 +1,12 @@
-import { addDays, dateOf, MAX_LENGTHS, timeOf } from '@fullchair/domain';
+import {
+  addDays,
+  clockTime,
+  dateOf,
+  MAX_LENGTHS,
+  MINUTES_PER_DAY,
+  minutesOf,
+  timeOf,
+} from '@fullchair/domain';
 import type { Block, Input } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -23,6 +31,16 @@ export function draftOf({ id, start, end, reason }: Block): BlockDraft {
     startTime: timeOf(start),
     endDate: endsAtMidnight ? addDays(dateOf(end), -1) : dateOf(end),
     endTime: endsAtMidnight ? '24:00' : timeOf(end),
+  };
+}
+
+/** Moves a same-day end that the new start has passed, keeping the block's length. */
+function moveStart(block: BlockDraft, startTime: string): Partial<BlockDraft> {
+  if (block.startDate !== block.endDate || startTime < block.endTime) return { startTime };
+  const lengthMin = Math.max(15, minutesOf(block.endTime) - minutesOf(block.startTime));
+  return {
+    startTime,
+    endTime: clockTime(Math.min(minutesOf(startTime) + lengthMin, MINUTES_PER_DAY)),
   };
 }
 
@@ -95,7 +113,7 @@ export function BlockSheet({
             className="flex-[3]"
             label={t('calendar.starts')}
             value={block.startTime}
-            onChange={(startTime) => change({ startTime })}
+            onChange={(startTime) => change(moveStart(block, startTime))}
           />
         )}
       </View>

@@ -26,6 +26,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useColors } from '@/hooks/common/use-colors';
 import { joinWithDots } from '@/lib/text';
+import { roundUpToQuarter } from './grid-layout';
 
 interface EntryProps {
   /** A week's column has room only for a name. */
@@ -146,7 +147,7 @@ export function GapEntry({
   const hours = Array.from({ length: 24 }, (_, hour) => hour * 60).filter(
     (minute) => minute >= startMin + 30 && minute <= endMin - 30,
   );
-  const starts = [startMin, ...hours];
+  const starts = [roundUpToQuarter(startMin), ...hours];
   return (
     <View
       className={`flex-1 overflow-hidden ${isNarrow ? '' : 'rounded-chip border border-dashed border-field bg-page'}`}
@@ -160,7 +161,7 @@ export function GapEntry({
           })}
           onPress={() => onPress(minute)}
           className={`overflow-hidden px-3 ${endMin - startMin < 30 ? '' : 'py-1'}`}
-          style={{ flex: (starts[index + 1] ?? endMin) - minute }}
+          style={{ flex: (starts[index + 1] ?? endMin) - (index === 0 ? startMin : minute) }}
         >
           {index === 0 && !isNarrow && (
             <>

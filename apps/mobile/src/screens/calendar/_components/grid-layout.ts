@@ -37,3 +37,7 @@ export function inLanes<Item extends DaySpan>(
     placed.map((entry) => ({ ...entry, lanes: laneEnds.length })),
   );
 }
+
+export function roundUpToQuarter(minute: number): number {
+  return 15 * Math.ceil(minute / 15);
+}

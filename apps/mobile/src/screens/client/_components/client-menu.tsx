@@ -8,9 +8,11 @@ import { ClientMatches } from '@/components/client-matches';
 import { ClientSheet } from '@/components/client-sheet';
 import { MenuButton } from '@/components/menu';
 import type { MenuItem } from '@/components/menu';
+import { confirmRemoval } from '@/components/remove-button';
 import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { goBack } from '@/lib/navigation';
 import { notifyFailure } from '@/lib/notify';
 import { paths } from '@/lib/paths';
 import { ask } from '@/store/question';
@@ -41,6 +43,11 @@ export function ClientMenu({ client }: { client: ClientDetail }): ReactNode {
   const block = useApiMutation('editClient', { onError: notifyFailure });
   const unlink = useApiMutation('unlinkClient', { onError: notifyFailure });
 
+  const remove = useApiMutation('removeClient', {
+    onSuccess: () => goBack('/clients'),
+    onError: notifyFailure,
+  });
+
   async function confirmUnlink(): Promise<void> {
     const message = t('clients.unlinkDetail');
     if (await ask({ title: t('clients.unlink'), message, yes: t('common.confirm') }))
@@ -55,6 +62,16 @@ export function ClientMenu({ client }: { client: ClientDetail }): ReactNode {
       detail: isBlocked ? undefined : t('clients.blockDetail'),
       icon: 'ban-outline',
       value: () => block.mutate({ id, isBlocked: !isBlocked }),
+    },
+    {
+      label: t('clients.remove'),
+      icon: 'trash-outline',
+      value: () =>
+        confirmRemoval({
+          label: t('clients.remove'),
+          consequence: t('clients.removeDetail'),
+          onConfirmed: () => remove.mutate({ id }),
+        }),
     },
   ];
   return (

@@ -40,9 +40,9 @@ export function Overview({
 }): ReactNode {
   const [explained, setExplained] = useState<Mark>();
   const figures = [
-    [String(client.completedCount), t('clients.visitsLabel')],
+    [String(client.completedCount), t('clients.visitsLabel', { count: client.completedCount })],
     [formatPrice(client.totalSpendCents), t('clients.totalSpend')],
-    [String(client.noShowCount), t('clients.noShowsLabel')],
+    [String(client.noShowCount), t('clients.noShowsLabel', { count: client.noShowCount })],
   ];
   return (
     <View className="gap-4">

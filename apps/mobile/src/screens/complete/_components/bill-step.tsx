@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { AmountList, unlessZero } from '@/components/amounts';
+import { listRefundLines } from '@/components/breakdown';
 import { Button } from '@/components/button';
 import { Chips } from '@/components/chips';
 import { Notice } from '@/components/notice';
@@ -13,7 +14,7 @@ import { Body, Footer } from '@/components/screen';
 import { Section } from '@/components/section';
 import type { Bound } from '@/hooks/common/use-schema-form';
 import { useCommand } from '@/hooks/services/appointments/use-command';
-import { describeError } from '@/lib/errors';
+import { formatCommandLabel } from '@/lib/command-label';
 import { formatCard } from '@/lib/labels';
 
 export interface Bill {
@@ -40,7 +41,7 @@ export function BillStep({
   onHandOver,
 }: BillStepProps): ReactNode {
   const { t } = useTranslation();
-  const { quote, problem, isReady, mutation, run } = useCommand(appointment.id, {
+  const { quote, problem, getFieldError, isQuoting, mutation, run } = useCommand(appointment.id, {
     action: 'complete',
     ...bill,
   });
@@ -61,12 +62,15 @@ export function BillStep({
           <MoneyField
             className="flex-1"
             label={t('appointment.finalPrice')}
+            error={getFieldError('priceCents')}
             value={bill.priceCents}
             onChange={(priceCents) => onChange({ ...bill, priceCents })}
           />
           <MoneyField
             className="flex-1"
             label={t('booking.tip')}
+            isOptional
+            error={getFieldError('tipCents')}
             value={bill.tipCents}
             onChange={(tipCents) => onChange({ ...bill, tipCents })}
           />
@@ -98,7 +102,7 @@ export function BillStep({
               unlessZero(t('booking.tax'), quote.bill.taxCents),
               unlessZero(t('booking.tip'), quote.bill.tipCents),
               unlessZero(t('names.deposit.paid'), -appointment.paidCents),
-              unlessZero(t('booking.refunded'), quote.amounts.refundCents),
+              ...listRefundLines(quote.amounts),
               unlessZero(t('booking.writtenOff'), -quote.writtenOffCents),
             ]}
             total={[t('appointment.dueNow'), dueCents]}
@@ -110,13 +114,11 @@ export function BillStep({
           label={
             dueCents > 0
               ? t(`names.collectBy.${bill.collect}`, { amount: formatMoney(dueCents) })
-              : t('appointment.completeOnly')
+              : formatCommandLabel(t('appointment.completeOnly'), quote?.amounts)
           }
           mutation={mutation}
-          isBusy={!isReady && !problem}
-          closedBecause={
-            problem ? describeError(problem) : dueCents > 0 && quote?.obstacles[bill.collect]
-          }
+          isBusy={isQuoting}
+          closedBecause={problem ?? (dueCents > 0 && quote?.obstacles[bill.collect])}
           onPress={run}
         />
       </Footer>

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { BreakdownCard } from '@/components/breakdown';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { Notice } from '@/components/notice';
+import { PaymentFailureNotice } from '@/components/payment-failure-notice';
 import { Body, Footer } from '@/components/screen';
 import { ShareableLink } from '@/components/shareable-link';
 import { SuccessMark } from '@/components/success-mark';
@@ -41,14 +41,7 @@ function Result({ appointment }: { appointment: Appointment }): ReactNode {
   }
   return (
     <>
-      {paymentFailure && (
-        <Notice
-          tint="bad"
-          icon="alert-circle-outline"
-          title={t(`names.paymentFailure.${paymentFailure}`)}
-          detail={t('appointment.stillOwed')}
-        />
-      )}
+      <PaymentFailureNotice failure={paymentFailure} detail={t('appointment.stillOwed')} />
       <View className="items-center gap-1">
         <Text variant="title" role="heading" className="text-center">
           {t('appointment.scan', { amount: formatMoney(owedCents) })}

@@ -46,7 +46,7 @@ export function QuestionSheet({
   );
   return (
     <Sheet
-      title={t('forms.editQuestion')}
+      title={onRemove ? t('forms.editQuestion') : t('forms.newQuestion')}
       hasChanges={form.isDirty}
       footer={footer}
       onClose={onClose}

@@ -1,5 +1,5 @@
 import { isOpen } from '@fullchair/domain';
-import type { Home } from '@fullchair/domain';
+import type { AppointmentSummary, Home, ZonedTime } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +9,15 @@ import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { TextButton } from '@/components/text-button';
 
-export function Today({ home: { appointments } }: { home: Home }): ReactNode {
+function isOverdue({ status, end }: AppointmentSummary, now: ZonedTime): boolean {
+  return status === 'booked' && Date.parse(end) <= Date.parse(now);
+}
+
+export function Today({ home: { appointments, now } }: { home: Home }): ReactNode {
   const { t } = useTranslation();
-  const coming = appointments.filter(isOpen);
+  const coming = appointments.filter(
+    (appointment) => isOpen(appointment) && !isOverdue(appointment, now),
+  );
   return (
     <Section
       title={t('home.upNext')}
@@ -42,13 +48,14 @@ export function Today({ home: { appointments } }: { home: Home }): ReactNode {
 }
 
 export function PastAppointments({
-  home: { appointments, unfinished, owing },
+  home: { appointments, unfinished, owing, now },
 }: {
   home: Home;
 }): ReactNode {
   const { t } = useTranslation();
+  const overdue = appointments.filter((appointment) => isOverdue(appointment, now));
   const lists = [
-    { title: t('home.unfinished'), items: unfinished, showsDate: true },
+    { title: t('home.unfinished'), items: [...unfinished, ...overdue], showsDate: true },
     { title: t('home.owed'), items: owing, showsDate: true },
     {
       title: t('home.earlier'),

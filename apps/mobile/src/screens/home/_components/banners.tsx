@@ -1,28 +1,20 @@
 import { appLinks, PLAN_NAMES } from '@fullchair/domain';
-import type { Business } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/notice';
+import { PayoutsNotice } from '@/components/payouts-notice';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useServices } from '@/hooks/services/business/use-business';
 import { paths } from '@/lib/paths';
 
-export function SetupBanners({ business }: { business: Business }): ReactNode {
+export function SetupBanners(): ReactNode {
   const { t } = useTranslation();
   const { data: services } = useServices();
   const unpaid = useApiQuery('getPlanOverview', {}).data?.unpaid;
   return (
     <>
-      {!business.payoutsEnabled && (
-        <Notice
-          tint="waiting"
-          icon="wallet-outline"
-          title={t('home.finishPayouts')}
-          detail={t('home.finishPayoutsDetail')}
-          onPress={() => router.push(appLinks.payouts())}
-        />
-      )}
+      <PayoutsNotice />
       {unpaid?.status === 'open' && (
         <Notice
           tint="bad"

@@ -36,7 +36,9 @@ export function FigureList({ money, always, ifAny = [], total }: FigureListProps
           className="min-h-12 flex-row items-center gap-2 py-2"
         >
           <Text variant={figure === total ? 'subheading' : 'body'} className="flex-1">
-            {t(`names.figure.${figure}`)}
+            {figure === 'onItsWay' && money.figures.onItsWay < 0
+              ? t('money.feesDue')
+              : t(`names.figure.${figure}`)}
           </Text>
           <Text variant={figure === total ? 'subheading' : 'strong'}>
             {formatMoney(money.figures[figure])}

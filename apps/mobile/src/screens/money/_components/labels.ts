@@ -2,11 +2,12 @@ import { formatClock, formatDate } from '@fullchair/domain';
 import type { Money, Period } from '@fullchair/domain';
 import { t } from 'i18next';
 import type { Bar } from '@/components/bar-chart';
+import { formatDateRange } from '@/lib/when';
 
 export function periodTitle(period: Period, { from, to, today }: Money): string {
   return {
     day: from === today ? t('common.today') : formatDate(from, 'long'),
-    week: `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`,
+    week: formatDateRange({ from, to }),
     month: formatDate(from, 'monthAndYear'),
     year: formatDate(from, 'year'),
   }[period];

@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
+import { PaymentFailureNotice } from '@/components/payment-failure-notice';
 import { PayoutStatus } from '@/components/payout-status';
 import { PlanCards } from '@/components/plan-cards';
-import { blankService, ServiceFields } from '@/components/service-fields';
+import { createBlankService, ServiceFields } from '@/components/service-fields';
 import { SubmitButton } from '@/components/submit-button';
 import { Hint } from '@/components/text';
 import { useSchemaForm } from '@/hooks/common/use-schema-form';
@@ -17,6 +18,7 @@ import { useChoosePlan } from '@/hooks/services/business/use-choose-plan';
 import { usePayoutSetup } from '@/hooks/services/business/use-provider-pages';
 import { breakEvenAdvice } from '@/lib/plan-advice';
 import { SURFACE } from '@/lib/provider-page';
+import { askToDiscard } from '@/store/question';
 import { goToStep, Step } from './step';
 
 export function PayoutsStep({ business }: { business: Business }): ReactNode {
@@ -74,6 +76,7 @@ export function PlanStep(): ReactNode {
         />
       }
     >
+      <PaymentFailureNotice failure={overview?.paymentFailure} detail={t('plan.tryAnotherCard')} />
       <PlanCards value={plan} onChange={setPicked} />
       <Hint>{breakEvenAdvice()}</Hint>
     </Step>
@@ -82,7 +85,7 @@ export function PlanStep(): ReactNode {
 
 export function ServiceStep({ business }: { business: Business }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(serviceInput, blankService(business.trade));
+  const form = useSchemaForm(serviceInput, createBlankService());
   const finish = (): void => goToStep(null);
   const add = useApiMutation('addService', { onSuccess: finish });
   const footer = (
@@ -101,6 +104,7 @@ export function ServiceStep({ business }: { business: Business }): ReactNode {
       name="service"
       title={t('services.addFirst')}
       detail={t('services.addFirstDetail')}
+      onBack={async () => (!form.isDirty || (await askToDiscard())) && goToStep('plan')}
       footer={footer}
     >
       <ServiceFields form={form} business={business} />

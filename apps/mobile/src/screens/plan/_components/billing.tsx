@@ -16,12 +16,16 @@ const FROM_PLAN = { surface: SURFACE, returnTo: 'plan' } as const;
 
 export function UnpaidNotice({
   invoice: { plan, status, amountCents, nextTryOn },
+  hasCard,
 }: {
   invoice: Invoice;
+  hasCard: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const pay = usePayForPlan();
-  const retry = nextTryOn && t('plan.nextTry', { date: formatDate(nextTryOn, 'short') });
+  const retry = !hasCard
+    ? t('plan.needsCard')
+    : nextTryOn && t('plan.nextTry', { date: formatDate(nextTryOn, 'short') });
   return (
     <Notice
       tint={status === 'open' ? 'bad' : 'muted'}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadges } from '@/components/booking-status';
 import { Notice } from '@/components/notice';
+import { PaymentFailureNotice } from '@/components/payment-failure-notice';
 import { SuccessMark } from '@/components/success-mark';
 import { useElapsed } from '@/hooks/common/use-elapsed';
 
@@ -38,15 +39,8 @@ function PaymentState({ visit }: { visit: Visit }): ReactNode {
       />
     );
   }
-  if (!visit.paymentFailure || !visit.actions.pay) return null;
-  return (
-    <Notice
-      tint="bad"
-      icon="alert-circle-outline"
-      title={t(`names.paymentFailure.${visit.paymentFailure}`)}
-      detail={t('visit.tryAgain')}
-    />
-  );
+  if (!visit.actions.pay) return null;
+  return <PaymentFailureNotice failure={visit.paymentFailure} detail={t('visit.tryAgain')} />;
 }
 
 /** What matters most about the booking right now. */

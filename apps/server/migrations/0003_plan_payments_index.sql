@@ -1,0 +1,1 @@
+CREATE INDEX "payments_for_plan" ON "payments" USING btree ("business_id") WHERE booking_id is null;
