@@ -16,7 +16,7 @@ import type { ReceivedEmail } from './inbox';
 import { localPlans } from './local-plans';
 import { openStateStore } from './state-store';
 import type { StateStore } from './state-store';
-import { DATABASE_URL, dropDatabase, ensureDatabase } from './support/databases';
+import { DATABASE_URL, dropDatabase, ensureDatabase, siblingDatabase } from './support/databases';
 
 const API_PORT = 4000;
 const CONSOLE_PORT = 4001;
@@ -26,8 +26,13 @@ const { values: flags } = parseArgs({
   options: { 'local-plans': { type: 'boolean' }, host: { type: 'string', default: 'localhost' } },
 });
 
+// In a shared database, the stored subscriptions would go on being billed.
+const databaseUrl = flags['local-plans']
+  ? siblingDatabase('fullchair_dev_local_plans')
+  : DATABASE_URL;
+
 const settings = serverSettings.parse({
-  DATABASE_URL,
+  DATABASE_URL: databaseUrl,
   HOST: flags.host,
   PORT: API_PORT,
   PUBLIC_URL: `http://${flags.host}:${API_PORT}`,
@@ -47,11 +52,11 @@ function receiveEmail(email: ReceivedEmail): void {
 
 /** Creates the database if it is missing, and recreates it if its seed was interrupted. */
 async function prepareDatabase(): Promise<StateStore> {
-  await ensureDatabase(DATABASE_URL);
-  const store = await openStateStore(DATABASE_URL);
+  await ensureDatabase(databaseUrl);
+  const store = await openStateStore(databaseUrl);
   if (!store.initialState?.isSeeding) return store;
   await store.close();
-  await dropDatabase(DATABASE_URL);
+  await dropDatabase(databaseUrl);
   return prepareDatabase();
 }
 

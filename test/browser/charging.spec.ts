@@ -106,3 +106,15 @@ test("an open booking's balance includes tax", async ({ world, openApp }) => {
 
   await app.expectAmounts({ Tax: '$4.95', Balance: '$44.95' });
 });
+
+test('an emptied tip field counts as no tip', async ({ world, openApp }) => {
+  const { pro, id } = await booked(world);
+  world.setClock(at('11:00'));
+  const app = await openApp(pro, `/appointment/${id}/complete`);
+  await app.fillField('Tip', '5');
+  await expect(app.getButton('Charge $45.00')).toBeEnabled();
+
+  await app.fillField('Tip', '');
+
+  await expect(app.getButton('Charge $40.00')).toBeEnabled();
+});

@@ -151,3 +151,12 @@ test('the policy preview follows the fields, and saving stores them', async ({
   await app.expectText('Saved for new bookings');
   expect(await pro.api.getPolicy({})).toMatchObject({ lateCancelFeePct: 75 });
 });
+
+test('an edited form that was opened by its URL can be discarded', async ({ world, openApp }) => {
+  const app = await openApp(await newPro(world), '/policies');
+  await app.fillField('No-show fee', '80');
+  await app.pressButton('Back');
+  await app.pressButton('Discard');
+
+  await expect(app.page).toHaveURL('/home');
+});

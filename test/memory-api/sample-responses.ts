@@ -247,6 +247,7 @@ export const SAMPLE_RESPONSES: FixedResponses = {
   }),
   countUnread: { pro: 1, client: 0 },
   getThread: {
+    zoneName: 'Eastern',
     name: CLIENT.name,
     photo: null,
     today,

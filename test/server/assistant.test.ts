@@ -119,6 +119,16 @@ test('a draft that says "tomorrow" is not sent the next day', async () => {
   );
 });
 
+test("a draft's email has its booking link as the button", async () => {
+  const { pro, client } = await withRegular(20);
+  const [gap] = await suggested(pro, 'gap');
+  await pro.api.sendSuggestion({ id: gap!.id, text: gap!.draftText });
+  await world.passTo(Date.now() + 60 * MINUTE);
+
+  const email = world.mailbox.to(client).find(({ subject }) => subject.includes('message'));
+  expect(email!.text).toContain(`Book now: ${gap!.draftText.split(' ').at(-1)}`);
+});
+
 test('two drafts for one gap can be sent one after the other', async () => {
   const { pro } = await withRegular(20);
   const { id } = await pro.api.addClient({ name: 'Kim Lee', phone: '', email: 'kim@example.com' });
@@ -171,7 +181,7 @@ test('pricing needs five comparisons of the same kind within 25 km', async () =>
   expect(await review(84_99)).toMatchObject([
     {
       serviceId: pro.service.id,
-      body: 'You charge $84.99. The median of 5 similar services within 25 km is $100.',
+      body: 'You charge $84.99. The median of 5 similar services within 16 mi is $100.',
     },
   ]);
 });

@@ -330,3 +330,28 @@ test('a client kept apart from a merged record is not suggested as a duplicate a
 
   expect(await pro.api.listDuplicates({})).toEqual([]);
 });
+
+test('a client with only notes can be removed', async () => {
+  const pro = await newPro(world);
+  const id = await add(pro, 'Kim');
+  await pro.api.saveNote({
+    id,
+    noteId: crypto.randomUUID(),
+    text: 'Wrong list',
+    isPinned: false,
+    isFormula: false,
+  });
+
+  await pro.api.removeClient({ id });
+
+  expect(await names(pro)).toEqual([]);
+});
+
+test('a client with a booking cannot be removed', async () => {
+  const pro = await newPro(world);
+  const { client } = await bookByHand(pro, at('10:00'));
+
+  await expect(pro.api.removeClient({ id: client!.id })).rejects.toMatchObject({
+    code: 'conflict',
+  });
+});

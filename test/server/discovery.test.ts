@@ -73,6 +73,19 @@ test('search matches names and services, whatever the accents, and the card show
   ]);
 });
 
+test.each(['nails', 'Nail salons', 'gel sets', 'pedicures'])(
+  'a search for "%s" finds a nail tech',
+  async (search) => {
+    const point = { lat: 46.87, lng: -113.99 };
+    await newPro(world, {
+      business: { name: 'Gloss', ...point },
+      service: { category: 'pedicure' },
+    });
+
+    expect(await namesNear({ ...point, search })).toContain('Gloss');
+  },
+);
+
 test('a card shows the next real times, however far off', async () => {
   const here = { lat: 41.26, lng: -95.93 };
   const pro = await newPro(world, { business: here });
@@ -92,6 +105,8 @@ test.each([
   ['aus', 'Austin, TX', 'America/Chicago'],
   ['saint louis', 'St. Louis, MO', 'America/Chicago'],
   ['Portland, ME', 'Portland, ME', 'America/New_York'],
+  ['Austin, Texas', 'Austin, TX', 'America/Chicago'],
+  ['NYC', 'New York City, NY', 'America/New_York'],
   ['detroit', 'Detroit, MI', 'America/New_York'],
   ['tucson', 'Tucson, AZ', 'America/Phoenix'],
 ])('city search finds "%s"', async (search, name, timezone) => {

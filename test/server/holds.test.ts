@@ -280,6 +280,18 @@ describe('a pending capture', () => {
     expect(await visit()).toMatchObject(expected);
   });
 
+  test('that fails is reported to the client alone', async () => {
+    const { pro, client, payUrl } = await held();
+    await approvePayment(world, payUrl, { onCapture: 'pending' });
+    world.gateway.settle(getLastPathSegment(payUrl), 'failed');
+    await world.passTo(after(700));
+
+    expect(world.mailbox.to(client)).toMatchObject([
+      { text: expect.stringContaining("This time isn't booked.") },
+    ]);
+    expect(world.mailbox.to(pro)).toEqual([]);
+  });
+
   test('lets go when the start passes', async () => {
     const { payUrl, visit } = await held();
     await approvePayment(world, payUrl, { onCapture: 'pending' });

@@ -1,8 +1,8 @@
 import { HOUR, MINUTE } from '@fullchair/domain';
 import { createServer } from '@fullchair/server/server';
 import { expect, onTestFinished, test } from 'vitest';
-import { book, booked, cancelAsClient } from '../support/bookings';
-import { at, newClient, newPro } from '../support/people';
+import { book, bookByHand, booked, cancelAsClient, runQuotedCommand } from '../support/bookings';
+import { at, newClient, newPro, uniqueEmail } from '../support/people';
 import { world } from './world';
 
 const THURSDAY = at('10:00', '2027-02-04');
@@ -143,4 +143,30 @@ test("users' text stays text in emails and calendar files", async () => {
   expect(text).toContain(name);
   expect(download.body.match(/^END:VEVENT/gm)).toHaveLength(1);
   expect(download.body).toContain('"Co"\\; END');
+});
+
+test('a cancelled cash deposit is described as handed back, not refunded', async () => {
+  const [pro, client] = [
+    await newPro(world),
+    { name: 'Owen', phone: '', email: uniqueEmail('owen') },
+  ];
+  const { id } = await bookByHand(pro, THURSDAY, { client, askDeposit: true });
+  await runQuotedCommand(pro, id, { action: 'recordCash' });
+  await runQuotedCommand(pro, id, { action: 'cancel', askedBy: 'pro' });
+  await world.runJobs();
+
+  const { text } = world.mailbox.to(client).find(({ subject }) => subject.includes('cancel'))!;
+  expect(text).toContain('$20.00 was paid in cash, and is handed back in person.');
+  expect(text).not.toContain('refunded');
+});
+
+test('a tattoo confirmation asks for the policy, the consent form and an ID', async () => {
+  const pro = await newPro(world, { business: { trade: 'tattoo_artist' } });
+  const client = { name: 'Owen', phone: '', email: uniqueEmail('owen') };
+  await bookByHand(pro, THURSDAY, { client });
+  await world.runJobs();
+
+  expect(world.mailbox.to(client)[0]!.text).toContain(
+    'The policy is waiting for you to accept. Please fill in “Tattoo consent” before you come. Bring a photo ID.',
+  );
 });

@@ -306,3 +306,13 @@ test('the takings list shows a deposit and its balance as one sale', async () =>
 
   expect(items).toMatchObject([{ bookingId: id, kind: 'sale', cents: 70_00 }]);
 });
+
+test('a declined plan payment is reported in the overview', async () => {
+  const pro = await newPro(world);
+  await pro.api.choosePlan({ plan: 'icon' });
+  const { payUrl } = await pro.api.payForPlan({ surface: 'web', returnTo: 'plan' });
+
+  await approvePayment(world, payUrl, { onCapture: 'failed' });
+
+  expect(await pro.api.getPlanOverview({})).toMatchObject({ paymentFailure: 'declined' });
+});

@@ -46,3 +46,7 @@ export function partOfDay(time: ZonedTime): (typeof PARTS_OF_DAY)[number] {
   if (timeOf(time) < '12:00') return 'morning';
   return timeOf(time) < '17:00' ? 'afternoon' : 'evening';
 }
+
+export function hasDayPassed({ start, today }: { start: ZonedTime; today: LocalDate }): boolean {
+  return dateOf(start) < today;
+}

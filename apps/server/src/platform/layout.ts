@@ -5,6 +5,11 @@ import type { Html } from './html';
 
 export type Fact = [label: string, value: string];
 
+interface Link {
+  label: string;
+  url: string;
+}
+
 /** The content of an email, or of a page that the server renders itself. */
 export interface LayoutContent {
   heading: string;
@@ -13,7 +18,8 @@ export interface LayoutContent {
   highlight?: string;
   facts?: Fact[];
   terms?: Term[];
-  action?: { label: string; url: string };
+  action?: Link;
+  secondaryAction?: Link;
   footer?: string;
 }
 
@@ -54,7 +60,7 @@ function renderTermList(terms: Term[]): Html {
 }
 
 export function renderHtml(title: string, content: LayoutContent): string {
-  const { heading, paragraphs, highlight, facts, terms, action, footer } = content;
+  const { heading, paragraphs, highlight, facts, terms, action, secondaryAction, footer } = content;
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -79,6 +85,7 @@ export function renderHtml(title: string, content: LayoutContent): string {
             ${highlight && html`<p style="margin:20px 0;padding:18px;border-radius:20px;background:${color.brandTint};color:${color.brand};font-size:34px;font-weight:700;letter-spacing:8px;text-align:center">${highlight}</p>`}
             ${facts && renderFactTable(facts)} ${terms && renderTermList(terms)}
             ${action && html`<a href="${action.url}" style="display:block;margin-top:24px;padding:16px;border-radius:28px;background:${color.brand};color:${color.onBrand};font-size:16px;font-weight:600;text-align:center;text-decoration:none">${action.label}</a>`}
+            ${secondaryAction && html`<a href="${secondaryAction.url}" style="display:block;padding:16px 0 0;color:${color.brand};font-weight:600;text-align:center">${secondaryAction.label}</a>`}
             ${footer && html`<p style="margin:24px 0 0;padding-top:16px;border-top:1px solid ${color.hairline};color:${color.muted};font-size:13px">${footer}</p>`}
           </div>
         </div>
@@ -87,7 +94,7 @@ export function renderHtml(title: string, content: LayoutContent): string {
 }
 
 export function renderText(content: LayoutContent): string {
-  const { heading, paragraphs, highlight, facts, terms, action, footer } = content;
+  const { heading, paragraphs, highlight, facts, terms, action, secondaryAction, footer } = content;
   const sections = [
     heading,
     ...paragraphs,
@@ -95,7 +102,7 @@ export function renderText(content: LayoutContent): string {
     facts?.map(([label, value]) => `${label}: ${value}`).join('\n'),
     terms &&
       [TERMS_HEADING, ...terms.map(({ title, detail }) => `- ${title}. ${detail}`)].join('\n'),
-    action && `${action.label}: ${action.url}`,
+    ...[action, secondaryAction].map((link) => link && `${link.label}: ${link.url}`),
     footer,
   ];
   return sections.filter(Boolean).join('\n\n');

@@ -69,6 +69,8 @@ export const bookingSummary = z.object({
   holdSecondsLeft: z.number().nullable(),
   /** True on a hold whose capture is pending, which does not expire with `holdSecondsLeft`. */
   isCapturePending: z.boolean(),
+  /** The pro moved it, and the client has yet to accept the new time. */
+  policyPaused: z.boolean(),
 });
 
 const moneyMovement = z.object({
@@ -88,7 +90,6 @@ export const bookingDetail = bookingSummary.extend({
   /** Whether the client accepted the terms for a saved card, or those without. */
   hasCardTerms: z.boolean(),
   isPolicyAccepted: z.boolean(),
-  policyPaused: z.boolean(),
   card: cardSummary.nullable(),
   bill: parts,
   paidCents: cents,

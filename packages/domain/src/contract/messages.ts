@@ -41,6 +41,7 @@ export const CHANNELS = ['app', 'email', 'sms', 'none'] as const;
 const thread = z.object({
   ...other,
   today: day,
+  zoneName: z.string(),
   channel: z.enum(CHANNELS),
   phone: z.string().nullable(),
   closedBecause: z.string().nullable(),

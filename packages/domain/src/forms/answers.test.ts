@@ -25,3 +25,7 @@ test.each(['typed:Rina Kato', 'M10 10L90 40'])('"%s" is a valid signature', (ans
 test('a drawn signature with no line is invalid', () => {
   expect(getSignatureProblem('M10 10', { required: true })).toBe('Please sign again.');
 });
+
+test('a dot is not a signature', () => {
+  expect(getSignatureProblem('M10 10L11 10', { required: true })).toBe('Please sign again.');
+});

@@ -33,6 +33,15 @@ export function typedSignature(answer: string): string | null {
   return answer.startsWith(TYPED_SIGNATURE) ? answer.slice(TYPED_SIGNATURE.length, 100) : null;
 }
 
+const MIN_SIGNATURE_WIDTH = 40;
+
+/** A tap or a smudge is no signature. */
+function isDrawnSignature(path: string): boolean {
+  if (!/^M\d{1,3} \d{1,3}([ML]\d{1,3} \d{1,3})*$/.test(path) || !path.includes('L')) return false;
+  const xs = [...path.matchAll(/[ML](\d+)/g)].map(([, x]) => Number(x));
+  return Math.max(...xs) - Math.min(...xs) >= MIN_SIGNATURE_WIDTH;
+}
+
 function answerProblem(field: FormField, answer: string): string | null {
   const typedName = field.type === 'signature' ? typedSignature(answer) : null;
   if ((typedName ?? answer).trim() === '') {
@@ -44,10 +53,7 @@ function answerProblem(field: FormField, answer: string): string | null {
   if (field.type !== 'signature')
     return optionsOf(field).includes(answer) ? null : 'Pick one of the answers.';
   if (typedName) return null;
-  // A tap is no signature: it takes at least one line.
-  return /^M\d{1,3} \d{1,3}([ML]\d{1,3} \d{1,3})*$/.test(answer) && answer.includes('L')
-    ? null
-    : 'Please sign again.';
+  return isDrawnSignature(answer) ? null : 'Please sign again.';
 }
 
 /** What is wrong with each answer, by field id. Empty when the form is complete. */

@@ -101,7 +101,7 @@ export function BookingMoney({ booking }: { booking: BookingDetail }): ReactNode
     >
       {isOpen(booking) ? (
         <OpenBill
-          booking={booking}
+          booking={{ ...booking, owedCents: booking.owedCents + booking.processingCents }}
           paidCents={booking.paidCents}
           taxCents={booking.expectedTaxCents}
         />

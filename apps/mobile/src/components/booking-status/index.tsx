@@ -42,6 +42,9 @@ export function StatusBadges({ booking }: { booking: BookingSummary }): ReactNod
   return (
     <View className="flex-row flex-wrap gap-2">
       <Badge {...getStatusBadge(booking)} />
+      {booking.policyPaused && booking.status === 'booked' && (
+        <Badge label={t('booking.newTimeToAccept')} tint="waiting" />
+      )}
       {owing ? <Badge label={owing} tint={isOpen(booking) ? 'waiting' : 'bad'} /> : null}
     </View>
   );

@@ -20,7 +20,11 @@ import { locate } from '@/lib/locate';
 
 export type BusinessDetails = z.infer<typeof businessDetails>;
 
-export function BusinessFields({ form }: { form: SchemaForm<BusinessDetails> }): ReactNode {
+export function BusinessFields({
+  form,
+}: {
+  form: Pick<SchemaForm<BusinessDetails>, 'field'>;
+}): ReactNode {
   const { t } = useTranslation();
   const call = useCall();
   const [isPickingCity, setPickingCity] = useState(false);

@@ -15,7 +15,6 @@ import makeup_artist from '@assets/glyphs/makeup-artist.png';
 import massage_therapist from '@assets/glyphs/massage-therapist.png';
 import messages from '@assets/glyphs/messages.png';
 import nail_tech from '@assets/glyphs/nail-tech.png';
-import offline from '@assets/glyphs/offline.png';
 import passkey from '@assets/glyphs/passkey.png';
 import photos from '@assets/glyphs/photos.png';
 import search from '@assets/glyphs/search.png';
@@ -23,7 +22,6 @@ import services from '@assets/glyphs/services.png';
 import sparkles from '@assets/glyphs/sparkles.png';
 import tattoo_artist from '@assets/glyphs/tattoo-artist.png';
 import trainer from '@assets/glyphs/trainer.png';
-import trouble from '@assets/glyphs/trouble.png';
 
 const GLYPHS = {
   ...{
@@ -44,14 +42,12 @@ const GLYPHS = {
     forms,
     hourglass,
     messages,
-    offline,
     passkey,
     photos,
     place,
     search,
     services,
     sparkles,
-    trouble,
   },
 };
 

@@ -29,7 +29,7 @@ function Waiting({
   if (!useOnline())
     return (
       <EmptyState
-        glyph="offline"
+        icon="cloud-offline-outline"
         title={t('common.offline')}
         detail={t('common.loadsWhenOnline')}
       />
@@ -48,8 +48,8 @@ function Waiting({
     : { label: t('common.retry'), onPress: refetch };
   return (
     <EmptyState
-      glyph="trouble"
-      title={t('common.didNotLoad')}
+      icon="warning-outline"
+      title={isFinal ? t('common.unavailable') : t('common.didNotLoad')}
       detail={describeError(error)}
       action={isFinal && isInline ? undefined : action}
     />

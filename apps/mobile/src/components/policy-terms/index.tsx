@@ -1,9 +1,10 @@
-import type { BookingTerms, Term } from '@fullchair/domain';
+import type { BookingTerms, Term, ZonedTime } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/section';
 import { Hint, Text } from '@/components/text';
+import { ZoneNote } from '@/components/zone-note';
 
 const DOTS = { good: 'bg-good', waiting: 'bg-waiting', bad: 'bg-bad' };
 
@@ -23,18 +24,30 @@ export function PolicyTerms({ terms }: { terms: Term[] }): ReactNode {
   );
 }
 
+interface BookingPolicyProps {
+  terms: BookingTerms;
+  withCard: boolean;
+  start: ZonedTime;
+  zone: string;
+  /** The terms apply only once the client accepts the pro's new time. */
+  isPaused?: boolean;
+}
+
 /** A booking's policy as it reads now, for the way that it is paid. */
 export function BookingPolicy({
   terms,
   withCard,
-}: {
-  terms: BookingTerms;
-  withCard: boolean;
-}): ReactNode {
+  start,
+  zone,
+  isPaused,
+}: BookingPolicyProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section title={t('booking.ifPlansChange')}>
-      {terms.isInsideWindow && <Hint tone="waiting">{t('booking.insideWindow')}</Hint>}
+    <Section
+      title={isPaused ? t('booking.onceAccepted') : t('booking.ifPlansChange')}
+      action={<ZoneNote time={start} zone={zone} />}
+    >
+      {terms.isInsideWindow && !isPaused && <Hint tone="waiting">{t('booking.insideWindow')}</Hint>}
       <PolicyTerms terms={withCard ? terms.withCard : terms.withoutCard} />
     </Section>
   );

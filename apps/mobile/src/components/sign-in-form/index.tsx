@@ -12,7 +12,7 @@ import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useStartSession } from '@/hooks/services/account/use-start-session';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { describeError } from '@/lib/errors';
+import { describeError, isRefusal } from '@/lib/errors';
 
 interface SentCode {
   email: string;
@@ -78,9 +78,9 @@ export function SignInForm(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(contract.requestCode.input, { email: '' });
   const [sent, setSent] = useState<SentCode>();
-  const request = useApiMutation('requestCode', {
-    onSuccess: (reply) => setSent({ ...reply, email: form.values.email.trim(), at: Date.now() }),
-  });
+  const showCodeStep = ({ resendInSeconds }: Pick<SentCode, 'resendInSeconds'>): void =>
+    setSent({ resendInSeconds, email: form.values.email.trim(), at: Date.now() });
+  const request = useApiMutation('requestCode', { onSuccess: showCodeStep });
   const send = form.submit(request.mutateAsync);
 
   if (sent)
@@ -98,6 +98,13 @@ export function SignInForm(): ReactNode {
         {...form.field('email')}
       />
       <ActionButton label={t('welcome.sendCode')} mutation={request} onPress={send} />
+      {isRefusal(request.error, 'too_many_requests') && (
+        <Button
+          look="quiet"
+          label={t('welcome.haveCode')}
+          onPress={() => showCodeStep({ resendInSeconds: 0 })}
+        />
+      )}
     </View>
   );
 }

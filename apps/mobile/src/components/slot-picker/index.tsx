@@ -1,4 +1,4 @@
-import { formatDate, formatTime, matchesDeviceZone } from '@fullchair/domain';
+import { formatDate, formatTime } from '@fullchair/domain';
 import type { Availability, LocalDate, ZonedTime } from '@fullchair/domain';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
@@ -12,12 +12,15 @@ import { Loaded } from '@/components/loaded';
 import { loadMore } from '@/components/paged-list';
 import { Section } from '@/components/section';
 import { Hint } from '@/components/text';
+import { ZoneNote } from '@/components/zone-note';
 import type { PagedQuery } from '@/hooks/services/api/use-api-pages';
 import { partOfDay, PARTS_OF_DAY } from '@/lib/when';
 
 type Day = Availability['days'][number];
 
 const DAY_WIDTH = 60;
+/** How many days the strip shows before its middle one. */
+const LEADING_DAYS = 2;
 
 export function byNextDate({ nextFrom }: Availability): { from: LocalDate } | null {
   return nextFrom ? { from: nextFrom } : null;
@@ -59,11 +62,13 @@ function DayStrip({
   days,
   shown,
   onPick,
+  onScrollTo,
   onEnd,
 }: {
   days: Day[];
   shown: Day;
   onPick(date: LocalDate): void;
+  onScrollTo(date: LocalDate | undefined): void;
   onEnd(): void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -78,9 +83,16 @@ function DayStrip({
         data={days}
         keyExtractor={({ date }) => date}
         getItemLayout={(_, index) => ({ index, length: DAY_WIDTH, offset: index * DAY_WIDTH })}
-        initialScrollIndex={Math.max(0, days.findIndex(({ starts }) => starts.length > 0) - 2)}
+        initialScrollIndex={Math.max(
+          0,
+          days.findIndex(({ starts }) => starts.length > 0) - LEADING_DAYS,
+        )}
         windowSize={5}
         onEndReached={onEnd}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) =>
+          onScrollTo(days[Math.round(nativeEvent.contentOffset.x / DAY_WIDTH) + LEADING_DAYS]?.date)
+        }
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal: 21 }}
         renderItem={({ item: day }) => (
@@ -109,6 +121,7 @@ export function SlotPicker({
 }: SlotChoice & { query: PagedQuery<Availability>; zone: string }): ReactNode {
   const { t } = useTranslation();
   const [picked, setPicked] = useState<LocalDate>();
+  const [middleDate, setMiddleDate] = useState<LocalDate>();
   const days = query.data?.pages.flatMap((page) => page.days) ?? [];
   const shown =
     days.find(({ date }) => date === picked) ?? days.find(({ starts }) => starts.length > 0);
@@ -121,6 +134,7 @@ export function SlotPicker({
 
   const pick = (date: LocalDate): void => {
     setPicked(date);
+    setMiddleDate(date);
     onChange(undefined);
   };
   const isStillLooking = !shown && query.hasNextPage;
@@ -137,14 +151,18 @@ export function SlotPicker({
       {() =>
         shown ? (
           <Section
-            title={formatDate(shown.date, 'monthAndYear')}
-            action={
-              firstStart &&
-              !matchesDeviceZone(firstStart) && <Hint>{t('booking.inZone', { zone })}</Hint>
-            }
+            title={formatDate(middleDate ?? shown.date, 'monthAndYear')}
+            action={firstStart && <ZoneNote time={firstStart} zone={zone} />}
           >
-            <DayStrip days={days} shown={shown} onPick={pick} onEnd={() => loadMore(query)} />
-            <View className="mt-2 gap-4">
+            <DayStrip
+              days={days}
+              shown={shown}
+              onPick={pick}
+              onScrollTo={setMiddleDate}
+              onEnd={() => loadMore(query)}
+            />
+            <Hint>{formatDate(shown.date, 'long')}</Hint>
+            <View className="gap-4">
               <Times starts={shown.starts} value={value} onChange={onChange} />
               {!firstStart && (
                 <EmptyState

@@ -116,7 +116,8 @@ function FullDetails({ appointment }: { appointment: Appointment }): ReactNode {
   const { breakdown, policyPaused, status, holdSecondsLeft } = appointment;
   return (
     <>
-      <Body>
+      {/* The key scrolls back to the top, where a new status or time is shown. */}
+      <Body key={status + appointment.start}>
         <Heading appointment={appointment} />
         {holdSecondsLeft !== null && (
           <Notice

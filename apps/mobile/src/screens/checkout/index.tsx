@@ -81,7 +81,7 @@ function Order({ serviceId, offer }: { serviceId: string; offer: Offer }): React
             />
           </Section>
         )}
-        <BookingPolicy terms={terms} withCard={withCard} />
+        <BookingPolicy terms={terms} withCard={withCard} start={start} zone={provider.zoneName} />
         <MethodPicker methods={methods} value={method} onChange={setMethod} />
         <AmountList
           lines={[

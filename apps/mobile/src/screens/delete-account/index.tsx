@@ -33,11 +33,16 @@ function consequences({ visits, business }: Output<'previewDeletion'>): Term[] {
         refund: formatPrice(business.refundCents),
       }),
     },
+    business && {
+      tone: 'bad',
+      title: t('settings.clientsErased'),
+      detail: t('settings.clientsErasedDetail'),
+    },
     business &&
       business.balanceCents > 0 && {
         tone: 'good',
         title: t('settings.balanceSent', { amount: formatMoney(business.balanceCents) }),
-        detail: t('settings.exportFirst'),
+        detail: t('settings.balanceDetail'),
       },
     { tone: 'bad', title: t('settings.erased'), detail: t('settings.erasedDetail') },
     { tone: 'good', title: t('settings.kept'), detail: t('settings.keptDetail') },

@@ -50,7 +50,14 @@ function ConfirmMove({
       onClose={onClose}
     >
       <Loaded isInline query={useApiQuery('previewVisitMove', { ref, start })}>
-        {(terms) => <BookingPolicy terms={terms} withCard={visit.hasCardTerms} />}
+        {(terms) => (
+          <BookingPolicy
+            terms={terms}
+            withCard={visit.hasCardTerms}
+            start={start}
+            zone={visit.provider.zoneName}
+          />
+        )}
       </Loaded>
     </Sheet>
   );

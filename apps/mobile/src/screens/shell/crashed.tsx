@@ -9,7 +9,7 @@ export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <ThemeScope className="flex-1 justify-center bg-page">
       <EmptyState
-        glyph="trouble"
+        icon="warning-outline"
         title={t('common.crashed')}
         action={{ label: t('common.retry'), onPress: retry }}
       />

@@ -1,4 +1,4 @@
-import { appLinks, formatDateTime } from '@fullchair/domain';
+import { appLinks } from '@fullchair/domain';
 import type { BookingSummary, Thread, ThreadAddress } from '@fullchair/domain';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -19,10 +19,19 @@ import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useOutbox } from '@/hooks/services/messages/use-outbox';
 import { describeError } from '@/lib/errors';
 import { joinWithDots } from '@/lib/text';
+import { bookingWhen } from '@/lib/when';
 import { Composer } from './_components/composer';
 import { MessageHistory } from './_components/history';
 
-function Pinned({ booking, as }: { booking: BookingSummary; as: ThreadAddress['as'] }): ReactNode {
+function Pinned({
+  booking,
+  zone,
+  as,
+}: {
+  booking: BookingSummary;
+  zone: string;
+  as: ThreadAddress['as'];
+}): ReactNode {
   const link = { pro: appLinks.appointment, client: appLinks.visit, link: null }[as];
   return (
     <View className="px-6 pb-1">
@@ -30,7 +39,7 @@ function Pinned({ booking, as }: { booking: BookingSummary; as: ThreadAddress['a
         tint="brand"
         icon="calendar-outline"
         title={booking.serviceName}
-        detail={joinWithDots(formatDateTime(booking.start), bookingNote(booking))}
+        detail={joinWithDots(bookingWhen(booking, zone), bookingNote(booking))}
         onPress={link ? () => router.navigate(link(booking.id)) : undefined}
       />
     </View>
@@ -73,7 +82,7 @@ export function ThreadScreen(): ReactNode {
       <Loaded query={query}>
         {(thread) => (
           <>
-            {thread.pinned && <Pinned booking={thread.pinned} as={as} />}
+            {thread.pinned && <Pinned booking={thread.pinned} zone={thread.zoneName} as={as} />}
             <MessageHistory address={address} thread={thread} outbox={outbox} />
             <Composer
               draftKey={`message ${ref}`}

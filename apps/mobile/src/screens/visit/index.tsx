@@ -1,4 +1,4 @@
-import { appLinks, isOpen, MINUTE, SECOND } from '@fullchair/domain';
+import { appLinks, isOpen, MINUTE, needsPaperwork, SECOND } from '@fullchair/domain';
 import type { FormResponse, OnlineMethod, Visit } from '@fullchair/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -13,9 +13,11 @@ import { MethodPicker } from '@/components/method-picker';
 import { BookingPolicy } from '@/components/policy-terms';
 import { Body, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { Hint } from '@/components/text';
 import { useMe } from '@/hooks/services/account/use-me';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { paths } from '@/lib/paths';
+import { hasDayPassed } from '@/lib/when';
 import { Headline } from './_components/headline';
 import { NextStep } from './_components/next-step';
 import type { VisitProps } from './_components/props';
@@ -36,7 +38,12 @@ function Released({ visit: { provider, serviceId } }: { visit: Visit }): ReactNo
   );
 }
 
-function Details({ visit, visitRef, headline }: VisitProps & { headline: ReactNode }): ReactNode {
+function Details({
+  visit,
+  visitRef,
+  headline,
+  onDone,
+}: VisitProps & { headline: ReactNode; onDone?(): void }): ReactNode {
   const { t } = useTranslation();
   const [method, setMethod] = useState<OnlineMethod>('card');
   const withCard = visit.actions.pay ? method === 'card' : visit.hasCardTerms;
@@ -44,21 +51,33 @@ function Details({ visit, visitRef, headline }: VisitProps & { headline: ReactNo
     router.push(`${appLinks.visit(visitRef)}/form/${form.id}`);
   return (
     <>
-      <Body>
+      {/* The key scrolls back to the top, where a new status or time is shown. */}
+      <Body key={visit.status + visit.start}>
         {headline}
         <BookingCard provider={visit.provider} booking={visit} />
         {visit.forms.length > 0 && (
           <Section title={t('forms.title')}>
             <FormList forms={visit.forms} onFill={isOpen(visit) ? fill : undefined} />
+            {visit.status === 'booked' && needsPaperwork(visit.provider.trade) && (
+              <Hint>{t('visit.bringId')}</Hint>
+            )}
           </Section>
         )}
-        {visit.status === 'booked' && <BookingPolicy terms={visit.terms} withCard={withCard} />}
+        {visit.status === 'booked' && !hasDayPassed(visit) && (
+          <BookingPolicy
+            terms={visit.terms}
+            withCard={withCard}
+            start={visit.start}
+            zone={visit.provider.zoneName}
+            isPaused={visit.policyPaused}
+          />
+        )}
         <MethodPicker methods={visit.methods} value={method} onChange={setMethod} />
         <BookingMoney booking={visit} />
         <VisitActions visit={visit} visitRef={visitRef} />
       </Body>
       {/* The key empties the tick whenever the terms that it was for change. */}
-      <NextStep key={visit.start + method} {...{ visit, visitRef, method, withCard }} />
+      <NextStep key={visit.start + method} {...{ visit, visitRef, method, withCard, onDone }} />
     </>
   );
 }
@@ -76,11 +95,10 @@ export function VisitScreen(): ReactNode {
         data?.actions.pay || data?.processingCents ? 5 * SECOND : MINUTE,
     },
   );
+  const showBookings = returned && isClient ? () => router.dismissTo('/bookings') : undefined;
+
   return (
-    <Screen
-      title={t('visit.title')}
-      onBack={returned && isClient ? () => router.dismissTo('/bookings') : undefined}
-    >
+    <Screen title={t('visit.title')} onBack={showBookings}>
       <Loaded query={query}>
         {(visit) =>
           !visit.isConfirmed && visit.status === 'cancelled' ? (
@@ -89,6 +107,7 @@ export function VisitScreen(): ReactNode {
             <Details
               visit={visit}
               visitRef={ref}
+              onDone={showBookings}
               headline={
                 <Headline
                   visit={visit}

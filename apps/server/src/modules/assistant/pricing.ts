@@ -1,4 +1,4 @@
-import { formatPrice, isUnderpriced, PRICING } from '@fullchair/domain';
+import { formatMiles, formatPrice, isUnderpriced, PRICING } from '@fullchair/domain';
 import { and, count, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import { businesses, services } from '../../db/tables/businesses';
 import { isWithin } from '../discovery/nearby';
@@ -45,7 +45,7 @@ export async function findLowPrices({ db, business, services: own }: Review): Pr
         cause: `${id} at ${priceCents}`,
         serviceId: id,
         title: `${name} may be underpriced`,
-        body: `You charge ${formatPrice(priceCents)}. The median of ${market.count} similar services within ${PRICING.withinKm} km is ${median}.`,
+        body: `You charge ${formatPrice(priceCents)}. The median of ${market.count} similar services within ${formatMiles(PRICING.withinKm)} is ${median}.`,
       },
     ];
   });

@@ -35,7 +35,7 @@ export type EmailedEvent = keyof typeof RECIPIENTS_BY_EVENT;
 function listRecipients(
   { type, actor, detail }: EventRow,
   others: EventRow[],
-  { booking }: StoredBookingFile,
+  { booking, business }: StoredBookingFile,
 ): Role[] {
   // The confirmation doubles as the deposit's receipt, and a payment's receipt as the bill.
   if (type === 'paid' && others.some((event) => event.type === 'booked')) return [];
@@ -43,6 +43,9 @@ function listRecipients(
   // The side that was present has already seen the result.
   if (type === 'paid' && actor !== 'client') return ['client'];
   if (type === 'payment_failed' && actor === 'client') return [];
+  // A pro hears nothing of a hold, or of the cancellations that closing their business causes.
+  if (type === 'payment_failed' && booking.confirmedAt === null) return ['client'];
+  if (type === 'cancelled' && business.closedAt !== null) return ['client'];
   if (type === 'booked' && booking.source === 'walk_in') return [];
   return type in RECIPIENTS_BY_EVENT ? RECIPIENTS_BY_EVENT[type as EmailedEvent] : [];
 }

@@ -24,8 +24,11 @@ function listTransitionEvents(before: PaymentRow, after: PaymentRow): BookingEve
   const events: BookingEvent[] = [];
   if (before.paidAt === null && after.paidAt !== null && amountCents > 0)
     events.push({ ...about, type: 'paid' });
-  if (before.failure === null && after.failure !== null)
-    events.push({ ...about, type: 'payment_failed' });
+  if (before.failure === null && after.failure !== null) {
+    // A capture can fail days after the payer has left the provider's page.
+    const actor = before.stage === 'capturing' ? 'system' : about.actor;
+    events.push({ ...about, actor, type: 'payment_failed' });
+  }
   if (disputeStatus && disputeStatus !== before.disputeStatus) {
     const detail = {
       method,

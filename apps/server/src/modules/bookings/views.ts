@@ -45,6 +45,7 @@ export function toBookingSummary(
     start: zonedTime(booking.start, timezone),
     end: zonedTime(booking.end, timezone),
     isConfirmed: booking.confirmedAt !== null,
+    policyPaused: booking.policyPaused,
     isCapturePending:
       !hasLapsed && booking.heldUntil !== null && booking.heldUntil !== holdExpiresAt,
     holdSecondsLeft:
@@ -112,7 +113,6 @@ export async function toBookingDetail(
     terms: getCurrentTerms(file, now),
     hasCardTerms: hasCardTerms(file),
     isPolicyAccepted: booking.acceptance !== null,
-    policyPaused: booking.policyPaused,
     card,
     bill: billOf(booking),
     paidCents,

@@ -30,7 +30,9 @@ function buildDesignEmail(
   if (!quote)
     return {
       heading: `${business.name} can't take on your design`,
-      paragraphs: [design.reply],
+      paragraphs: [
+        design.reply || "They didn't leave a note. You're welcome to send another idea.",
+      ],
       action: { label: 'Open your request', url },
       reason,
     };

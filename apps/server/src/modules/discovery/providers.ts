@@ -1,6 +1,6 @@
-import { localDate, policyTerms, searchTerms, toPage } from '@fullchair/domain';
+import { localDate, policyTerms, toPage } from '@fullchair/domain';
 import type { OfferedService, Output, ProviderProfile, Request } from '@fullchair/domain';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { only } from '../../db/rows';
 import { businesses, services } from '../../db/tables/businesses';
@@ -17,6 +17,7 @@ import { isAtSlug, toProvider } from '../businesses/business';
 import { listLookbookItems } from '../lookbook/lookbook';
 import { findNearestBusinesses } from './nearby';
 import { findNextStarts } from './next-starts';
+import { matchSearchTerm, parseSearch, scoreService } from './search';
 
 const PAGE_SIZE = 20;
 
@@ -60,13 +61,6 @@ function toOfferedService(listing: Listing, now: number): OfferedService {
   };
 }
 
-function matchSearchTerm(term: string): SQL {
-  // With `exists`, the planner may hash the services of every business in place of these few.
-  return sql`(strpos(businesses.name_key || ' ' || businesses.trade, ${term}) > 0 or (
-    select bool_or(strpos(services.name_key, ${term}) > 0) from services
-    where business_id = businesses.id and active))`;
-}
-
 /** The service for a card: the best match for the search, and one that can be booked if there is one. */
 function pickFeaturedListing(
   { listings }: Menu,
@@ -74,7 +68,7 @@ function pickFeaturedListing(
   now: number,
 ): Listing | undefined {
   const score = (listing: Listing): number =>
-    2 * terms.filter((term) => listing.service.nameKey.includes(term)).length +
+    2 * scoreService(listing.service, terms) +
     Number(toOfferedService(listing, now).closedBecause === null);
   return listings.toSorted((a, b) => score(b) - score(a))[0];
 }
@@ -84,7 +78,7 @@ export async function discover(
   { trade, search, offset, ...point }: Request<'discover'>,
 ): Promise<Output<'discover'>> {
   const now = ctx.now();
-  const terms = searchTerms(search);
+  const terms = parseSearch(search);
   const matching = and(trade && eq(businesses.trade, trade), ...terms.map(matchSearchTerm));
   const nearest = await findNearestBusinesses(ctx, point, matching, offset + PAGE_SIZE + 1);
   const page = toPage(nearest.slice(offset), offset, PAGE_SIZE);

@@ -16,6 +16,16 @@ function describeOptOut({ aiDrafted }: MessageRow, hasAccount: boolean): string 
   return hasAccount ? 'You can turn off unread message emails in Settings.' : undefined;
 }
 
+/** Only a link into this app's own booking pages may become a button. */
+function findBookingUrl({ settings }: Context, text: string): string | undefined {
+  const prefixes = [appLinks.suggested(''), appLinks.provider('')].map((path) =>
+    buildAppUrl(settings, path),
+  );
+  return text
+    .match(/https?:\/\/[\w.:/-]*\w/g)
+    ?.find((url) => prefixes.some((prefix) => url.startsWith(prefix)));
+}
+
 /** A client with no account gets each message by email. Others get one email until they next read. */
 export async function emailMessage(
   ctx: Context,
@@ -45,15 +55,19 @@ export async function emailMessage(
   }
   const to = account ? account.email : client.email;
   if (!to) return;
+  const reply = {
+    label: 'Reply',
+    url: account
+      ? buildAppUrl(ctx.settings, appLinks.thread(recipient.side, recipient.ref))
+      : buildReplyLink(ctx, messageId),
+  };
+  const bookingUrl = message.aiDrafted && findBookingUrl(ctx, message.text);
   const content: EmailContent = {
     heading: `${recipient.from} sent you a message`,
     paragraphs: [message.text],
-    action: {
-      label: 'Reply',
-      url: account
-        ? buildAppUrl(ctx.settings, appLinks.thread(recipient.side, recipient.ref))
-        : buildReplyLink(ctx, messageId),
-    },
+    ...(bookingUrl
+      ? { action: { label: 'Book now', url: bookingUrl }, secondaryAction: reply }
+      : { action: reply }),
     reason: `${recipient.from} messaged you through Fullchair`,
     footerNote: describeOptOut(message, Boolean(account)),
   };

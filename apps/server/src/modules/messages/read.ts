@@ -1,4 +1,4 @@
-import { localDate, toPage, zonedTime } from '@fullchair/domain';
+import { localDate, toPage, zonedTime, zoneName } from '@fullchair/domain';
 import type { Message, Output, Request, Role, Thread } from '@fullchair/domain';
 import { and, desc, eq, isNotNull, lt, ne, not, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
@@ -36,10 +36,15 @@ function toMessage(message: MessageRow, { side, business }: Conversation): Messa
 function describeCounterpart(
   ctx: Context,
   { side, business, client }: Conversation,
-): Pick<Thread, 'name' | 'photo' | 'today'> {
+): Pick<Thread, 'name' | 'photo' | 'today' | 'zoneName'> {
   const { name, photo } =
     side === 'pro' ? { name: client?.name ?? '', photo: null } : toProvider(ctx, business);
-  return { name, photo, today: localDate(ctx.now(), business.timezone) };
+  return {
+    name,
+    photo,
+    today: localDate(ctx.now(), business.timezone),
+    zoneName: zoneName(business.timezone),
+  };
 }
 
 /** The booking that the thread was opened from, or else the next one. */

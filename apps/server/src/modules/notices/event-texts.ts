@@ -9,6 +9,7 @@ import type { EventRow } from '../../db/tables/bookings';
 import { getClientName } from '../bookings/booking-file';
 import type { StoredBookingFile } from '../bookings/booking-file';
 import type { EmailedEvent } from '../bookings/history';
+import { listClientTasks } from './facts';
 
 type Sentence = string | false | undefined;
 
@@ -60,6 +61,7 @@ export function describeEvent(
   } = event.detail;
   const [client, shop, amount] = [getClientName(file), business.name, formatMoney(amountCents)];
   const money = describeAmounts(event.detail.amounts);
+  const source = method === 'paypal' ? 'PayPal account' : 'card';
   const why = reason ? `Reason: “${reason}”` : undefined;
   const wasAt = `It was ${formatInZone(movedFrom, business.timezone)}.`;
   const notice = OUTCOME_DEADLINE_DAYS - OUTCOME_WARNING_DAYS;
@@ -75,6 +77,7 @@ export function describeEvent(
         "You're booked",
         `${shop} is expecting you.`,
         booking.owedCents > 0 && 'Please open your booking to pay the deposit.',
+        ...listClientTasks(file),
       ],
       pro: [
         `${client} is booked in`,
@@ -149,11 +152,13 @@ export function describeEvent(
     },
     payment_failed: {
       client: [
-        "Your card wasn't charged",
-        `The ${amount} charge didn't go through. Please open your booking to pay another way.`,
+        `Your ${source} wasn't charged`,
+        `The ${amount} charge didn't go through.`,
+        booking.confirmedAt === null && "This time isn't booked.",
+        'Please open your booking to try another way.',
       ],
       pro: [
-        `${client}'s card wasn't charged`,
+        `${client}'s ${source} wasn't charged`,
         `${amount} is still owed. You can retry, send the pay link, take cash or waive it.`,
       ],
     },

@@ -61,3 +61,16 @@ export function describeEmailReason({ business }: StoredBookingFile, recipient: 
     ? `you take bookings for ${business.name} through Fullchair`
     : `${business.name} manages your booking through Fullchair`;
 }
+
+/** Sentences for what the client still has to do before the visit. */
+export function listClientTasks({ booking, forms, paperwork }: StoredBookingFile): string[] {
+  const formNames = forms
+    .filter(({ signedAt }) => signedAt === null)
+    .map(({ name }) => `“${name}”`);
+  const tasks = [
+    booking.acceptance === null && 'The policy is waiting for you to accept.',
+    formNames.length > 0 && `Please fill in ${formNames.join(' and ')} before you come.`,
+    paperwork?.isIdChecked === false && 'Bring a photo ID.',
+  ];
+  return tasks.filter((task) => task !== false);
+}

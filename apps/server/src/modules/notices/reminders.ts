@@ -15,7 +15,7 @@ import { getClientEmail, loadBookingFile } from '../bookings/booking-file';
 import type { StoredBookingFile } from '../bookings/booking-file';
 import { buildBookingLink } from '../bookings/links';
 import { getCurrentTerms } from '../bookings/views';
-import { describeEmailReason, getBindingTerms, listBookingFacts } from './facts';
+import { describeEmailReason, getBindingTerms, listBookingFacts, listClientTasks } from './facts';
 
 /** Email is skipped only for someone who turned it off and whose phone holds this very reminder. */
 async function isDeliveredByDevice(
@@ -47,6 +47,7 @@ function buildReminderEmail(ctx: Context, file: StoredBookingFile): EmailContent
     heading: 'See you soon',
     paragraphs: [
       `Your booking at ${business.name} is coming up. ${describeCancellation(file, ctx.now())}`,
+      ...listClientTasks(file),
     ],
     facts: listBookingFacts(file),
     terms: getBindingTerms(file, ctx.now()),

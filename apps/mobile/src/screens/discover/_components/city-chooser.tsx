@@ -1,11 +1,13 @@
 import { distanceKm, formatMiles } from '@fullchair/domain';
 import type { Point } from '@fullchair/domain';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
 import { CitySearch } from '@/components/city-search';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
+import { Problem } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { joinWithDots } from '@/lib/text';
@@ -47,21 +49,31 @@ export function pickCity(city: Place | null): void {
   useProgress.setState({ city });
 }
 
-export function CitySheet({ onLocate, onClose }: { onLocate(): void; onClose(): void }): ReactNode {
+export function CitySheet({
+  onLocate,
+  onClose,
+}: {
+  onLocate(): Promise<{ data?: Place | null }>;
+  onClose(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const pick = (city: Place | null): void => {
     pickCity(city);
-    if (!city) onLocate();
     onClose();
   };
+  const location = useMutation({
+    mutationFn: () => onLocate(),
+    onSuccess: ({ data }) => data && pick(null),
+  });
   return (
     <Sheet title={t('discover.where')} onClose={onClose}>
       <CitySearch autoFocus onPick={pick}>
         <TextButton
           icon="navigate-outline"
           label={t('discover.useLocation')}
-          onPress={() => pick(null)}
+          onPress={location.mutate}
         />
+        <Problem>{location.isSuccess && t('discover.locationDenied')}</Problem>
         <ServedCities onPick={pick} />
       </CitySearch>
     </Sheet>

@@ -32,7 +32,7 @@ export function ImportProgress({ id, onRetry }: { id: string; onRetry(): void })
             )}
             {status === 'failed' && (
               <EmptyState
-                glyph="trouble"
+                icon="warning-outline"
                 title={t('import.failed')}
                 detail={t('import.failedDetail')}
                 action={{ label: t('common.retry'), onPress: onRetry }}

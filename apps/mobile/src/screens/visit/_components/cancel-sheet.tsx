@@ -41,11 +41,19 @@ export function CancelVisitSheet({
         isBusy={quote.isFetching}
         onPress={() => quote.data && cancel.mutate({ ref, shown: quote.data.amounts })}
       />
-      <Button look="quiet" label={t('visit.keep')} onPress={onClose} />
+      <Button
+        look="quiet"
+        label={visit.isConfirmed ? t('visit.keep') : t('common.notNow')}
+        onPress={onClose}
+      />
     </>
   );
   return (
-    <Sheet title={t('visit.cancelTitle')} footer={footer} onClose={onClose}>
+    <Sheet
+      title={visit.isConfirmed ? t('visit.cancelTitle') : t('visit.releaseTitle')}
+      footer={footer}
+      onClose={onClose}
+    >
       <Loaded isInline query={quote}>
         {({ isLate, amounts }) => (
           <>

@@ -1,4 +1,4 @@
-import { clockTime, SECOND } from '@fullchair/domain';
+import { clockTime, SECOND, totalOf } from '@fullchair/domain';
 import type { Visit } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,8 +63,8 @@ export function Headline({
     cancellation,
     provider: { name },
   } = visit;
-  const isJustBooked =
-    isFresh && status === 'booked' && isConfirmed && owedCents + processingCents === 0;
+  const isJustSettled = isFresh && isConfirmed && owedCents + processingCents === 0;
+  const isJustBooked = isJustSettled && status === 'booked';
   return (
     <>
       {isJustBooked ? (
@@ -76,6 +76,14 @@ export function Headline({
         <HoldCountdown secondsLeft={holdSecondsLeft} fetchedAt={fetchedAt} />
       )}
       <PaymentState visit={visit} />
+      {isJustSettled && totalOf(visit.bill) > 0 && (
+        <Notice
+          tint="good"
+          icon="checkmark-circle"
+          title={t('visit.paidInFull')}
+          detail={t('visit.nothingOwed')}
+        />
+      )}
       {visit.policyPaused && status === 'booked' && (
         <Notice
           tint="waiting"

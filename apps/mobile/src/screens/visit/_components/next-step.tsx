@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AcceptTerms } from '@/components/accept-terms';
 import { ActionButton } from '@/components/action-button';
+import { Button } from '@/components/button';
 import { Footer } from '@/components/screen';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { usePayPage } from '@/hooks/services/visits/use-pay-page';
@@ -12,13 +13,14 @@ import { notify } from '@/lib/notify';
 import { SURFACE } from '@/lib/provider-page';
 import type { VisitProps } from './props';
 
-/** The footer, when the booking is waiting for the client to pay or to accept its policy. */
+/** The footer: pay, accept the policy, or leave once nothing is left to do. */
 export function NextStep({
   visit,
   visitRef: ref,
   method,
   withCard,
-}: VisitProps & { method: OnlineMethod; withCard: boolean }): ReactNode {
+  onDone,
+}: VisitProps & { method: OnlineMethod; withCard: boolean; onDone?(): void }): ReactNode {
   const { t } = useTranslation();
   const { actions, start: acceptedStart } = visit;
   const [isTicked, setTicked] = useState(false);
@@ -27,7 +29,14 @@ export function NextStep({
   const accept = useApiMutation('acceptVisitPolicy', {
     onSuccess: () => notify(t('visit.accepted')),
   });
-  if (!actions.pay && !actions.acceptPolicy) return null;
+  if (!actions.pay && !actions.acceptPolicy)
+    return (
+      onDone && (
+        <Footer>
+          <Button label={t('common.done')} onPress={onDone} />
+        </Footer>
+      )
+    );
 
   const needsTick = isOpen(visit);
   const closedBecause =

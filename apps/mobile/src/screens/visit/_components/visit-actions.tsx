@@ -8,6 +8,7 @@ import { useJoinFirst } from '@/components/join-sheet';
 import { ActionRow, Row } from '@/components/row';
 import { openMap, openUrl } from '@/lib/other-apps';
 import { paths } from '@/lib/paths';
+import { hasDayPassed } from '@/lib/when';
 import { CancelVisitSheet } from './cancel-sheet';
 import type { VisitProps } from './props';
 
@@ -18,7 +19,7 @@ export function VisitActions({ visit, visitRef }: VisitProps): ReactNode {
   const messaging = useJoinFirst(() =>
     router.push(paths.bookingThread('client', provider.slug, id)),
   );
-  const isAhead = isConfirmed && isOpen(visit);
+  const isAhead = isConfirmed && isOpen(visit) && !hasDayPassed(visit);
   return (
     <>
       <RowCard>
