@@ -60,6 +60,12 @@ test('changing trade to tattoo is refused while a booking is open', async () => 
   await expect(pro.api.updateBusiness({ trade: 'tattoo_artist' })).rejects.toThrow('open bookings');
 });
 
+test('changing trade from tattoo is refused while a booking is open', async () => {
+  const { pro } = await booked(world, { business: { trade: 'tattoo_artist' } });
+
+  await expect(pro.api.updateBusiness({ trade: 'barber' })).rejects.toThrow('open bookings');
+});
+
 test('changing time zone with an open booking needs confirmation', async () => {
   const { pro } = await booked(world);
 

@@ -13,7 +13,7 @@ export function removeClient(ctx: ProContext, { id }: Request<'removeClient'>): 
       if ((await tx.db.$count(table, eq(table.clientId, id))) > 0)
         throw new Refusal(
           'conflict',
-          "A client with bookings or messages can't be deleted. You can merge or block them.",
+          "A client with a booking, message or request can't be removed. You can merge or block them.",
         );
     }
     for (const table of PRIVATE_TABLES) await tx.db.delete(table).where(eq(table.clientId, id));

@@ -1,11 +1,12 @@
 import { categoriesOf, needsPaperwork, Refusal, zoneName } from '@fullchair/domain';
 import type { Business, Request, Trade } from '@fullchair/domain';
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq, gt, notInArray } from 'drizzle-orm';
 import { IS_OPEN_BOOKING } from '../db/booking-conditions';
-import { bookings } from '../db/tables/bookings';
+import { blocks, bookings } from '../db/tables/bookings';
 import { services } from '../db/tables/businesses';
 import type { BusinessRow } from '../db/tables/businesses';
 import { formTemplates } from '../db/tables/forms';
+import { designRequests } from '../db/tables/trades';
 import { warnOnce } from '../modules/appointments/warnings';
 import { saveDetails } from '../modules/businesses/business';
 import { withBusinessLock } from '../modules/businesses/lock';
@@ -17,13 +18,27 @@ function countOpenBookings({ db }: Context, businessId: string): Promise<number>
   return db.$count(bookings, and(eq(bookings.businessId, businessId), IS_OPEN_BOOKING));
 }
 
-async function changeTrade(tx: Context, { id }: BusinessRow, trade: Trade): Promise<void> {
-  // A booking gets its consent form when it is made, and could never start without one.
-  if (needsPaperwork(trade) && (await countOpenBookings(tx, id)) > 0)
+/** Open bookings and design requests would be left without their consent rule or their screens. */
+async function requireNoOpenWork(tx: Context, businessId: string): Promise<void> {
+  if ((await countOpenBookings(tx, businessId)) > 0)
     throw Refusal.ofField(
       'trade',
-      'Complete or cancel your open bookings first. They have no consent form.',
+      'Complete or cancel your open bookings first. Tattoo bookings have their own consent rule.',
     );
+  const isUnanswered = and(
+    eq(designRequests.businessId, businessId),
+    eq(designRequests.status, 'new'),
+  );
+  if ((await tx.db.$count(designRequests, isUnanswered)) > 0)
+    throw Refusal.ofField('trade', 'Answer your new design requests first.');
+}
+
+async function changeTrade(
+  tx: Context,
+  { id, trade: previous }: BusinessRow,
+  trade: Trade,
+): Promise<void> {
+  if (needsPaperwork(trade) !== needsPaperwork(previous)) await requireNoOpenWork(tx, id);
   await tx.db
     .update(services)
     .set({ category: 'other' })
@@ -43,8 +58,9 @@ async function warnOfZoneChange(
   timezone: string,
   confirmed: string,
 ): Promise<void> {
-  const count = await countOpenBookings(tx, businessId);
-  const subject = count === 1 ? 'Your open booking' : `Your ${count} open bookings`;
+  const isAhead = and(eq(blocks.businessId, businessId), gt(blocks.end, tx.now()));
+  const count = (await countOpenBookings(tx, businessId)) + (await tx.db.$count(blocks, isAhead));
+  const subject = count === 1 ? '1 booking or block' : `${count} bookings and blocks`;
   warnOnce(confirmed, [
     count > 0 &&
       `${subject} won't move, but will be shown in ${zoneName(timezone)} time, at a different hour. Clients aren't told.`,

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useOnline } from '@/hooks/common/use-online';
-import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
+import { useCachedClients } from '@/hooks/services/offline/use-offline-copy';
 import { joinWithDots } from '@/lib/text';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const { dataUpdatedAt } = useClientBook();
+  const { dataUpdatedAt } = useCachedClients();
   if (isOnline) return null;
   const time = new Date(dataUpdatedAt).toLocaleString('en-US', {
     month: 'short',

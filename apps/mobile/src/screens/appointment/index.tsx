@@ -21,7 +21,7 @@ import { useOnline } from '@/hooks/common/use-online';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness } from '@/hooks/services/business/use-business';
-import { useKeptAppointment } from '@/hooks/services/offline/use-offline-copy';
+import { useCachedAppointment } from '@/hooks/services/offline/use-offline-copy';
 import { notifyFailure } from '@/lib/notify';
 import { paths } from '@/lib/paths';
 import { bookingWhen } from '@/lib/when';
@@ -158,7 +158,7 @@ export function AppointmentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   // Time alone opens some actions, and no live update says so.
   const query = useApiQuery('getAppointment', { id }, { refetchInterval: 30 * SECOND });
-  const kept = useKeptAppointment(id);
+  const kept = useCachedAppointment(id);
   const isOnline = useOnline();
   return (
     <Screen title={t('appointment.title')}>

@@ -22,8 +22,8 @@ import { Hint } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import { useOnline } from '@/hooks/common/use-online';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
-import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
-import type { KeptClient } from '@/hooks/services/offline/use-offline-copy';
+import { useCachedClients } from '@/hooks/services/offline/use-offline-copy';
+import type { CachedClient } from '@/hooks/services/offline/use-offline-copy';
 import { selectItem } from '@/lib/loadable';
 import { openUrl } from '@/lib/other-apps';
 import { paths } from '@/lib/paths';
@@ -121,12 +121,12 @@ export function ClientScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('getClient', { id });
-  const kept = selectItem(useClientBook(), id);
+  const kept = selectItem(useCachedClients(), id);
   const last = useClientBookings(id).data?.pages[0]?.items[0];
   const full = query.data;
   return (
     <Screen action={full && <ClientMenu client={full} />}>
-      <Loaded<KeptClient> query={useOnline() || full ? query : kept}>
+      <Loaded<CachedClient> query={useOnline() || full ? query : kept}>
         {(client) => (
           <>
             <Body>

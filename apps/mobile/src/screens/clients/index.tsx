@@ -15,10 +15,11 @@ import { SearchField } from '@/components/search-field';
 import { useDebounced } from '@/hooks/common/use-debounced';
 import { useOnline } from '@/hooks/common/use-online';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
+import { useCachedClients } from '@/hooks/services/offline/use-offline-copy';
 import { notifyFailure } from '@/lib/notify';
 import { paths } from '@/lib/paths';
 import { saveCsv } from '@/lib/sharing';
-import { KeptList } from './_components/kept-list';
+import { CachedList } from './_components/cached-list';
 import { LiveList } from './_components/live-list';
 
 export function ClientsScreen(): ReactNode {
@@ -28,6 +29,7 @@ export function ClientsScreen(): ReactNode {
   const [sheet, setSheet] = useState<'add' | 'sort'>();
   const close = (): void => setSheet(undefined);
   const search = useDebounced(typed, 100);
+  const hasOfflineCopy = useCachedClients().data !== undefined;
   const download = useApiMutation('exportClients', { onSuccess: saveCsv, onError: notifyFailure });
   const add = useApiMutation('addClient', {
     onSuccess({ id }) {
@@ -62,7 +64,11 @@ export function ClientsScreen(): ReactNode {
       <View className="px-6 pb-2.5">
         <SearchField label={t('clients.search')} value={typed} onChange={setTyped} />
       </View>
-      {useOnline() ? <LiveList search={search} sort={sort} /> : <KeptList search={search} />}
+      {useOnline() || !hasOfflineCopy ? (
+        <LiveList search={search} sort={sort} />
+      ) : (
+        <CachedList search={search} />
+      )}
       {sheet === 'add' && (
         <ClientSheet
           title={t('clients.new')}

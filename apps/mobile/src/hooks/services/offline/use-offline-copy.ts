@@ -9,19 +9,19 @@ import { useBusiness, useBusinessNow, useServices } from '@/hooks/services/busin
 import { KEPT_OFFLINE } from '@/lib/offline-cache';
 import { getQueryKey } from '@/lib/query-client';
 
-export type KeptClient = Output<'listClientsWithNotes'>['items'][number];
+export type CachedClient = Output<'listClientsWithNotes'>['items'][number];
 
-const CLIENT_BOOK = ['listClientsWithNotes', 'all'];
+const ALL_CLIENTS_KEY = ['listClientsWithNotes', 'all'];
 
 /** From last week to two months ahead. */
-const KEPT_WEEKS = [0, 1, -1, 2, 3, 4, 5, 6, 7, 8, 9];
+const CACHED_WEEKS = [0, 1, -1, 2, 3, 4, 5, 6, 7, 8, 9];
 
-const SYNC_CHECK_EVERY = 2 * SECOND;
-const STAYS_FRESH = 30 * MINUTE;
+const SYNC_INTERVAL_MS = 2 * SECOND;
+const STALE_TIME_MS = 30 * MINUTE;
 
-async function fetchClientBook(call: Call, offset = 0): Promise<KeptClient[]> {
+async function fetchAllClients(call: Call, offset = 0): Promise<CachedClient[]> {
   const { items, nextOffset } = await call('listClientsWithNotes', { offset });
-  return nextOffset === null ? items : [...items, ...(await fetchClientBook(call, nextOffset))];
+  return nextOffset === null ? items : [...items, ...(await fetchAllClients(call, nextOffset))];
 }
 
 /** Keeps the calendar and clients on the device, whether or not their screens were ever opened. */
@@ -36,10 +36,10 @@ export function useOfflineSync(): void {
   useEffect(() => {
     if (!monday) return undefined;
     let isStopped = false;
-    const kept = { ...KEPT_OFFLINE, staleTime: STAYS_FRESH };
+    const kept = { ...KEPT_OFFLINE, staleTime: STALE_TIME_MS };
     const sync = async (): Promise<void> => {
       const startedAt = Date.now();
-      for (const input of KEPT_WEEKS.map((week) => ({ from: addDays(monday, 7 * week) }))) {
+      for (const input of CACHED_WEEKS.map((week) => ({ from: addDays(monday, 7 * week) }))) {
         if (!isStopped)
           await queryClient.prefetchQuery({
             ...kept,
@@ -50,14 +50,14 @@ export function useOfflineSync(): void {
       if (!isStopped)
         await queryClient.prefetchQuery({
           ...kept,
-          queryKey: CLIENT_BOOK,
-          queryFn: () => fetchClientBook(call),
+          queryKey: ALL_CLIENTS_KEY,
+          queryFn: () => fetchAllClients(call),
         });
       // Only what went stale is fetched, and a large business rests longer between rounds.
       if (!isStopped)
         timer = setTimeout(
           sync,
-          SYNC_CHECK_EVERY + Math.min(MINUTE, 10 * (Date.now() - startedAt)),
+          SYNC_INTERVAL_MS + Math.min(MINUTE, 10 * (Date.now() - startedAt)),
         );
     };
     let timer = setTimeout(sync, 0);
@@ -68,11 +68,15 @@ export function useOfflineSync(): void {
   }, [call, queryClient, monday]);
 }
 
-export function useClientBook(): UseQueryResult<KeptClient[]> {
-  return useQuery<KeptClient[]>({ ...KEPT_OFFLINE, queryKey: CLIENT_BOOK, queryFn: skipToken });
+export function useCachedClients(): UseQueryResult<CachedClient[]> {
+  return useQuery<CachedClient[]>({
+    ...KEPT_OFFLINE,
+    queryKey: ALL_CLIENTS_KEY,
+    queryFn: skipToken,
+  });
 }
 
-export function useKeptAppointment(id: string): AppointmentSummary | undefined {
+export function useCachedAppointment(id: string): AppointmentSummary | undefined {
   const weeks = useQueryClient().getQueriesData<CalendarDay[]>({ queryKey: ['getCalendar'] });
   return weeks
     .flatMap(([, days = []]) => days.flatMap((day) => day.appointments))

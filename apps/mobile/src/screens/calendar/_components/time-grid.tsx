@@ -101,9 +101,11 @@ function DayColumn({
       ))}
       {isNowInRange && date === dateOf(now) && (
         <View
-          className="absolute inset-x-0 h-px justify-center bg-accent"
+          className="absolute inset-x-0 h-0.5 justify-center"
           style={{ top: getOffsetY(minutesOf(timeOf(now))), pointerEvents: 'none' }}
         >
+          {/* Faint, so that it does not strike out the text of the booking under it. */}
+          <View className="absolute inset-0 bg-accent opacity-25" />
           <View className="-ml-2 size-2.5 rounded-full bg-accent" />
         </View>
       )}

@@ -13,7 +13,7 @@ import { TextField } from '@/components/text-field';
 import { Checkbox } from '@/components/toggles';
 import { Touchable } from '@/components/touchable';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
-import type { KeptClient } from '@/hooks/services/offline/use-offline-copy';
+import type { CachedClient } from '@/hooks/services/offline/use-offline-copy';
 import { useDraft } from '@/store/progress';
 
 function NoteSheet({
@@ -75,7 +75,7 @@ function NoteSheet({
   );
 }
 
-export function Notes({ client }: { client: KeptClient }): ReactNode {
+export function Notes({ client }: { client: CachedClient }): ReactNode {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<Note | null>();
   return (

@@ -6,15 +6,15 @@ import { ClientRow } from '@/components/client-row';
 import { EmptyState } from '@/components/empty-state';
 import { Loaded } from '@/components/loaded';
 import { List } from '@/components/paged-list';
-import { useClientBook } from '@/hooks/services/offline/use-offline-copy';
+import { useCachedClients } from '@/hooks/services/offline/use-offline-copy';
 
-export function KeptList({ search }: { search: string }): ReactNode {
+export function CachedList({ search }: { search: string }): ReactNode {
   const { t } = useTranslation();
   const terms = searchTerms(search);
   const matches = ({ name, email, phone }: ClientSummary): boolean =>
     terms.every((term) => [fold(name), email, phone].join(' ').includes(term));
   return (
-    <Loaded query={useClientBook()}>
+    <Loaded query={useCachedClients()}>
       {(clients) => (
         <List
           items={clients.filter(matches)}
