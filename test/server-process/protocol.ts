@@ -6,7 +6,7 @@ export interface GatewayCall {
   argument: unknown;
 }
 
-export interface ProcessStats {
+interface ProcessStats {
   rssBytes: number;
   queryCount: number;
 }

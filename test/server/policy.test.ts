@@ -16,17 +16,10 @@ import {
   startPayingByLink,
 } from '../support/bookings';
 import { at, newClient, newPro } from '../support/people';
+import { ZERO_AMOUNTS } from '../support/route-samples';
 import { world } from './world';
 
 const START = Date.parse(at('10:00'));
-const NOTHING = {
-  keptCents: 0,
-  refundCents: 0,
-  cashRefundCents: 0,
-  cardCents: 0,
-  cashCents: 0,
-  owedCents: 0,
-};
 
 describe('a client cancels', () => {
   test.each([
@@ -73,7 +66,7 @@ describe('a client cancels', () => {
     ],
   ] as const)('late, with a fee %s', async (_, options, expected, depositStatus) => {
     const { pro, client, id } = await booked(world, options);
-    const amounts = { ...NOTHING, ...expected };
+    const amounts = { ...ZERO_AMOUNTS, ...expected };
     world.setClock(START - 3 * HOUR);
 
     expect(await client.api.quoteVisitCancel({ ref: id })).toMatchObject({ isLate: true, amounts });
@@ -174,7 +167,7 @@ describe('the pro cancels', () => {
     const request = {
       id,
       command: { action: 'cancel', askedBy: 'pro' },
-      shown: { ...NOTHING, refundCents: 20_00 },
+      shown: { ...ZERO_AMOUNTS, refundCents: 20_00 },
       reason: 'Flu',
       requestId: randomUUID(),
     } as const;

@@ -13,7 +13,7 @@ export const PRIVATE_MARKER = 'Confidential';
 type RouteInputs = { [Name in RouteName]?: Input<Name> };
 
 const TATTOO_ARTIST = { business: { trade: 'tattoo_artist' } } as const;
-const ZERO_AMOUNTS = {
+export const ZERO_AMOUNTS = {
   keptCents: 0,
   refundCents: 0,
   cashRefundCents: 0,

@@ -8,7 +8,7 @@ import { consumeRateLimit } from '../platform/rate-limit';
 import type { RateLimit } from '../platform/rate-limit';
 import type { LiveAdapter } from './live-adapter';
 
-export type Sockets = Server<object, { changed: (topic: Topic) => void }>;
+type Sockets = Server<object, { changed: (topic: Topic) => void }>;
 
 /** Reaches sockets on every server process, through PostgreSQL. */
 export function createSockets(adapter: LiveAdapter): Sockets {

@@ -7,7 +7,7 @@ import { useOnline } from '@/hooks/common/use-online';
 import { describeError, isRefusal } from '@/lib/errors';
 import type { Loadable } from '@/lib/loadable';
 
-export function Skeleton({ heights = [96, 64, 64, 64] }: { heights?: number[] }): ReactNode {
+function Skeleton({ heights = [96, 64, 64, 64] }: { heights?: number[] }): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
