@@ -1,4 +1,5 @@
 import { appLinks } from '@fullchair/domain';
+import { booked } from '../support/bookings';
 import { at, newClient, newPro } from '../support/people';
 import { everyDay } from '../support/services';
 import { expect, test } from './support/fixtures';
@@ -123,4 +124,14 @@ test('a booking link shows its prices before the app has loaded', async ({ world
   const app = await openApp(null, business.bookingUrl, { javaScriptEnabled: false });
 
   await expect(app.page.getByRole('article')).toHaveText(/<b>Gel<\/b> \$& set\s*1 hr\s*\$60/);
+});
+
+test('the move picker opens on the booked day, however far ahead', async ({ world, openApp }) => {
+  const { client, id } = await booked(world, { start: at('10:00', '2027-04-06') });
+
+  const app = await openApp(client, `/booking/${id}/move`);
+
+  await expect(
+    app.page.getByRole('radio', { name: /Tuesday, April 6/, checked: true }),
+  ).toBeInViewport();
 });

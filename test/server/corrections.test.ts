@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { bookByHand, booked, runQuotedCommand } from '../support/bookings';
+import { bookByHand, booked, confirmWarning, runQuotedCommand } from '../support/bookings';
 import { at, newPro } from '../support/people';
 import type { Pro } from '../support/people';
 import { world } from './world';
@@ -33,7 +33,7 @@ test('a no-show can be marked after a check-in is undone', async () => {
 test("changing trade moves services out of the old trade's categories", async () => {
   const pro = await newPro(world);
 
-  await pro.api.updateBusiness({ trade: 'barber' });
+  await confirmWarning((confirmed) => pro.api.updateBusiness({ trade: 'barber', confirmed }));
 
   expect(await pro.api.listServices({})).toMatchObject([{ category: 'other' }]);
 });
@@ -41,7 +41,9 @@ test("changing trade moves services out of the old trade's categories", async ()
 test('changing trade to tattoo requires consent on new bookings', async () => {
   const pro = await newPro(world);
 
-  await pro.api.updateBusiness({ trade: 'tattoo_artist' });
+  await confirmWarning((confirmed) =>
+    pro.api.updateBusiness({ trade: 'tattoo_artist', confirmed }),
+  );
 
   expect((await bookByHand(pro, at('10:00'))).forms).toMatchObject([{ kind: 'consent' }]);
 });
@@ -49,7 +51,7 @@ test('changing trade to tattoo requires consent on new bookings', async () => {
 test('changing trade from tattoo makes the standard consent an ordinary form', async () => {
   const pro = await newPro(world, { business: { trade: 'tattoo_artist' } });
 
-  await pro.api.updateBusiness({ trade: 'barber' });
+  await confirmWarning((confirmed) => pro.api.updateBusiness({ trade: 'barber', confirmed }));
 
   expect(await pro.api.listForms({})).toMatchObject([{ isStandard: false }]);
 });

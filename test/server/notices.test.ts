@@ -1,11 +1,20 @@
 import { HOUR, MINUTE } from '@fullchair/domain';
 import { createServer } from '@fullchair/server/server';
 import { expect, onTestFinished, test } from 'vitest';
-import { book, bookByHand, booked, cancelAsClient, runQuotedCommand } from '../support/bookings';
+import {
+  book,
+  bookByHand,
+  booked,
+  cancelAsClient,
+  complete,
+  runQuotedCommand,
+} from '../support/bookings';
 import { at, newClient, newPro, uniqueEmail } from '../support/people';
 import { world } from './world';
 
 const THURSDAY = at('10:00', '2027-02-04');
+
+const buildGuest = () => ({ name: 'Owen', phone: '', email: uniqueEmail('owen') });
 
 const remindersTo = (person: { email: string }) =>
   world.mailbox.to(person).filter(({ subject }) => subject.startsWith('Reminder'));
@@ -146,10 +155,7 @@ test("users' text stays text in emails and calendar files", async () => {
 });
 
 test('a cancelled cash deposit is described as handed back, not refunded', async () => {
-  const [pro, client] = [
-    await newPro(world),
-    { name: 'Owen', phone: '', email: uniqueEmail('owen') },
-  ];
+  const [pro, client] = [await newPro(world), buildGuest()];
   const { id } = await bookByHand(pro, THURSDAY, { client, askDeposit: true });
   await runQuotedCommand(pro, id, { action: 'recordCash' });
   await runQuotedCommand(pro, id, { action: 'cancel', askedBy: 'pro' });
@@ -162,11 +168,30 @@ test('a cancelled cash deposit is described as handed back, not refunded', async
 
 test('a tattoo confirmation asks for the policy, the consent form and an ID', async () => {
   const pro = await newPro(world, { business: { trade: 'tattoo_artist' } });
-  const client = { name: 'Owen', phone: '', email: uniqueEmail('owen') };
+  const client = buildGuest();
   await bookByHand(pro, THURSDAY, { client });
   await world.runJobs();
 
   expect(world.mailbox.to(client)[0]!.text).toContain(
     'The policy is waiting for you to accept. Please fill in “Tattoo consent” before you come. Bring a photo ID.',
   );
+});
+
+test('a cash refund is emailed to the client', async () => {
+  const [pro, client] = [await newPro(world), buildGuest()];
+  const { id } = await bookByHand(pro, THURSDAY, { client });
+  await complete(pro, id);
+  await runQuotedCommand(pro, id, { action: 'refund', serviceCents: 25_00, tipCents: 0 });
+  await world.runJobs();
+
+  const email = world.mailbox.to(client).find(({ subject }) => subject.includes('refund'));
+  expect(email!.text).toContain('$25.00 was paid in cash, and is handed back in person.');
+});
+
+test('a booking that is entered after it ended sends no confirmation', async () => {
+  const [pro, client] = [await newPro(world), buildGuest()];
+  await bookByHand(pro, at('10:00', '2027-01-20'), { client });
+  await world.runJobs();
+
+  expect(world.mailbox.to(client)).toEqual([]);
 });

@@ -1,5 +1,5 @@
-import { formatDuration, formatPhone, formatPrice } from '@fullchair/domain';
-import type { ClientSummary, OfferedService } from '@fullchair/domain';
+import { formatDuration, formatPhone, formatPrice, PLAN_NAMES } from '@fullchair/domain';
+import type { ClientSummary, Invoice, OfferedService } from '@fullchair/domain';
 import { t } from 'i18next';
 import { joinWithDots } from '@/lib/text';
 
@@ -26,4 +26,9 @@ export function formatVisitCounts({ completedCount, noShowCount }: ClientSummary
 
 export function formatContact({ phone, email }: ClientSummary): string {
   return joinWithDots(phone && formatPhone(phone), email);
+}
+
+export function describeUnpaidPlan({ status, plan }: Invoice): string {
+  const words = { plan: PLAN_NAMES[plan] };
+  return status === 'open' ? t('plan.unpaid', words) : t('plan.lapsedTitle', words);
 }

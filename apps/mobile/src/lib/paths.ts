@@ -1,5 +1,5 @@
-import { appLinks } from '@fullchair/domain';
-import type { RefusalCode, Role } from '@fullchair/domain';
+import { appLinks, dateOf } from '@fullchair/domain';
+import type { RefusalCode, Role, ZonedTime } from '@fullchair/domain';
 
 /** Paths with parameters that several screens open. Those that the server links to are `appLinks`. */
 export const paths = {
@@ -9,7 +9,13 @@ export const paths = {
   complete: (id: string) => `${appLinks.appointment(id)}/complete` as const,
   bookingThread: (role: Role, ref: string, bookingId: string) =>
     `${appLinks.thread(role, ref)}?bookingId=${bookingId}` as const,
-  /** `lost` is why the time that was picked before cannot be booked. */
-  pickTime: (slug: string, serviceId: string, lost?: RefusalCode) =>
-    `${appLinks.provider(slug)}/times?serviceId=${serviceId}${lost ? `&lost=${lost}` : ''}` as const,
+  pickTime: (slug: string, serviceId: string) =>
+    `${appLinks.provider(slug)}/times?serviceId=${serviceId}` as const,
+  /** Opens on the day of `start`, and says why that time cannot be booked. */
+  pickAnotherTime: (
+    slug: string,
+    serviceId: string,
+    start: ZonedTime,
+    reason: RefusalCode,
+  ): string => `${paths.pickTime(slug, serviceId)}&date=${dateOf(start)}&lost=${reason}`,
 };

@@ -33,38 +33,40 @@ async function requireNoOpenWork(tx: Context, businessId: string): Promise<void>
     throw Refusal.ofField('trade', 'Answer your new design requests first.');
 }
 
+/** Returns the warning for the pro, if the change alters their services. */
 async function changeTrade(
   tx: Context,
   { id, trade: previous }: BusinessRow,
   trade: Trade,
-): Promise<void> {
+): Promise<string | false> {
   if (needsPaperwork(trade) !== needsPaperwork(previous)) await requireNoOpenWork(tx, id);
-  await tx.db
-    .update(services)
-    .set({ category: 'other' })
-    .where(
-      and(eq(services.businessId, id), notInArray(services.category, [...categoriesOf(trade)])),
-    );
   await addStandardForms(tx, { id, trade });
   await tx.db
     .update(formTemplates)
     .set({ isStandard: needsPaperwork(trade) })
     .where(and(eq(formTemplates.id, id), eq(formTemplates.businessId, id)));
+  const moved = await tx.db
+    .update(services)
+    .set({ category: 'other' })
+    .where(
+      and(eq(services.businessId, id), notInArray(services.category, [...categoriesOf(trade)])),
+    )
+    .returning({ id: services.id });
+  return moved.length > 0 && 'Your services move to the Other category until you pick new ones.';
 }
 
-async function warnOfZoneChange(
+async function buildZoneWarning(
   tx: Context,
   businessId: string,
   timezone: string,
-  confirmed: string,
-): Promise<void> {
+): Promise<string | false> {
   const isAhead = and(eq(blocks.businessId, businessId), gt(blocks.end, tx.now()));
   const count = (await countOpenBookings(tx, businessId)) + (await tx.db.$count(blocks, isAhead));
   const subject = count === 1 ? '1 booking or block' : `${count} bookings and blocks`;
-  warnOnce(confirmed, [
+  return (
     count > 0 &&
-      `${subject} won't move, but will be shown in ${zoneName(timezone)} time, at a different hour. Clients aren't told.`,
-  ]);
+    `${subject} won't move, but will be shown in ${zoneName(timezone)} time, at a different hour. Clients aren't told.`
+  );
 }
 
 export function updateBusiness(
@@ -73,9 +75,11 @@ export function updateBusiness(
 ): Promise<Business> {
   return withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
     const { trade, timezone } = { ...business, ...changes };
-    if (timezone !== business.timezone)
-      await warnOfZoneChange(tx, business.id, timezone, confirmed);
-    if (trade !== business.trade) await changeTrade(tx, business, trade);
+    // An unconfirmed warning rolls the trade change back.
+    const tradeWarning = trade !== business.trade && (await changeTrade(tx, business, trade));
+    const zoneWarning =
+      timezone !== business.timezone && (await buildZoneWarning(tx, business.id, timezone));
+    warnOnce(confirmed, [tradeWarning, zoneWarning]);
     return saveDetails(tx, business, changes);
   });
 }

@@ -1,11 +1,11 @@
 import { proceedsOf } from '../ledger/position';
 import type { Position } from '../ledger/position';
-import { sumOf } from '../money/cents';
+import { formatMoney, sumOf } from '../money/cents';
 import { totalOf } from '../money/parts';
 import type { Parts } from '../money/parts';
 import type { Plan } from '../plans/plans';
 import { Refusal } from '../refusals';
-import { balanceOf, billOf, nextPaymentKind } from './balance';
+import { balanceOf, billOf, collectedPayments, nextPaymentKind, refundableOf } from './balance';
 import { centsToCollect, collectionObstacles } from './decide';
 import type { CollectionWay, Decision } from './decide';
 import { earningsOf } from './earnings';
@@ -70,7 +70,7 @@ export function quoteOf(before: BookingFile, { changes, collect }: Decision, now
   if (isRefund && balance.overpaidCents > balanceOf(before).overpaidCents) {
     throw Refusal.ofField(
       'serviceCents',
-      "Part of that is disputed, so it can't also be refunded.",
+      `Part of that is disputed, so at most ${formatMoney(sumOf(collectedPayments(before), refundableOf))} can be refunded, tax included.`,
     );
   }
   const bill = billOf(file.booking);

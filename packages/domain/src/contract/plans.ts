@@ -33,7 +33,7 @@ const planOverview = z.object({
   card: cardSummary.nullable(),
   invoices: z.array(invoice),
   unpaid: invoice.nullable(),
-  /** Why the latest plan payment failed, if it was made in the last hour. */
+  /** Why the pro's latest try on the payment page failed, if it was in the last hour. */
   paymentFailure,
   last30Days: z.object({ serviceCents: cents, processingFeeCents: cents }),
 });

@@ -10,9 +10,11 @@ import { formatContact } from '@/lib/labels';
 /** The first few clients who match what has been typed. */
 export function ClientMatches({
   search,
+  excludedId,
   onPick,
 }: {
   search: string;
+  excludedId?: string;
   onPick(client: ClientSummary): void;
 }): ReactNode {
   const { data } = useApiQuery(
@@ -22,14 +24,17 @@ export function ClientMatches({
   );
   return (
     <RowCard>
-      {data?.items.slice(0, 4).map((client) => (
-        <ClientRow
-          key={client.id}
-          client={client}
-          detail={formatContact(client) || undefined}
-          onPress={() => onPick(client)}
-        />
-      ))}
+      {data?.items
+        .filter(({ id }) => id !== excludedId)
+        .slice(0, 4)
+        .map((client) => (
+          <ClientRow
+            key={client.id}
+            client={client}
+            detail={formatContact(client) || undefined}
+            onPress={() => onPick(client)}
+          />
+        ))}
     </RowCard>
   );
 }

@@ -1,15 +1,16 @@
 import type { BookingDetail } from '@fullchair/domain';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/notice';
 
 export function PaymentFailureNotice({
   failure,
   detail,
-}: {
+  children,
+}: PropsWithChildren<{
   failure: BookingDetail['paymentFailure'] | undefined;
   detail: string;
-}): ReactNode {
+}>): ReactNode {
   const { t } = useTranslation();
   if (!failure) return null;
   return (
@@ -18,6 +19,8 @@ export function PaymentFailureNotice({
       icon="alert-circle-outline"
       title={t(`names.paymentFailure.${failure}`)}
       detail={detail}
-    />
+    >
+      {children}
+    </Notice>
   );
 }

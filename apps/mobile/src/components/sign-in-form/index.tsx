@@ -12,7 +12,7 @@ import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useStartSession } from '@/hooks/services/account/use-start-session';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import type { ApiMutation } from '@/hooks/services/api/use-api-mutation';
-import { describeError, isRefusal } from '@/lib/errors';
+import { describeError } from '@/lib/errors';
 
 interface SentCode {
   email: string;
@@ -98,13 +98,14 @@ export function SignInForm(): ReactNode {
         {...form.field('email')}
       />
       <ActionButton label={t('welcome.sendCode')} mutation={request} onPress={send} />
-      {isRefusal(request.error, 'too_many_requests') && (
-        <Button
-          look="quiet"
-          label={t('welcome.haveCode')}
-          onPress={() => showCodeStep({ resendInSeconds: 0 })}
-        />
-      )}
+      <Button
+        look="quiet"
+        label={t('welcome.haveCode')}
+        onPress={form.submit(() => {
+          request.reset();
+          showCodeStep({ resendInSeconds: 0 });
+        })}
+      />
     </View>
   );
 }

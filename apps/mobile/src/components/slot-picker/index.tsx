@@ -3,9 +3,8 @@ import type { Availability, LocalDate, ZonedTime } from '@fullchair/domain';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '@/components/chips';
-import { DayCell } from '@/components/day-cell';
 import { EmptyState } from '@/components/empty-state';
 import { Field } from '@/components/field';
 import { Loaded } from '@/components/loaded';
@@ -15,12 +14,8 @@ import { Hint } from '@/components/text';
 import { ZoneNote } from '@/components/zone-note';
 import type { PagedQuery } from '@/hooks/services/api/use-api-pages';
 import { partOfDay, PARTS_OF_DAY } from '@/lib/when';
-
-type Day = Availability['days'][number];
-
-const DAY_WIDTH = 60;
-/** How many days the strip shows before its middle one. */
-const LEADING_DAYS = 2;
+import type { Day } from './day-strip';
+import { DayStrip } from './day-strip';
 
 export function byNextDate({ nextFrom }: Availability): { from: LocalDate } | null {
   return nextFrom ? { from: nextFrom } : null;
@@ -58,73 +53,27 @@ function Times({ starts, value, onChange }: SlotChoice & Pick<Day, 'starts'>): R
   });
 }
 
-function DayStrip({
-  days,
-  shown,
-  onPick,
-  onScrollTo,
-  onEnd,
-}: {
-  days: Day[];
-  shown: Day;
-  onPick(date: LocalDate): void;
-  onScrollTo(date: LocalDate | undefined): void;
-  onEnd(): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const noteOn = ({ starts, hasHours }: Day): string => {
-    if (starts.length > 0) return t('booking.open');
-    return hasHours ? t('booking.full') : t('booking.closed');
-  };
-  return (
-    <View role="radiogroup" aria-label={t('common.date')} className="-mx-6">
-      <FlatList
-        horizontal
-        data={days}
-        keyExtractor={({ date }) => date}
-        getItemLayout={(_, index) => ({ index, length: DAY_WIDTH, offset: index * DAY_WIDTH })}
-        initialScrollIndex={Math.max(
-          0,
-          days.findIndex(({ starts }) => starts.length > 0) - LEADING_DAYS,
-        )}
-        windowSize={5}
-        onEndReached={onEnd}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) =>
-          onScrollTo(days[Math.round(nativeEvent.contentOffset.x / DAY_WIDTH) + LEADING_DAYS]?.date)
-        }
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: 21 }}
-        renderItem={({ item: day }) => (
-          <View className="px-[3px]" style={{ width: DAY_WIDTH }}>
-            <DayCell
-              date={day.date}
-              note={noteOn(day)}
-              tone={day.starts.length > 0 ? 'ink' : 'muted'}
-              isSelected={day === shown}
-              onPress={() => onPick(day.date)}
-              className={`border ${day.starts.length > 0 && day !== shown ? 'border-outline' : 'border-transparent'}`}
-            />
-          </View>
-        )}
-      />
-    </View>
-  );
-}
-
 /** A strip of dates over the day's free times. It opens on the first day that has any. */
 export function SlotPicker({
   query,
   zone,
+  initialDate,
   value,
   onChange,
-}: SlotChoice & { query: PagedQuery<Availability>; zone: string }): ReactNode {
+}: SlotChoice & {
+  query: PagedQuery<Availability>;
+  zone: string;
+  initialDate?: LocalDate;
+}): ReactNode {
   const { t } = useTranslation();
-  const [picked, setPicked] = useState<LocalDate>();
+  const [picked, setPicked] = useState(initialDate);
   const [middleDate, setMiddleDate] = useState<LocalDate>();
   const days = query.data?.pages.flatMap((page) => page.days) ?? [];
-  const shown =
-    days.find(({ date }) => date === picked) ?? days.find(({ starts }) => starts.length > 0);
+  const isPickedOnLaterPage = query.hasNextPage && days.every(({ date }) => date < (picked ?? ''));
+  const firstFreeDay = isPickedOnLaterPage
+    ? undefined
+    : days.find(({ starts }) => starts.length > 0);
+  const shown = days.find(({ date }) => date === picked) ?? firstFreeDay;
   const isGone = value !== undefined && query.isSuccess && !shown?.starts.includes(value);
 
   useEffect(() => {

@@ -12,7 +12,6 @@ import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
 import { ClientRow } from '@/components/client-row';
 import { Loaded } from '@/components/loaded';
-import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Hint, Text } from '@/components/text';
@@ -26,6 +25,7 @@ import { notifyFailure } from '@/lib/notify';
 import { paths } from '@/lib/paths';
 import { bookingWhen } from '@/lib/when';
 import { Collection, OtherActions } from './_components/action-rows';
+import { AppointmentNotices } from './_components/notices';
 import { AppointmentForms } from './_components/paperwork';
 import { Timeline } from './_components/timeline';
 
@@ -112,33 +112,13 @@ function CachedDetails({ appointment }: { appointment: AppointmentSummary }): Re
 }
 
 function FullDetails({ appointment }: { appointment: Appointment }): ReactNode {
-  const { t } = useTranslation();
-  const { breakdown, policyPaused, status, holdSecondsLeft } = appointment;
+  const { breakdown, status } = appointment;
   return (
     <>
       {/* The key scrolls back to the top, where a new status or time is shown. */}
       <Body key={status + appointment.start}>
         <Heading appointment={appointment} />
-        {holdSecondsLeft !== null && (
-          <Notice
-            tint="waiting"
-            icon="hourglass-outline"
-            title={t('appointment.held')}
-            detail={
-              appointment.isCapturePending
-                ? t('appointment.pendingDetail')
-                : t('appointment.heldDetail')
-            }
-          />
-        )}
-        {policyPaused && status === 'booked' && (
-          <Notice
-            tint="waiting"
-            icon="swap-horizontal"
-            title={t('appointment.awaitingMove')}
-            detail={t('appointment.awaitingMoveDetail')}
-          />
-        )}
+        <AppointmentNotices appointment={appointment} />
         <Collection appointment={appointment} />
         <AppointmentForms appointment={appointment} />
         <BookingMoney booking={appointment} />

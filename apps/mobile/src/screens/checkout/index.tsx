@@ -52,7 +52,7 @@ function Order({ serviceId, offer }: { serviceId: string; offer: Offer }): React
     },
     onError(error) {
       if (isRefusal(error, 'slot_taken', 'time_not_offered'))
-        router.dismissTo(paths.pickTime(provider.slug, serviceId, error.code));
+        router.dismissTo(paths.pickAnotherTime(provider.slug, serviceId, start, error.code));
     },
   });
   const book = useJoinFirst(() =>

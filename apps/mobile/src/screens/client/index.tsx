@@ -125,7 +125,7 @@ export function ClientScreen(): ReactNode {
   const last = useClientBookings(id).data?.pages[0]?.items[0];
   const full = query.data;
   return (
-    <Screen action={full && <ClientMenu client={full} />}>
+    <Screen action={full && <ClientMenu client={full} hasBookings={last !== undefined} />}>
       <Loaded<CachedClient> query={useOnline() || full ? query : kept}>
         {(client) => (
           <>

@@ -19,6 +19,7 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useBusiness } from '@/hooks/services/business/use-business';
 import { combineQueries } from '@/lib/loadable';
+import { goBack } from '@/lib/navigation';
 import { QuestionList } from './_components/question-list';
 
 function Builder({
@@ -82,7 +83,7 @@ export function FormBuilderScreen(): ReactNode {
   const saved = forms.data?.find((form) => form.id === id);
   const kind = saved?.kind ?? (id === 'consent' ? id : 'intake');
   return (
-    <Screen title={t(`names.formKind.${kind}`)}>
+    <Screen title={t(`names.formKind.${kind}`)} onBack={() => goBack('/forms')}>
       <Loaded query={combineQueries(forms, useBusiness())}>
         {([, { trade }]) => <Builder saved={saved} initial={saved ?? starterForm(trade, kind)} />}
       </Loaded>

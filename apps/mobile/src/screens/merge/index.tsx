@@ -21,6 +21,7 @@ import { describeError } from '@/lib/errors';
 import { formatVisitCounts } from '@/lib/labels';
 import { combineQueries } from '@/lib/loadable';
 import { goBack } from '@/lib/navigation';
+import { notify } from '@/lib/notify';
 import { paths } from '@/lib/paths';
 import { joinWithDots } from '@/lib/text';
 
@@ -46,8 +47,12 @@ export function MergeScreen(): ReactNode {
   const [{ id, otherId }, setPair] = useState(opened);
   const leave = (): void => goBack(paths.client(id));
   const merge = useApiMutation('mergeClients', {
-    // After a swap, the screen behind this one may show the record that was merged away.
-    onSuccess: () => (id === opened.id ? leave() : router.dismissTo('/clients')),
+    onSuccess() {
+      notify(t('clients.merged'));
+      // After a swap, the screen behind this one may show the record that was merged away.
+      if (id === opened.id) leave();
+      else router.dismissTo('/clients');
+    },
   });
   const keepApart = useApiMutation('keepApart', { onSuccess: leave });
   const { data: preview, error } = useApiQuery('previewMerge', { id, otherId });

@@ -1,4 +1,4 @@
-import { appLinks, formatDateTime } from '@fullchair/domain';
+import { appLinks, dateOf, formatDateTime } from '@fullchair/domain';
 import type { Visit, ZonedTime } from '@fullchair/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -78,6 +78,7 @@ export function MoveVisitScreen(): ReactNode {
               <BookingCard provider={visit.provider} booking={visit} />
               <SlotPicker
                 query={times}
+                initialDate={dateOf(visit.start)}
                 zone={visit.provider.zoneName}
                 value={start}
                 onChange={setStart}

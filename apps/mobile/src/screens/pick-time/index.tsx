@@ -18,9 +18,10 @@ import { joinWithDots } from '@/lib/text';
 
 export function PickTimeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { slug, serviceId, lost } = useLocalSearchParams<{
+  const { slug, serviceId, date, lost } = useLocalSearchParams<{
     slug: string;
     serviceId: string;
+    date?: string;
     lost?: string;
   }>();
   const { data: provider } = useApiQuery('getProvider', { slug });
@@ -58,6 +59,7 @@ export function PickTimeScreen(): ReactNode {
         <SlotPicker
           key={serviceId}
           query={availability}
+          initialDate={date}
           zone={provider?.zoneName ?? ''}
           value={start}
           onChange={setStart}

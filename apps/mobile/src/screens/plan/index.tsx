@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
-import { PaymentFailureNotice } from '@/components/payment-failure-notice';
 import { PlanCards } from '@/components/plan-cards';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Hint, Text } from '@/components/text';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useChoosePlan } from '@/hooks/services/business/use-choose-plan';
 import { ask } from '@/store/question';
-import { Billing, UnpaidNotice } from './_components/billing';
+import { Billing, BillingNotice } from './_components/billing';
 import { Comparison } from './_components/comparison';
 
 function Plans({ overview }: { overview: PlanOverview }): ReactNode {
@@ -45,8 +44,7 @@ function Plans({ overview }: { overview: PlanOverview }): ReactNode {
         <Text tone="muted" className="-mb-2">
           {renews ? t('plan.renews', { name, date }) : t('plan.current', { name })}
         </Text>
-        <PaymentFailureNotice failure={overview.paymentFailure} detail={t('plan.tryAnotherCard')} />
-        {unpaid && <UnpaidNotice invoice={unpaid} hasCard={overview.card !== null} />}
+        <BillingNotice overview={overview} />
         {nextPlan !== plan && nextPlan !== unpaid?.plan && (
           <Notice
             tint="waiting"

@@ -14,6 +14,7 @@ import { useSchemaForm } from '@/hooks/common/use-schema-form';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useBusiness, useServices } from '@/hooks/services/business/use-business';
 import { combineQueries } from '@/lib/loadable';
+import { goBack } from '@/lib/navigation';
 
 function Editor({
   service,
@@ -73,7 +74,10 @@ export function ServiceScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen title={id === 'new' ? t('services.new') : t('services.edit')}>
+    <Screen
+      title={id === 'new' ? t('services.new') : t('services.edit')}
+      onBack={() => goBack('/services')}
+    >
       <Loaded query={combineQueries(useServices(), useBusiness())}>
         {([services, business]) => (
           <Editor

@@ -17,7 +17,7 @@ export function SuggestedTimeScreen(): ReactNode {
             href={
               isAvailable
                 ? appLinks.checkout(serviceId, start)
-                : paths.pickTime(slug, serviceId, 'time_not_offered')
+                : paths.pickAnotherTime(slug, serviceId, start, 'time_not_offered')
             }
           />
         )}

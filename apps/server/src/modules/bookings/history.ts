@@ -22,6 +22,7 @@ const RECIPIENTS_BY_EVENT = {
   completed: ['client'],
   paid: BOTH,
   payment_failed: BOTH,
+  refunded: ['client'],
   refund_sent: ['client'],
   refund_failed: BOTH,
   dispute_open: ['pro'],
@@ -33,20 +34,22 @@ const RECIPIENTS_BY_EVENT = {
 export type EmailedEvent = keyof typeof RECIPIENTS_BY_EVENT;
 
 function listRecipients(
-  { type, actor, detail }: EventRow,
+  { type, actor, detail, at }: EventRow,
   others: EventRow[],
   { booking, business }: StoredBookingFile,
 ): Role[] {
   // The confirmation doubles as the deposit's receipt, and a payment's receipt as the bill.
   if (type === 'paid' && others.some((event) => event.type === 'booked')) return [];
   if (type === 'completed' && (detail.amounts?.cardCents || detail.amounts?.cashCents)) return [];
+  // An online refund is emailed as `refund_sent`, once the provider has made it.
+  if (type === 'refunded' && !detail.amounts?.cashRefundCents) return [];
   // The side that was present has already seen the result.
   if (type === 'paid' && actor !== 'client') return ['client'];
   if (type === 'payment_failed' && actor === 'client') return [];
   // A pro hears nothing of a hold, or of the cancellations that closing their business causes.
   if (type === 'payment_failed' && booking.confirmedAt === null) return ['client'];
   if (type === 'cancelled' && business.closedAt !== null) return ['client'];
-  if (type === 'booked' && booking.source === 'walk_in') return [];
+  if (type === 'booked' && (booking.source === 'walk_in' || booking.end <= at)) return [];
   return type in RECIPIENTS_BY_EVENT ? RECIPIENTS_BY_EVENT[type as EmailedEvent] : [];
 }
 

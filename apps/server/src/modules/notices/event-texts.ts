@@ -162,6 +162,7 @@ export function describeEvent(
         `${amount} is still owed. You can retry, send the pay link, take cash or waive it.`,
       ],
     },
+    refunded: { client: [`${shop} gave you a refund`, ...refunded] },
     refund_sent: {
       client: [
         `${amount} refunded`,

@@ -1,6 +1,6 @@
 import { addDays, HOUR, isCapturing, localDate, Refusal } from '@fullchair/domain';
 import type { Output, PlanOverview, Request } from '@fullchair/domain';
-import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull } from 'drizzle-orm';
 import { first, only } from '../../db/rows';
 import { savedCards } from '../../db/tables/cards';
 import { ledgerEntries } from '../../db/tables/ledger';
@@ -36,6 +36,7 @@ async function findRecentFailure({
       and(
         eq(payments.businessId, business.id),
         isNull(payments.bookingId),
+        isNotNull(payments.payerId),
         gt(payments.createdAt, now() - HOUR),
       ),
     )

@@ -13,7 +13,7 @@ import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
 import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { goBack } from '@/lib/navigation';
-import { notifyFailure } from '@/lib/notify';
+import { notify, notifyFailure } from '@/lib/notify';
 import { paths } from '@/lib/paths';
 import { ask } from '@/store/question';
 
@@ -28,23 +28,35 @@ function MergeWithSheet({ id, onClose }: { id: string; onClose(): void }): React
     <Sheet title={t('clients.mergeWith')} onClose={onClose}>
       <View className="min-h-80 gap-3">
         <SearchField autoFocus label={t('clients.search')} value={search} onChange={setSearch} />
-        <ClientMatches search={search} onPick={pick} />
+        <ClientMatches search={search} excludedId={id} onPick={pick} />
       </View>
     </Sheet>
   );
 }
 
-export function ClientMenu({ client }: { client: ClientDetail }): ReactNode {
+export function ClientMenu({
+  client,
+  hasBookings,
+}: {
+  client: ClientDetail;
+  hasBookings: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { id, isBlocked, hasAccount } = client;
   const [sheet, setSheet] = useState<'edit' | 'merge'>();
   const close = (): void => setSheet(undefined);
   const edit = useApiMutation('editClient', { onSuccess: close });
   const block = useApiMutation('editClient', { onError: notifyFailure });
-  const unlink = useApiMutation('unlinkClient', { onError: notifyFailure });
+  const unlink = useApiMutation('unlinkClient', {
+    onSuccess: () => notify(t('clients.unlinked')),
+    onError: notifyFailure,
+  });
 
   const remove = useApiMutation('removeClient', {
-    onSuccess: () => goBack('/clients'),
+    onSuccess() {
+      notify(t('clients.removed'));
+      goBack('/clients');
+    },
     onError: notifyFailure,
   });
 
@@ -63,7 +75,7 @@ export function ClientMenu({ client }: { client: ClientDetail }): ReactNode {
       icon: 'ban-outline',
       value: () => block.mutate({ id, isBlocked: !isBlocked }),
     },
-    {
+    !hasBookings && {
       label: t('clients.remove'),
       icon: 'trash-outline',
       value: () =>

@@ -48,6 +48,9 @@ export function BillStep({
   const dueCents = quote
     ? quote.amounts.cardCents + quote.amounts.cashCents + quote.amounts.owedCents
     : 0;
+  const reason = dueCents > 0 && quote?.obstacles[bill.collect];
+  const obstacle =
+    reason && bill.collect === 'saved_card' ? t('appointment.useAnotherWay', { reason }) : reason;
   const ways = COLLECTION_WAYS.filter((way) => way !== 'saved_card' || appointment.card);
   return (
     <>
@@ -118,7 +121,7 @@ export function BillStep({
           }
           mutation={mutation}
           isBusy={isQuoting}
-          closedBecause={problem ?? (dueCents > 0 && quote?.obstacles[bill.collect])}
+          closedBecause={problem ?? obstacle}
           onPress={run}
         />
       </Footer>

@@ -1,4 +1,4 @@
-import { appLinks, PLAN_NAMES } from '@fullchair/domain';
+import { appLinks } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { Notice } from '@/components/notice';
 import { PayoutsNotice } from '@/components/payouts-notice';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { useServices } from '@/hooks/services/business/use-business';
+import { describeUnpaidPlan } from '@/lib/labels';
 import { paths } from '@/lib/paths';
 
 export function SetupBanners(): ReactNode {
@@ -15,11 +16,11 @@ export function SetupBanners(): ReactNode {
   return (
     <>
       <PayoutsNotice />
-      {unpaid?.status === 'open' && (
+      {unpaid && (
         <Notice
-          tint="bad"
+          tint={unpaid.status === 'open' ? 'bad' : 'muted'}
           icon="card-outline"
-          title={t('plan.unpaid', { plan: PLAN_NAMES[unpaid.plan] })}
+          title={describeUnpaidPlan(unpaid)}
           detail={t('home.checkCard')}
           onPress={() => router.push(appLinks.plan())}
         />

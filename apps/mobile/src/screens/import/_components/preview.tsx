@@ -27,8 +27,9 @@ interface PreviewProps {
 export function Preview({ fileName, preview, request, rereading, start }: PreviewProps): ReactNode {
   const { t } = useTranslation();
   const { columns, ambiguousDate, added, existing } = preview;
-  const [group, setGroup] = useState<(typeof IMPORT_GROUPS)[number]>('added');
-  const [isMapping, setMapping] = useState(false);
+  const firstFilledGroup = IMPORT_GROUPS.find((name) => preview[name].length > 0) ?? 'added';
+  const [group = firstFilledGroup, setGroup] = useState<(typeof IMPORT_GROUPS)[number]>();
+  const [isMapping, setMapping] = useState(columns.every(({ field }) => field === null));
   const count = added.length + existing.length;
   const needsOrder = ambiguousDate !== null && !request.dateOrder;
 

@@ -68,7 +68,14 @@ export function MessageHistory({
   if (query.isSuccess && messages.length + outbox.waiting.length === 0) {
     return (
       <Body>
-        <EmptyState glyph="messages" title={t('messages.sayHello', { name: thread.name })} />
+        <EmptyState
+          glyph="messages"
+          title={
+            thread.closedBecause && thread.channel !== 'sms'
+              ? t('messages.none')
+              : t('messages.sayHello', { name: thread.name })
+          }
+        />
       </Body>
     );
   }
