@@ -84,6 +84,15 @@ function DayColumn({
           <BlockEntry block={block} isNarrow={isNarrow} onPress={() => onBlock(block)} />
         </View>
       ))}
+      {/* Behind the bookings, where it cannot strike out their text. */}
+      {isNowInRange && date === dateOf(now) && (
+        <View
+          className="absolute inset-x-0 h-0.5 justify-center bg-accent"
+          style={{ top: getOffsetY(minutesOf(timeOf(now))), pointerEvents: 'none' }}
+        >
+          <View className="-ml-2 size-2.5 rounded-full bg-accent" />
+        </View>
+      )}
       {inLanes(day.appointments).map(({ item, lane, lanes }) => (
         <View
           key={item.id}
@@ -99,16 +108,6 @@ function DayColumn({
           />
         </View>
       ))}
-      {isNowInRange && date === dateOf(now) && (
-        <View
-          className="absolute inset-x-0 h-0.5 justify-center"
-          style={{ top: getOffsetY(minutesOf(timeOf(now))), pointerEvents: 'none' }}
-        >
-          {/* Faint, so that it does not strike out the text of the booking under it. */}
-          <View className="absolute inset-0 bg-accent opacity-25" />
-          <View className="-ml-2 size-2.5 rounded-full bg-accent" />
-        </View>
-      )}
     </View>
   );
 }
