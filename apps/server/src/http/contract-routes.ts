@@ -74,13 +74,13 @@ export function serveContract(app: App, ctx: Context, limitRequest: RequestLimit
         void callers.set(request, await authorizeRequest(ctx, route, request, limitRequest)),
       handler: async (request, reply) => {
         const input = route.method === 'GET' ? request.query : request.body;
-        const mergeRecords = {
+        const routeRequest = {
           ...(route.input && (input as object)),
           ...(request.params as object),
         };
         reply.header('cache-control', 'no-store');
         return (
-          (await handle({ ...ctx, ...callers.get(request), ip: request.ip }, mergeRecords)) ?? {}
+          (await handle({ ...ctx, ...callers.get(request), ip: request.ip }, routeRequest)) ?? {}
         );
       },
     });

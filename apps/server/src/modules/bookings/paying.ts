@@ -48,8 +48,8 @@ export function buildAcceptanceChange(
   file: StoredBookingFile,
   acceptance: Parameters<typeof acceptanceOf>[1],
 ): Required<Pick<Change, 'changes' | 'events'>> {
-  const hasChanged = file.booking.acceptance === null || file.booking.policyPaused;
-  const events: BookingEvent[] = hasChanged ? [{ type: 'accepted', actor: 'client' }] : [];
+  const isNewAcceptance = file.booking.acceptance === null || file.booking.policyPaused;
+  const events: BookingEvent[] = isNewAcceptance ? [{ type: 'accepted', actor: 'client' }] : [];
   return { changes: { acceptance: acceptanceOf(file, acceptance), policyPaused: false }, events };
 }
 
