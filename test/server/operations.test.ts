@@ -2,14 +2,17 @@ import { HOUR, MINUTE } from '@fullchair/domain';
 import { transferBalance } from '@fullchair/server/modules/ledger/transfers';
 import { unlockStaleJobs } from '@fullchair/server/platform/worker';
 import { listStalledItems, retryStalledItem } from '@fullchair/server/workflows/stalled-items';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
+  approvePayment,
   booked,
   cancelAsClient,
   chargedCents,
+  checkOut,
   complete,
   getLastPathSegment,
 } from '../support/bookings';
+import { at, newClient, newPro } from '../support/people';
 import type { Pro } from '../support/people';
 import { createRouteSamples, PRIVATE_MARKER } from '../support/route-samples';
 import { world } from './world';
@@ -86,6 +89,23 @@ test.each([
     expect(world.mailbox.to(client)).toHaveLength(expectedEmailCount);
   },
 );
+
+test('a job that is unlocked while it runs still schedules its next run', async () => {
+  const [pro, client] = [await newPro(world), await newClient(world)];
+  const { bookingId, payUrl } = await checkOut(client, pro.service.id, at('10:00'));
+  await approvePayment(world, payUrl, { onCapture: 'pending' });
+  vi.spyOn(world.gateway.payments.card, 'read').mockImplementationOnce(async () => {
+    world.setClock(Date.now() + 6 * MINUTE);
+    await unlockStaleJobs(world.server.ctx);
+    return { status: 'processing' };
+  });
+  await world.passTo(Date.now() + MINUTE);
+
+  world.gateway.settle(getLastPathSegment(payUrl), 'succeeded');
+  await world.passTo(Date.now() + HOUR);
+
+  expect(await client.api.getVisit({ ref: bookingId })).toMatchObject({ isConfirmed: true });
+});
 
 test('logs contain no sign-in code, token, name or email address', async () => {
   const { pro, client, bookingId } = await createRouteSamples(world);

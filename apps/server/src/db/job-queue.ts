@@ -10,10 +10,13 @@ export interface JobChange {
   runAt?: Date;
 }
 
+// A replaced job is removed first, so that it gets a new id. `add_job` alone would reuse the row of
+// a job that was unlocked while still running, and that run would delete the row when it finished.
 const applyChanges = defineQuery((db) =>
   db.select({
-    count: sql`count(case when name is null then graphile_worker.remove_job(key)
-        else graphile_worker.add_job(name, payload, run_at => "runAt", job_key => key) end)`,
+    removed: sql`(graphile_worker.remove_job(key)).id`,
+    added: sql`case when name is not null
+        then (graphile_worker.add_job(name, payload, run_at => "runAt", job_key => key)).id end`,
   }).from(sql`json_to_recordset(${sql.placeholder('changes')})
       as change(key text, name text, payload json, "runAt" timestamptz)`),
 );
