@@ -53,7 +53,7 @@ function Times({ starts, value, onChange }: SlotChoice & Pick<Day, 'starts'>): R
   });
 }
 
-/** A strip of dates over the day's free times. It opens on the first day that has any. */
+/** A strip of dates over a day's free times. It opens on `initialDate` or the first free day. */
 export function SlotPicker({
   query,
   zone,
