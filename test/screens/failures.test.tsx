@@ -61,7 +61,10 @@ test('a choice that is too long is reported, not shortened', async () => {
   await pressControl('button', 'Add');
   fireEvent.changeText(await screen.findByLabelText('Question'), 'Which finish?');
   await pressControl('radio', 'Choice');
-  fireEvent.changeText(await screen.findByLabelText('Answers, one on each line'), `Matte\n${'a'.repeat(81)}`);
+  fireEvent.changeText(
+    await screen.findByLabelText('Answers, one on each line'),
+    `Matte\n${'a'.repeat(81)}`,
+  );
   await pressControl('button', 'Done');
 
   await expectText('Use at most 80 characters.');
