@@ -20,6 +20,10 @@ interface SentCode {
   resendInSeconds: number;
 }
 
+function createSentCode(email: string, resendInSeconds: number): SentCode {
+  return { email: email.trim(), at: Date.now(), resendInSeconds };
+}
+
 function CodeStep({
   sent,
   resend,
@@ -78,9 +82,10 @@ export function SignInForm(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(contract.requestCode.input, { email: '' });
   const [sent, setSent] = useState<SentCode>();
-  const showCodeStep = ({ resendInSeconds }: Pick<SentCode, 'resendInSeconds'>): void =>
-    setSent({ resendInSeconds, email: form.values.email.trim(), at: Date.now() });
-  const request = useApiMutation('requestCode', { onSuccess: showCodeStep });
+
+  const request = useApiMutation('requestCode', {
+    onSuccess: ({ resendInSeconds }) => setSent(createSentCode(form.values.email, resendInSeconds)),
+  });
   const send = form.submit(request.mutateAsync);
 
   if (sent)
@@ -101,9 +106,9 @@ export function SignInForm(): ReactNode {
       <Button
         look="quiet"
         label={t('welcome.haveCode')}
-        onPress={form.submit(() => {
+        onPress={form.submit(({ email }) => {
           request.reset();
-          showCodeStep({ resendInSeconds: 0 });
+          setSent(createSentCode(email, 0));
         })}
       />
     </View>
