@@ -59,9 +59,16 @@ const SOURCE = ['apps/**/*.{ts,tsx}', 'packages/**/*.ts', 'dev/**/*.{ts,tsx}', '
 const TESTS = ['**/*.test.{ts,tsx}'];
 const DEVELOPMENT = 'The product never asks whether it is in development.';
 
+// eslint-plugin-import serializes `languageOptions` at every import, so Expo's list of browser
+// globals would double the lint time. tsc reports undefined names instead.
+const expoWithoutGlobals = expo.map((config) => ({
+  ...config,
+  languageOptions: { ...config.languageOptions, globals: {} },
+}));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.test-bundles/', 'test-results/']),
-  expo,
+  expoWithoutGlobals,
   {
     files: ['**/*.{ts,tsx}'],
     rules: Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)),
