@@ -1,5 +1,6 @@
 import { categoriesOf, needsPaperwork, Refusal, zoneName } from '@fullchair/domain';
 import type { Business, Request, Trade } from '@fullchair/domain';
+import type { SQL } from 'drizzle-orm';
 import { and, eq, gt, notInArray } from 'drizzle-orm';
 import { IS_OPEN_BOOKING } from '../db/booking-conditions';
 import { blocks, bookings } from '../db/tables/bookings';
@@ -33,26 +34,31 @@ async function requireNoOpenWork(tx: Context, businessId: string): Promise<void>
     throw Refusal.ofField('trade', 'Answer your new design requests first.');
 }
 
-/** Returns the warning for the pro, if the change alters their services. */
-async function changeTrade(
+function isServiceOutsideTrade(businessId: string, trade: Trade): SQL | undefined {
+  return and(
+    eq(services.businessId, businessId),
+    notInArray(services.category, [...categoriesOf(trade)]),
+  );
+}
+
+/** Throws if the trade can't change now. Returns a warning if the change would alter services. */
+async function checkTradeChange(
   tx: Context,
   { id, trade: previous }: BusinessRow,
   trade: Trade,
 ): Promise<string | false> {
   if (needsPaperwork(trade) !== needsPaperwork(previous)) await requireNoOpenWork(tx, id);
+  const serviceCount = await tx.db.$count(services, isServiceOutsideTrade(id, trade));
+  return serviceCount > 0 && 'Your services move to the Other category until you pick new ones.';
+}
+
+async function applyTradeChange(tx: Context, id: string, trade: Trade): Promise<void> {
   await addStandardForms(tx, { id, trade });
   await tx.db
     .update(formTemplates)
     .set({ isStandard: needsPaperwork(trade) })
     .where(and(eq(formTemplates.id, id), eq(formTemplates.businessId, id)));
-  const moved = await tx.db
-    .update(services)
-    .set({ category: 'other' })
-    .where(
-      and(eq(services.businessId, id), notInArray(services.category, [...categoriesOf(trade)])),
-    )
-    .returning({ id: services.id });
-  return moved.length > 0 && 'Your services move to the Other category until you pick new ones.';
+  await tx.db.update(services).set({ category: 'other' }).where(isServiceOutsideTrade(id, trade));
 }
 
 async function buildZoneWarning(
@@ -75,11 +81,13 @@ export function updateBusiness(
 ): Promise<Business> {
   return withBusinessLock(ctx, ctx.business.id, async (tx, business) => {
     const { trade, timezone } = { ...business, ...changes };
-    // An unconfirmed warning rolls the trade change back.
-    const tradeWarning = trade !== business.trade && (await changeTrade(tx, business, trade));
+    const isNewTrade = trade !== business.trade;
+    const tradeWarning = isNewTrade && (await checkTradeChange(tx, business, trade));
     const zoneWarning =
       timezone !== business.timezone && (await buildZoneWarning(tx, business.id, timezone));
     warnOnce(confirmed, [tradeWarning, zoneWarning]);
+
+    if (isNewTrade) await applyTradeChange(tx, business.id, trade);
     return saveDetails(tx, business, changes);
   });
 }

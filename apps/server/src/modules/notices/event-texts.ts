@@ -8,7 +8,7 @@ import type { Amounts, PaymentMethod } from '@fullchair/domain';
 import type { EventRow } from '../../db/tables/bookings';
 import { getClientName } from '../bookings/booking-file';
 import type { StoredBookingFile } from '../bookings/booking-file';
-import type { EmailedEvent } from '../bookings/history';
+import type { EmailedEvent } from '../bookings/recipients';
 import { listClientTasks } from './facts';
 
 type Sentence = string | false | undefined;
