@@ -153,3 +153,13 @@ test('a record added after an account was deleted is not erased with that accoun
 
   expect(await pro.api.getClient({ id })).toMatchObject({ name: client.name, hasAccount: false });
 });
+
+test('a deletion is confirmed by one email', async () => {
+  const client = await newClient(world);
+
+  await client.api.deleteAccount({ shownFeeCents: 0 });
+  await world.runJobs();
+  await world.passTo(Date.now() + HOUR);
+
+  expect(world.mailbox.to(client)).toMatchObject([{ subject: 'Your account is deleted' }]);
+});

@@ -1,3 +1,4 @@
+import { sendDeletionNotice } from './modules/accounts/deletion-notice';
 import { reviewBusiness } from './modules/assistant/review';
 import { chaseOutcome, endHold } from './modules/bookings/expiry';
 import { applyImport } from './modules/client-files/apply';
@@ -29,6 +30,7 @@ export const jobHandlers: JobHandlers = {
   renewPlan,
   retryInvoice,
   reviewBusiness,
+  sendDeletionNotice,
   sendDesignNotice,
   sendInvoice,
   sendNotice,

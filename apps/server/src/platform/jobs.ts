@@ -31,6 +31,7 @@ export interface JobPayloads {
   emailMessage: { messageId: string };
   reviewBusiness: { businessId: string };
   closeAccount: { userId: string };
+  sendDeletionNotice: { userId: string };
   daily: Nothing;
 }
 

@@ -117,6 +117,7 @@ export async function deleteAccount(
     await tx.db.update(users).set({ deletedAt: now }).where(eq(users.id, user.id));
     await tx.db.delete(sessions).where(eq(sessions.userId, user.id));
     await tx.db.delete(passkeys).where(eq(passkeys.userId, user.id));
+    await enqueueJob(tx, 'sendDeletionNotice', { userId: user.id });
     await enqueueJob(tx, 'closeAccount', { userId: user.id });
   });
   ctx.live.disconnect(user.id);
