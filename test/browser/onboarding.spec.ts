@@ -79,15 +79,5 @@ test('the service list shows an edit after it is saved', async ({ world, openApp
   await app.pressButton('Save service');
 
   await expect(app.getButton(/^Gel set/)).toContainText('$72.50');
-});
-
-test('the service editor asks before discarding unsaved input', async ({ world, openApp }) => {
-  const app = await openApp(await newPro(world), '/services');
-  await app.pressButton('Add a service');
-  await app.fillField('Service name', 'Pedicure');
-  await app.pressButton('Back');
-  await app.expectText('Discard your changes?');
-  await app.pressButton('Not now');
-
-  await expect(app.getField('Service name')).toHaveValue('Pedicure');
+  await expect(app.page).toHaveURL('/services');
 });

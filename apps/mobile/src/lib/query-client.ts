@@ -2,7 +2,7 @@ import { contract, SECOND } from '@fullchair/domain';
 import type { Input, Route, RouteName, Topic } from '@fullchair/domain';
 import NetInfo from '@react-native-community/netinfo';
 import type { QueryKey } from '@tanstack/react-query';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 /** A key starts with its route's name, so the contract says which changes concern the query. */
@@ -21,6 +21,8 @@ export function refetchTopics(queryClient: QueryClient, topics: readonly Topic[]
 }
 
 export function createQueryClient(): QueryClient {
+  // The default is a timer, which lets a queued second tap reach a button before it is disabled.
+  notifyManager.setScheduler(queueMicrotask);
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
       setOnline(isConnected !== false && isInternetReachable !== false),

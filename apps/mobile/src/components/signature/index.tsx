@@ -47,8 +47,8 @@ function SignaturePad({
   error,
 }: Bound<string> & { label: string }): ReactNode {
   const [scale, setScale] = useState(1);
-  // The stroke stays here until the finger lifts, so that the form isn't redrawn at every point.
-  const [stroke, setStroke] = useState({ path: '', isDone: false });
+  // The form gets the drawing only when the finger lifts, so that it isn't redrawn at every point.
+  const [drawing, setDrawing] = useState({ path: value, isDone: false });
   const formatPoint = ({ x, y }: { x: number; y: number }): string =>
     [Math.min(x * scale, width), Math.min(y * scale, height)]
       .map((at) => Math.max(0, Math.round(at)))
@@ -57,16 +57,16 @@ function SignaturePad({
   const commitPath = useEffectEvent(
     (path: string) => path.length <= MAX_SIGNATURE_LENGTH && onChange(path),
   );
-  useEffect(() => void (stroke.isDone && commitPath(stroke.path)), [stroke]);
+  useEffect(() => void (drawing.isDone && commitPath(drawing.path)), [drawing]);
+  const addSegment = (segment: string): void =>
+    setDrawing(({ path }) => ({ path: path + segment, isDone: false }));
 
   const panGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin((touch) => setStroke({ path: `${value}M${formatPoint(touch)}`, isDone: false }))
-    .onUpdate((touch) =>
-      setStroke(({ path }) => ({ path: `${path}L${formatPoint(touch)}`, isDone: false })),
-    )
-    .onFinalize(() => setStroke(({ path }) => ({ path, isDone: true })));
+    .onBegin((touch) => addSegment(`M${formatPoint(touch)}`))
+    .onUpdate((touch) => addSegment(`L${formatPoint(touch)}`))
+    .onFinalize(() => setDrawing(({ path }) => ({ path, isDone: true })));
 
   // On Android, a gesture inside a modal needs its own root view.
   return (
@@ -77,7 +77,7 @@ function SignaturePad({
           onLayout={({ nativeEvent }) => setScale(width / nativeEvent.layout.width)}
           className={`rounded-control border border-dashed ${error ? 'border-bad' : 'border-field'}`}
         >
-          <Signature label={label} value={stroke.isDone ? value : stroke.path || value} />
+          <Signature label={label} value={drawing.isDone ? value : drawing.path} />
         </View>
       </GestureDetector>
     </GestureHandlerRootView>
@@ -88,11 +88,16 @@ export function SignatureField(field: Bound<string> & { label: string }): ReactN
   const { t } = useTranslation();
   const { value, onChange } = field;
   const typed = typedSignature(value);
+  const [clearCount, setClearCount] = useState(0);
+  const clearPad = (): void => {
+    setClearCount(clearCount + 1);
+    onChange('');
+  };
   return (
     <View>
       {typed === null ? (
         <Field {...field}>
-          <SignaturePad {...field} />
+          <SignaturePad key={clearCount} {...field} />
         </Field>
       ) : (
         <TextField
@@ -108,7 +113,7 @@ export function SignatureField(field: Bound<string> & { label: string }): ReactN
           label={typed === null ? t('forms.typeInstead') : t('forms.drawInstead')}
           onPress={() => onChange(typed === null ? TYPED_SIGNATURE : '')}
         />
-        {typed === null && <TextButton label={t('common.clear')} onPress={() => onChange('')} />}
+        {typed === null && <TextButton label={t('common.clear')} onPress={clearPad} />}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
+import { guardHistory } from '@/lib/history-guard';
 import { goBack } from '@/lib/navigation';
 import { askToDiscard } from '@/store/question';
 
@@ -16,6 +17,10 @@ export function useLeaveGuard(
     // `source` defaults to this screen, which a parent navigator could not find to replace.
     navigation.dispatch({ source: undefined, ...data.action });
   });
+  useFocusEffect(
+    useCallback(() => (hasChanges ? guardHistory(askToDiscard) : undefined), [hasChanges]),
+  );
+
   return (path, go = goBack) => {
     isSaved.current = true;
     go(path);
