@@ -61,6 +61,28 @@ test("a balance paid by link updates the pro's screen live", async ({ world, ope
   await proApp.expectText('All paid');
 });
 
+test('a guest adds a tip on the pay link', async ({ world, openApp }) => {
+  const { pro, id } = await booked(world);
+  const { payLink } = await complete(pro, id, { collect: 'link' });
+  const app = await openApp(null, payLink);
+  await app.selectOption(/^20%/);
+  await app.pressButton('Pay $52.00');
+  await app.chooseAtGateway('Approve');
+
+  await app.expectAmounts({ Tip: '$12.00', 'Paid in all': '$72.00' });
+});
+
+test('a tip that is not an amount disables the pay button', async ({ world, openApp }) => {
+  const { pro, id } = await booked(world);
+  const { payLink } = await complete(pro, id, { collect: 'link' });
+  const app = await openApp(null, payLink);
+  await app.pressButton('Another amount');
+  await app.fillField('Tip', 'ten');
+
+  await app.expectText('Enter an amount, like 45 or 45.50.');
+  await expect(app.getButton('Pay $40.00')).toBeDisabled();
+});
+
 test('a pro refunds part of a completed booking', async ({ world, openApp }) => {
   const { pro, id } = await booked(world);
   world.setClock(at('11:00'));

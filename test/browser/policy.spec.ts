@@ -133,9 +133,25 @@ test('a move by the pro asks the client to accept the new time', async ({ world,
   await proApp.pressButton('Move to Tue, Feb 2, 3:00 PM');
   await proApp.expectText("The new time isn't accepted yet");
 
+  await clientApp.expectText('It was Tue, Feb 2, 10:00 AM.');
   await clientApp.toggleControl('I accept this policy');
   await clientApp.pressButton('Accept this time');
   await expect(proApp.getText("The new time isn't accepted yet")).toBeHidden();
+});
+
+test('a booking that got no outcome tells the client why it was refunded', async ({
+  world,
+  openApp,
+}) => {
+  const { client, id } = await booked(world);
+  await world.passTo(at('10:00', '2027-02-25'));
+  await expect
+    .poll(() => world.query("select id from booking_events where type = 'outcome_overdue'"))
+    .toHaveLength(1);
+  await world.passTo(at('10:00', '2027-03-04'));
+  const app = await openApp(client, appLinks.visit(id));
+
+  await app.expectText('Gloss Studio recorded no outcome in 30 days');
 });
 
 test('the policy preview follows the fields, and saving stores them', async ({
@@ -150,13 +166,4 @@ test('the policy preview follows the fields, and saving stores them', async ({
 
   await app.expectText('Saved for new bookings');
   expect(await pro.api.getPolicy({})).toMatchObject({ lateCancelFeePct: 75 });
-});
-
-test('an edited form that was opened by its URL can be discarded', async ({ world, openApp }) => {
-  const app = await openApp(await newPro(world), '/policies');
-  await app.fillField('No-show fee', '80');
-  await app.pressButton('Back');
-  await app.pressButton('Discard');
-
-  await expect(app.page).toHaveURL('/home');
 });

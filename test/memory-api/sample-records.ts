@@ -160,6 +160,8 @@ export const VISIT: Visit = {
   ...BOOKING,
   provider: BUSINESS,
   methods: [],
+  canAddTip: false,
+  movedFrom: null,
   calendarUrl: 'https://fullchair.test/ics/token',
   actions: { move: OPEN_ACTION, cancel: OPEN_ACTION },
 };
@@ -171,6 +173,7 @@ export const APPOINTMENT: Appointment = {
   client: CLIENT,
   zoneName: BUSINESS.zoneName,
   payLink: 'https://fullchair.test/booking/token',
+  canCompleteOnCard: true,
   breakdown: null,
   acceptance: null,
   idCheck: null,

@@ -207,6 +207,19 @@ describe('a saved card', () => {
     expect(await chargedCents(world, id)).toBe(20_00);
   });
 
+  test.each([
+    ['before the booked day', at('23:59', '2027-02-01'), false],
+    ['on the booked day', start, true],
+    ['after 14 days', start + 14 * DAY + SECOND, false],
+  ])(
+    'is the default way to complete only while it can be charged: %s',
+    async (_, time, canCompleteOnCard) => {
+      const { pro, id } = await booked(world);
+      world.setClock(time);
+      expect(await pro.api.getAppointment({ id })).toMatchObject({ canCompleteOnCard });
+    },
+  );
+
   test('is charged right up to those limits', async () => {
     const { pro, id } = await booked(world);
     world.setClock(start + 14 * DAY);

@@ -106,7 +106,7 @@ async function runProCommand(context: StressContext) {
   const completion = {
     action: 'complete',
     priceCents: random.pickItem([60_00, 55_55, 15_00]),
-    tipCents: random.nextInt(7_00),
+    tipCents: random.pickItem([0, random.nextInt(7_00)]),
   } as const;
   const commands: Command[] = [
     { ...completion, collect: 'saved_card' },
@@ -125,11 +125,12 @@ async function runProCommand(context: StressContext) {
 async function payAmountDue(context: StressContext) {
   const { id, client } = pickBooking(context);
   const { api } = connectAs(context, client);
-  const { owedCents, start } = await api.getVisit({ ref: id });
+  const { owedCents, start, canAddTip } = await api.getVisit({ ref: id });
   const { payUrl } = await api.payVisit({
     ref: id,
     method: 'card',
     amountCents: owedCents,
+    tipCents: canAddTip ? context.random.nextInt(7_00) : 0,
     acceptedStart: start,
     surface: 'web',
   });

@@ -72,6 +72,7 @@ export async function startPayingByLink(
   world: World,
   payLink: string,
   method: OnlineMethod = 'card',
+  tipCents = 0,
 ) {
   const ref = getLastPathSegment(payLink);
   const { actions, start } = await world.guest.getVisit({ ref });
@@ -79,6 +80,7 @@ export async function startPayingByLink(
     ref,
     method,
     amountCents: actions.pay!.amountCents,
+    tipCents,
     acceptedStart: start,
     surface: 'web',
   });

@@ -1,6 +1,7 @@
 export * from './assistant/forecast';
 export * from './assistant/rules';
 export * from './booking/actions';
+export * from './booking/added-tip';
 export * from './booking/balance';
 export * from './booking/decide';
 export * from './booking/earnings';

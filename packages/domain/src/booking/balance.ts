@@ -95,11 +95,11 @@ export function amountDue(file: BookingFile): AmountDue | null {
 }
 
 /** An approval is captured only if this holds, so a late or second one costs the payer nothing. */
-export function isStillDue(file: BookingFile, payment: AmountDue, now: number): boolean {
+export function isStillDue(file: BookingFile, payment: PaymentRecord, now: number): boolean {
   const due = amountDue(file);
   return (
     due?.kind === payment.kind &&
-    due.amountCents === payment.amountCents &&
+    due.amountCents === payment.amountCents - payment.addedTipCents &&
     !isLapsedHold(file, now - LAST_CHECK_ALLOWANCE)
   );
 }

@@ -50,6 +50,7 @@ function paidInFull(file: BookingFile, way: CollectionWay): BookingFile {
     id: method,
     method,
     amountCents,
+    addedTipCents: 0,
     kind: nextPaymentKind(file.booking),
     stage: 'settled',
     paidAt: Number.MAX_SAFE_INTEGER,

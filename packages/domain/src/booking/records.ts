@@ -80,6 +80,8 @@ export interface PaymentRecord {
   kind: PaymentKind;
   stage: PaymentStage;
   amountCents: number;
+  /** The part of `amountCents` that the payer added as a tip. */
+  addedTipCents: number;
   /** Null until the money is collected. */
   paidAt: number | null;
   /** Every refund that was decided, whether or not the provider has finished it. */

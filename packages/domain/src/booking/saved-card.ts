@@ -3,6 +3,7 @@ import { CARD_RIGHT_DAYS, largestCardTipCents } from '../policy/wording';
 import { REFUSALS } from '../refusals';
 import { DAY } from '../time/dates';
 import { localDate } from '../time/zones';
+import { withBooking } from './records';
 import type { BookingFile } from './records';
 
 export function isBeforeBookedDay({ booking, business }: BookingFile, now: number): boolean {
@@ -34,4 +35,9 @@ export function savedCardObstacle(file: BookingFile, now: number): string | null
     }
   }
   return onlinePaymentObstacle(file);
+}
+
+export function canCompleteOnCard(file: BookingFile, now: number): boolean {
+  const billedCents = file.booking.servicePriceCents;
+  return savedCardObstacle(withBooking(file, { status: 'completed', billedCents }), now) === null;
 }

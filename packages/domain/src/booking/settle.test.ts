@@ -9,6 +9,7 @@ import { PLAN_RATES, PLANS } from '../plans/plans';
 import { Refusal } from '../refusals';
 import { HOUR } from '../time/dates';
 import { proActions, requireOpen } from './actions';
+import { canAddTip, computeTipAfterPayment } from './added-tip';
 import { amountDue, billOf, collectedPayments, keptOf, nextPaymentKind } from './balance';
 import { centsToCollect, COLLECTION_WAYS, decide } from './decide';
 import type { Command } from './decide';
@@ -83,7 +84,7 @@ const commands = fc.oneof<fc.Arbitrary<Command>[]>(
   fc.record({
     action: fc.constant('complete'),
     priceCents: cents,
-    tipCents: cents,
+    tipCents: fc.oneof(fc.constant(0), cents),
     collect: fc.constantFrom(...COLLECTION_WAYS),
   }),
   fc.record({ action: fc.constant('cancel'), askedBy: fc.constantFrom('client', 'pro') }),
@@ -95,7 +96,10 @@ const commands = fc.oneof<fc.Arbitrary<Command>[]>(
 
 const steps = fc.oneof(
   { weight: 4, arbitrary: fc.record({ command: commands, plan: fc.constantFrom(...PLANS) }) },
-  { weight: 2, arbitrary: fc.record({ approve: fc.constantFrom('card', 'paypal') }) },
+  {
+    weight: 2,
+    arbitrary: fc.record({ approve: fc.constantFrom('card', 'paypal'), tipCents: cents }),
+  },
   {
     weight: 4,
     arbitrary: fc.record({ resolve: fc.nat(), succeeds: fc.constantFrom(true, true, false) }),
@@ -107,14 +111,21 @@ type Step = typeof steps extends fc.Arbitrary<infer Value> ? Value : never;
 
 function addPayment(
   file: BookingFile,
-  payment: Pick<PaymentRecord, 'method' | 'kind' | 'amountCents'>,
+  payment: Pick<PaymentRecord, 'method' | 'kind' | 'amountCents'> & Partial<PaymentRecord>,
   now: number,
 ): BookingFile {
   const state =
     payment.method === 'cash'
       ? { stage: 'settled' as const, paidAt: now }
       : { stage: 'capturing' as const, paidAt: null };
-  const added = { ...payment, ...state, id: String(now), refundedCents: 0, disputedCents: 0 };
+  const added = {
+    addedTipCents: 0,
+    ...payment,
+    ...state,
+    id: String(now),
+    refundedCents: 0,
+    disputedCents: 0,
+  };
   return payment.amountCents === 0 ? file : { ...file, payments: [...file.payments, added] };
 }
 
@@ -134,16 +145,22 @@ function updatePayment(
 }
 
 function applyStep(file: BookingFile, step: Step, now: number): BookingFile {
-  if ('approve' in step)
+  if ('approve' in step) {
+    const { kind = 'deposit', amountCents = 0 } = amountDue(file) ?? {};
+    const addedTipCents = canAddTip(file) ? step.tipCents : 0;
     return addPayment(
       file,
-      { kind: 'deposit', amountCents: 0, ...amountDue(file), method: step.approve },
+      { kind, amountCents: amountCents + addedTipCents, addedTipCents, method: step.approve },
       now,
     );
+  }
   if ('resolve' in step) {
     // A payment that was given up on can still turn out to have been captured.
     const unpaid = file.payments.filter(({ paidAt }) => paidAt === null);
-    return updatePayment(file, unpaid, step.resolve, () => ({
+    const payment = unpaid[step.resolve % unpaid.length];
+    const tipCents =
+      payment && step.succeeds ? computeTipAfterPayment(file, payment) : file.booking.tipCents;
+    return updatePayment(withBooking(file, { tipCents }), unpaid, step.resolve, () => ({
       stage: 'settled',
       paidAt: step.succeeds ? now : null,
     }));
@@ -264,3 +281,22 @@ test.each([
     expect(quoteOf(completed, decision, at.now).amounts.refundCents).toBe(expectedCents);
   },
 );
+
+test('a tip that is captured after its balance was paid another way stays off the bill', () => {
+  const completed = withBooking(
+    buildFile({ price: 60_00, deposit: 0, late: 50, noShow: 100, tax: 0 }),
+    { status: 'completed', billedCents: 60_00 },
+  );
+  const paidInCash = addPayment(
+    completed,
+    { method: 'cash', kind: 'balance', amountCents: 60_00 },
+    start,
+  );
+  const file = addPayment(
+    paidInCash,
+    { method: 'card', kind: 'balance', amountCents: 70_00, addedTipCents: 10_00 },
+    start + 1,
+  );
+
+  expect(computeTipAfterPayment(file, file.payments[1]!)).toBe(0);
+});

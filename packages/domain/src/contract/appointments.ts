@@ -42,6 +42,8 @@ const appointment = bookingDetail.extend({
   ...whoIsComing,
   zoneName: z.string(),
   payLink: z.string(),
+  /** Whether the saved card could pay for completing the booking now, at its booked price. */
+  canCompleteOnCard: z.boolean(),
   /** What has been collected and earned so far. Null before the outcome. */
   breakdown: breakdown.nullable(),
   /** `record` is the evidence as plain text, ready to share. */

@@ -9,7 +9,7 @@ import {
   termsByMethod,
 } from './booking-shapes';
 import { availability, dateSpan, provider } from './discovery';
-import { cents, day, line, offset, pageOf, start, surface } from './fields';
+import { cents, day, line, offset, pageOf, price, start, surface, zoned } from './fields';
 import type { Route } from './route';
 
 // A visit is a booking as its client sees it.
@@ -25,6 +25,9 @@ const visitSummary = bookingSummary.extend({ provider, today: day });
 const visit = bookingDetail.extend({
   provider,
   methods: z.array(onlineMethod),
+  canAddTip: z.boolean(),
+  /** The start that the client had accepted, while the pro's move waits for their acceptance. */
+  movedFrom: zoned.nullable(),
   calendarUrl: z.string(),
   actions: z.partialRecord(z.enum(CLIENT_ACTIONS), actionState),
 });
@@ -68,7 +71,9 @@ export const visitRoutes = {
     summary: 'Start paying what is due',
     input: z.object({
       method: onlineMethod,
+      /** What is due, without the tip. */
       amountCents: cents,
+      tipCents: price.default(0),
       /** The start that the accepted terms named. Needed for a deposit or a card. */
       acceptedStart: start.optional(),
       surface,

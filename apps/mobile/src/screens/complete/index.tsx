@@ -17,7 +17,7 @@ function Charging({ appointment }: { appointment: Appointment }): ReactNode {
   const [bill, setBill] = useState<Bill>({
     priceCents: appointment.servicePriceCents,
     tipCents: 0,
-    collect: appointment.card ? 'saved_card' : 'cash',
+    collect: appointment.canCompleteOnCard ? 'saved_card' : 'cash',
   });
   const [isTipping, setTipping] = useState(false);
   const tip = (tipCents: number): void => {

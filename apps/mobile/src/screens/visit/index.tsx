@@ -1,4 +1,4 @@
-import { appLinks, isOpen, MINUTE, needsPaperwork, SECOND } from '@fullchair/domain';
+import { appLinks, fields, isOpen, MINUTE, needsPaperwork, SECOND } from '@fullchair/domain';
 import type { FormResponse, OnlineMethod, Visit } from '@fullchair/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -21,6 +21,7 @@ import { hasDayPassed } from '@/lib/when';
 import { Headline } from './_components/headline';
 import { NextStep } from './_components/next-step';
 import type { VisitProps } from './_components/props';
+import { TipPicker } from './_components/tip-picker';
 import { VisitActions } from './_components/visit-actions';
 
 function Released({ visit: { provider, serviceId } }: { visit: Visit }): ReactNode {
@@ -46,6 +47,9 @@ function Details({
 }: VisitProps & { headline: ReactNode; onDone?(): void }): ReactNode {
   const { t } = useTranslation();
   const [method, setMethod] = useState<OnlineMethod>('card');
+  const [pickedTipCents, setTip] = useState(0);
+  const tipCents = visit.canAddTip ? pickedTipCents : 0;
+  const tipError = fields.price.safeParse(tipCents).error?.issues[0]?.message;
   const withCard = visit.actions.pay ? method === 'card' : visit.hasCardTerms;
   const fill = (form: FormResponse): void =>
     router.push(`${appLinks.visit(visitRef)}/form/${form.id}`);
@@ -72,12 +76,23 @@ function Details({
             isPaused={visit.policyPaused}
           />
         )}
+        {visit.canAddTip && (
+          <TipPicker
+            priceCents={visit.bill.serviceCents}
+            value={tipCents}
+            error={tipError}
+            onChange={setTip}
+          />
+        )}
         <MethodPicker methods={visit.methods} value={method} onChange={setMethod} />
         <BookingMoney booking={visit} />
         <VisitActions visit={visit} visitRef={visitRef} />
       </Body>
       {/* The key empties the tick whenever the terms that it was for change. */}
-      <NextStep key={visit.start + method} {...{ visit, visitRef, method, withCard, onDone }} />
+      <NextStep
+        key={visit.start + method}
+        {...{ visit, visitRef, method, withCard, tipCents, tipError, onDone }}
+      />
     </>
   );
 }

@@ -28,6 +28,7 @@ export const payments = pgTable(
     method: text().$type<PaymentMethod>().notNull(),
     kind: text().$type<PaymentKind>().notNull(),
     amountCents: integer().notNull(),
+    addedTipCents: integer().notNull().default(0),
     /** Fixed at the start, since a provider refuses a repeated key with other details. */
     description: text().notNull(),
     status: text().$type<(typeof PAYMENT_STATUSES)[number]>().notNull().default('pending'),

@@ -1,5 +1,6 @@
 import {
   breakdownOf,
+  canCompleteOnCard,
   formatInZone,
   formatMoney,
   proActions,
@@ -101,6 +102,7 @@ export async function getAppointment(
     ...toAppointmentSummary(ctx, file),
     zoneName: zoneName(timezone),
     payLink: buildBookingLink(ctx, file.booking.id),
+    canCompleteOnCard: canCompleteOnCard(file, ctx.now()),
     breakdown: breakdownOf(plan, file.posted),
     acceptance: acceptance && {
       at: zonedTime(acceptance.at, timezone),

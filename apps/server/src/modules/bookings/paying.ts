@@ -32,14 +32,18 @@ export interface StartedPayment {
 
 export function buildBookingCharge(
   { booking, business }: StoredBookingFile,
-  due: AmountDue,
+  { kind, amountCents }: AmountDue,
+  addedTipCents = 0,
 ): Charge {
   const date = formatDate(zonedTime(booking.start, business.timezone), 'short');
+  const purpose = KIND_NAMES[kind] + (addedTipCents > 0 ? ' and tip' : '');
   return {
-    ...due,
+    kind,
+    amountCents: amountCents + addedTipCents,
+    addedTipCents,
     businessId: business.id,
     bookingId: booking.id,
-    description: `${KIND_NAMES[due.kind]} for ${booking.serviceName} at ${business.name}, ${date}`,
+    description: `${purpose} for ${booking.serviceName} at ${business.name}, ${date}`,
   };
 }
 
@@ -58,11 +62,12 @@ export async function startPaying(
   tx: Context,
   file: StoredBookingFile,
   payer: Payer,
+  tipCents = 0,
 ): Promise<StartedPayment> {
   requireOpen(clientActions(file, tx.now()).pay);
   const payments = await intendApproval(
     tx,
-    buildBookingCharge(file, found(amountDue(file))),
+    buildBookingCharge(file, found(amountDue(file)), tipCents),
     payer,
     file.payments,
   );

@@ -1,4 +1,5 @@
 import {
+  computeTipAfterPayment,
   found,
   isHold,
   isLapsedHold,
@@ -56,7 +57,10 @@ async function applyToBooking(
   const card =
     isNewlyPaid && securesBooking && state.card && (await saveCard(tx, state.card, after.payerId));
   const change = {
-    changes: card ? { savedCardId: card.id } : {},
+    changes: {
+      ...(card && { savedCardId: card.id }),
+      ...(isNewlyPaid && { tipCents: computeTipAfterPayment(file, after) }),
+    },
     payments: [after],
     events: listTransitionEvents(before, after),
   };

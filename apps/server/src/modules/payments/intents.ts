@@ -20,7 +20,7 @@ const OPEN_PAGE_TIMEOUT_MS = 5 * SECOND;
 export type Charge = Pick<
   PaymentRow,
   'businessId' | 'bookingId' | 'kind' | 'amountCents' | 'description'
-> & { invoiceId?: string };
+> & { invoiceId?: string; addedTipCents?: number };
 
 export interface Payer {
   method: OnlineMethod;

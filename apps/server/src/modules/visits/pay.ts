@@ -1,4 +1,4 @@
-import { clientActions, isOpen, Refusal, requireOpen } from '@fullchair/domain';
+import { canAddTip, clientActions, isOpen, Refusal, requireOpen } from '@fullchair/domain';
 import type { Output, Request, Visit } from '@fullchair/domain';
 import type { PublicContext } from '../../platform/handlers';
 import type { StoredBookingFile } from '../bookings/booking-file';
@@ -23,13 +23,15 @@ export async function payVisit(
   ctx: PublicContext,
   request: Request<'payVisit'>,
 ): Promise<Output<'payVisit'>> {
-  const { ref, method, surface, amountCents, acceptedStart } = request;
+  const { ref, method, surface, amountCents, tipCents, acceptedStart } = request;
   const payerId = isLink(ref) ? null : (ctx.user?.id ?? null);
   const started = await withVisitLock(ctx, ref, (tx, file) => {
     if (requireOpen(clientActions(file, tx.now()).pay).amountCents !== amountCents)
       throw new Refusal('amount_changed');
+    if (tipCents > 0 && !canAddTip(file))
+      throw Refusal.ofField('tipCents', "A tip can't be added to this payment.");
     if (isOpen(file.booking)) requireSameStart(file, acceptedStart);
-    return startPaying(tx, file, { method, surface, payerId });
+    return startPaying(tx, file, { method, surface, payerId }, tipCents);
   });
   return { payUrl: await openBookingPayPage(ctx, started) };
 }

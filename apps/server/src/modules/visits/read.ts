@@ -1,4 +1,11 @@
-import { amountDue, clientActions, localDate, toPage } from '@fullchair/domain';
+import {
+  amountDue,
+  canAddTip,
+  clientActions,
+  localDate,
+  toPage,
+  zonedTime,
+} from '@fullchair/domain';
 import type { Output, Request, Visit } from '@fullchair/domain';
 import { and, asc, desc, eq, gt, inArray, isNotNull, not } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
@@ -18,6 +25,7 @@ const PAGE_SIZE = 25;
 
 export async function getVisit(ctx: PublicContext, { ref }: Request<'getVisit'>): Promise<Visit> {
   const file = await loadVisitFile(ctx, ref);
+  const { acceptance, policyPaused } = file.booking;
   const due = amountDue(file);
   const detail = await toBookingDetail(ctx, file);
   return {
@@ -25,6 +33,9 @@ export async function getVisit(ctx: PublicContext, { ref }: Request<'getVisit'>)
     forms: isLink(ref) ? detail.forms.map((form) => ({ ...form, answers: null })) : detail.forms,
     provider: toProvider(ctx, file.business),
     methods: due ? listPaymentMethods(ctx, due.amountCents) : [],
+    canAddTip: canAddTip(file),
+    movedFrom:
+      policyPaused && acceptance ? zonedTime(acceptance.start, file.business.timezone) : null,
     calendarUrl: buildCalendarUrl(ctx, file.booking.id),
     actions: clientActions(file, ctx.now()),
   };

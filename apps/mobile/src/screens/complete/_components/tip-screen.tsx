@@ -26,7 +26,7 @@ export function TipStep({
       <Body>
         <View className="items-center gap-1 py-4">
           <Text variant="display" role="heading">
-            {t('appointment.addTip')}
+            {t('booking.addTip')}
           </Text>
           <Text tone="muted" className="text-center">
             {t('appointment.tipNote', { amount: formatMoney(priceCents) })}
@@ -46,7 +46,7 @@ export function TipStep({
             </Touchable>
           ))}
         </View>
-        <MoneyField label={t('appointment.otherAmount')} value={customCents} onChange={setCustom} />
+        <MoneyField label={t('booking.otherAmount')} value={customCents} onChange={setCustom} />
       </Body>
       <Footer>
         <Button
@@ -54,7 +54,7 @@ export function TipStep({
           label={
             isCustom
               ? t('appointment.tipAmount', { amount: formatMoney(customCents) })
-              : t('appointment.noTip')
+              : t('booking.noTip')
           }
           onPress={() => onPick(isCustom ? customCents : 0)}
         />

@@ -1,4 +1,10 @@
-import { clockTime, SECOND, totalOf } from '@fullchair/domain';
+import {
+  clockTime,
+  formatDateTime,
+  OUTCOME_DEADLINE_DAYS,
+  SECOND,
+  totalOf,
+} from '@fullchair/domain';
 import type { Visit } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -84,12 +90,12 @@ export function Headline({
           detail={t('visit.nothingOwed')}
         />
       )}
-      {visit.policyPaused && status === 'booked' && (
+      {visit.movedFrom && status === 'booked' && (
         <Notice
           tint="waiting"
           icon="swap-horizontal"
           title={t('visit.movedByPro', { name })}
-          detail={t('visit.movedDetail')}
+          detail={t('visit.movedDetail', { when: formatDateTime(visit.movedFrom) })}
         />
       )}
       {cancellation?.by === 'pro' && (
@@ -98,6 +104,14 @@ export function Headline({
           icon="close-circle-outline"
           title={t('visit.cancelledByPro', { name })}
           detail={cancellation.reason}
+        />
+      )}
+      {cancellation?.by === 'system' && (
+        <Notice
+          tint="muted"
+          icon="time-outline"
+          title={t('visit.expired')}
+          detail={t('visit.expiredDetail', { name, count: OUTCOME_DEADLINE_DAYS })}
         />
       )}
     </>

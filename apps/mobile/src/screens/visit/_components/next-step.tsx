@@ -13,14 +13,24 @@ import { notify } from '@/lib/notify';
 import { SURFACE } from '@/lib/provider-page';
 import type { VisitProps } from './props';
 
+interface NextStepProps extends VisitProps {
+  method: OnlineMethod;
+  withCard: boolean;
+  tipCents: number;
+  tipError?: string;
+  onDone?(): void;
+}
+
 /** The footer: pay, accept the policy, or leave once nothing is left to do. */
 export function NextStep({
   visit,
   visitRef: ref,
   method,
   withCard,
+  tipCents,
+  tipError,
   onDone,
-}: VisitProps & { method: OnlineMethod; withCard: boolean; onDone?(): void }): ReactNode {
+}: NextStepProps): ReactNode {
   const { t } = useTranslation();
   const { actions, start: acceptedStart } = visit;
   const [isTicked, setTicked] = useState(false);
@@ -40,7 +50,7 @@ export function NextStep({
 
   const needsTick = isOpen(visit);
   const closedBecause =
-    actions.pay?.closedBecause ?? (needsTick && !isTicked && t('checkout.acceptFirst'));
+    actions.pay?.closedBecause ?? tipError ?? (needsTick && !isTicked && t('checkout.acceptFirst'));
   const amountCents = actions.pay?.amountCents ?? 0;
   return (
     <Footer>
@@ -55,12 +65,14 @@ export function NextStep({
         <ActionButton
           label={
             amountCents > 0
-              ? t('visit.pay', { amount: formatMoney(amountCents) })
+              ? t('visit.pay', { amount: formatMoney(amountCents + (tipError ? 0 : tipCents)) })
               : t('checkout.saveCardAndBook')
           }
           mutation={pay}
           closedBecause={closedBecause}
-          onPress={() => pay.mutate({ ref, method, amountCents, acceptedStart, surface: SURFACE })}
+          onPress={() =>
+            pay.mutate({ ref, method, amountCents, tipCents, acceptedStart, surface: SURFACE })
+          }
         />
       ) : (
         <ActionButton
