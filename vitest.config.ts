@@ -30,7 +30,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['test/server/**/*.test.ts'],
+          include: ['test/{server,releases}/**/*.test.ts'],
           env: { TZ: 'UTC' },
           ...TIMEOUTS,
         },

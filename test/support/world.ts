@@ -24,15 +24,25 @@ function testSettings(databaseUrl: string, port = 0) {
   });
 }
 
+interface WorldOptions extends Partial<ServerParts> {
+  port?: number;
+  gateway?: FakeGateway;
+  /** Runs on the empty database, before the server migrates it. */
+  prepareDatabase?(pool: Pool): Promise<void>;
+}
+
 /** The real server on a database of its own, with the fake gateway, a mailbox and a clock to set. */
 export async function createWorld({
   port = 0,
+  gateway = new FakeGateway(),
+  prepareDatabase,
   ...overrides
-}: Partial<ServerParts> & { port?: number } = {}) {
+}: WorldOptions = {}) {
   const databaseUrl = siblingDatabase(`fullchair_test_${randomUUID().slice(0, 8)}`);
   await ensureDatabase(databaseUrl);
+  const pool = new Pool({ connectionString: databaseUrl, max: 2 }).on('error', () => undefined);
+  await prepareDatabase?.(pool);
 
-  const gateway = new FakeGateway();
   const logLines: string[] = [];
   const mailbox = {
     sent: [] as Email[],
@@ -52,7 +62,6 @@ export async function createWorld({
     ...overrides,
   };
   const server = await createServer(parts);
-  const pool = new Pool({ connectionString: databaseUrl, max: 2 }).on('error', () => undefined);
 
   return {
     server,
