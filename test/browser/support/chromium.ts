@@ -16,12 +16,13 @@ function findChromium() {
 export const LAUNCH_OPTIONS = { executablePath: process.env.CHROMIUM_PATH || findChromium() };
 
 /** Returns the Playwright `storageState` of a browser that is signed in with `token`. */
-export function buildStorageState(origin: string, token: string | undefined) {
-  const session = JSON.stringify({ state: { token: token ?? null }, version: 0 });
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage: [{ name: 'session', value: session }] }],
-  };
+export function buildStorageState(origin: string, token: string | undefined, progress = {}) {
+  const stores = { session: { token: token ?? null }, progress };
+  const localStorage = Object.entries(stores).map(([name, state]) => ({
+    name,
+    value: JSON.stringify({ state, version: 0 }),
+  }));
+  return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
 export async function setOffline(page: Page, isOffline: boolean) {

@@ -3,7 +3,8 @@ import type { BrowserContextOptions, Page } from '@playwright/test';
 import { setClockTime } from '../../../dev/clock';
 import { seedDemo } from '../../../dev/demo';
 import { DEMO_CITY, getDemoEmail } from '../../../dev/demo/fixtures';
-import { newClient, uniqueEmail } from '../../support/people';
+import { bookByHand, complete } from '../../support/bookings';
+import { newBusiness, newClient, uniqueEmail } from '../../support/people';
 import type { World } from '../../support/world';
 import { buildStorageState } from './chromium';
 
@@ -13,6 +14,8 @@ export interface DemoScreen {
   path: string;
   /** Accessible names of the controls to press after `path` has loaded. */
   presses: (string | RegExp)[];
+  /** The device's stored progress. */
+  progress?: object;
 }
 
 type ScreenPaths = Record<string, [path: string, ...presses: DemoScreen['presses']]>;
@@ -24,12 +27,13 @@ export async function seedDemoAtFixedTime(world: World) {
   await seedDemo(world.server, world.gateway);
 }
 
-function toScreens(token: string | undefined, paths: ScreenPaths): DemoScreen[] {
+function toScreens(token: string | undefined, paths: ScreenPaths, progress?: object): DemoScreen[] {
   return Object.entries(paths).map(([name, [path, ...presses]]) => ({
     name,
     token,
     path,
     presses,
+    progress,
   }));
 }
 
@@ -37,6 +41,7 @@ async function listSignUpScreens(world: World) {
   const unnamedUser = await world.signIn(uniqueEmail('unnamed'));
   const newPro = await newClient(world);
   await newPro.api.updateMe({ activeRole: 'pro' });
+  const { token } = await newBusiness(world, { payouts: false });
   return [
     ...toScreens(undefined, {
       welcome: ['/welcome'],
@@ -48,6 +53,9 @@ async function listSignUpScreens(world: World) {
       'onboarding-trade': ['/onboarding'],
       'onboarding-details': ['/onboarding', 'Barber', 'Continue'],
     }),
+    ...['payouts', 'plan', 'service'].flatMap((onboardingStep) =>
+      toScreens(token, { [`onboarding-${onboardingStep}`]: ['/onboarding'] }, { onboardingStep }),
+    ),
   ];
 }
 
@@ -79,6 +87,15 @@ async function listClientScreens(world: World) {
   });
 }
 
+async function listGuestScreens(world: World) {
+  const pro = await world.signIn(getDemoEmail('Samira'));
+  const [service] = await pro.api.listServices({});
+  const { id } = await bookByHand({ ...pro, service }, '2027-01-07T06:00:00-06:00');
+  const { payLink } = await complete({ ...pro, service }, id, { collect: 'link' });
+
+  return toScreens(undefined, { 'pay-link': [payLink], 'pay-link-sign-in': [payLink, 'Message'] });
+}
+
 async function listBarberScreens(world: World) {
   const { api, token } = await world.signIn(getDemoEmail('Dex'));
   const { appointments, owing } = await api.getHome({});
@@ -97,6 +114,9 @@ async function listBarberScreens(world: World) {
     'appointment-no-show': [`/appointment/${open.id}`, 'Mark no-show'],
     'appointment-cancel': [`/appointment/${open.id}`, 'Cancel booking'],
     'appointment-owing': [`/appointment/${owing[0].id}`],
+    'appointment-pay-link': [`/appointment/${owing[0].id}`, 'Send the pay link'],
+    'appointment-acceptance': [`/appointment/${open.id}`, 'Record of acceptance'],
+    'appointment-refund': [`/appointment/${completed.id}`, /^Refund/],
     'appointment-move': [`/appointment/${open.id}/move`],
     'appointment-new': ['/appointment/new'],
     complete: [`/appointment/${open.id}/complete`],
@@ -105,6 +125,8 @@ async function listBarberScreens(world: World) {
     clients: ['/clients'],
     client: [`/client/${client.id}`],
     'client-notes': [`/client/${client.id}`, /^Notes/],
+    'client-new': ['/clients', 'New client'],
+    'client-menu': [`/client/${client.id}`, 'Client options'],
     'client-merge': [`/client/${client.id}/merge?otherId=${duplicate.id}`],
     'client-duplicates': ['/client/duplicates'],
     'client-import': ['/client/import'],
@@ -112,6 +134,7 @@ async function listBarberScreens(world: World) {
     business: ['/business'],
     'business-details': ['/business-details'],
     money: ['/money'],
+    'money-statement': ['/money', 'Statement'],
     'money-entries': ['/money/takings?from=2027-01-04&to=2027-01-10'],
     payouts: ['/payouts'],
     assistant: ['/assistant'],
@@ -140,8 +163,10 @@ async function listOtherTradeScreens(world: World) {
       'consent-form': [`/appointment/${unsigned.id}/form/${consent.id}`],
       forms: ['/forms'],
       'form-builder': ['/forms/intake'],
+      'form-question': ['/forms/intake', /^Add$/],
       'design-requests': ['/design-requests'],
       'design-request': [`/design-requests/${design.id}`],
+      'design-quote': [`/design-requests/${design.id}`, 'Quote a price'],
       'money-icon': ['/money', 'Month'],
     }),
   ];
@@ -152,6 +177,7 @@ export async function listDemoScreens(world: World): Promise<DemoScreen[]> {
   return [
     ...(await listSignUpScreens(world)),
     ...(await listClientScreens(world)),
+    ...(await listGuestScreens(world)),
     ...(await listBarberScreens(world)),
     ...(await listOtherTradeScreens(world)),
   ];
@@ -171,7 +197,7 @@ export async function openDemoScreen(page: Page, { path, presses }: DemoScreen) 
 export function getDemoContextOptions(origin: string, screen: DemoScreen): BrowserContextOptions {
   return {
     baseURL: origin,
-    storageState: buildStorageState(origin, screen.token),
+    storageState: buildStorageState(origin, screen.token, screen.progress),
     timezoneId: DEMO_CITY.timezone,
     geolocation: { latitude: DEMO_CITY.lat, longitude: DEMO_CITY.lng },
     permissions: ['geolocation'],
