@@ -10,30 +10,37 @@ function getRemindedStart({ status, confirmedAt, start }: BookingRow): number | 
   return status === 'booked' && confirmedAt !== null ? start : null;
 }
 
-/** Keeps a booking's reminders in step with its confirmation, moves and outcome. */
-export async function rescheduleReminders(
-  tx: Context,
-  before: BookingRow,
-  after: BookingRow,
-): Promise<void> {
-  const start = getRemindedStart(after);
-  if (start === getRemindedStart(before)) return;
-
-  const dropped = await tx.db
+async function deleteReminders(tx: Context, bookingId: string): Promise<void> {
+  const deleted = await tx.db
     .delete(reminders)
-    .where(eq(reminders.bookingId, after.id))
+    .where(eq(reminders.bookingId, bookingId))
     .returning();
-  for (const { id } of dropped) await dequeueJob(tx, 'sendReminder', { reminderId: id });
-  if (start === null) return;
+  for (const { id } of deleted) await dequeueJob(tx, 'sendReminder', { reminderId: id });
+}
 
-  const coming = after.reminderLeadHours
-    .map((hours) => ({ bookingId: after.id, dueAt: start - hours * HOUR }))
+async function createReminders(tx: Context, booking: BookingRow): Promise<void> {
+  const coming = booking.reminderLeadHours
+    .map((hours) => ({ bookingId: booking.id, dueAt: booking.start - hours * HOUR }))
     .filter(({ dueAt }) => dueAt > tx.now());
   if (coming.length === 0) return;
+
   const rows = await tx.db.insert(reminders).values(coming).returning();
   await enqueueJobs(
     tx,
     'sendReminder',
     rows.map(({ id, dueAt }) => ({ payload: { reminderId: id }, runAt: dueAt })),
   );
+}
+
+/** Keeps a booking's reminders in step with its confirmation, moves and outcome. */
+export async function rescheduleReminders(
+  tx: Context,
+  before: BookingRow,
+  after: BookingRow,
+): Promise<void> {
+  const [previousStart, start] = [getRemindedStart(before), getRemindedStart(after)];
+  if (start === previousStart) return;
+
+  if (previousStart !== null) await deleteReminders(tx, after.id);
+  if (start !== null) await createReminders(tx, after);
 }
