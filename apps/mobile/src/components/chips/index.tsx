@@ -38,7 +38,7 @@ export function Chip({
   isSelected,
   onPress,
   role = 'radio',
-  className = '',
+  className = 'px-3',
 }: ChipProps): ReactNode {
   const tone = isSelected ? 'brand' : 'ink';
   return (
@@ -46,7 +46,7 @@ export function Chip({
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`min-h-11 min-w-11 items-center justify-center rounded-chip border px-3 py-2 ${isSelected ? 'border-brand bg-brandTint' : 'border-outline'} ${className}`}
+      className={`min-h-11 min-w-11 items-center justify-center rounded-chip border py-2 ${isSelected ? 'border-brand bg-brandTint' : 'border-outline'} ${className}`}
     >
       <View className="flex-row items-center gap-1.5">
         {icon && <Icon name={icon} size={17} color={tone} />}
@@ -88,7 +88,7 @@ export function Chips<Value>({
           {...option}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          className={layout === 'fill' ? 'flex-auto' : 'max-w-full'}
+          className={layout === 'fill' ? 'flex-auto px-2' : 'max-w-full px-3'}
         />
       ))}
     </View>

@@ -54,6 +54,17 @@ export function Text({
   );
 }
 
+const MAX_TITLE_NAME_LENGTH = 28;
+
+/** A name beside its picture. A long one is set smaller, so that no word has to break. */
+export function NameHeading({ name }: { name: string }): ReactNode {
+  return (
+    <Text variant={name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'} role="heading">
+      {name}
+    </Text>
+  );
+}
+
 /** The quieter line under a title. */
 export function Hint(props: TextProps): ReactNode {
   return <Text variant="small" tone="muted" {...props} />;

@@ -15,23 +15,30 @@ import { useApiMutation } from '@/hooks/services/api/use-api-mutation';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { notify } from '@/lib/notify';
 
-function consequences({ visits, business }: Output<'previewDeletion'>): Term[] {
+function appendRefund(sentence: string, refundCents: number): string {
+  if (refundCents === 0) return sentence;
+  return `${sentence} ${t('settings.refunded', { amount: formatPrice(refundCents) })}`;
+}
+
+function listConsequences({ visits, business }: Output<'previewDeletion'>): Term[] {
   const lines: (Term | false | null)[] = [
     visits.count > 0 && {
       tone: visits.feeCents > 0 ? 'bad' : 'waiting',
       title: t('settings.visitsCancelled', { count: visits.count }),
-      detail: t('settings.visitsCost', {
-        fees: formatPrice(visits.feeCents),
-        refund: formatPrice(visits.refundCents),
-      }),
+      detail: appendRefund(
+        visits.feeCents > 0
+          ? t('settings.visitFees', { amount: formatPrice(visits.feeCents) })
+          : t('visit.isFree'),
+        visits.refundCents,
+      ),
     },
     business && {
       tone: 'waiting',
       title: t('settings.businessCloses'),
-      detail: t('settings.businessDetail', {
-        count: business.bookingCount,
-        refund: formatPrice(business.refundCents),
-      }),
+      detail: appendRefund(
+        t('settings.businessDetail', { count: business.bookingCount }),
+        business.refundCents,
+      ),
     },
     business && {
       tone: 'bad',
@@ -66,7 +73,7 @@ export function DeleteAccountScreen(): ReactNode {
           <>
             <Body>
               <Text variant="title">{t('settings.whatHappens')}</Text>
-              <PolicyTerms terms={consequences(preview)} />
+              <PolicyTerms terms={listConsequences(preview)} />
             </Body>
             <Footer>
               <Checkbox label={t('settings.cannotUndo')} value={isSure} onChange={setSure} />

@@ -17,7 +17,7 @@ import { Portrait } from '@/components/portrait';
 import { Body, Footer, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { ServiceChoice } from '@/components/service-choice';
-import { Hint, Text } from '@/components/text';
+import { Hint, NameHeading, Text } from '@/components/text';
 import { useOnline } from '@/hooks/common/use-online';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
 import { openMap } from '@/lib/other-apps';
@@ -42,9 +42,7 @@ function Profile({ provider }: { provider: ProviderProfile }): ReactNode {
         <View className="flex-row items-center gap-4">
           <Portrait of={provider} size={96} />
           <View className="flex-1 gap-1">
-            <Text variant="title" role="heading">
-              {provider.name}
-            </Text>
+            <NameHeading name={provider.name} />
             <Hint>{joinWithDots(t(`names.trade.${provider.trade}`), address)}</Hint>
           </View>
         </View>

@@ -15,7 +15,7 @@ import { Card } from '@/components/card';
 import { MarkBadge, marksOf } from '@/components/client-marks';
 import type { Mark } from '@/components/client-marks';
 import { Sheet } from '@/components/sheet';
-import { Hint, Text } from '@/components/text';
+import { Hint, NameHeading, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 
 function whyMarked(mark: Mark, { completedCount, noShowCount, lastVisit }: ClientSummary): string {
@@ -49,9 +49,7 @@ export function Overview({
       <View className="flex-row items-center gap-3">
         <Avatar name={client.name} size={68} />
         <View className="flex-1">
-          <Text variant="title" role="heading">
-            {client.name}
-          </Text>
+          <NameHeading name={client.name} />
           <View className="flex-row flex-wrap items-center gap-x-2">
             {marksOf(client).map((mark) => (
               <Touchable

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/card';
 import { useJoinFirst } from '@/components/join-sheet';
 import { ActionRow, Row } from '@/components/row';
+import { useMe } from '@/hooks/services/account/use-me';
 import { openMap, openUrl } from '@/lib/other-apps';
 import { paths } from '@/lib/paths';
 import { hasDayPassed } from '@/lib/when';
@@ -16,6 +17,7 @@ export function VisitActions({ visit, visitRef }: VisitProps): ReactNode {
   const { t } = useTranslation();
   const { id, provider, actions, isConfirmed } = visit;
   const [isCancelling, setCancelling] = useState(false);
+  const isSignedIn = Boolean(useMe());
   const messaging = useJoinFirst(() =>
     router.push(paths.bookingThread('client', provider.slug, id)),
   );
@@ -40,6 +42,7 @@ export function VisitActions({ visit, visitRef }: VisitProps): ReactNode {
         <ActionRow
           icon="chatbubble-outline"
           title={t('messages.message')}
+          detail={isSignedIn ? undefined : t('visit.confirmEmailToMessage')}
           onPress={messaging.start}
         />
         {!isOpen(visit) && (
