@@ -50,6 +50,7 @@ test('a client who switches role is onboarded and can start on Icon', async ({
   await app.selectOption(/^Icon/);
   await app.pressButton('Start Icon for $89.99');
   await app.chooseAtGateway('Approve');
+  await app.expectText("You're on Icon. It renews on Feb 26.");
   await app.pressButton('Continue on Icon');
   await app.pressButton('Do this later');
 

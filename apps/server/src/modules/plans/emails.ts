@@ -15,7 +15,7 @@ import type { JobPayloads } from '../../platform/jobs';
 import { buildAppUrl } from '../../platform/settings';
 import { loadUser } from '../accounts/profile';
 import { loadBusiness } from '../businesses/business';
-import { loadInvoice } from './invoices';
+import { findSubscription, loadInvoice } from './invoices';
 
 async function emailOwner(
   ctx: Context,
@@ -32,6 +32,7 @@ async function emailOwner(
 function describeInvoice(
   { status, plan, amountCents, nextTryAt }: InvoiceRow,
   timezone: string,
+  hasCard: boolean,
 ): Pick<EmailContent, 'heading' | 'paragraphs'> {
   const [name, amount] = [PLAN_NAMES[plan], formatMoney(amountCents)];
   if (status === 'paid')
@@ -43,8 +44,14 @@ function describeInvoice(
     return {
       heading: "You're now on Foundation",
       paragraphs: [
-        `We couldn't charge your card for ${name}. You owe nothing. Pay this invoice at any time in its period to start ${name}.`,
+        `${name} wasn't paid for. You owe nothing. Pay this invoice at any time in its period to start ${name}.`,
       ],
+    };
+  }
+  if (!hasCard) {
+    return {
+      heading: `Add a billing card to start ${name}`,
+      paragraphs: [`It starts when you pay ${amount}. Your present rates apply meanwhile.`],
     };
   }
   const retry = nextTryAt
@@ -63,8 +70,9 @@ export async function sendInvoice(
   const invoice = await loadInvoice(ctx, invoiceId);
   if (invoice.status === 'void') return;
   const { name, ownerId, timezone } = await loadBusiness(ctx, invoice.businessId);
+  const subscription = await findSubscription(ctx, invoice.businessId);
   await emailOwner(ctx, ownerId, `${invoiceId}.${invoice.status}.${invoice.failures}`, {
-    ...describeInvoice(invoice, timezone),
+    ...describeInvoice(invoice, timezone, Boolean(subscription?.cardId)),
     facts: [
       ['Billed to', name],
       ['Plan', PLAN_NAMES[invoice.plan]],

@@ -12,7 +12,7 @@ import { paths } from '@/lib/paths';
 export function SetupBanners(): ReactNode {
   const { t } = useTranslation();
   const { data: services } = useServices();
-  const unpaid = useApiQuery('getPlanOverview', {}).data?.unpaid;
+  const { unpaid, card } = useApiQuery('getPlanOverview', {}).data ?? {};
   return (
     <>
       <PayoutsNotice />
@@ -21,7 +21,7 @@ export function SetupBanners(): ReactNode {
           tint={unpaid.status === 'open' ? 'bad' : 'muted'}
           icon="card-outline"
           title={describeUnpaidPlan(unpaid)}
-          detail={t('home.checkCard')}
+          detail={card ? t('home.checkCard') : t('plan.needsCard')}
           onPress={() => router.push(appLinks.plan())}
         />
       )}

@@ -1,10 +1,11 @@
-import { formatMoney, PLAN_NAMES, PLAN_RATES, serviceInput } from '@fullchair/domain';
+import { formatDate, formatMoney, PLAN_NAMES, PLAN_RATES, serviceInput } from '@fullchair/domain';
 import type { Business, Plan } from '@fullchair/domain';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
 import { PaymentFailureNotice } from '@/components/payment-failure-notice';
 import { PayoutStatus } from '@/components/payout-status';
 import { PlanCards } from '@/components/plan-cards';
@@ -77,6 +78,16 @@ export function PlanStep(): ReactNode {
       }
     >
       <PaymentFailureNotice failure={overview?.paymentFailure} detail={t('plan.tryAnotherCard')} />
+      {overview && overview.plan !== 'foundation' && (
+        <Notice
+          tint="good"
+          icon="checkmark-circle"
+          title={t('plan.renews', {
+            name: PLAN_NAMES[overview.plan],
+            date: formatDate(overview.period.end, 'short'),
+          })}
+        />
+      )}
       <PlanCards value={plan} onChange={setPicked} />
       <Hint>{breakEvenAdvice()}</Hint>
     </Step>
