@@ -71,7 +71,7 @@ test('deleting an account shows the refund, cancels the booking and signs out', 
 test('signing out everywhere returns another device to Welcome', async ({ world, openApp }) => {
   const client = await newClient(world);
   const otherApp = await openApp(await world.signIn(client.email), '/bookings');
-  await otherApp.expectText('Nothing booked yet');
+  await otherApp.expectText('Nothing coming up');
   const app = await openApp(client, '/settings');
   await app.pressButton('Sign out everywhere');
 

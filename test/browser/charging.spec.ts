@@ -92,7 +92,11 @@ test('a pro refunds part of a completed booking', async ({ world, openApp }) => 
   await app.fillField('Of the service', '15');
   await app.pressButton('Confirm and refund $15.00');
 
-  await app.expectAmounts({ 'Paid in all': '$45.00' });
+  await app.expectAmounts({
+    'Gel set': '$60.00',
+    'Refunded or waived': '−$15.00',
+    'Paid in all': '$45.00',
+  });
   await expect.poll(() => chargedCents(world, id)).toBe(45_00);
 });
 

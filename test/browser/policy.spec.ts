@@ -87,6 +87,16 @@ test('a declined no-show fee is owed until it is paid by link', async ({ world, 
   await proApp.expectAmounts({ 'Paid in all': '$60.00' });
 });
 
+test('My bookings leads a client to the fee that they owe', async ({ world, openApp }) => {
+  const { pro, client, id } = await booked(world, { method: 'paypal' });
+  world.setClock(at('10:15'));
+  await runQuotedCommand(pro, id, { action: 'markNoShow' });
+  const app = await openApp(client, '/bookings');
+  await app.pressButton(/^You owe Gloss Studio \$40\.00/);
+
+  await expect(app.getButton('Pay $40.00')).toBeEnabled();
+});
+
 test('waiving a collected no-show fee refunds it', async ({ world, openApp }) => {
   const { pro, id } = await booked(world);
   world.setClock(at('10:15'));

@@ -98,6 +98,17 @@ test("a barber's takings add two cash walk-ins and a card booking", async ({ wor
   );
 });
 
+test('a booking that ended with no outcome is not counted as still to come', async ({
+  world,
+  openApp,
+}) => {
+  const { pro } = await booked(world, BARBER);
+  world.setClock(at('11:00'));
+  const app = await openApp(pro, '/home');
+
+  await expect(app.getButton(/^Today's takings/)).toContainText('0 to go');
+});
+
 test('acceptance 10: Check in is disabled, with a reason, on a tattoo with no signed consent', async ({
   world,
   openApp,

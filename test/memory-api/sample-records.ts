@@ -141,6 +141,7 @@ const BOOKING: BookingDetail = {
   isPolicyAccepted: true,
   policyPaused: false,
   card: { brand: 'Visa', last4: '4242' },
+  originalBill: NO_PARTS,
   bill: NO_PARTS,
   owedCents: 0,
   paidCents: 20_00,

@@ -145,6 +145,15 @@ describe('billing', () => {
     ]);
   });
 
+  test('asks for a card when a plan is due to start without one', async () => {
+    const pro = await newPro(world);
+    await pro.api.choosePlan({ plan: 'foundation' });
+    await pro.api.choosePlan({ plan: 'icon' });
+    await world.passTo(RENEWAL);
+
+    expect(subjectsTo(pro)).toContain('Add a billing card to start Icon');
+  });
+
   test('recovers a failed renewal on a retry', async () => {
     const pro = await subscribed('icon', 'icon', { later: 'failed' });
     for (const days of [0, 1]) await world.passTo(RENEWAL + days * DAY);
@@ -222,6 +231,7 @@ describe('fees', () => {
       proceedsCents: 60_00,
     });
     expect((await pro.api.getMoney({ period: 'day' })).iconSavings).toEqual({
+      dayCount: 1,
       foundation: 6_00 - 2_90,
       momentum: 30 - 1_61,
     });

@@ -25,6 +25,8 @@ const OVERLAPS_SQL = `
 const BOOKING_TOTALS_SQL = `
   select id, status in ('booked', 'checked_in') as "isOpen", deposit_cents as "depositCents",
     billed_cents + tip_cents + tax_cents as "billCents",
+    paid_cents - (select coalesce(sum(amount_cents - refunded_cents), 0)::int from payments
+     where booking_id = bookings.id and method = 'cash') as "paidOnlineCents",
     array(select id from payments where booking_id = bookings.id) as "paymentIds",
     (select coalesce(sum(takings_cents - cash_cents), 0)::int from ledger_entries
      where booking_id = bookings.id) as "ledgerCents"
@@ -74,13 +76,15 @@ function sumKeptCentsByPaymentId(gateway: FakeGateway) {
 async function findBookingMismatches({ query, gateway }: World) {
   const keptCents = sumKeptCentsByPaymentId(gateway);
   const violations: string[] = [];
-  for (const { id, isOpen, depositCents, billCents, paymentIds, ledgerCents } of await query(
-    BOOKING_TOTALS_SQL,
-  )) {
+  for (const totals of await query(BOOKING_TOTALS_SQL)) {
+    const { id, isOpen, depositCents, billCents, paidOnlineCents, paymentIds, ledgerCents } =
+      totals;
     const gatewayCents = sumOf(paymentIds, (paymentId: string) => keptCents.get(paymentId) ?? 0);
     const maxCents = isOpen ? depositCents : billCents;
     if (gatewayCents > maxCents)
       violations.push(`booking ${id}: charged ${gatewayCents} cents, limit ${maxCents}`);
+    if (gatewayCents !== paidOnlineCents)
+      violations.push(`booking ${id}: gateway ${gatewayCents} cents, booking ${paidOnlineCents}`);
     if (!isOpen && gatewayCents !== ledgerCents)
       violations.push(`booking ${id}: gateway ${gatewayCents} cents, ledger ${ledgerCents}`);
   }

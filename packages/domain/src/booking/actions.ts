@@ -106,7 +106,7 @@ export function clientActions(file: BookingFile, now: number): Actions<ClientAct
   const actions: Actions<ClientAction> = {};
 
   const due = amountDue(file);
-  const cannotPay = `${business.name} can't take online payments right now.`;
+  const cannotPay = `${business.name} can't take online payments right now. Please pay them directly.`;
   if (due) actions.pay = action(due.amountCents, business.payoutsEnabled ? null : cannotPay);
   if (isHold(booking)) return { ...actions, cancel: action() };
   if (booking.status !== 'booked') return actions;

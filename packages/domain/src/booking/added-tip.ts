@@ -6,7 +6,11 @@ import type { BookingFile, PaymentRecord } from './records';
 // payment is collected. So an abandoned or declined payment leaves no tip owed.
 
 export function canAddTip(file: BookingFile): boolean {
-  return amountDue(file)?.kind === 'balance' && file.booking.tipCents === 0;
+  return (
+    file.business.payoutsEnabled &&
+    amountDue(file)?.kind === 'balance' &&
+    file.booking.tipCents === 0
+  );
 }
 
 /**

@@ -1,10 +1,11 @@
 import { entryOf, NO_POSITION, positionChange } from '../ledger/position';
-import type { LedgerEntry, Position } from '../ledger/position';
+import type { LedgerEntry, LedgerKind, Position } from '../ledger/position';
 import { feesAdded, feesFor, NO_FEES } from '../money/fees';
 import type { Fees } from '../money/fees';
 import { coveredBy, subtractParts, totalOf } from '../money/parts';
 import { billOf, collectedPayments, keptOf } from './balance';
-import type { BookingFile } from './records';
+import { hasPolicyFee } from './records';
+import type { BookingFile, BookingRecord } from './records';
 
 export interface Earnings {
   position: Position;
@@ -39,13 +40,23 @@ export function earningsOf(file: BookingFile): Earnings {
   return { position, feesByPayment };
 }
 
+function getEntryKind(booking: BookingRecord, changeCents: number): LedgerKind {
+  const isSale = booking.status === 'completed';
+  // Only undoing a no-show takes a booking with earnings to any other status.
+  if (!isSale && !hasPolicyFee(booking)) return 'no_show_undone';
+  if (changeCents < 0) return 'refund';
+  return isSale ? 'sale' : 'policy_fee';
+}
+
 /** The entries that bring a booking's ledger from what was posted to `position`. */
 export function entriesToReach(file: BookingFile, position: Position): LedgerEntry[] {
   const { disputedCents, ...change } = positionChange(file.posted, position);
-  const gain = file.booking.status === 'completed' ? 'sale' : 'policy_fee';
+
   const entries: LedgerEntry[] = [];
   if (Object.values(change).some((cents) => cents !== 0)) {
-    entries.push(entryOf(totalOf(change) < 0 ? 'refund' : gain, { ...change, disputedCents: 0 }));
+    entries.push(
+      entryOf(getEntryKind(file.booking, totalOf(change)), { ...change, disputedCents: 0 }),
+    );
   }
   if (disputedCents !== 0) entries.push(entryOf('dispute', { ...NO_POSITION, disputedCents }));
   return entries;

@@ -254,7 +254,13 @@ test('every cent is accounted for after any run of payments, cash, refunds, disp
     }),
     { seed: 2027, numRuns: 400 },
   );
-  expect([...kindsSeen].sort()).toEqual(['dispute', 'policy_fee', 'refund', 'sale']);
+  expect([...kindsSeen].sort()).toEqual([
+    'dispute',
+    'no_show_undone',
+    'policy_fee',
+    'refund',
+    'sale',
+  ]);
 });
 
 test.each([

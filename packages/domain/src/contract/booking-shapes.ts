@@ -62,6 +62,8 @@ export const bookingSummary = z.object({
   servicePriceCents: cents,
   depositCents: cents,
   depositStatus: z.enum(DEPOSIT_STATUSES),
+  /** Collected, less refunds. */
+  paidCents: cents,
   owedCents: cents,
   /** False on a hold, and on one that was released. */
   isConfirmed: z.boolean(),
@@ -91,8 +93,9 @@ export const bookingDetail = bookingSummary.extend({
   hasCardTerms: z.boolean(),
   isPolicyAccepted: z.boolean(),
   card: cardSummary.nullable(),
+  /** The bill at the outcome, before any refund or waiver. */
+  originalBill: parts,
   bill: parts,
-  paidCents: cents,
   processingCents: cents,
   writtenOffCents: cents,
   /** The tax on the booked price, at the business's current rate. */

@@ -58,6 +58,7 @@ const clientDetail = clientSummary.extend({
     ...parts.shape,
     policyFeeCents: cents,
     refundCents: cents,
+    disputeCents: cents,
     importedCents: cents,
   }),
   notes: z.array(note),

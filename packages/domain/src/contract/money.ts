@@ -40,8 +40,8 @@ const money = z.object({
   figures: z.record(figure, cents),
   /** Takings by hour ("09:00") for a day, by month (its first date) for a year, and else by date. */
   bars: z.array(z.object({ key: z.string(), cents })),
-  /** What Icon saved against each other plan in the period. Null if none of it was on Icon. */
-  iconSavings: z.object({ foundation: cents, momentum: cents }).nullable(),
+  /** What Icon saved against each other plan over the period's `dayCount` paid days of it so far. */
+  iconSavings: z.object({ dayCount: z.number(), foundation: cents, momentum: cents }).nullable(),
 });
 
 const moneyLine = z.object({

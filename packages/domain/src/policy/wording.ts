@@ -37,7 +37,7 @@ function feeTerm(subject: TermsSubject, feePct: number, lead: string, tone: Term
     return {
       tone,
       title,
-      detail: subject.withCard ? 'Charged to your card.' : 'You pay it by link.',
+      detail: subject.withCard ? 'Charged to your card.' : 'You pay it by link or in person.',
     };
   }
   const rest = subject.withCard ? 'on your card' : 'to pay by link';

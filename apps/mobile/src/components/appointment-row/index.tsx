@@ -1,6 +1,7 @@
 import { appLinks, formatDate, formatTime, isOpen } from '@fullchair/domain';
 import type { AppointmentSummary } from '@fullchair/domain';
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { bookingNote } from '@/components/booking-status';
@@ -22,6 +23,8 @@ export function AppointmentRow({
   note = bookingNote(appointment),
 }: AppointmentRowProps): ReactNode {
   const { id, start, clientName, serviceName, client } = appointment;
+  // Beside a booking, a plain "No-show" would read as that booking's status.
+  const labels = { isNoShow: t('clients.noShows', { count: client?.noShowCount ?? 0 }) };
   const [first, second] = showsDate
     ? [formatDate(start, 'short'), formatTime(start)]
     : formatTime(start).split(' ');
@@ -41,7 +44,7 @@ export function AppointmentRow({
       title={clientName}
       detail={joinWithDots(serviceName, note)}
       leading={when}
-      trailing={<ClientMarkBadges client={client} />}
+      trailing={<ClientMarkBadges client={client} labels={labels} />}
       onPress={() => router.push(appLinks.appointment(id))}
     />
   );

@@ -1,4 +1,4 @@
-import { formatDate, isOpen } from '@fullchair/domain';
+import { formatDate, isOpen, totalOf } from '@fullchair/domain';
 import type { BookingDetail, BookingSummary, MoneyMovement } from '@fullchair/domain';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
@@ -21,12 +21,11 @@ function depositLabel({
 
 interface OpenBillProps {
   booking: BookingSummary;
-  paidCents: number;
   taxCents: number;
 }
 
-export function OpenBill({ booking, paidCents, taxCents }: OpenBillProps): ReactNode {
-  const { serviceName, servicePriceCents, owedCents } = booking;
+export function OpenBill({ booking, taxCents }: OpenBillProps): ReactNode {
+  const { serviceName, servicePriceCents, paidCents, owedCents } = booking;
   const balanceCents = Math.max(0, servicePriceCents + taxCents - paidCents - owedCents);
   return (
     <AmountList
@@ -45,7 +44,7 @@ export function OpenBill({ booking, paidCents, taxCents }: OpenBillProps): React
 }
 
 function ClosedBill({ booking }: { booking: BookingDetail }): ReactNode {
-  const { status, bill, paidCents, owedCents, writtenOffCents } = booking;
+  const { status, originalBill: bill, paidCents, owedCents, writtenOffCents } = booking;
   const fees = { late_cancelled: t('booking.lateFee'), no_show: t('booking.noShowFee') };
   return (
     <AmountList
@@ -56,6 +55,7 @@ function ClosedBill({ booking }: { booking: BookingDetail }): ReactNode {
         ],
         unlessZero(t('booking.tax'), bill.taxCents),
         unlessZero(t('booking.tip'), bill.tipCents),
+        unlessZero(t('booking.credited'), totalOf(booking.bill) - totalOf(bill)),
         unlessZero(t('booking.writtenOff'), -writtenOffCents),
         owedCents > 0 && unlessZero(t('booking.paid'), -paidCents),
       ]}
@@ -102,7 +102,7 @@ export function BookingMoney({ booking }: { booking: BookingDetail }): ReactNode
       {isOpen(booking) ? (
         <OpenBill
           booking={{ ...booking, owedCents: booking.owedCents + booking.processingCents }}
-          paidCents={booking.paidCents}
+
           taxCents={booking.expectedTaxCents}
         />
       ) : (

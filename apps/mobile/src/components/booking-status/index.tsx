@@ -27,14 +27,14 @@ export function getStatusBadge(booking: BookingSummary): { label: string; tint: 
 
 /** The one thing most worth knowing about a booking, for a list. */
 export function bookingNote(booking: BookingSummary): string | false {
-  const { status, holdSecondsLeft, owedCents, depositCents, depositStatus } = booking;
+  const { status, holdSecondsLeft, owedCents, paidCents } = booking;
   if (holdSecondsLeft === null && owedCents > 0) {
     return isOpen(booking)
       ? t('booking.depositUnpaid')
       : t('booking.amountOwed', { amount: formatPrice(owedCents) });
   }
   if (status !== 'booked' || holdSecondsLeft !== null) return getStatusBadge(booking).label;
-  return depositStatus === 'paid' && t('booking.amountPaid', { amount: formatPrice(depositCents) });
+  return paidCents > 0 && t('booking.amountPaid', { amount: formatPrice(paidCents) });
 }
 
 export function StatusBadges({ booking }: { booking: BookingSummary }): ReactNode {

@@ -19,19 +19,25 @@ export function marksOf(client: ClientSummary | null): Mark[] {
   return (Object.keys(MARKS) as Mark[]).filter((mark) => client?.[mark]);
 }
 
-export function MarkBadge({ mark }: { mark: Mark }): ReactNode {
-  return <Badge label={t(`names.mark.${mark}`)} {...MARKS[mark]} />;
+export function MarkBadge({ mark, label }: { mark: Mark; label?: string }): ReactNode {
+  return <Badge label={label ?? t(`names.mark.${mark}`)} {...MARKS[mark]} />;
 }
 
 export function MarkIcon({ mark }: { mark: Mark }): ReactNode {
   return <Icon name={MARKS[mark].icon} size={12} color={MARKS[mark].tint} />;
 }
 
-export function ClientMarkBadges({ client }: { client: ClientSummary | null }): ReactNode {
+export function ClientMarkBadges({
+  client,
+  labels,
+}: {
+  client: ClientSummary | null;
+  labels?: Partial<Record<Mark, string>>;
+}): ReactNode {
   return (
     <View className="items-end gap-1">
       {marksOf(client).map((mark) => (
-        <MarkBadge key={mark} mark={mark} />
+        <MarkBadge key={mark} mark={mark} label={labels?.[mark]} />
       ))}
     </View>
   );

@@ -90,7 +90,7 @@ function MainActions({
 
 /** Renders the summary from the cached calendar, for use while offline. */
 function CachedDetails({ appointment }: { appointment: AppointmentSummary }): ReactNode {
-  const { id, depositStatus, depositCents, servicePriceCents } = appointment;
+  const { id, servicePriceCents } = appointment;
   const taxRatePct = useBusiness().data?.taxRatePct ?? 0;
   return (
     <>
@@ -99,7 +99,7 @@ function CachedDetails({ appointment }: { appointment: AppointmentSummary }): Re
         {isOpen(appointment) && (
           <OpenBill
             booking={appointment}
-            paidCents={depositStatus === 'paid' ? depositCents : 0}
+
             taxCents={percentOf(servicePriceCents, taxRatePct)}
           />
         )}

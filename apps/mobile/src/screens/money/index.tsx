@@ -24,7 +24,7 @@ import { StatementSheet } from './_components/statement-sheet';
 
 function IconSavings({ savings }: { savings: NonNullable<Money['iconSavings']> }): ReactNode {
   const { t } = useTranslation();
-  const against = (other: keyof typeof savings): string => {
+  const against = (other: 'foundation' | 'momentum'): string => {
     const words = { plan: PLAN_NAMES[other], amount: formatMoney(Math.abs(savings[other])) };
     return savings[other] >= 0 ? t('money.saved', words) : t('money.cost', words);
   };
@@ -32,7 +32,7 @@ function IconSavings({ savings }: { savings: NonNullable<Money['iconSavings']> }
     <Notice
       tint="brand"
       icon="ribbon-outline"
-      title={against('foundation')}
+      title={t('money.overDays', { count: savings.dayCount, comparison: against('foundation') })}
       detail={t('money.savingsDetail', { comparison: against('momentum') })}
       onPress={() => router.push(appLinks.plan())}
     />

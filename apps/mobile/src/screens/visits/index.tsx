@@ -1,4 +1,4 @@
-import { appLinks } from '@fullchair/domain';
+import { appLinks, formatDate, formatMoney } from '@fullchair/domain';
 import type { DesignRequest, VisitSummary } from '@fullchair/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import { RowCard } from '@/components/card';
 import { optionsFrom } from '@/components/chips';
 import { DesignRow } from '@/components/design-summary';
 import { EmptyState } from '@/components/empty-state';
+import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { Portrait } from '@/components/portrait';
 import { Screen } from '@/components/screen';
@@ -18,6 +19,7 @@ import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { byOffset, useApiPages } from '@/hooks/services/api/use-api-pages';
 import { useApiQuery } from '@/hooks/services/api/use-api-query';
+import { joinWithDots } from '@/lib/text';
 import { bookingWhen } from '@/lib/when';
 
 function VisitTile({ visit }: { visit: VisitSummary }): ReactNode {
@@ -59,6 +61,26 @@ function SentDesigns({ statuses }: { statuses: DesignRequest['status'][] }): Rea
   );
 }
 
+function UnpaidNotices(): ReactNode {
+  const { t } = useTranslation();
+  // The server lists unpaid bookings first.
+  const pastVisits = useApiQuery('listVisits', { when: 'past' }).data?.items ?? [];
+
+  return pastVisits
+    .filter(({ owedCents }) => owedCents > 0)
+    .map(({ id, provider, owedCents, serviceName, start }) => (
+      <View key={id} className="mb-3">
+        <Notice
+          tint="bad"
+          icon="card-outline"
+          title={t('visit.youOwe', { name: provider.name, amount: formatMoney(owedCents) })}
+          detail={joinWithDots(serviceName, formatDate(start))}
+          onPress={() => router.push(appLinks.visit(id))}
+        />
+      </View>
+    ));
+}
+
 export function VisitsScreen(): ReactNode {
   const { t } = useTranslation();
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
@@ -78,7 +100,12 @@ export function VisitsScreen(): ReactNode {
       <PagedList
         hasCards
         query={useApiPages('listVisits', { when }, byOffset)}
-        header={<SentDesigns statuses={isUpcoming ? ['new', 'quoted'] : ['declined']} />}
+        header={
+          <>
+            {isUpcoming && <UnpaidNotices />}
+            <SentDesigns statuses={isUpcoming ? ['new', 'quoted'] : ['declined']} />
+          </>
+        }
         keyOf={({ id }) => id}
         renderItem={(visit) => <VisitTile visit={visit} />}
         empty={

@@ -81,6 +81,7 @@ export const bookings = pgTable(
     // These follow from the payments, and are stored so that lists and slots need no join.
     heldUntil: instant(),
     depositStatus: text().$type<DepositStatus>().notNull().default('none'),
+    paidCents: integer().notNull().default(0),
     owedCents: integer().notNull().default(0),
   },
   (table) => [

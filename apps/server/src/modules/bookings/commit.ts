@@ -55,10 +55,12 @@ function deriveColumns(
   const { booking, business } = file;
   const isRevised = booking.start !== before.start || isCancelled(booking) !== isCancelled(before);
   const visitedAt = Math.min(booking.start, booking.outcomeAt ?? booking.start);
+  const { paidCents, owedCents } = balanceOf(file);
   return {
     depositStatus,
     heldUntil: heldUntil(file),
-    owedCents: balanceOf(file).owedCents,
+    paidCents,
+    owedCents,
     sequence: before.sequence + Number(isRevised),
     visitDate: booking.status === 'completed' ? localDate(visitedAt, business.timezone) : null,
   };

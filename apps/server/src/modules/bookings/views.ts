@@ -5,6 +5,7 @@ import {
   isHold,
   isOpen,
   localDate,
+  originalBill,
   percentOf,
   SECOND,
   zonedTime,
@@ -41,6 +42,7 @@ export function toBookingSummary(
     servicePriceCents,
     depositCents,
     depositStatus,
+    paidCents: booking.paidCents,
     owedCents: hasLapsed ? 0 : owedCents,
     start: zonedTime(booking.start, timezone),
     end: zonedTime(booking.end, timezone),
@@ -104,7 +106,7 @@ export async function toBookingDetail(
 ): Promise<BookingDetail> {
   const { booking, business, card, payments } = file;
   const now = ctx.now();
-  const { paidCents, processingCents, writtenOffCents } = balanceOf(file);
+  const { processingCents, writtenOffCents } = balanceOf(file);
   const isWaiting = booking.owedCents > 0 || isHold(booking);
   return {
     ...toBookingSummary(booking, business.timezone, now),
@@ -114,8 +116,8 @@ export async function toBookingDetail(
     hasCardTerms: hasCardTerms(file),
     isPolicyAccepted: booking.acceptance !== null,
     card,
+    originalBill: originalBill(booking),
     bill: billOf(booking),
-    paidCents,
     processingCents,
     writtenOffCents,
     expectedTaxCents: percentOf(booking.servicePriceCents, business.taxRatePct),

@@ -1,13 +1,14 @@
 import { localDate } from '@fullchair/domain';
 import type { ClientDetail, LocalDate, Request } from '@fullchair/domain';
-import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
-import { only, total } from '../../db/rows';
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { bookings } from '../../db/tables/bookings';
 import type { ClientRow } from '../../db/tables/clients';
 import { ledgerEntries as entries } from '../../db/tables/ledger';
 import type { Context } from '../../platform/context';
 import type { ProContext } from '../../platform/handlers';
 import { getToday } from '../businesses/today';
+import { entryTotals } from '../ledger/entries';
+import { sumFigure } from '../ledger/figures';
 import { findDuplicatePairs } from './duplicates';
 import { listNotes } from './notes';
 import { loadOwnClient } from './records';
@@ -16,20 +17,21 @@ import { toClientSummary } from './summary';
 const MAX_VISIT_DATES = 8;
 
 async function sumSpend(ctx: Context, client: ClientRow): Promise<ClientDetail['spend']> {
-  const isSale = eq(entries.kind, 'sale');
-  const spend = await ctx.db
-    .select({
-      serviceCents: total(entries.serviceCents, isSale),
-      tipCents: total(entries.tipCents, isSale),
-      taxCents: total(entries.taxCents, isSale),
-      policyFeeCents: total(entries.takingsCents, eq(entries.kind, 'policy_fee')),
-      refundCents: total(entries.takingsCents, inArray(entries.kind, ['refund', 'dispute'])),
-    })
+  const sums = await ctx.db
+    .select(entryTotals)
     .from(bookings)
     .innerJoin(entries, eq(entries.bookingId, bookings.id))
     .where(eq(bookings.clientId, client.id))
-    .then(only);
-  return { ...spend, importedCents: client.imported?.totalSpendCents ?? 0 };
+    .groupBy(entries.kind);
+  return {
+    serviceCents: sumFigure('services', sums),
+    tipCents: sumFigure('tips', sums),
+    taxCents: sumFigure('tax', sums),
+    policyFeeCents: sumFigure('keptFees', sums),
+    refundCents: sumFigure('refunds', sums),
+    disputeCents: sumFigure('disputes', sums),
+    importedCents: client.imported?.totalSpendCents ?? 0,
+  };
 }
 
 async function listVisitDates(ctx: Context, client: ClientRow): Promise<LocalDate[]> {

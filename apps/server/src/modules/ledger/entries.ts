@@ -19,6 +19,15 @@ export const positionTotals: Record<keyof Position, SQL<number>> = {
   commissionCents: total(ledgerEntries.commissionCents),
 };
 
+/** A selection that sums entries into one for each kind, when grouped by `kind`. */
+export const entryTotals = {
+  ...positionTotals,
+  kind: ledgerEntries.kind,
+  takingsCents: total(ledgerEntries.takingsCents),
+  payableCents: total(ledgerEntries.payableCents),
+  subscriptionCents: total(ledgerEntries.subscriptionCents),
+};
+
 export async function postEntries(
   tx: Context,
   business: BusinessRow,

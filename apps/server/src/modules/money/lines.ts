@@ -24,7 +24,7 @@ import { ledgerEntries } from '../../db/tables/ledger';
 import { toCsv } from '../../platform/csv';
 import type { ProContext } from '../../platform/handlers';
 import { isPostedBetween } from '../ledger/entries';
-import { computeFigure, countsToward, FIGURES } from './figures';
+import { computeFigure, countsToward, FIGURES } from '../ledger/figures';
 import { BOOKING_SUMS, matchUntransferredEntries } from './standing';
 
 const PAGE_SIZE = 50;
@@ -33,6 +33,7 @@ const MAX_STATEMENT_ROWS = 100_000;
 const KIND_NAMES: Record<LedgerKind, string> = {
   sale: 'Sale',
   policy_fee: 'Kept fee',
+  no_show_undone: 'No-show undone',
   refund: 'Refund',
   dispute: 'Dispute',
   subscription: 'Subscription',

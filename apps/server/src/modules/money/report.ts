@@ -17,8 +17,8 @@ import { ledgerEntries } from '../../db/tables/ledger';
 import { invoices } from '../../db/tables/plans';
 import type { ProContext } from '../../platform/handlers';
 import { getToday } from '../businesses/today';
-import { isPostedBetween, positionTotals, sumTakingsByDay } from '../ledger/entries';
-import { computeFigure } from './figures';
+import { entryTotals, isPostedBetween, sumTakingsByDay } from '../ledger/entries';
+import { sumFigure } from '../ledger/figures';
 import { getStandingFigures } from './standing';
 
 async function listChartBars(
@@ -54,8 +54,14 @@ async function listChartBars(
   });
 }
 
-/** How many months of Icon fall in the range up to today, counting part of a period by its days. */
-async function countIconMonths(ctx: ProContext, { from, to }: DateRange): Promise<number> {
+interface IconTime {
+  dayCount: number;
+  /** Part of a billing period counts by its days. */
+  monthCount: number;
+}
+
+/** Measures the paid Icon time in the range, up to today. */
+async function measureIconTime(ctx: ProContext, { from, to }: DateRange): Promise<IconTime> {
   const last = to < getToday(ctx) ? to : getToday(ctx);
   const paid = await ctx.db
     .select()
@@ -69,19 +75,27 @@ async function countIconMonths(ctx: ProContext, { from, to }: DateRange): Promis
         gt(invoices.periodEnd, from),
       ),
     );
-  return sumOf(paid, ({ periodStart, periodEnd }) => {
+  const periods = paid.map(({ periodStart, periodEnd }) => {
+    const length = daysBetween(periodStart, periodEnd);
     const before = Math.max(0, daysBetween(periodStart, from));
     const after = Math.max(0, daysBetween(addDays(last, 1), periodEnd));
-    return Math.max(0, 1 - (before + after) / daysBetween(periodStart, periodEnd));
+    return { length, dayCount: Math.max(0, length - before - after) };
   });
+  return {
+    dayCount: sumOf(periods, ({ dayCount }) => dayCount),
+    monthCount: sumOf(periods, ({ dayCount, length }) => dayCount / length),
+  };
 }
 
-function computeIconSavings(serviceCents: number, months: number): Money['iconSavings'] {
-  if (serviceCents === 0 && months === 0) return null;
+function computeIconSavings(
+  serviceCents: number,
+  { dayCount, monthCount }: IconTime,
+): Money['iconSavings'] {
+  if (dayCount === 0) return null;
   const against = (plan: Plan): number =>
     planShare(plan, serviceCents) -
-    Math.round(months * (PLAN_RATES.icon.monthlyCents - PLAN_RATES[plan].monthlyCents));
-  return { foundation: against('foundation'), momentum: against('momentum') };
+    Math.round(monthCount * (PLAN_RATES.icon.monthlyCents - PLAN_RATES[plan].monthlyCents));
+  return { dayCount, foundation: against('foundation'), momentum: against('momentum') };
 }
 
 export async function getMoney(
@@ -90,26 +104,19 @@ export async function getMoney(
 ): Promise<Money> {
   const today = getToday(ctx);
   const range = periodAround(date ?? today, period);
-  const { kind, plan, takingsCents, payableCents, subscriptionCents } = ledgerEntries;
-  const [sums, bars, standing, months] = await Promise.all([
+  const { kind, plan } = ledgerEntries;
+  const [sums, bars, standing, iconTime] = await Promise.all([
     ctx.db
-      .select({
-        kind,
-        plan,
-        ...positionTotals,
-        takingsCents: total(takingsCents),
-        payableCents: total(payableCents),
-        subscriptionCents: total(subscriptionCents),
-      })
+      .select({ ...entryTotals, plan })
       .from(ledgerEntries)
       .where(isPostedBetween(ctx.business.id, range.from, range.to))
       .groupBy(kind, plan),
     listChartBars(ctx, period, range),
     getStandingFigures(ctx),
-    countIconMonths(ctx, range),
+    measureIconTime(ctx, range),
   ]);
   const figures = Object.fromEntries(
-    PERIOD_FIGURES.map((figure) => [figure, sumOf(sums, (sum) => computeFigure(figure, sum))]),
+    PERIOD_FIGURES.map((figure) => [figure, sumFigure(figure, sums)]),
   );
   const soldOnIcon = sumOf(sums, (sum) => (sum.plan === 'icon' ? sum.serviceCents : 0));
   return {
@@ -117,6 +124,6 @@ export async function getMoney(
     ...range,
     bars,
     figures: { ...(figures as Record<PeriodFigure, number>), ...standing },
-    iconSavings: computeIconSavings(soldOnIcon, months),
+    iconSavings: computeIconSavings(soldOnIcon, iconTime),
   };
 }

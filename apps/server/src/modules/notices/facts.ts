@@ -1,11 +1,12 @@
 import {
   balanceOf,
-  billOf,
   formatInZone,
   formatMoney,
   hasPolicyFee,
   isOpen,
+  originalBill,
   percentOf,
+  totalOf,
 } from '@fullchair/domain';
 import type { Role, Term } from '@fullchair/domain';
 import type { Fact } from '../../platform/layout';
@@ -15,7 +16,7 @@ import { getCurrentTerms, hasCardTerms } from '../bookings/views';
 function listMoneyFacts(file: StoredBookingFile): Fact[] {
   const { booking, business } = file;
   const { paidCents, owedCents, writtenOffCents } = balanceOf(file);
-  const bill = billOf(booking);
+  const bill = originalBill(booking);
   const taxCents = percentOf(booking.servicePriceCents, business.taxRatePct);
   const amounts: [string, number][] = isOpen(booking)
     ? [
@@ -29,6 +30,7 @@ function listMoneyFacts(file: StoredBookingFile): Fact[] {
         [hasPolicyFee(booking) ? 'Fee' : 'Price', bill.serviceCents],
         ['Tax', bill.taxCents],
         ['Tip', bill.tipCents],
+        ['Refunded or waived', totalOf(booking.credited)],
         ['Paid', paidCents],
         ['Still owed', owedCents],
         ['Written off', writtenOffCents],

@@ -26,7 +26,7 @@ const PAGE_SIZE = 25;
 export async function getVisit(ctx: PublicContext, { ref }: Request<'getVisit'>): Promise<Visit> {
   const file = await loadVisitFile(ctx, ref);
   const { acceptance, policyPaused } = file.booking;
-  const due = amountDue(file);
+  const due = file.business.payoutsEnabled && amountDue(file);
   const detail = await toBookingDetail(ctx, file);
   return {
     ...detail,

@@ -61,7 +61,7 @@ export function AppointmentEntry({
       onPress={() => router.push(appLinks.appointment(id))}
       className={`flex-1 overflow-hidden ${isNarrow ? 'rounded-md p-0.5' : `rounded-chip px-3 ${isShort ? 'justify-center' : 'py-1'}`} ${TINTS[tint === 'good' ? 'brand' : tint]}`}
     >
-      <View className={isNarrow ? '' : 'flex-row items-center gap-1'}>
+      <View className={`flex-row items-center ${isNarrow ? 'flex-wrap gap-x-px' : 'gap-1'}`}>
         <Text
           variant={isNarrow ? 'caption' : 'label'}
           numberOfLines={1}

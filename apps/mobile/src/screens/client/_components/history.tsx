@@ -98,6 +98,7 @@ export function Spend({
           unlessZero(t('names.figure.tax'), spend.taxCents),
           unlessZero(t('names.figure.keptFees'), spend.policyFeeCents),
           unlessZero(t('names.figure.refunds'), spend.refundCents),
+          unlessZero(t('names.figure.disputes'), spend.disputeCents),
           unlessZero(t('clients.imported'), spend.importedCents),
         ]}
         total={[t('clients.totalSpend'), totalSpendCents]}

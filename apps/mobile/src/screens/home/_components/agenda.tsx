@@ -13,11 +13,13 @@ function isOverdue({ status, end }: AppointmentSummary, now: ZonedTime): boolean
   return status === 'booked' && Date.parse(end) <= Date.parse(now);
 }
 
-export function Today({ home: { appointments, now } }: { home: Home }): ReactNode {
+export function listComingAppointments({ appointments, now }: Home): AppointmentSummary[] {
+  return appointments.filter((appointment) => isOpen(appointment) && !isOverdue(appointment, now));
+}
+
+export function Today({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
-  const coming = appointments.filter(
-    (appointment) => isOpen(appointment) && !isOverdue(appointment, now),
-  );
+  const coming = listComingAppointments(home);
   return (
     <Section
       title={t('home.upNext')}
@@ -38,7 +40,7 @@ export function Today({ home: { appointments, now } }: { home: Home }): ReactNod
         <Notice
           tint="muted"
           icon="link-outline"
-          title={appointments.length > 0 ? t('home.allDone') : t('home.nobodyToday')}
+          title={home.appointments.length > 0 ? t('home.allDone') : t('home.nobodyToday')}
           detail={t('home.shareLink')}
           onPress={() => router.push('/booking-link')}
         />

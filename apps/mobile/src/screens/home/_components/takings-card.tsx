@@ -1,4 +1,4 @@
-import { formatMoney, formatPrice, isOpen } from '@fullchair/domain';
+import { formatMoney, formatPrice } from '@fullchair/domain';
 import type { Home } from '@fullchair/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,18 +7,16 @@ import { View } from 'react-native';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { joinWithDots } from '@/lib/text';
+import { listComingAppointments } from './agenda';
 
-export function TakingsCard({
-  home: { takings, tipCents, appointments },
-}: {
-  home: Home;
-}): ReactNode {
+export function TakingsCard({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
+  const { takings, tipCents, appointments } = home;
   const best = Math.max(1, ...takings.map(({ cents }) => cents));
   const progress = joinWithDots(
     t('home.done', { count: appointments.filter(({ status }) => status === 'completed').length }),
     tipCents > 0 && t('home.inTips', { amount: formatPrice(tipCents) }),
-    t('home.toGo', { count: appointments.filter(isOpen).length }),
+    t('home.toGo', { count: listComingAppointments(home).length }),
   );
   return (
     <Touchable

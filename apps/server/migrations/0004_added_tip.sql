@@ -1,1 +1,0 @@
-ALTER TABLE "payments" ADD COLUMN "added_tip_cents" integer DEFAULT 0 NOT NULL;
