@@ -146,7 +146,7 @@ export default defineConfig(
         'error',
         { selector: 'Identifier[name=/^(NODE_ENV|__DEV__)$/]', message: DEVELOPMENT },
         {
-          selector: 'JSXElement > JSXExpressionContainer > Literal',
+          selector: ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
           message: 'A string outside <Text> renders on the web but is an error on iOS and Android.',
         },
       ],

@@ -1,7 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { appLinks } from '@fullchair/domain';
 import { BUSINESS, SAMPLE_ID, START } from '../memory-api/sample-records';
-import { expectText, renderApp, ROUTES_DIRECTORY } from './support/render-app';
+import {
+  expectText,
+  listUnwrappedStrings,
+  renderApp,
+  ROUTES_DIRECTORY,
+} from './support/render-app';
 
 /** For each kind of user, a text that each route shows once its data has loaded. */
 const EXPECTED_TEXTS = {
@@ -92,6 +97,7 @@ test('every route file has a case', () => {
 test.each(CASES)('$route renders', async ({ userKind, route, expectedText }) => {
   renderApp(userKind, URLS[route] ?? route.replaceAll(/\[\w+\]/g, SAMPLE_ID));
   await expectText(expectedText);
+  expect(listUnwrappedStrings()).toEqual([]);
 });
 
 test.each([
@@ -103,4 +109,5 @@ test.each([
 ])('Home for a %s shows %s', async (trade, expectedText) => {
   renderApp('pro', '/home', { getBusiness: { ...BUSINESS, trade } });
   await expectText(expectedText);
+  expect(listUnwrappedStrings()).toEqual([]);
 });

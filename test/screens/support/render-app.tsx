@@ -53,3 +53,11 @@ export async function expectText(text: string | RegExp) {
   const [element] = await screen.findAllByText(text);
   expect(element).toBeOnTheScreen();
 }
+
+/** Lists strings outside a Text element, which the web accepts but iOS and Android reject. */
+export function listUnwrappedStrings(nodes = [screen.toJSON()].flat()): string[] {
+  return nodes.flatMap((node) => {
+    if (typeof node === 'string') return [node];
+    return node.type === 'Text' ? [] : listUnwrappedStrings(node.children ?? []);
+  });
+}

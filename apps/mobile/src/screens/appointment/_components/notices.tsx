@@ -17,7 +17,6 @@ export function AppointmentNotices({ appointment }: { appointment: Appointment }
   const disputedCents = breakdown?.disputedCents ?? 0;
   return (
     <>
-      {' '}
       {holdSecondsLeft !== null && (
         <Notice
           tint="waiting"
