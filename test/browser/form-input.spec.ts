@@ -1,5 +1,5 @@
 import { appLinks } from '@fullchair/domain';
-import { booked } from '../support/bookings';
+import { booked, fillForm } from '../support/bookings';
 import { newPro } from '../support/people';
 import type { AppPage } from './support/app-page';
 import { expect, test } from './support/fixtures';
@@ -51,6 +51,19 @@ test("discarding after the browser's Back goes back", async ({ world, openApp })
   await expect(app.page).toHaveURL('/services');
 });
 
+test("after a reload, the browser's Back asks once", async ({ world, openApp }) => {
+  const app = await openApp(await newPro(world), '/business');
+  await app.pressButton('Policies');
+  await expect(app.page).toHaveURL('/policies');
+  await app.page.reload();
+  await app.getField('No-show fee').click();
+  await app.fillField('No-show fee', '80');
+  await app.page.evaluate(() => history.back());
+  await app.pressButton('Discard');
+
+  await expect(app.getButton('Booking link')).toBeVisible();
+});
+
 test('closing the tab asks before unsaved input is lost', async ({ world, openApp }) => {
   const app = await openApp(await newPro(world), '/services');
   await startNewService(app);
@@ -72,6 +85,15 @@ test('a double click on Save submits once', async ({ world, openApp }) => {
   await app.expectText('Total spend');
 
   expect((await pro.api.listClients({})).items).toHaveLength(1);
+});
+
+test('the address of a signed form leads to its booking', async ({ world, openApp }) => {
+  const { client, id } = await booked(world, { business: { trade: 'tattoo_artist' } });
+  const [consent] = (await client.api.getVisit({ ref: id })).forms;
+  await client.api.answerVisitForm({ ref: id, formId: consent.id, ...fillForm(consent) });
+  const app = await openApp(client, `${appLinks.visit(id)}/form/${consent.id}`);
+
+  await app.expectText('Signed Jan 26, 2027');
 });
 
 test.describe('the signature pad', () => {

@@ -10,19 +10,26 @@ export function useLeaveGuard(
   hasChanges: boolean,
 ): (fallback: string, go?: (path: string) => void) => void {
   const navigation = useNavigation();
-  const isSaved = useRef(false);
+  const mayLeave = useRef(false);
+  // Both guards can see the same departure, so a yes is remembered.
+  const confirmLeave = useCallback(async (): Promise<boolean> => {
+    mayLeave.current ||= await askToDiscard();
+    return mayLeave.current;
+  }, []);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (!isSaved.current && !(await askToDiscard())) return;
     // `source` defaults to this screen, which a parent navigator could not find to replace.
-    navigation.dispatch({ source: undefined, ...data.action });
+    if (await confirmLeave()) navigation.dispatch({ source: undefined, ...data.action });
   });
   useFocusEffect(
-    useCallback(() => (hasChanges ? guardHistory(askToDiscard) : undefined), [hasChanges]),
+    useCallback(() => {
+      mayLeave.current = false;
+      return hasChanges ? guardHistory(confirmLeave) : undefined;
+    }, [hasChanges, confirmLeave]),
   );
 
   return (path, go = goBack) => {
-    isSaved.current = true;
+    mayLeave.current = true;
     go(path);
   };
 }

@@ -26,13 +26,14 @@ function FillForm({ booking, mutation, save, backTo }: FillProps): ReactNode {
   const { t } = useTranslation();
   const { formId } = useLocalSearchParams<{ formId: string }>();
   const [answers, setAnswers] = useState<Answers>({});
-  const leave = useLeaveGuard(Object.keys(answers).length > 0);
+  const hasAnswers = Object.keys(answers).length > 0;
+  const leave = useLeaveGuard(hasAnswers);
   const form = booking.data?.forms.find(({ id }) => id === formId);
   return (
     <Screen title={form?.name} onBack={() => goBack(backTo)}>
       <Loaded query={booking}>
         {() =>
-          form ? (
+          form && (hasAnswers || !form.answeredAt) ? (
             <>
               <Body>
                 <FormQuestions
