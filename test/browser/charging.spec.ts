@@ -72,6 +72,17 @@ test('a guest adds a tip on the pay link', async ({ world, openApp }) => {
   await app.expectAmounts({ Tip: '$12.00', 'Paid in all': '$72.00' });
 });
 
+test('a retry after a decline keeps the tip', async ({ world, openApp }) => {
+  const { pro, id } = await booked(world);
+  const { payLink } = await complete(pro, id, { collect: 'link' });
+  const app = await openApp(null, payLink);
+  await app.selectOption(/^20%/);
+  await app.pressButton('Pay $52.00');
+  await app.chooseAtGateway('Decline');
+
+  await expect(app.getButton('Pay $52.00')).toBeEnabled();
+});
+
 test('a tip that is not an amount disables the pay button', async ({ world, openApp }) => {
   const { pro, id } = await booked(world);
   const { payLink } = await complete(pro, id, { collect: 'link' });

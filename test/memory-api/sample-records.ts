@@ -162,6 +162,7 @@ export const VISIT: Visit = {
   provider: BUSINESS,
   methods: [],
   canAddTip: false,
+  lastTipCents: 0,
   movedFrom: null,
   calendarUrl: 'https://fullchair.test/ics/token',
   actions: { move: OPEN_ACTION, cancel: OPEN_ACTION },

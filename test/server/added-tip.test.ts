@@ -116,3 +116,22 @@ test('a tip on a no-show fee is refused', async () => {
     "A tip can't be added",
   );
 });
+
+test('a tip above the price needs confirmation', async () => {
+  const { payLink } = await completeByLink();
+
+  await expect(startPayingByLink(world, payLink, 'card', 1200_00)).rejects.toMatchObject({
+    code: 'needs_confirmation',
+    message: 'Your $1,200 tip is more than the $60 price.',
+  });
+});
+
+test("a failed payment's email tells the pro what is owed without the tip", async () => {
+  const { pro, payLink } = await completeByLink();
+  await approvePayment(world, await startPayingByLink(world, payLink, 'card', 10_00), {
+    onCapture: 'failed',
+  });
+  await world.runJobs();
+
+  expect(world.mailbox.to(pro).at(-1)!.text).toContain('$40.00 is still owed.');
+});

@@ -315,6 +315,44 @@ describe('disputes', () => {
     expect(await payableCents(world, pro)).toBe(13_10);
   });
 
+  test('lost before the visit leave the whole price to pay', async () => {
+    const { pro, id } = await inTheChair();
+    await dispute(id, 0, 'lost');
+
+    expect((await complete(pro, id)).breakdown).toMatchObject({
+      cashCents: 60_00,
+      disputedCents: 0,
+    });
+  });
+
+  test('lost before the visit are no longer held', async () => {
+    const { pro, id } = await booked(world);
+    await dispute(id, 0, 'lost');
+
+    expect((await pro.api.getMoney({ period: 'day' })).figures.held).toBe(0);
+  });
+
+  test('lost on a no-show fee do not count as paid once it is undone', async () => {
+    const { pro, id } = await inTheChair();
+    await runQuotedCommand(pro, id, { action: 'markNoShow' });
+    await dispute(id, 1, 'lost');
+
+    expect(await runQuotedCommand(pro, id, { action: 'undoNoShow' })).toMatchObject({
+      paidCents: 20_00,
+    });
+  });
+
+  test('lost after the visit leave nothing owed', async () => {
+    const { pro, id } = await inTheChair();
+    await complete(pro, id, ON_CARD);
+    await dispute(id, 1, 'lost');
+
+    expect(await pro.api.getAppointment({ id })).toMatchObject({
+      owedCents: 0,
+      movements: [{}, { dispute: { status: 'lost', amountCents: 50_00 } }],
+    });
+  });
+
   test('hold back the refund of a deposit until they are won', async () => {
     const { pro, id } = await booked(world);
     await dispute(id, 0, 'open');

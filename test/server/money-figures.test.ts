@@ -74,3 +74,15 @@ test("a refund's email keeps the original price", async () => {
     'Price: $60.00\nTax: $6.00\nTip: $10.00\nRefunded or waived: $31.50\nPaid: $44.50',
   );
 });
+
+test('a waived fee comes out of kept fees', async () => {
+  const { pro, id } = await booked(world);
+  world.setClock(at('10:15'));
+  await runQuotedCommand(pro, id, { action: 'markNoShow' });
+  await runQuotedCommand(pro, id, { action: 'reduceFee', feeCents: 15_00 });
+
+  expect((await pro.api.getMoney({ period: 'day' })).figures).toMatchObject({
+    keptFees: 15_00,
+    refunds: 0,
+  });
+});

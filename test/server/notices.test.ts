@@ -195,3 +195,13 @@ test('a booking that is entered after it ended sends no confirmation', async () 
 
   expect(world.mailbox.to(client)).toEqual([]);
 });
+
+test('waiving a deposit tells the client that the full price is due at the visit', async () => {
+  const [pro, client] = [await newPro(world), buildGuest()];
+  const { id } = await bookByHand(pro, THURSDAY, { client, askDeposit: true });
+  await world.runJobs();
+  await runQuotedCommand(pro, id, { action: 'forgive' });
+  await world.runJobs();
+
+  expect(world.mailbox.to(client).at(-1)!.text).toContain('You pay the full price at your visit.');
+});

@@ -1,3 +1,5 @@
+import type { DisputeStatus } from '@fullchair/domain';
+
 /**
  * What the server needs from payment providers, in neutral terms.
  *
@@ -83,7 +85,7 @@ export interface CardDetails {
 }
 
 export interface Dispute {
-  status: 'open' | 'won' | 'lost';
+  status: DisputeStatus;
   amountCents: number;
 }
 

@@ -8,10 +8,10 @@ import { services } from '../db/tables/businesses';
 import type { BusinessRow } from '../db/tables/businesses';
 import { formTemplates } from '../db/tables/forms';
 import { designRequests } from '../db/tables/trades';
-import { warnOnce } from '../modules/appointments/warnings';
 import { saveDetails } from '../modules/businesses/business';
 import { withBusinessLock } from '../modules/businesses/lock';
 import { addStandardForms } from '../modules/forms/templates';
+import { warnOnce } from '../platform/confirmation';
 import type { Context } from '../platform/context';
 import type { ProContext } from '../platform/handlers';
 

@@ -65,7 +65,8 @@ function missingPaperwork({ paperwork }: BookingFile): string | null {
 function refundAction(file: BookingFile): ActionState {
   const { owedCents, processingCents } = balanceOf(file);
   const refundable = sumOf(collectedPayments(file), refundableOf);
-  if (owedCents + processingCents > 0) return action(0, 'Collect or waive the balance first.');
+  if (processingCents > 0) return action(0, 'A payment is still going through.');
+  if (owedCents > 0) return action(0, 'Collect or waive the balance first.');
   return action(refundable, refundable > 0 ? null : "A disputed payment can't also be refunded.");
 }
 

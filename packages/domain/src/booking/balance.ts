@@ -34,7 +34,7 @@ export function billOf(booking: BookingRecord): Parts {
 }
 
 export function keptOf(payment: PaymentRecord): number {
-  return payment.amountCents - payment.refundedCents;
+  return payment.amountCents - payment.refundedCents - payment.chargedBackCents;
 }
 
 /** Oldest first. */

@@ -26,6 +26,7 @@ export function earningsOf(file: BookingFile): Earnings {
   for (const payment of collectedPayments(file)) {
     const earned = coveredBy(bill, totalOf(position) + keptOf(payment));
     const added = subtractParts(earned, position);
+    const disputedCents = payment.disputedCents - payment.chargedBackCents;
     const isCash = payment.method === 'cash';
     if (isCash) cashServiceCents += added.serviceCents;
     const fees = plan ? feesFor({ plan, ...earned, cashCents: cashServiceCents }) : NO_FEES;
@@ -34,18 +35,17 @@ export function earningsOf(file: BookingFile): Earnings {
       ...earned,
       ...fees,
       cashCents: position.cashCents + (isCash ? totalOf(added) : 0),
-      disputedCents: position.disputedCents + Math.min(payment.disputedCents, totalOf(added)),
+      disputedCents: position.disputedCents + Math.min(disputedCents, totalOf(added)),
     };
   }
   return { position, feesByPayment };
 }
 
 function getEntryKind(booking: BookingRecord, changeCents: number): LedgerKind {
-  const isSale = booking.status === 'completed';
+  if (booking.status === 'completed') return changeCents < 0 ? 'refund' : 'sale';
+  if (hasPolicyFee(booking)) return changeCents < 0 ? 'fee_waiver' : 'policy_fee';
   // Only undoing a no-show takes a booking with earnings to any other status.
-  if (!isSale && !hasPolicyFee(booking)) return 'no_show_undone';
-  if (changeCents < 0) return 'refund';
-  return isSale ? 'sale' : 'policy_fee';
+  return 'no_show_undone';
 }
 
 /** The entries that bring a booking's ledger from what was posted to `position`. */

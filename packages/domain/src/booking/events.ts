@@ -17,6 +17,7 @@ export const EVENT_TYPES = [
   'no_show_undone',
   'fee_reduced',
   'forgiven',
+  'deposit_waived',
   'refunded',
   'collecting',
   'paid',

@@ -55,7 +55,9 @@ function paidInFull(file: BookingFile, way: CollectionWay): BookingFile {
     stage: 'settled',
     paidAt: Number.MAX_SAFE_INTEGER,
     refundedCents: 0,
+    disputeStatus: null,
     disputedCents: 0,
+    chargedBackCents: 0,
   });
   const rest =
     way === 'cash' ? payment('cash', centsToCollect(file, way)) : payment('card', owedCents);

@@ -19,8 +19,10 @@ export const PAYMENT_METHODS = [...ONLINE_METHODS, 'cash'] as const;
 /** A payment of kind "card" is for nothing: it only saves a card. */
 export const PAYMENT_KINDS = ['deposit', 'balance', 'fee', 'plan', 'card'] as const;
 export const PAYMENT_STATUSES = ['pending', 'succeeded', 'failed', 'refunded'] as const;
+export const DISPUTE_STATUSES = ['open', 'won', 'lost'] as const;
 export const REFUND_STATUSES = ['pending', 'succeeded', 'failed'] as const;
 
+export type DisputeStatus = (typeof DISPUTE_STATUSES)[number];
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 export type DepositStatus = (typeof DEPOSIT_STATUSES)[number];
 export type OnlineMethod = (typeof ONLINE_METHODS)[number];
@@ -86,8 +88,11 @@ export interface PaymentRecord {
   paidAt: number | null;
   /** Every refund that was decided, whether or not the provider has finished it. */
   refundedCents: number;
+  disputeStatus: DisputeStatus | null;
   /** Taken back by a dispute that is open or lost. */
   disputedCents: number;
+  /** The part of `disputedCents` that was lost before the outcome, and so no longer counts as paid. */
+  chargedBackCents: number;
 }
 
 /** All that the rules need to know about one booking. */

@@ -14,7 +14,7 @@ import { amountDue, billOf, collectedPayments, keptOf, nextPaymentKind } from '.
 import { centsToCollect, COLLECTION_WAYS, decide } from './decide';
 import type { Command } from './decide';
 import { quoteOf } from './quote';
-import { isOpen, withBooking } from './records';
+import { DISPUTE_STATUSES, isOpen, withBooking } from './records';
 import type { BookingFile, PaymentRecord } from './records';
 import { settle } from './settle';
 import { acceptanceOf } from './terms';
@@ -104,7 +104,10 @@ const steps = fc.oneof(
     weight: 4,
     arbitrary: fc.record({ resolve: fc.nat(), succeeds: fc.constantFrom(true, true, false) }),
   },
-  { weight: 1, arbitrary: fc.record({ dispute: fc.nat(), isWon: fc.boolean() }) },
+  {
+    weight: 1,
+    arbitrary: fc.record({ dispute: fc.nat(), status: fc.constantFrom(...DISPUTE_STATUSES) }),
+  },
 );
 
 type Step = typeof steps extends fc.Arbitrary<infer Value> ? Value : never;
@@ -124,7 +127,9 @@ function addPayment(
     ...state,
     id: String(now),
     refundedCents: 0,
+    disputeStatus: null,
     disputedCents: 0,
+    chargedBackCents: 0,
   };
   return payment.amountCents === 0 ? file : { ...file, payments: [...file.payments, added] };
 }
@@ -168,7 +173,8 @@ function applyStep(file: BookingFile, step: Step, now: number): BookingFile {
   if ('dispute' in step) {
     const online = collectedPayments(file).filter(({ method }) => method !== 'cash');
     return updatePayment(file, online, step.dispute, ({ amountCents }) => ({
-      disputedCents: step.isWon ? 0 : amountCents,
+      disputeStatus: step.status,
+      disputedCents: step.status === 'won' ? 0 : amountCents,
     }));
   }
   try {
@@ -256,6 +262,7 @@ test('every cent is accounted for after any run of payments, cash, refunds, disp
   );
   expect([...kindsSeen].sort()).toEqual([
     'dispute',
+    'fee_waiver',
     'no_show_undone',
     'policy_fee',
     'refund',

@@ -26,6 +26,17 @@ export interface Settlement<File extends BookingFile> extends Earnings {
   depositStatus: DepositStatus;
 }
 
+/** A dispute lost after the outcome is the pro's loss. One lost before it leaves that amount to pay. */
+function applyChargebacks<File extends BookingFile>(file: File): File {
+  const payments = file.payments.map((payment) => {
+    const { disputeStatus, disputedCents, amountCents, refundedCents, chargedBackCents } = payment;
+    const lostCents = disputeStatus === 'lost' ? disputedCents : 0;
+    const limitCents = isOpen(file.booking) ? amountCents - refundedCents : chargedBackCents;
+    return { ...payment, chargedBackCents: Math.min(lostCents, limitCents) };
+  });
+  return { ...file, payments };
+}
+
 function refundNewestFirst(payments: PaymentRecord[], cents: number): [string, number][] {
   let remaining = cents;
   return [...payments].reverse().flatMap((payment): [string, number][] => {
@@ -60,7 +71,8 @@ function depositStatusOf(file: BookingFile): DepositStatus {
  * Everything that follows from a booking's bill and payments as they now stand. It looks only at
  * the present state, so events may come in any order, and settling twice changes nothing.
  */
-export function settle<File extends BookingFile>(before: File, now: number): Settlement<File> {
+export function settle<File extends BookingFile>(file: File, now: number): Settlement<File> {
+  const before = applyChargebacks(file);
   const refunds = refundsDue(before);
   const refunded: File = {
     ...before,

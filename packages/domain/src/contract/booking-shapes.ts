@@ -3,6 +3,7 @@ import { ACTORS } from '../booking/events';
 import {
   BOOKING_STATUSES,
   DEPOSIT_STATUSES,
+  DISPUTE_STATUSES,
   ONLINE_METHODS,
   PAYMENT_KINDS,
   PAYMENT_METHODS,
@@ -81,6 +82,9 @@ const moneyMovement = z.object({
   method: z.enum(PAYMENT_METHODS),
   amountCents: cents,
   status: z.enum(REFUND_STATUSES),
+  dispute: z
+    .object({ status: z.enum(DISPUTE_STATUSES).exclude(['won']), amountCents: cents })
+    .optional(),
   at: zoned,
 });
 

@@ -9,7 +9,18 @@ import {
   termsByMethod,
 } from './booking-shapes';
 import { availability, dateSpan, provider } from './discovery';
-import { cents, day, line, offset, pageOf, price, start, surface, zoned } from './fields';
+import {
+  cents,
+  confirmed,
+  day,
+  line,
+  offset,
+  pageOf,
+  price,
+  start,
+  surface,
+  zoned,
+} from './fields';
 import type { Route } from './route';
 
 // A visit is a booking as its client sees it.
@@ -26,6 +37,8 @@ const visit = bookingDetail.extend({
   provider,
   methods: z.array(onlineMethod),
   canAddTip: z.boolean(),
+  /** The tip of the latest payment, for a retry to start from. */
+  lastTipCents: cents,
   /** The start that the client had accepted, while the pro's move waits for their acceptance. */
   movedFrom: zoned.nullable(),
   calendarUrl: z.string(),
@@ -77,9 +90,16 @@ export const visitRoutes = {
       /** The start that the accepted terms named. Needed for a deposit or a card. */
       acceptedStart: start.optional(),
       surface,
+      confirmed,
     }),
     output: z.object({ payUrl: z.string() }),
-    refusals: [...ACTION_REFUSALS, 'amount_changed', 'offer_changed', 'provider_unavailable'],
+    refusals: [
+      ...ACTION_REFUSALS,
+      'amount_changed',
+      'offer_changed',
+      'needs_confirmation',
+      'provider_unavailable',
+    ],
   },
   acceptVisitPolicy: {
     ...oneVisit,

@@ -15,6 +15,7 @@ export const NO_POSITION: Position = { ...NO_PARTS, ...NO_FEES, cashCents: 0, di
 export const LEDGER_KINDS = [
   'sale',
   'policy_fee',
+  'fee_waiver',
   'no_show_undone',
   'refund',
   'dispute',

@@ -9,14 +9,13 @@ import { Row, RowAmount } from '@/components/row';
 import { Section } from '@/components/section';
 import { joinWithDots } from '@/lib/text';
 
-function depositLabel({
-  depositStatus,
-  movements,
-}: Pick<BookingDetail, 'depositStatus' | 'movements'>): string {
-  const isOnItsWay =
-    depositStatus === 'refunded' &&
-    movements.some(({ kind, status }) => kind === 'refund' && status !== 'succeeded');
-  return isOnItsWay ? t('booking.depositBeingRefunded') : t(`names.deposit.${depositStatus}`);
+function describeDeposit({ depositStatus, movements }: BookingDetail): string {
+  const refunds =
+    depositStatus === 'refunded' ? movements.filter(({ kind }) => kind === 'refund') : [];
+  if (refunds.some(({ status }) => status !== 'succeeded'))
+    return t('booking.depositBeingRefunded');
+  if (refunds.some(({ method }) => method === 'cash')) return t('booking.cashGoesBack');
+  return t(`names.deposit.${depositStatus}`);
 }
 
 interface OpenBillProps {
@@ -45,6 +44,8 @@ export function OpenBill({ booking, taxCents }: OpenBillProps): ReactNode {
 
 function ClosedBill({ booking }: { booking: BookingDetail }): ReactNode {
   const { status, originalBill: bill, paidCents, owedCents, writtenOffCents } = booking;
+  // Less than `processingCents` when the pending payment includes a tip.
+  const pendingCents = Math.max(0, totalOf(booking.bill) - paidCents - owedCents - writtenOffCents);
   const fees = { late_cancelled: t('booking.lateFee'), no_show: t('booking.noShowFee') };
   return (
     <AmountList
@@ -57,6 +58,7 @@ function ClosedBill({ booking }: { booking: BookingDetail }): ReactNode {
         unlessZero(t('booking.tip'), bill.tipCents),
         unlessZero(t('booking.credited'), totalOf(booking.bill) - totalOf(bill)),
         unlessZero(t('booking.writtenOff'), -writtenOffCents),
+        unlessZero(t('names.chargeStatus.pending'), -pendingCents),
         owedCents > 0 && unlessZero(t('booking.paid'), -paidCents),
       ]}
       total={
@@ -66,24 +68,22 @@ function ClosedBill({ booking }: { booking: BookingDetail }): ReactNode {
   );
 }
 
-function MovementRow({
-  movement: { kind, method, status, amountCents, at },
-}: {
-  movement: MoneyMovement;
-}): ReactNode {
-  const isRefund = kind === 'refund';
+function describeMovementStatus({ kind, method, status, dispute }: MoneyMovement): string {
+  if (dispute) return t(`names.disputeStatus.${dispute.status}`);
+  if (kind !== 'refund') return t(`names.chargeStatus.${status}`);
+  return method === 'cash' ? t('booking.byHand') : t(`names.refundStatus.${status}`);
+}
+
+function MovementRow({ movement }: { movement: MoneyMovement }): ReactNode {
+  const { kind, method, amountCents, at } = movement;
   return (
     <Row
       title={t(`names.movement.${kind}`)}
       detail={joinWithDots(t(`names.method.${method}`), formatDate(at, 'short'))}
       trailing={
         <RowAmount
-          cents={isRefund ? -amountCents : amountCents}
-          note={
-            isRefund && method === 'cash'
-              ? t('booking.byHand')
-              : t(`names.${isRefund ? 'refundStatus' : 'chargeStatus'}.${status}`)
-          }
+          cents={kind === 'refund' ? -amountCents : amountCents}
+          note={describeMovementStatus(movement)}
         />
       }
     />
@@ -97,7 +97,7 @@ export function BookingMoney({ booking }: { booking: BookingDetail }): ReactNode
   return (
     <Section
       title={t('booking.payment')}
-      action={isSettled && <Badge label={depositLabel(booking)} tint="muted" />}
+      action={isSettled && <Badge label={describeDeposit(booking)} tint="muted" />}
     >
       {isOpen(booking) ? (
         <OpenBill

@@ -47,7 +47,7 @@ function Details({
 }: VisitProps & { headline: ReactNode; onDone?(): void }): ReactNode {
   const { t } = useTranslation();
   const [method, setMethod] = useState<OnlineMethod>('card');
-  const [pickedTipCents, setTip] = useState(0);
+  const [pickedTipCents, setTip] = useState(visit.lastTipCents);
   const tipCents = visit.canAddTip ? pickedTipCents : 0;
   const tipError = fields.price.safeParse(tipCents).error?.issues[0]?.message;
   const withCard = visit.actions.pay ? method === 'card' : visit.hasCardTerms;

@@ -1,4 +1,5 @@
 import type {
+  DisputeStatus,
   PAYMENT_STATUSES,
   PaymentKind,
   PaymentMethod,
@@ -48,8 +49,9 @@ export const payments = pgTable(
     chargedCardId: uuid().references(() => savedCards.id, { onDelete: 'set null' }),
 
     refundedCents: integer().notNull().default(0),
-    disputeStatus: text().$type<'open' | 'won' | 'lost'>(),
+    disputeStatus: text().$type<DisputeStatus>(),
     disputedCents: integer().notNull().default(0),
+    chargedBackCents: integer().notNull().default(0),
     processingFeeCents: integer().notNull().default(0),
     platformFeeCents: integer().notNull().default(0),
     commissionCents: integer().notNull().default(0),

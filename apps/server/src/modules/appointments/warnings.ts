@@ -10,17 +10,12 @@ import {
   zonedTime,
 } from '@fullchair/domain';
 import type { Schedule } from '@fullchair/domain';
+import { warnOnce } from '../../platform/confirmation';
 import type { ProContext } from '../../platform/handlers';
 import type { StoredBookingFile } from '../bookings/booking-file';
 import { listBusyTimes } from '../bookings/busy';
 import { getLength } from '../bookings/times';
 import type { Times } from '../bookings/times';
-
-/** Stops to ask the pro, unless they have already said yes to these very warnings. */
-export function warnOnce(confirmed: string, warnings: (string | false)[]): void {
-  const message = warnings.filter(Boolean).join(' ');
-  if (message && message !== confirmed) throw new Refusal('needs_confirmation', message);
-}
 
 export function warnIfEarly(file: StoredBookingFile, now: number, confirmed: string): void {
   const date = formatDate(zonedTime(file.booking.start, file.business.timezone), 'long');

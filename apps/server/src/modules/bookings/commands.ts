@@ -1,6 +1,7 @@
 import {
   centsToCollect,
   decide,
+  isOpen,
   nextPaymentKind,
   quoteOf,
   requireAsQuoted,
@@ -51,6 +52,12 @@ const EVENTS: Record<Command['action'], EventType> = {
   recordCash: 'collecting',
 };
 
+function getEventType({ action }: Command, quote: Quote): EventType {
+  if (action === 'cancel' && quote.status === 'late_cancelled') return 'late_cancelled';
+  if (action === 'forgive' && isOpen(quote)) return 'deposit_waived';
+  return EVENTS[action];
+}
+
 export async function buildQuote(
   ctx: Context,
   file: StoredBookingFile,
@@ -95,7 +102,7 @@ export async function executeCommand(
   );
 
   const cancellation = command.action === 'cancel' ? { by: command.askedBy, reason } : undefined;
-  const isLate = cancellation && quote.status === 'late_cancelled';
+
   const amountCents =
     command.action === 'forgive' ? file.booking.owedCents : quote.bill.serviceCents;
   const detail = {
@@ -104,9 +111,7 @@ export async function executeCommand(
     reason,
     askedByClient: cancellation?.by === 'client',
   };
-  const events: BookingEvent[] = [
-    { type: isLate ? 'late_cancelled' : EVENTS[command.action], actor, detail, requestId },
-  ];
+  const events: BookingEvent[] = [{ type: getEventType(command, quote), actor, detail, requestId }];
   const { cashCents } = quote.amounts;
   if (cashCents > 0)
     events.push({ type: 'paid', actor, detail: { amountCents: cashCents, method: 'cash' } });

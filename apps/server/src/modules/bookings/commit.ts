@@ -1,6 +1,8 @@
+import type { BookingEvent, Settlement } from '@fullchair/domain';
 import {
   balanceOf,
   DAY,
+  found,
   heldUntil,
   isOpen,
   localDate,
@@ -9,7 +11,6 @@ import {
   totalFees,
   withBooking,
 } from '@fullchair/domain';
-import type { BookingEvent, Settlement } from '@fullchair/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { BookingRow } from '../../db/tables/bookings';
 import { businesses } from '../../db/tables/businesses';
@@ -42,6 +43,11 @@ async function storePayments(
   for (const payment of file.payments) {
     const refundCents = settlement.refunds.get(payment.id);
     const fees = settlement.feesByPayment.get(payment.id);
+    const { chargedBackCents } = found(
+      settlement.file.payments.find(({ id }) => id === payment.id),
+    );
+    if (chargedBackCents !== payment.chargedBackCents)
+      await savePayment(tx, payment.id, { chargedBackCents });
     if (refundCents) await intendRefund(tx, payment, refundCents);
     if (fees && totalFees(fees) + totalFees(payment) > 0) await savePayment(tx, payment.id, fees);
   }

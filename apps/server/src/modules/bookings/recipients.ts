@@ -25,6 +25,7 @@ const RULES_BY_EVENT = {
   no_show_undone: BOTH,
   fee_reduced: BOTH,
   forgiven: BOTH,
+  deposit_waived: BOTH,
   expired: BOTH,
   // When the balance is collected at once, its receipt doubles as the bill.
   completed: ({ event: { detail } }) =>

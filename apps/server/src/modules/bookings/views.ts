@@ -63,6 +63,15 @@ function getChargeStatus({ paidAt, stage, failure }: PaymentRow): MoneyMovement[
   return failure && 'failed';
 }
 
+function getDispute({
+  disputeStatus: status,
+  disputedCents,
+}: PaymentRow): MoneyMovement['dispute'] {
+  return status === 'open' || status === 'lost'
+    ? { status, amountCents: disputedCents }
+    : undefined;
+}
+
 /** Payments that were really tried, and refunds, oldest first. */
 async function listMoneyMovements(
   ctx: Context,
@@ -75,7 +84,8 @@ async function listMoneyMovements(
       : [];
   const charges = payments.flatMap((payment) => {
     const status = payment.amountCents > 0 ? getChargeStatus(payment) : null;
-    return status ? [{ ...payment, status, at: payment.paidAt ?? payment.createdAt }] : [];
+    const at = payment.paidAt ?? payment.createdAt;
+    return status ? [{ ...payment, status, at, dispute: getDispute(payment) }] : [];
   });
   const returns = payments.flatMap(({ id, method }) =>
     refundRows

@@ -20,7 +20,11 @@ export const FIGURES: Record<PeriodFigure, Definition> = {
   // Tips and tax are net of refunds, so that Tax is what the pro has to remit.
   tips: { label: 'Tips', adds: ['tipCents'] },
   tax: { label: 'Tax', adds: ['taxCents'] },
-  keptFees: { label: 'Kept fees', kinds: ['policy_fee', 'no_show_undone'], adds: ['takingsCents'] },
+  keptFees: {
+    label: 'Kept fees',
+    kinds: ['policy_fee', 'fee_waiver', 'no_show_undone'],
+    adds: ['takingsCents'],
+  },
   refunds: { label: 'Service refunds', kinds: ['refund'], adds: ['serviceCents'] },
   disputes: { label: 'Disputes', kinds: ['dispute'], adds: ['takingsCents'] },
   takings: { label: 'Takings', adds: ['takingsCents'] },

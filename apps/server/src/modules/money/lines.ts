@@ -33,6 +33,7 @@ const MAX_STATEMENT_ROWS = 100_000;
 const KIND_NAMES: Record<LedgerKind, string> = {
   sale: 'Sale',
   policy_fee: 'Kept fee',
+  fee_waiver: 'Fee waived',
   no_show_undone: 'No-show undone',
   refund: 'Refund',
   dispute: 'Dispute',

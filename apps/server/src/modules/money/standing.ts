@@ -10,7 +10,7 @@ import type { ProContext } from '../../platform/handlers';
 
 export const BOOKING_SUMS: Record<'held' | 'owed', { cents: SQL<number>; where: SQL }> = {
   held: {
-    cents: sql`(select sum(amount_cents - refunded_cents)::int from payments where booking_id = bookings.id and paid_at is not null)`,
+    cents: sql`bookings.paid_cents`,
     where: sql`${IS_OPEN_BOOKING} and deposit_status = 'paid'`,
   },
   owed: {

@@ -138,6 +138,13 @@ export function describeEvent(
       client: ['Nothing left to pay', `${shop} waived the ${amount} that was owed.`],
       pro: [`You waived ${amount}`, `${client} has nothing left to pay.`],
     },
+    deposit_waived: {
+      client: [
+        'No deposit needed',
+        `${shop} no longer asks for one. You pay the full price at your visit.`,
+      ],
+      pro: [`You waived ${client}'s deposit`, 'They pay the full price at the visit.'],
+    },
     completed: {
       client: [
         'Thanks for your visit',
@@ -159,7 +166,8 @@ export function describeEvent(
       ],
       pro: [
         `${client}'s ${source} wasn't charged`,
-        `${amount} is still owed. You can retry, send the pay link, take cash or waive it.`,
+        booking.owedCents > 0 &&
+          `${formatMoney(booking.owedCents)} is still owed. You can retry, send the pay link, take cash or waive it.`,
       ],
     },
     refunded: { client: [`${shop} gave you a refund`, ...refunded] },

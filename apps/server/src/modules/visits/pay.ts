@@ -1,5 +1,13 @@
-import { canAddTip, clientActions, isOpen, Refusal, requireOpen } from '@fullchair/domain';
+import {
+  canAddTip,
+  clientActions,
+  formatPrice,
+  isOpen,
+  Refusal,
+  requireOpen,
+} from '@fullchair/domain';
 import type { Output, Request, Visit } from '@fullchair/domain';
+import { warnOnce } from '../../platform/confirmation';
 import type { PublicContext } from '../../platform/handlers';
 import type { StoredBookingFile } from '../bookings/booking-file';
 import { commitChange } from '../bookings/commit';
@@ -19,6 +27,15 @@ function requireSameStart({ booking }: StoredBookingFile, acceptedStart: string 
   }
 }
 
+function checkTip(file: StoredBookingFile, { tipCents, confirmed }: Request<'payVisit'>): void {
+  if (!canAddTip(file)) throw Refusal.ofField('tipCents', "A tip can't be added to this payment.");
+  const { billedCents } = file.booking;
+  warnOnce(confirmed, [
+    tipCents > billedCents &&
+      `Your ${formatPrice(tipCents)} tip is more than the ${formatPrice(billedCents)} price.`,
+  ]);
+}
+
 export async function payVisit(
   ctx: PublicContext,
   request: Request<'payVisit'>,
@@ -28,8 +45,7 @@ export async function payVisit(
   const started = await withVisitLock(ctx, ref, (tx, file) => {
     if (requireOpen(clientActions(file, tx.now()).pay).amountCents !== amountCents)
       throw new Refusal('amount_changed');
-    if (tipCents > 0 && !canAddTip(file))
-      throw Refusal.ofField('tipCents', "A tip can't be added to this payment.");
+    if (tipCents > 0) checkTip(file, request);
     if (isOpen(file.booking)) requireSameStart(file, acceptedStart);
     return startPaying(tx, file, { method, surface, payerId }, tipCents);
   });

@@ -34,6 +34,7 @@ export async function getVisit(ctx: PublicContext, { ref }: Request<'getVisit'>)
     provider: toProvider(ctx, file.business),
     methods: due ? listPaymentMethods(ctx, due.amountCents) : [],
     canAddTip: canAddTip(file),
+    lastTipCents: file.payments.at(-1)?.addedTipCents ?? 0,
     movedFrom:
       policyPaused && acceptance ? zonedTime(acceptance.start, file.business.timezone) : null,
     calendarUrl: buildCalendarUrl(ctx, file.booking.id),

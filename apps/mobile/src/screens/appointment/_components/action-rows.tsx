@@ -18,6 +18,7 @@ import {
   LinkSheet,
   RecordCashSheet,
   RefundSheet,
+  WaiveDepositSheet,
 } from './money-sheets';
 import {
   CancelSheet,
@@ -93,10 +94,10 @@ export function Collection({ appointment }: { appointment: Appointment }): React
       opens: RecordCashSheet,
     },
     {
-      title: t('appointment.forgive'),
+      title: isOpen(appointment) ? t('appointment.waiveDeposit') : t('appointment.forgive'),
       icon: 'heart-outline',
       state: actions.forgive,
-      opens: ForgiveSheet,
+      opens: isOpen(appointment) ? WaiveDepositSheet : ForgiveSheet,
     },
   ];
   return (

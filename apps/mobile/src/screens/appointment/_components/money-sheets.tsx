@@ -62,7 +62,7 @@ export function ChargeCardSheet(props: SheetFor): ReactNode {
       {...props}
       command={{ action: 'chargeCard' }}
       title={t('appointment.chargeCard')}
-      verb={t('appointment.retry')}
+      verb={t('common.confirm')}
     />
   );
 }
@@ -89,6 +89,19 @@ export function ForgiveSheet(props: SheetFor): ReactNode {
       title={t('appointment.forgive')}
       detail={t('appointment.forgiveDetail')}
       verb={t('appointment.waiveAmount', { amount })}
+    />
+  );
+}
+
+export function WaiveDepositSheet(props: SheetFor): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <CommandSheet
+      {...props}
+      command={{ action: 'forgive' }}
+      title={t('appointment.waiveDeposit')}
+      detail={t('appointment.waiveDepositDetail')}
+      verb={t('common.confirm')}
     />
   );
 }

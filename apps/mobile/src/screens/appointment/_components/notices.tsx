@@ -9,12 +9,12 @@ import {
 } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DisputeNotices } from '@/components/dispute-notices';
 import { Notice } from '@/components/notice';
 import { hasDayPassed } from '@/lib/when';
 export function AppointmentNotices({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { breakdown, policyPaused, status, holdSecondsLeft, paidCents, start } = appointment;
-  const disputedCents = breakdown?.disputedCents ?? 0;
+  const { policyPaused, status, holdSecondsLeft, paidCents, processingCents, start } = appointment;
   return (
     <>
       {holdSecondsLeft !== null && (
@@ -48,14 +48,15 @@ export function AppointmentNotices({ appointment }: { appointment: Appointment }
           })}
         />
       )}
-      {disputedCents > 0 && (
+      {holdSecondsLeft === null && processingCents > 0 && (
         <Notice
-          tint="bad"
-          icon="alert-circle-outline"
-          title={t('appointment.disputed', { amount: formatPrice(disputedCents) })}
-          detail={t('appointment.disputedDetail')}
+          tint="waiting"
+          icon="hourglass-outline"
+          title={t('appointment.amountPending', { amount: formatPrice(processingCents) })}
+          detail={t('appointment.amountPendingDetail')}
         />
       )}
+      <DisputeNotices booking={appointment} />
     </>
   );
 }

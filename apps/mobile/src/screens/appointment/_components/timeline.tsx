@@ -26,6 +26,7 @@ export function Timeline({
             <View key={id}>
               <Text>
                 {t(`names.event.${type}`, {
+                  count: amountCents,
                   amount: formatMoney(amountCents),
                   method: t(`names.method.${method}`),
                   from: movedFrom && formatDateTime(movedFrom),

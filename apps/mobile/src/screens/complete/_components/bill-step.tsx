@@ -8,6 +8,7 @@ import { AmountList, unlessZero } from '@/components/amounts';
 import { listRefundLines } from '@/components/breakdown';
 import { Button } from '@/components/button';
 import { Chips } from '@/components/chips';
+import { DisputeNotices } from '@/components/dispute-notices';
 import { Notice } from '@/components/notice';
 import { MoneyField } from '@/components/number-field';
 import { Body, Footer } from '@/components/screen';
@@ -61,6 +62,7 @@ export function BillStep({
           title={appointment.clientName}
           detail={appointment.serviceName}
         />
+        <DisputeNotices booking={appointment} />
         <View className="flex-row gap-3">
           <MoneyField
             className="flex-1"

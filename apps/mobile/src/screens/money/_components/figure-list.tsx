@@ -37,7 +37,7 @@ export function FigureList({ money, always, ifAny = [], total }: FigureListProps
         >
           <Text variant={figure === total ? 'subheading' : 'body'} className="flex-1">
             {figure === 'onItsWay' && money.figures.onItsWay < 0
-              ? t('money.feesDue')
+              ? t('money.negativeBalance')
               : t(`names.figure.${figure}`)}
           </Text>
           <Text variant={figure === total ? 'subheading' : 'strong'}>

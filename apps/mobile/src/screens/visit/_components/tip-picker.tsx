@@ -13,7 +13,8 @@ export function TipPicker({
   ...field
 }: Bound<number> & { priceCents: number }): ReactNode {
   const { t } = useTranslation();
-  const [isTyping, setTyping] = useState(false);
+  const options = [{ value: 0, label: t('booking.noTip') }, ...tipOptions(priceCents)];
+  const [isTyping, setTyping] = useState(options.every(({ value }) => value !== field.value));
 
   return (
     <Section
@@ -25,7 +26,7 @@ export function TipPicker({
       <Chips
         layout="fill"
         label={t('booking.tip')}
-        options={[{ value: 0, label: t('booking.noTip') }, ...tipOptions(priceCents)]}
+        options={options}
         value={field.value}
         onChange={field.onChange}
       />
