@@ -12,4 +12,6 @@ export interface Push {
   register(): Promise<boolean>;
   /** Replaces every notification that is planned on this device. */
   schedule(notifications: PlannedNotification[]): Promise<void>;
+  /** Reports each tapped notification's `path`, the launching one included. Returns an unsubscriber. */
+  subscribeToTaps?(openPath: (path: string) => void): () => void;
 }

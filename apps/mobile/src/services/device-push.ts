@@ -1,15 +1,8 @@
 import * as Notifications from 'expo-notifications';
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { Push } from '@/interfaces/push';
 
 const CHANNEL = 'reminders';
-
-function openFrom(response: Notifications.NotificationResponse | null): void {
-  const path = response?.notification.request.content.data?.path;
-  Notifications.clearLastNotificationResponse();
-  if (typeof path === 'string') router.push(path);
-}
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -20,21 +13,34 @@ Notifications.setNotificationHandler({
   }),
 });
 
-let taps: Notifications.EventSubscription | undefined;
+let hasRequestedPermission = false;
 
 /** The phone's own scheduled notifications. No push service or token is involved. */
 export const devicePush: Push = {
   async register() {
-    // By now the router is ready, even for the tap that launched the app.
-    taps ??= Notifications.addNotificationResponseReceivedListener(openFrom);
-    openFrom(Notifications.getLastNotificationResponse());
-
     // Android asks for permission only once a channel exists.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: t('settings.reminders'),
       importance: Notifications.AndroidImportance.HIGH,
     });
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted || !canAskAgain || hasRequestedPermission) return granted;
+
+    // On Android a request backgrounds the app, and returning to the foreground registers again.
+    hasRequestedPermission = true;
     return (await Notifications.requestPermissionsAsync()).granted;
+  },
+
+  subscribeToTaps(openPath) {
+    function handleResponse(response: Notifications.NotificationResponse | null): void {
+      const path = response?.notification.request.content.data?.path;
+      Notifications.clearLastNotificationResponse();
+      if (typeof path === 'string') openPath(path);
+    }
+
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
   },
 
   async schedule(notifications) {

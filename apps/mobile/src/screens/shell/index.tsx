@@ -1,6 +1,6 @@
 import type { User } from '@fullchair/domain';
 import { useIsRestoring } from '@tanstack/react-query';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/screen';
 import { QuestionHost } from '@/components/sheet/question-host';
 import { ThemeScope } from '@/components/theme-scope';
 import { ToastHost } from '@/components/toast';
+import { useAdapters } from '@/hooks/common/use-adapters';
 import { useColors } from '@/hooks/common/use-colors';
 import { useDarkMode } from '@/hooks/common/use-dark-mode';
 import { useLiveUpdates } from '@/hooks/services/account/use-live-updates';
@@ -22,6 +23,7 @@ import { useSession } from '@/store/session';
 function Guards({ me }: { me: User | undefined }): ReactNode {
   const isMember = Boolean(me?.displayName);
   const isOwner = Boolean(me?.hasBusiness);
+
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
@@ -45,6 +47,18 @@ function Guards({ me }: { me: User | undefined }): ReactNode {
       </Stack.Protected>
     </Stack>
   );
+}
+
+function NotificationTaps(): null {
+  const { push } = useAdapters();
+  // The start screen's redirect would replace a booking that was opened before it.
+  const hasStarted = usePathname() !== '/';
+
+  useEffect(
+    () => (hasStarted ? push.subscribeToTaps?.((path) => router.push(path)) : undefined),
+    [push, hasStarted],
+  );
+  return null;
 }
 
 function OfflineSync(): null {
@@ -77,6 +91,7 @@ export function Shell(): ReactNode {
             ))}
         </ThemeProvider>
         {me.data?.hasBusiness && <OfflineSync />}
+        <NotificationTaps />
         <QuestionHost />
         <ToastHost />
       </View>
