@@ -76,6 +76,16 @@ test('closing the tab asks before unsaved input is lost', async ({ world, openAp
   expect(dialog.type()).toBe('beforeunload');
 });
 
+test("declining to discard a sheet's input keeps it", async ({ world, openApp }) => {
+  const app = await openApp(await newPro(world), '/clients');
+  await app.pressButton('New client');
+  await app.fillField('Name', 'Kim');
+  await app.pressButton('Close');
+  await app.pressButton('Not now');
+
+  await expect(app.getField('Name')).toHaveValue('Kim');
+});
+
 test('a double click on Save submits once', async ({ world, openApp }) => {
   const pro = await newPro(world);
   const app = await openApp(pro, '/clients');

@@ -8,8 +8,12 @@ export interface Question {
   isDestructive?: boolean;
 }
 
+export interface OpenQuestion extends Question {
+  answer(isYes: boolean): void;
+}
+
 interface QuestionState {
-  question: (Question & { answer(isYes: boolean): void }) | null;
+  question: OpenQuestion | null;
   /** Open sheets, topmost last. */
   sheets: string[];
 }

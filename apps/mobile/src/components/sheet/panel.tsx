@@ -1,17 +1,6 @@
-import { useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  PanResponder,
-  Platform,
-  Pressable,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
+import { PanResponder, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
@@ -26,18 +15,6 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 const DISMISS_SWIPE_DISTANCE = 40;
-// UIKit ignores a modal that is presented while the previous one is still being dismissed.
-const IOS_PRESENTATION_DELAY_MS = 60;
-
-function useIsPresentable(): boolean {
-  const [isPresentable, setPresentable] = useState(Platform.OS !== 'ios');
-  useEffect(() => {
-    const timer = setTimeout(() => setPresentable(true), IOS_PRESENTATION_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isPresentable;
-}
-
 function SheetHeader({ title, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { panHandlers } = PanResponder.create({
@@ -65,44 +42,25 @@ export function SheetPanel({
   detail,
   footer,
   onClose,
-  overlay,
+  isHidden,
   children,
-}: SheetProps & { overlay?: ReactNode }): ReactNode {
-  const { top, bottom } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const timing = useReducedMotion() ? 1 : 220;
+}: SheetProps & { isHidden?: boolean }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+
   return (
-    <Modal
-      isVisible={useIsPresentable()}
-      aria-label={title}
-      statusBarTranslucent
-      // Without these, the backdrop keeps its size when the window is resized.
-      deviceWidth={width}
-      deviceHeight={height}
-      backdropOpacity={0.45}
-      customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-black" />
-      }
-      animationInTiming={timing}
-      backdropTransitionInTiming={timing}
-      onBackButtonPress={onClose}
-      style={{ margin: 0, paddingTop: top + 32, justifyContent: 'flex-end' }}
+    <ThemeScope
+      className={`w-full max-w-column shrink self-center rounded-t-[28px] bg-raised ${isHidden ? 'hidden' : ''}`}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flexShrink: 1, pointerEvents: 'box-none' }}>
-        <ThemeScope className="w-full max-w-column shrink self-center rounded-t-[28px] bg-raised">
-          <SheetHeader title={title} onClose={onClose} />
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-6 py-1">
-              {detail ? <Text tone="muted">{detail}</Text> : null}
-              {children}
-            </View>
-          </ScrollView>
-          <View className="gap-1 px-6 pt-3" style={{ paddingBottom: Math.max(bottom, 16) }}>
-            {footer}
-          </View>
-        </ThemeScope>
-      </KeyboardAvoidingView>
-      {overlay}
-    </Modal>
+      <SheetHeader title={title} onClose={onClose} />
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+        <View className="gap-4 px-6 py-1">
+          {detail ? <Text tone="muted">{detail}</Text> : null}
+          {children}
+        </View>
+      </ScrollView>
+      <View className="gap-1 px-6 pt-3" style={{ paddingBottom: Math.max(bottom, 16) }}>
+        {footer}
+      </View>
+    </ThemeScope>
   );
 }

@@ -1,26 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
 import { useQuestion } from '@/store/question';
-import { SheetPanel } from './panel';
+import { SheetModal } from './modal';
+import { QuestionPanel } from './question-panel';
 
-/** Shows what `ask` asks. iOS can present a modal only from the topmost one, so each sheet has a host. */
-export function QuestionHost({ within }: { within?: string }): ReactNode {
-  const { t } = useTranslation();
+/** Shows what `ask` asks, unless an open sheet does. */
+export function QuestionHost(): ReactNode {
   const { question, sheets } = useQuestion();
-  if (!question || sheets.at(-1) !== within) return null;
-  const { title, message, yes, isDestructive, answer } = question;
-  const footer = (
-    <>
-      <Button
-        label={yes}
-        look={isDestructive ? 'destructive' : 'primary'}
-        onPress={() => answer(true)}
-      />
-      <Button label={t('common.notNow')} look="quiet" onPress={() => answer(false)} />
-    </>
-  );
+  if (!question || sheets.length > 0) return null;
+
   return (
-    <SheetPanel title={title} detail={message} footer={footer} onClose={() => answer(false)} />
+    <SheetModal title={question.title} onClose={() => question.answer(false)}>
+      <QuestionPanel {...question} />
+    </SheetModal>
   );
 }
