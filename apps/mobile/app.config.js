@@ -1,4 +1,5 @@
 const { appId, linkedPaths, scheme } = require('@fullchair/domain/identity.json');
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
 const BRAND = '#1F4A3F';
 
@@ -7,6 +8,18 @@ const host =
   process.env.EXPO_PUBLIC_SERVER_URL && new URL(process.env.EXPO_PUBLIC_SERVER_URL).hostname;
 
 const art = (name) => require.resolve(`./assets/brand/${name}.png`);
+
+// Android's default of 6 MB would not hold a large client list for offline use.
+function withLargerStorage(config) {
+  return withGradleProperties(config, (mod) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '100',
+    );
+    return mod;
+  });
+}
 
 module.exports = {
   name: 'Fullchair',
@@ -23,6 +36,7 @@ module.exports = {
   },
   android: {
     package: appId,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       backgroundColor: BRAND,
       foregroundImage: art('adaptive-icon'),
@@ -46,6 +60,7 @@ module.exports = {
     description: 'Confirmed bookings with independent barbers, stylists and artists near you.',
   },
   plugins: [
+    withLargerStorage,
     'expo-router',
     'expo-font',
     'expo-image',
@@ -62,6 +77,7 @@ module.exports = {
           'Fullchair uses your location to show pros near you, or to place your business.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     [

@@ -11,7 +11,7 @@ module.exports = {
       black: '#000000',
       ...Object.fromEntries(Object.keys(LIGHT_COLORS).map((name) => [name, `var(--${name})`])),
     },
-    fontFamily: { serif: ['Fraunces'], sans: ['DMSans'], strong: ['DMSansSemiBold'] },
+
     fontSize: {
       display: ['34px', '40px'],
       title: ['28px', '34px'],
@@ -23,6 +23,8 @@ module.exports = {
       caption: ['12px', '16px'],
     },
     extend: {
+      // Under `extend`, or NativeWind's own `sans` and `serif` would win on iOS and Android.
+      fontFamily: { serif: ['Fraunces'], sans: ['DMSans'], strong: ['DMSansSemiBold'] },
       borderRadius: { card: '20px', control: '16px', chip: '12px' },
       maxWidth: { column: '520px' },
     },

@@ -3,6 +3,7 @@ import { useCameraPermissions } from 'expo-image-picker';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { setItemAsync } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { SAMPLE_ID, START } from '../memory-api/sample-records';
 import { PAY_URL } from '../memory-api/sample-responses';
 import { expectText, pressControl, renderApp } from './support/render-app';
@@ -83,3 +84,47 @@ test('a sheet opens from a menu sheet', async () => {
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rina Kato');
 });
+
+test('launching from a notification opens its booking, with no reminders left', async () => {
+  const { push } = renderApp('client', '/', { listReminders: [] });
+  push.subscribeToTaps = (openPath) => {
+    openPath(appLinks.visit(SAMPLE_ID));
+    return () => undefined;
+  };
+
+  await expectText('Cancel booking');
+});
+
+test('a question over a sheet opens no second modal', async () => {
+  renderApp('pro', '/clients');
+  await pressControl('button', 'New client');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Kim');
+  await pressControl('button', 'Close');
+
+  await expectText('Discard your changes?');
+  expect(screen.root.findAll(({ type }) => type === 'Modal')).toHaveLength(1);
+});
+
+test("a field's error is announced to the screen reader", async () => {
+  renderApp('pro', '/policies');
+  fireEvent.changeText(await screen.findByLabelText('Late-cancel fee'), '175');
+  await pressControl('button', 'Save policy');
+
+  const [error] = await screen.findAllByRole('alert');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(error.props.children);
+});
+
+if (Platform.OS === 'android') {
+  test('the system Back goes to the previous onboarding step', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderApp('newPro', '/onboarding');
+    await pressControl('radio', /Barber/);
+    await pressControl('button', 'Continue');
+    await expectText('Where do you work?');
+
+    const [, handleBackPress] = addListener.mock.lastCall;
+    act(() => void handleBackPress());
+
+    await expectText("What's your trade?");
+  });
+}

@@ -5,8 +5,11 @@ import type { Passkeys } from '@/interfaces/passkeys';
 
 function handleCeremonyError(error: Error): null {
   if (error.name === 'NotAllowedError' || /cancel/i.test(error.message)) return null;
-  if (error.name === 'InvalidStateError')
+  // A browser gives the cause as the error's name, and Android in its message.
+  if (String(error).includes('InvalidStateError'))
     throw new Refusal('conflict', t('settings.passkeyExists'));
+  if (String(error).includes('NoCredentials'))
+    throw new Refusal('not_found', t('welcome.noPasskey'));
   throw error;
 }
 

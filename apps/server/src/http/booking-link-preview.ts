@@ -36,7 +36,7 @@ const STYLES = html`<style>
     justify-content: space-between;
     margin-top: 8px;
     padding: 14px 16px;
-    border: 1px solid ${getThemedColor('hairline')};
+    border: 1px solid ${getThemedColor('divider')};
     border-radius: 20px;
   }
   #preview img {

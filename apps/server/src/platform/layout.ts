@@ -86,7 +86,7 @@ export function renderHtml(title: string, content: LayoutContent): string {
             ${facts && renderFactTable(facts)} ${terms && renderTermList(terms)}
             ${action && html`<a href="${action.url}" style="display:block;margin-top:24px;padding:16px;border-radius:28px;background:${color.brand};color:${color.onBrand};font-size:16px;font-weight:600;text-align:center;text-decoration:none">${action.label}</a>`}
             ${secondaryAction && html`<a href="${secondaryAction.url}" style="display:block;padding:16px 0 0;color:${color.brand};font-weight:600;text-align:center">${secondaryAction.label}</a>`}
-            ${footer && html`<p style="margin:24px 0 0;padding-top:16px;border-top:1px solid ${color.hairline};color:${color.muted};font-size:13px">${footer}</p>`}
+            ${footer && html`<p style="margin:24px 0 0;padding-top:16px;border-top:1px solid ${color.divider};color:${color.muted};font-size:13px">${footer}</p>`}
           </div>
         </div>
       </body>

@@ -10,7 +10,7 @@ interface CardProps extends PropsWithChildren {
 export function Card({ isFilled, className = '', children }: CardProps): ReactNode {
   return (
     <View
-      className={`gap-3 rounded-card p-4 ${isFilled ? 'bg-panel' : 'border border-hairline'} ${className}`}
+      className={`gap-3 rounded-card p-4 ${isFilled ? 'bg-panel' : 'border border-divider'} ${className}`}
     >
       {children}
     </View>
@@ -18,15 +18,15 @@ export function Card({ isFilled, className = '', children }: CardProps): ReactNo
 }
 
 export function Hairline(): ReactNode {
-  return <View className="h-px bg-hairline" />;
+  return <View className="h-px bg-divider" />;
 }
 
-/** An outlined card of rows, with a hairline between each. */
+/** An outlined card of rows, with a divider between each. */
 export function RowCard({ children }: PropsWithChildren): ReactNode {
   const rows = Children.toArray(children);
   if (rows.length === 0) return null;
   return (
-    <View className="rounded-card border border-hairline px-4">
+    <View className="rounded-card border border-divider px-4">
       {rows.flatMap((row, index) => (index === 0 ? [row] : [<Hairline key={index} />, row]))}
     </View>
   );

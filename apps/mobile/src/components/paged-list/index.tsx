@@ -13,7 +13,7 @@ interface ListProps<Item> {
   renderItem(item: Item): ReactElement;
   header?: ReactElement;
   empty: ReactElement;
-  /** Rows have hairlines between them. Cards have space. */
+  /** Rows have dividers between them. Cards have space. */
   hasCards?: boolean;
 }
 

@@ -29,7 +29,7 @@ export function PlanCards({ value, onChange }: Bound<Plan>): ReactNode {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(plan)}
-            className={`flex-1 items-center gap-2.5 rounded-card border py-4 ${isSelected ? 'border-brand bg-hero' : 'border-hairline'}`}
+            className={`flex-1 items-center gap-2.5 rounded-card border py-4 ${isSelected ? 'border-brand bg-hero' : 'border-divider'}`}
           >
             <Text variant="label" tone={tone} maxFontSizeMultiplier={1.2} className="-mb-1.5">
               {PLAN_NAMES[plan]}

@@ -1,15 +1,13 @@
 import { use } from 'react';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import type { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/icon-button';
 import { OfflineBanner } from '@/components/offline-banner';
 import { InTabs, TAB_BAR_ROOM } from '@/components/tab-layout';
 import { Text } from '@/components/text';
-import { goBack } from '@/lib/navigation';
+import { BackButton } from './back-button';
 
 interface ScreenProps extends PropsWithChildren {
   title?: string;
@@ -35,13 +33,10 @@ function TabHeader({ title, action, eyebrow }: ScreenProps): ReactNode {
   );
 }
 
-function StackHeader({ title, action, onBack = goBack }: ScreenProps): ReactNode {
-  const { t } = useTranslation();
+function StackHeader({ title, action, onBack }: ScreenProps): ReactNode {
   return (
     <View className="min-h-16 flex-row items-center px-3 pt-2">
-      <View className="min-w-11">
-        {onBack && <IconButton label={t('common.back')} icon="arrow-back" onPress={onBack} />}
-      </View>
+      <View className="min-w-11">{onBack !== null && <BackButton onBack={onBack} />}</View>
       <View className="flex-1">
         {title ? (
           <Text variant="subheading" role="heading" numberOfLines={1} className="text-center">
@@ -97,7 +92,7 @@ export function Body({ container, children, ...scrollProps }: BodyProps): ReactN
 export function Footer({ children }: PropsWithChildren): ReactNode {
   return (
     <View
-      className="gap-1.5 border-t border-hairline bg-page px-6 pt-3"
+      className="gap-1.5 border-t border-divider bg-page px-6 pt-3"
       style={{ paddingBottom: Math.max(useSafeAreaInsets().bottom, 20) }}
     >
       {children}

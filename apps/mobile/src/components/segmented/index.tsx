@@ -8,6 +8,8 @@ import type { Bound } from '@/hooks/common/use-schema-form';
 interface SegmentedProps<Value> extends Bound<NoInfer<Value>> {
   label: string;
   options: Option<Value>[];
+  /** Set in a row. On iOS and Android, growing options would take the row's whole width. */
+  isCompact?: boolean;
 }
 
 export function Segmented<Value>({
@@ -15,6 +17,7 @@ export function Segmented<Value>({
   options,
   value,
   onChange,
+  isCompact,
 }: SegmentedProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-panel px-1">
@@ -26,7 +29,7 @@ export function Segmented<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-auto py-1"
+            className={`min-h-11 py-1 ${isCompact ? '' : 'flex-auto'}`}
           >
             <View
               className={`grow items-center justify-center rounded-full px-3.5 ${isSelected ? 'bg-page' : ''}`}

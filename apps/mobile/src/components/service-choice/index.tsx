@@ -21,7 +21,7 @@ export function ServiceChoice({
           role="radio"
           aria-checked={service.id === value}
           onPress={() => onChange(service.id)}
-          className={`flex-row items-center gap-3 rounded-card border px-4 py-3.5 ${service.id === value ? 'border-brand bg-brandTint' : 'border-hairline'}`}
+          className={`flex-row items-center gap-3 rounded-card border px-4 py-3.5 ${service.id === value ? 'border-brand bg-brandTint' : 'border-divider'}`}
         >
           <View className="flex-1">
             <Text variant="strong">{service.name}</Text>

@@ -1,4 +1,5 @@
 import { LIGHT_COLORS } from '@fullchair/domain';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,12 +11,15 @@ import { shareText } from '@/lib/sharing';
 
 export function ShareableLink({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
+  // The button confirms too, because a toast is drawn under an open sheet.
+  const [isCopied, setCopied] = useState(false);
+
   return (
     <View className="gap-4">
       <View
         role="img"
         aria-label={t('common.qrCode')}
-        className="self-center overflow-hidden rounded-card border border-hairline"
+        className="self-center overflow-hidden rounded-card border border-divider"
       >
         {/* Dark on light in both themes, since some cameras can't read the reverse. */}
         <QRCode
@@ -32,9 +36,9 @@ export function ShareableLink({ url }: { url: string }): ReactNode {
       <View className="flex-row gap-3">
         <Button
           look="outline"
-          icon="copy-outline"
+          icon={isCopied ? 'checkmark' : 'copy-outline'}
           label={t('common.copy')}
-          onPress={() => copyText(url)}
+          onPress={() => copyText(url).then(() => setCopied(true))}
           className="flex-1"
         />
         <Button

@@ -31,7 +31,7 @@ function TabBar({
   return (
     <View
       role="tablist"
-      className="absolute inset-x-3 flex-row rounded-[32px] border border-hairline bg-raised px-1.5"
+      className="absolute inset-x-3 flex-row rounded-[32px] border border-divider bg-raised px-1.5"
       style={{ bottom: Math.max(insets.bottom, 14), boxShadow: '0 6px 24px rgba(0, 0, 0, 0.14)' }}
     >
       {tabs.map(({ name, label, icon, unread }) => {

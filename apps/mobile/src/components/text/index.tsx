@@ -2,6 +2,7 @@ import type { ColorName } from '@fullchair/domain';
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/common/use-announcement';
 
 const VARIANTS = {
   display: 'font-serif text-display',
@@ -71,6 +72,7 @@ export function Hint(props: TextProps): ReactNode {
 }
 
 export function Problem({ children, ...props }: TextProps): ReactNode {
+  useAnnouncement(children);
   if (!children) return null;
   return (
     <Hint tone="bad" role="alert" {...props}>

@@ -6,13 +6,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useAnnouncement } from '@/hooks/common/use-announcement';
 
 function Toast({ message: { message, type } }: MessageComponentProps): ReactNode {
   const isFailure = type === 'danger';
+  useAnnouncement(message);
+
   return (
     <View
       role="alert"
-      aria-live="assertive"
+
       className={`mx-4 flex-row items-center gap-2.5 rounded-control px-4 py-3.5 ${isFailure ? 'bg-bad' : 'bg-ink'}`}
       style={{ marginTop: useSafeAreaInsets().top + 8 }}
     >

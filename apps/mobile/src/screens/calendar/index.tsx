@@ -122,6 +122,7 @@ function CalendarContent({ now }: { now: ZonedTime }): ReactNode {
   const actions = (
     <View className="-mr-3 flex-row items-center">
       <Segmented
+        isCompact
         label={t('calendar.view')}
         options={optionsFrom(['day', 'week'] as const, (option) => t(`names.period.${option}`))}
         value={view}

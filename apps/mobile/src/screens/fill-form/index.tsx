@@ -1,7 +1,7 @@
 import { appLinks } from '@fullchair/domain';
 import type { Answers, BookingDetail, FilledForm } from '@fullchair/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +31,8 @@ function FillForm({ booking, mutation, save, backTo }: FillProps): ReactNode {
   const form = booking.data?.forms.find(({ id }) => id === formId);
   return (
     <Screen title={form?.name} onBack={() => goBack(backTo)}>
+      {/* On iOS 26, a stroke to the right on the signature pad could otherwise go back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <Loaded query={booking}>
         {() =>
           form && (hasAnswers || !form.answeredAt) ? (

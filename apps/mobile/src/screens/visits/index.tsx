@@ -27,7 +27,7 @@ function VisitTile({ visit }: { visit: VisitSummary }): ReactNode {
   return (
     <Touchable
       onPress={() => router.push(appLinks.visit(visit.id))}
-      className="flex-row items-center gap-3.5 rounded-card border border-hairline p-3"
+      className="flex-row items-center gap-3.5 rounded-card border border-divider p-3"
     >
       <Portrait of={provider} size={76} />
       <View className="flex-1 gap-0.5">

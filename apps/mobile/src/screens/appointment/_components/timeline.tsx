@@ -20,7 +20,7 @@ export function Timeline({
   };
   return (
     <Section title={t('appointment.history')}>
-      <View className="gap-3 border-l-2 border-hairline pl-4">
+      <View className="gap-3 border-l-2 border-divider pl-4">
         {history.map(
           ({ id, at, actor, type, amountCents = 0, method = 'card', movedFrom, reason }) => (
             <View key={id}>

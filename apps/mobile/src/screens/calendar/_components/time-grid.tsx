@@ -61,7 +61,7 @@ function DayColumn({
     day.hours.map(({ startMin, endMin }) => ({ start: startMin, end: endMin })),
   );
   return (
-    <View className={`flex-1 ${isNarrow ? 'border-l border-hairline' : ''}`}>
+    <View className={`flex-1 ${isNarrow ? 'border-l border-divider' : ''}`}>
       {closed.map(({ start, end }) => (
         <View
           key={start}
@@ -103,7 +103,7 @@ function DayColumn({
         >
           <AppointmentEntry appointment={item} isNarrow={isNarrow} />
           <View
-            className="mx-[6%] rounded-b-md bg-hairline"
+            className="mx-[6%] rounded-b-md bg-divider"
             style={{ height: getOffsetY(item.bufferEndMin) - getOffsetY(item.endMin) }}
           />
         </View>
@@ -148,7 +148,7 @@ export function TimeGrid({ days, header, ...column }: TimeGridProps): ReactNode 
             <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.1} className="w-11">
               {formatClock(clockTime(minute)).replace(':00', '')}
             </Text>
-            <View className="h-px flex-1 bg-hairline" />
+            <View className="h-px flex-1 bg-divider" />
           </View>
         ))}
         <View className="ml-11 flex-1 flex-row">

@@ -54,7 +54,7 @@ export function Bookings({ client }: { client: ClientDetail }): ReactNode {
           {pages
             .flatMap(({ items }) => items)
             .map((booking) => (
-              <View key={booking.id} className="border-b border-hairline">
+              <View key={booking.id} className="border-b border-divider">
                 <BookingRow booking={booking} today={client.today} />
               </View>
             ))}

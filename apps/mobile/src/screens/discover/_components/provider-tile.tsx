@@ -15,7 +15,7 @@ export function ProviderTile({ provider }: { provider: ProviderCard }): ReactNod
   const { slug, name, trade, service, nextStarts, today } = provider;
   const [firstStart] = nextStarts;
   return (
-    <View className="gap-2.5 rounded-card border border-hairline p-3">
+    <View className="gap-2.5 rounded-card border border-divider p-3">
       <Touchable
         onPress={() => router.push(appLinks.provider(slug))}
         className="flex-row items-center gap-3.5"

@@ -50,7 +50,7 @@ function WaitingRow({
       : t('home.waiting', { time: formatDuration(waitedMin) });
   return (
     <View
-      className={`flex-row items-center gap-1 bg-page ${isNext ? '' : 'border-t border-hairline'}`}
+      className={`flex-row items-center gap-1 bg-page ${isNext ? '' : 'border-t border-divider'}`}
     >
       {/* The row's own options do the same for a keyboard or screen reader. */}
       <Pressable
