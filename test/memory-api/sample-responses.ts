@@ -46,7 +46,10 @@ export const SAMPLE_RESPONSES: FixedResponses = {
   verifyCode: SESSION,
   signOut: {},
   getMe: USER,
-  previewDeletion: { visits: { count: 1, feeCents: 0, refundCents: 20_00 }, business: null },
+  previewDeletion: {
+    visits: { count: 1, feeCents: 0, refundCents: 20_00, owedCents: 0 },
+    business: null,
+  },
   deleteAccount: {},
   beginPasskeySignIn: CHALLENGE,
   signInWithPasskey: SESSION,

@@ -246,3 +246,20 @@ test("a sent draft's email ends by saying how to opt out", async () => {
     "You're getting this email because Gloss Studio messaged you through Fullchair. To stop suggestions like this, open the conversation and turn them off.",
   );
 });
+
+test('a client whose booking has ended with no outcome gets no draft', async () => {
+  const { pro, id } = await withRegular(40);
+  await bookByHand(pro, at('09:00', TODAY), { client: { id } });
+
+  expect(await suggested(pro, 'lapsed')).toEqual([]);
+});
+
+test('a draft is not sent once its client has deleted their account', async () => {
+  const { pro, client } = await withRegular(20);
+  const [gap] = await suggested(pro, 'gap');
+  await client.api.deleteAccount({ shownFeeCents: 0 });
+
+  await expect(pro.api.sendSuggestion({ id: gap.id, text: gap.draftText })).rejects.toThrow(
+    'nothing was sent',
+  );
+});

@@ -3,6 +3,7 @@ import { HOUR } from '@fullchair/domain';
 import { expect, test } from 'vitest';
 import {
   book,
+  booked,
   chargedCents,
   checkOut,
   complete,
@@ -72,7 +73,7 @@ test("a client is erased everywhere but a signed consent, and the pro's totals s
   await world.guest.requestCode({ email: client.email });
 
   expect(await client.api.previewDeletion({})).toEqual({
-    visits: { count: 2, feeCents: 30_00, refundCents: 20_00 },
+    visits: { count: 2, feeCents: 30_00, refundCents: 20_00, owedCents: 0 },
     business: null,
   });
   await expect(client.api.deleteAccount({ shownFeeCents: 0 })).rejects.toMatchObject({
@@ -162,4 +163,35 @@ test('a deletion is confirmed by one email', async () => {
   await world.passTo(Date.now() + HOUR);
 
   expect(world.mailbox.to(client)).toMatchObject([{ subject: 'Your account is deleted' }]);
+});
+
+test('the preview names what the client already owes', async () => {
+  const { pro, client, id } = await booked(world, { method: 'paypal' });
+  world.setClock(at('10:15'));
+  await runQuotedCommand(pro, id, { action: 'markNoShow' });
+
+  expect((await client.api.previewDeletion({})).visits).toMatchObject({ owedCents: 40_00 });
+});
+
+test('a deleted client cannot be messaged while their erasure is pending', async () => {
+  const [pro, client] = [await newPro(world), await newClient(world)];
+  const { id: ref } = await pro.api.addClient({
+    name: client.name,
+    phone: '',
+    email: client.email,
+  });
+  await client.api.deleteAccount({ shownFeeCents: 0 });
+
+  await expect(
+    pro.api.sendMessage({ as: 'pro', ref, id: randomUUID(), text: 'Hi' }),
+  ).rejects.toThrow('deleted their account');
+});
+
+test("a closed business's thread opens and says that it has closed", async () => {
+  const [pro, client] = [await newPro(world), await newClient(world)];
+  await pro.api.deleteAccount({ shownFeeCents: 0 });
+
+  expect(await client.api.getThread({ as: 'client', ref: pro.business.slug })).toMatchObject({
+    closedBecause: 'This business has closed.',
+  });
 });

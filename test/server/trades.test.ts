@@ -57,6 +57,30 @@ describe('walk-ins', () => {
     ]);
   });
 
+  test("that overrun push back the calendar's next gap", async () => {
+    const pro = await newPro(world, { service: { durationMin: 30 } });
+    world.setClock(at('09:00'));
+    const [{ id }] = await queueing(pro, 'Theo');
+    await pro.api.startWalkIn({ id });
+    world.setClock(at('10:00'));
+
+    const [today] = await pro.api.getCalendar({ from: '2027-02-02' });
+    expect(today.gaps[0].startMin).toBe(10 * 60 + 15);
+  });
+
+  test('who left without a booking can be removed from the client list', async () => {
+    const pro = await newPro(world);
+    await pro.api.addWalkIn({
+      who: { name: 'Theo', saveAsClient: true },
+      serviceId: pro.service.id,
+    });
+    await pro.api.dropWalkIn({ id: (await pro.api.getQueue({}))[0].id });
+
+    await pro.api.removeClient({ id: (await pro.api.listClients({})).items[0].id });
+
+    expect((await pro.api.listClients({})).items).toEqual([]);
+  });
+
   test('may overlap a booking, after a warning', async () => {
     const { pro } = await booked(world);
     world.setClock(at('09:30'));

@@ -7,7 +7,7 @@ import { designRequests, walkIns } from '../db/tables/trades';
 // Every table with a `clientId` column is in one of these lists.
 
 /** Rows that the client took part in. */
-export const HISTORY_TABLES = [bookings, designRequests, messages, walkIns];
+export const HISTORY_TABLES = [bookings, designRequests, messages];
 
 /** Rows that only the pro sees. */
-export const PRIVATE_TABLES = [clientNotes, suggestions];
+export const PRIVATE_TABLES = [clientNotes, suggestions, walkIns];

@@ -2,7 +2,7 @@ import { isHold, isOpen, Refusal, sumOf } from '@fullchair/domain';
 import type { Output, Quote, Request, Role } from '@fullchair/domain';
 import { and, eq, gte, isNotNull } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import { IS_OPEN_BOOKING } from '../db/booking-conditions';
+import { IS_OPEN_BOOKING, IS_OWING_BOOKING } from '../db/booking-conditions';
 import { sessions, users } from '../db/tables/accounts';
 import { bookings } from '../db/tables/bookings';
 import { services } from '../db/tables/businesses';
@@ -71,10 +71,15 @@ export async function previewDeletion(ctx: UserContext): Promise<Output<'preview
       ).quote,
     );
   }
+  const owing = await ctx.db
+    .select({ owedCents: bookings.owedCents })
+    .from(bookings)
+    .where(and(isVisitOf(ctx), IS_OWING_BOOKING));
   const visits = {
     count: quotes.length,
     feeCents: sumOf(quotes, ({ bill }) => bill.serviceCents),
     refundCents: sumOf(quotes, ({ amounts }) => amounts.refundCents),
+    owedCents: sumOf(owing, ({ owedCents }) => owedCents),
   };
   const { business } = ctx;
   if (!business) return { visits, business: null };
@@ -114,7 +119,10 @@ export async function deleteAccount(
         .set({ status: 'declined', quoteId: null })
         .where(eq(designRequests.businessId, business.id));
     }
-    await tx.db.update(users).set({ deletedAt: now }).where(eq(users.id, user.id));
+    await tx.db
+      .update(users)
+      .set({ deletedAt: now, nudges: false, messageEmails: false })
+      .where(eq(users.id, user.id));
     await tx.db.delete(sessions).where(eq(sessions.userId, user.id));
     await tx.db.delete(passkeys).where(eq(passkeys.userId, user.id));
     await enqueueJob(tx, 'sendDeletionNotice', { userId: user.id });

@@ -90,7 +90,13 @@ export const accountRoutes = {
     access: 'user',
     topics: ['bookings'],
     output: z.object({
-      visits: z.object({ count: z.number(), feeCents: cents, refundCents: cents }),
+      visits: z.object({
+        count: z.number(),
+        feeCents: cents,
+        refundCents: cents,
+        /** Already owed for past bookings. */
+        owedCents: cents,
+      }),
       business: z
         .object({ bookingCount: z.number(), refundCents: cents, balanceCents: cents })
         .nullable(),

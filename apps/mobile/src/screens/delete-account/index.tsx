@@ -32,6 +32,11 @@ function listConsequences({ visits, business }: Output<'previewDeletion'>): Term
         visits.refundCents,
       ),
     },
+    visits.owedCents > 0 && {
+      tone: 'bad',
+      title: t('settings.stillOwed', { amount: formatPrice(visits.owedCents) }),
+      detail: t('settings.stillOwedDetail'),
+    },
     business && {
       tone: 'waiting',
       title: t('settings.businessCloses'),

@@ -122,7 +122,7 @@ export async function sendSuggestion(
   if (!isSent)
     throw new Refusal(
       'not_found',
-      'Your calendar has changed since this was drafted, so nothing was sent.',
+      'Things have changed since this was drafted, so nothing was sent.',
     );
 }
 

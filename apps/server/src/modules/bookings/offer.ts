@@ -12,7 +12,6 @@ import type { Availability, Deal, Offer, Request } from '@fullchair/domain';
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { Placeholder, SQL } from 'drizzle-orm';
 import { defineQuery } from '../../db/prepared';
-import { only } from '../../db/rows';
 import { businesses, services } from '../../db/tables/businesses';
 import type { BusinessRow, ServiceRow } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
@@ -65,10 +64,16 @@ const selectListing = defineQuery((db) =>
     ),
 );
 
-export function loadListing(ctx: PublicContext, serviceId: string): Promise<Listing> {
-  return selectListing(ctx.db)
-    .execute({ serviceId, userId: ctx.user?.id ?? null })
-    .then(only);
+export async function loadListing(ctx: PublicContext, serviceId: string): Promise<Listing> {
+  const [listing] = await selectListing(ctx.db).execute({
+    serviceId,
+    userId: ctx.user?.id ?? null,
+  });
+  if (listing) return listing;
+  throw new Refusal(
+    'not_found',
+    'This service or quote has been changed or withdrawn. Go back to see what is offered now.',
+  );
 }
 
 export function buildSlotQuery(

@@ -27,7 +27,7 @@ import type { BlockRow } from '../../db/tables/bookings';
 import type { ProContext } from '../../platform/handlers';
 import { findAppointments, toAppointmentSummary } from '../appointments/read';
 import type { AppointmentRow } from '../appointments/read';
-import { toInterval } from '../bookings/busy';
+import { listBusyTimes, toInterval } from '../bookings/busy';
 import { listActiveServices } from '../businesses/services';
 import { listBlocksDuring, toBlock } from './blocks';
 
@@ -37,6 +37,8 @@ interface Contents {
   schedules: Schedule[];
   appointments: AppointmentRow[];
   blocks: BlockRow[];
+  /** Includes buffers, and the extra time of a walk-in who overruns. */
+  busy: Interval[];
 }
 
 export function listAppointmentsDuring(
@@ -71,15 +73,12 @@ function toCalendarDay(ctx: ProContext, date: LocalDate, contents: Contents): Ca
   const appointments = contents.appointments.filter(({ booking }) => overlaps(booking, day));
   const blocks = contents.blocks.filter((block) => overlaps(block, day));
   const past = { start: day.start, end: Math.ceil(ctx.now() / MIN_GAP_MS) * MIN_GAP_MS };
-  const drawn = appointments.map(({ booking }) => ({
-    start: booking.start,
-    end: isOpen(booking) ? booking.busyUntil : booking.end,
-  }));
+  const drawn = appointments.map(({ booking: { start, end } }) => ({ start, end }));
 
   return {
     date,
     hours: hours.map(toSpan),
-    gaps: subtractIntervals(hours, [past, ...drawn, ...blocks])
+    gaps: subtractIntervals(hours, [past, ...drawn, ...contents.busy])
       .filter(({ start, end }) => end - start >= MIN_GAP_MS)
       .map(toSpan),
     blocks: blocks.map((block) => ({ ...toBlock(block, timezone), ...toSpan(block) })),
@@ -98,11 +97,17 @@ export async function getCalendar(
   const { id, timezone } = ctx.business;
   const days = 7;
   const within = toInterval({ timezone, from, days });
-  const [services, appointments, blocks] = await Promise.all([
+  const [services, appointments, blocks, busy] = await Promise.all([
     listActiveServices(ctx, id),
     listAppointmentsDuring(ctx, within),
     listBlocksDuring(ctx, within),
+    listBusyTimes(ctx, [id], within),
   ]);
-  const contents = { schedules: services.map(({ schedule }) => schedule), appointments, blocks };
+  const contents = {
+    schedules: services.map(({ schedule }) => schedule),
+    appointments,
+    blocks,
+    busy,
+  };
   return datesFrom(from, days).map((date) => toCalendarDay(ctx, date, contents));
 }

@@ -1,7 +1,9 @@
 import {
   addDays,
+  DAY,
   DUE_WITHIN_DAYS,
   NO_SHOW_MARK_COUNT,
+  OUTCOME_DEADLINE_DAYS,
   REGULAR_VISITS,
   REGULAR_WITHIN_DAYS,
   searchTerms,
@@ -26,12 +28,13 @@ const ORDERS: Record<ClientSort, SQL[]> = {
   spend: [desc(clients.totalSpendCents)],
 };
 
-/** Clients who could be asked back: not blocked, and with no booking ahead. */
+/** Clients who could be asked back: not blocked, and with no booking ahead or awaiting its outcome. */
 export function isRebookingCandidate(now: number): SQL | undefined {
+  const isPending = isUpcomingBooking(now - OUTCOME_DEADLINE_DAYS * DAY);
   return and(
     not(clients.isBlocked),
     sql`not exists (
-      select from bookings where client_id = clients.id and ${isUpcomingBooking(now)})`,
+      select from bookings where client_id = clients.id and ${isPending})`,
   );
 }
 

@@ -1,8 +1,7 @@
-import { localDate, policyTerms, toPage } from '@fullchair/domain';
+import { localDate, policyTerms, Refusal, toPage } from '@fullchair/domain';
 import type { OfferedService, Output, ProviderProfile, Request } from '@fullchair/domain';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import { only } from '../../db/rows';
 import { businesses, services } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
 import type { PublicContext } from '../../platform/handlers';
@@ -116,7 +115,9 @@ export async function getProvider(
   ctx: PublicContext,
   { slug }: Request<'getProvider'>,
 ): Promise<ProviderProfile> {
-  const { business, listings } = only(await loadMenus(ctx, isAtSlug(slug)));
+  const [menu] = await loadMenus(ctx, isAtSlug(slug));
+  if (!menu) throw new Refusal('not_found', 'This business has closed, or the link is wrong.');
+  const { business, listings } = menu;
   return {
     ...toProvider(ctx, business),
     description: business.description,

@@ -1,7 +1,7 @@
 import { appLinks, DAY, fields, found, Refusal } from '@fullchair/domain';
 import type { Channel, Role, ThreadAddress } from '@fullchair/domain';
 import { eq } from 'drizzle-orm';
-import { first } from '../../db/rows';
+import { first, only } from '../../db/rows';
 import { businesses } from '../../db/tables/businesses';
 import type { BusinessRow } from '../../db/tables/businesses';
 import { clients } from '../../db/tables/clients';
@@ -12,7 +12,7 @@ import type { Context } from '../../platform/context';
 import type { ProContext, PublicContext } from '../../platform/handlers';
 import { buildAppUrl } from '../../platform/settings';
 import { sign, unsign } from '../../platform/signing';
-import { loadBusinessBySlug } from '../businesses/business';
+import { loadUser } from '../accounts/profile';
 import { findRecordOfAccount } from '../clients/linking';
 import { loadOwnClient } from '../clients/records';
 
@@ -23,6 +23,8 @@ export interface Conversation {
   side: Role;
   business: BusinessRow;
   client: ClientRow | undefined;
+  /** Set from when the client deletes their account until it is erased. */
+  isClientDeleted?: boolean;
 }
 
 /** It names a message, not the client, so that it still works after a merge. */
@@ -58,13 +60,16 @@ export async function loadConversation(
   if (!ctx.user) throw new Refusal('signed_out');
   if (as === 'pro') {
     const business = found(ctx.business);
-    return {
-      side: as,
-      business,
-      client: await loadOwnClient(ctx as ProContext, found(fields.id.safeParse(ref).data)),
-    };
+    const client = await loadOwnClient(ctx as ProContext, found(fields.id.safeParse(ref).data));
+    const account = client.userId ? await loadUser(ctx, client.userId) : null;
+    return { side: as, business, client, isClientDeleted: Boolean(account?.deletedAt) };
   }
-  const business = await loadBusinessBySlug(ctx, ref);
+  // A closed business's thread stays readable until it is erased.
+  const business = await ctx.db
+    .select()
+    .from(businesses)
+    .where(eq(businesses.slug, ref.toLowerCase()))
+    .then(only);
   return { side: as, business, client: await findRecordOfAccount(ctx, business.id, ctx.user.id) };
 }
 
@@ -77,7 +82,14 @@ export function getChannel(
 }
 
 /** Why this side can't send through Fullchair. */
-export function getClosedReason({ side, business, client }: Conversation): string | null {
+export function getClosedReason({
+  side,
+  business,
+  client,
+  isClientDeleted,
+}: Conversation): string | null {
+  if (business.closedAt !== null) return 'This business has closed.';
+  if (isClientDeleted) return 'This client has deleted their account.';
   if (side === 'client')
     return client?.isBlocked ? `${business.name} isn't taking messages.` : null;
   return {
