@@ -81,7 +81,7 @@ async function lengthenNames(screens: DemoScreen[]) {
 async function openWithPendingRequests(page: Page, { path }: DemoScreen) {
   await page.route(SCREEN_DATA_URL, () => undefined);
   await page.goto(path);
-  await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
+  await page.locator('[role=button], [role=tab], [role=progressbar]').first().waitFor();
 }
 
 async function openWithFailedRequests(page: Page, { path }: DemoScreen) {

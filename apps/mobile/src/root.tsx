@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import './global.css';
 import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
@@ -14,6 +15,8 @@ const FONTS = {
   Fraunces: Fraunces_600SemiBold,
   DMSans: DMSans_400Regular,
   DMSansSemiBold: DMSans_600SemiBold,
+  // Loaded at start, or the offline banner's icon could be the first to request it.
+  ...Ionicons.font,
 };
 const routes = require.context('./app');
 
