@@ -40,7 +40,11 @@ export async function createWorld({
 }: WorldOptions = {}) {
   const databaseUrl = siblingDatabase(`fullchair_test_${randomUUID().slice(0, 8)}`);
   await ensureDatabase(databaseUrl);
-  const pool = new Pool({ connectionString: databaseUrl, max: 2 }).on('error', () => undefined);
+  // PostgreSQL renders a timestamp as JSON in the session's zone.
+  const pool = new Pool({ connectionString: databaseUrl, max: 2, options: '-c timezone=UTC' }).on(
+    'error',
+    () => undefined,
+  );
   await prepareDatabase?.(pool);
 
   const logLines: string[] = [];
