@@ -70,7 +70,12 @@ export function loadBusiness(ctx: Context, id: string): Promise<BusinessRow> {
 }
 
 export function isAtSlug(slug: string): SQL | undefined {
-  return and(eq(businesses.slug, slug.toLowerCase()), isNull(businesses.closedAt));
+  return and(matchSlug(slug), isNull(businesses.closedAt));
+}
+
+/** Unlike `isAtSlug`, this also matches a closed business. */
+export function matchSlug(slug: string): SQL {
+  return eq(businesses.slug, slug.toLowerCase());
 }
 
 export function loadBusinessBySlug(ctx: Context, slug: string): Promise<BusinessRow> {

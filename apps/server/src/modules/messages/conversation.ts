@@ -13,6 +13,7 @@ import type { ProContext, PublicContext } from '../../platform/handlers';
 import { buildAppUrl } from '../../platform/settings';
 import { sign, unsign } from '../../platform/signing';
 import { loadUser } from '../accounts/profile';
+import { matchSlug } from '../businesses/business';
 import { findRecordOfAccount } from '../clients/linking';
 import { loadOwnClient } from '../clients/records';
 
@@ -65,11 +66,7 @@ export async function loadConversation(
     return { side: as, business, client, isClientDeleted: Boolean(account?.deletedAt) };
   }
   // A closed business's thread stays readable until it is erased.
-  const business = await ctx.db
-    .select()
-    .from(businesses)
-    .where(eq(businesses.slug, ref.toLowerCase()))
-    .then(only);
+  const business = await ctx.db.select().from(businesses).where(matchSlug(ref)).then(only);
   return { side: as, business, client: await findRecordOfAccount(ctx, business.id, ctx.user.id) };
 }
 
